@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+/** Lower case, because ids are compared as strings and PostgreSQL returns them in lower case. */
+export const idField = z.uuid().toLowerCase();
+
+/** Normalised to UTC with milliseconds, so that string order equals time order. */
+export const timestampField = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((value) => new Date(value).toISOString());
+
+export const emailField = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, { error: 'Use at most 254 characters.', abort: true })
+  .regex(z.regexes.unicodeEmail, 'Enter an e-mail address such as name@company.example.');
+
+export function createTextField(maxLength: number): z.ZodString {
+  return z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
+}
+
+export function createRequiredTextField(maxLength: number, emptyMessage: string): z.ZodString {
+  return createTextField(maxLength).min(1, emptyMessage);
+}

@@ -1,0 +1,48 @@
+import type { z } from 'zod';
+
+import { MAX_INPUT_DEPTH } from './limits.ts';
+import { createFieldError, ProblemError } from './problem.ts';
+
+// PostgreSQL rejects NUL and lone surrogates. With the `u` flag the range skips surrogate pairs.
+// oxlint-disable-next-line no-control-regex
+const UNSTORABLE_CHARACTER = /[\u0000\uD800-\uDFFF]/u;
+const MAX_REPORTED_ERROR_COUNT = 20;
+
+function assertStorable(value: unknown, path: string[]): void {
+  if (typeof value === 'string' && UNSTORABLE_CHARACTER.test(value)) {
+    throw createFieldError(
+      'invalid_input',
+      path.join('.'),
+      'The text has a character that cannot be stored.',
+    );
+  }
+  if (typeof value !== 'object' || value === null) return;
+
+  if (path.length >= MAX_INPUT_DEPTH) {
+    throw new ProblemError('invalid_input', `The input is nested deeper than ${MAX_INPUT_DEPTH} levels.`);
+  }
+  for (const [key, child] of Object.entries(value)) {
+    assertStorable(key, path);
+    assertStorable(child, [...path, key]);
+  }
+}
+
+export function toValidationError(error: z.ZodError): ProblemError {
+  const errors = error.issues
+    .slice(0, MAX_REPORTED_ERROR_COUNT)
+    .map((issue) => ({ field: issue.path.join('.'), detail: issue.message }));
+  const detail = errors
+    .map((entry) => (entry.field ? `${entry.field}: ${entry.detail}` : entry.detail))
+    .join(' ');
+
+  return new ProblemError('invalid_input', detail, { errors });
+}
+
+/** Validates untrusted input. Throws a `ProblemError` that lists the invalid fields. */
+export function parseInput<TOutput>(schema: z.ZodType<TOutput>, input: unknown): TOutput {
+  const result = schema.safeParse(input);
+  if (!result.success) throw toValidationError(result.error);
+
+  assertStorable(result.data, []);
+  return result.data;
+}

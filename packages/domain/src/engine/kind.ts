@@ -1,0 +1,80 @@
+import type { z } from 'zod';
+
+import type { RowAccess } from './access.ts';
+
+export interface Row {
+  readonly id: string;
+  readonly [field: string]: unknown;
+}
+
+export type FieldName<TRow> = keyof TRow & string;
+
+/** Identifies a row of any kind. */
+export interface Link {
+  readonly kind: string;
+  readonly id: string;
+}
+
+/** A row as it is stored and transmitted: with its kind and its computed access. */
+export interface RowRecord<TRow extends Row = Row> extends RowAccess {
+  readonly kind: string;
+  readonly row: TRow;
+}
+
+export interface SearchText {
+  readonly title: string;
+  readonly body?: string;
+}
+
+export interface KeyGrant {
+  readonly userId: string;
+  readonly key: string;
+}
+
+interface Paging<TField extends string> {
+  /** Devices store and load the rows in groups that share this field's value. */
+  readonly partitionBy: TField;
+  /** A non-null field that grows with time. It is the default order, and decides which rows stay cached. */
+  readonly orderBy: TField;
+  /** The number of rows of one partition that a device keeps across restarts. */
+  readonly cacheLimit: number;
+  /** The rows arrive with each page of their parent kind, and are never paged themselves. */
+  readonly loadsWithParent?: boolean;
+  /** Tells whether gaining `key` can reveal rows in `partition`. Without it, any key can. */
+  dependsOnKey?(partition: string, key: string): boolean;
+}
+
+interface KindDefinition<TRow extends Row, TField extends string> {
+  /** Singular, in camel case. It prefixes command names. */
+  readonly name: string;
+  /** Plural, in camel case. It is the REST path and, in snake case, the table name. */
+  readonly collection: string;
+  readonly module: string;
+  readonly schema: z.ZodType<TRow> & { readonly shape: z.ZodRawShape };
+  /** A child is deleted with its parent, and its access is recomputed when the parent's changes. */
+  readonly parent?: { readonly kind: string; readonly field: TField };
+  /** Without it, every readable row syncs to every device. */
+  readonly paging?: Paging<TField>;
+  getAccess(row: TRow, getParentAccess: () => RowAccess): RowAccess;
+  /** Makes the kind searchable and linkable. Returning `undefined` leaves the row out of both. */
+  getSearchText?(row: TRow): SearchText | undefined;
+  /** The user holds the key for as long as the row exists. */
+  getKeyGrant?(row: TRow): KeyGrant | undefined;
+  /** Returns the key of the user, or of the workspace, whose rights this update changes. */
+  getRightsSubject?(previous: TRow, next: TRow): string | undefined;
+}
+
+export type RowKind<TRow extends Row = Row> = KindDefinition<TRow, string>;
+
+export type RowOf<TKind> = TKind extends RowKind<infer TRow> ? TRow : never;
+
+export function defineKind<TRow extends Row>(
+  definition: KindDefinition<TRow, FieldName<NoInfer<TRow>>>,
+): RowKind<TRow> {
+  return definition;
+}
+
+/** The partition of a row on a device. Kinds that sync whole have a single one. */
+export function getPartition(kind: RowKind, row: Row): string {
+  return kind.paging ? String(row[kind.paging.partitionBy]) : '';
+}

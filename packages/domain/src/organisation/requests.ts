@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { emailField } from '../engine/fields.ts';
+import { newId, requireReadable } from '../engine/references.ts';
+import { defineRequest } from '../engine/request.ts';
+import { moduleNameField, ORGANISATION, personNameField, roleKind, userSchema } from './rows.ts';
+import { newPasswordField } from './sessions.ts';
+
+export const createUser = defineRequest({
+  name: 'user.create',
+  summary: 'Creates an account. Without `roleIds` it gets the Member role.',
+  module: ORGANISATION,
+  level: 'admin',
+  input: z.strictObject({
+    id: newId,
+    name: personNameField,
+    email: emailField,
+    password: newPasswordField,
+    roleIds: z.array(requireReadable(roleKind)).max(50).optional(),
+  }),
+  output: userSchema,
+});
+
+export const listModules = defineRequest({
+  name: 'workspace.listModules',
+  summary: 'Lists the modules that this server can switch on.',
+  module: ORGANISATION,
+  level: 'read',
+  input: z.strictObject({}),
+  output: z.object({ modules: z.array(moduleNameField) }),
+});

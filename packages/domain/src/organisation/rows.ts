@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+import {
+  ACCESS_LEVELS,
+  areKeysEqual,
+  getAdminKey,
+  getUserKey,
+  type RowAccess,
+  WORKSPACE_KEY,
+} from '../engine/access.ts';
+import { createRequiredTextField, emailField, idField, timestampField } from '../engine/fields.ts';
+import { defineKind, type RowOf } from '../engine/kind.ts';
+
+export const ORGANISATION = 'organisation';
+
+/** Everyone reads the directory, and administrators edit it. */
+const DIRECTORY_ACCESS: RowAccess = { audience: [WORKSPACE_KEY], editors: [getAdminKey(ORGANISATION)] };
+
+export const moduleNameField = z.string().regex(/^[a-z]{1,30}$/);
+export const personNameField = createRequiredTextField(200, 'Enter a name.');
+export const workspaceNameField = createRequiredTextField(200, 'Enter the name of the workspace.');
+export const domainField = createRequiredTextField(253, 'Enter your workspace, such as company.example.')
+  .toLowerCase()
+  .regex(/^[\p{L}\p{N}.-]*$/u, 'Use letters, digits, dots and hyphens, such as company.example.');
+
+export const workspaceKind = defineKind({
+  name: 'workspace',
+  collection: 'workspaces',
+  module: ORGANISATION,
+  schema: z.object({
+    id: idField,
+    name: workspaceNameField,
+    domain: domainField,
+    enabledModules: z.array(moduleNameField).max(100),
+  }),
+  getAccess: () => DIRECTORY_ACCESS,
+  getRightsSubject: (previous, next) =>
+    areKeysEqual(previous.enabledModules, next.enabledModules) ? undefined : WORKSPACE_KEY,
+});
+
+export const roleKind = defineKind({
+  name: 'role',
+  collection: 'roles',
+  module: ORGANISATION,
+  schema: z.object({
+    id: idField,
+    name: createRequiredTextField(100, 'Enter a name for the role.'),
+    /** Applies to every switchable module that `rights` does not name, future ones included. */
+    defaultLevel: z.enum(['none', 'read', 'write']),
+    rights: z.record(moduleNameField, z.enum(ACCESS_LEVELS)),
+  }),
+  getAccess: () => DIRECTORY_ACCESS,
+  getRightsSubject: () => WORKSPACE_KEY,
+});
+
+export const userSchema = z.object({
+  id: idField,
+  name: personNameField,
+  email: emailField,
+  roleIds: z.array(idField),
+  isDisabled: z.boolean(),
+  createdAt: timestampField,
+});
+
+export const userKind = defineKind({
+  name: 'user',
+  collection: 'users',
+  module: ORGANISATION,
+  schema: userSchema,
+  getAccess: () => DIRECTORY_ACCESS,
+  getSearchText: (user) => ({ title: user.name, body: user.email }),
+  getRightsSubject: (previous, next) =>
+    previous.isDisabled === next.isDisabled && areKeysEqual(previous.roleIds, next.roleIds)
+      ? undefined
+      : getUserKey(next.id),
+});
+
+export type Workspace = RowOf<typeof workspaceKind>;
+export type Role = RowOf<typeof roleKind>;
+export type User = RowOf<typeof userKind>;
