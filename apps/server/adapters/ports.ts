@@ -1,0 +1,7 @@
+import type { Ports } from '#ports/ports';
+
+export function createProductionPorts(): Ports {
+  return {
+    getCurrentTime: () => new Date(),
+  };
+}

@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { ConfigurationError, parseSettings } from '#platform/settings';
+
+import { createProductionPorts } from './adapters/ports.ts';
+import { runProgram, stopOnSignal } from './src/process.ts';
+import { createServer } from './src/server.ts';
+
+const webRoots = {
+  app: fileURLToPath(new URL('../client/dist/', import.meta.url)),
+  console: fileURLToPath(new URL('../console/dist/', import.meta.url)),
+};
+
+await runProgram(async () => {
+  const settings = parseSettings(process.env);
+  if (!existsSync(webRoots.app) || !existsSync(webRoots.console)) {
+    throw new ConfigurationError('The web app and the console are not built. Run: npm run build');
+  }
+
+  const server = await createServer({ settings, ports: createProductionPorts(), webRoots });
+  stopOnSignal(server.close);
+});

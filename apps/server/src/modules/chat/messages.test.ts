@@ -1,0 +1,104 @@
+import { removeMember } from '@atrium/domain/chat/conversation-commands';
+import { markRead, sendMessage } from '@atrium/domain/chat/message-commands';
+import { conversationKind, messageKind, readMarkerKind } from '@atrium/domain/chat/rows';
+import { countUnreadMessages } from '@atrium/domain/chat/unread';
+import { createId } from '@atrium/domain/engine/ids';
+import { createGroup, dispatchMessage, fetchMessageBodies, postMessage } from '@atrium/test/chat';
+import { startTestServer } from '@atrium/test/server';
+import { expectRefusal, verifyCommand } from '@atrium/test/verify-command';
+import { beforeEach, expect, test } from 'vitest';
+
+const server = await startTestServer();
+let maya, jonas, priya, people, conversationId;
+
+async function fetchUnreadCount(person) {
+  const [marker] = await person.listRows(readMarkerKind);
+  return countUnreadMessages(await person.getRow(conversationKind, conversationId), marker);
+}
+
+beforeEach(async () => {
+  ({ maya, jonas, priya } = await server.createWorkspace());
+  people = { sender: maya, reader: jonas, outsider: priya };
+  conversationId = await createGroup(maya, [jonas]);
+});
+
+test('message.send stores the message and its preview', async () => {
+  const rows = await verifyCommand(server, people, sendMessage, {
+    id: createId(),
+    conversationId,
+    body: 'Hello\nthere',
+  });
+
+  expect(rows.message).toMatchObject([{ body: 'Hello\nthere', authorId: maya.id, sequence: 1 }]);
+  expect(rows.conversation).toMatchObject([{ lastMessagePreview: 'Hello there', lastAuthorId: maya.id }]);
+});
+
+test('a message is unread for everyone but its author', async () => {
+  await postMessage(maya, conversationId, 'Hello');
+
+  expect([await fetchUnreadCount(maya), await fetchUnreadCount(jonas)]).toEqual([0, 1]);
+});
+
+test('a preview never ends in half an emoji', async () => {
+  await postMessage(maya, conversationId, '🙂'.repeat(200));
+
+  expect((await maya.getRow(conversationKind, conversationId)).lastMessagePreview).toBe(
+    `${'🙂'.repeat(59)}…`,
+  );
+});
+
+test('conversation.markRead stops at the last message', async () => {
+  await postMessage(jonas, conversationId, 'Hello');
+
+  const { readMarker } = await verifyCommand(server, people, markRead, { id: conversationId, sequence: 99 });
+
+  expect(readMarker).toMatchObject([{ sequence: 1 }]);
+});
+
+test('conversation.markRead never moves backwards', async () => {
+  await postMessage(jonas, conversationId, 'First');
+  await postMessage(jonas, conversationId, 'Second');
+  await maya.sendCommand(markRead, { id: conversationId, sequence: 2 });
+
+  await maya.sendCommand(markRead, { id: conversationId, sequence: 1 });
+
+  expect(await fetchUnreadCount(maya)).toBe(0);
+});
+
+test('concurrent messages get gapless sequence numbers', async () => {
+  const expectedSequences = Array.from({ length: 60 }, (_, index) => index + 1);
+
+  await Promise.all(
+    expectedSequences.map((index) => postMessage(index % 2 ? maya : jonas, conversationId, 'Hello')),
+  );
+
+  const messages = await maya.listRows(messageKind, { conversationId, sort: 'sequence' });
+  expect(messages.map((message) => message.sequence)).toEqual(expectedSequences);
+});
+
+test('a message queued before its author was removed is refused and keeps its text', async () => {
+  const device = await server.connectDevice(jonas);
+  device.setOnline(false);
+  await dispatchMessage(device, conversationId, 'Too late');
+  await maya.sendCommand(removeMember, { id: conversationId, userId: jonas.id });
+
+  device.setOnline(true);
+  await device.synchronize();
+
+  expect(await fetchMessageBodies(maya, conversationId)).toEqual([]);
+  expect(device.listFailedEntries()).toMatchObject([
+    { input: { body: 'Too late' }, problem: { code: 'no_access' } },
+  ]);
+});
+
+test("reusing the id of someone else's message changes nothing", async () => {
+  const id = await postMessage(maya, conversationId, 'Original');
+  const ownGroupId = await createGroup(priya, []);
+
+  await expectRefusal(
+    priya.sendCommand(sendMessage, { id, conversationId: ownGroupId, body: 'Forged' }),
+    'conflict',
+  );
+
+  expect(await fetchMessageBodies(maya, conversationId)).toEqual(['Original']);
+});

@@ -1,0 +1,8 @@
+import { tasksDomain } from '@atrium/domain/tasks/module';
+
+import type { ServerModule } from '#platform/module';
+
+export const tasksModule: ServerModule = {
+  domain: tasksDomain,
+  migrations: new URL('./migrations/', import.meta.url),
+};

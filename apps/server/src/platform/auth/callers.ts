@@ -1,0 +1,71 @@
+import type { Viewer } from '@atrium/domain/engine/access';
+import { ProblemError } from '@atrium/domain/engine/problem';
+import { sql } from 'kysely';
+
+import type { WorkspaceConnection } from '../db/database.ts';
+import type { Foundation } from '../platform.ts';
+import type { Identity } from './tokens.ts';
+
+export type CallerLookup = (identity: Identity) => Viewer | ProblemError;
+
+interface SessionState {
+  readonly id: string;
+  readonly expiresAt: string;
+  readonly revokedAt: string | null;
+}
+
+export function createDisabledError(): ProblemError {
+  return new ProblemError('account_disabled', 'This account is disabled. Ask your workspace administrator.');
+}
+
+export function createExpiredError(): ProblemError {
+  return new ProblemError('session_expired', 'Your session has expired. Sign in again.');
+}
+
+/** Checks the sessions of `identities`, and loads their users' current access. */
+export async function loadCallers(
+  foundation: Foundation,
+  connection: WorkspaceConnection,
+  identities: readonly Identity[],
+): Promise<CallerLookup> {
+  const [viewers, sessions] = await Promise.all([
+    foundation.loadViewers(
+      connection,
+      identities.map((identity) => identity.userId),
+    ),
+    connection.query(sql<SessionState>`
+      select id, expires_at, revoked_at from sessions where id = any(${identities.map((identity) => identity.sessionId)})`),
+  ]);
+  const sessionsById = new Map(sessions.map((session) => [session.id, session]));
+  const now = foundation.ports.getCurrentTime().toISOString();
+
+  return ({ userId, sessionId }) => {
+    const session = sessionsById.get(sessionId);
+    const viewer = viewers.get(userId);
+
+    if (!viewer) return createDisabledError();
+    if (session?.revokedAt) return new ProblemError('session_revoked', 'You were signed out on this device.');
+    return session && session.expiresAt > now ? viewer : createExpiredError();
+  };
+}
+
+export async function loadCaller(
+  foundation: Foundation,
+  connection: WorkspaceConnection,
+  identity: Identity,
+): Promise<Viewer> {
+  const caller = (await loadCallers(foundation, connection, [identity]))(identity);
+  if (caller instanceof ProblemError) throw caller;
+  return caller;
+}
+
+/** Runs `read` on a snapshot, with the caller's access as of that same snapshot. */
+export function readAsCaller<TResult>(
+  foundation: Foundation,
+  identity: Identity,
+  read: (connection: WorkspaceConnection, viewer: Viewer) => Promise<TResult>,
+): Promise<TResult> {
+  return foundation.database.readSnapshot(identity.workspaceId, async (connection) =>
+    read(connection, await loadCaller(foundation, connection, identity)),
+  );
+}

@@ -1,0 +1,161 @@
+import { getUserKey } from '@atrium/domain/engine/access';
+import { createId } from '@atrium/domain/engine/ids';
+import { type User, userKind } from '@atrium/domain/organisation/rows';
+import type { SessionTokens } from '@atrium/domain/organisation/sessions';
+
+import { type Connection, queryBuilder } from '../db/connection.ts';
+import type { Platform } from '../platform.ts';
+import type { Transaction } from '../rows/transaction.ts';
+import { addDays, addSeconds } from '../time.ts';
+import { createDisabledError, createExpiredError, loadCaller } from './callers.ts';
+import { ACCESS_TOKEN_LIFETIME_SECONDS, type Identity, type RefreshClaims } from './tokens.ts';
+
+declare module '../db/tables.ts' {
+  interface Tables {
+    sessions: WorkspaceColumn & {
+      id: string;
+      userId: string;
+      generation: number;
+      createdAt: string;
+      rotatedAt: string;
+      expiresAt: string;
+      revokedAt: string | null;
+    };
+  }
+}
+
+const SESSION_IDLE_DAYS = 30;
+
+/** How long a superseded refresh token still works, for a request that was already on its way. */
+const ROTATION_GRACE_SECONDS = 60;
+
+/** A revoked session's row tells its device to clear itself, however late the device comes back. */
+const SESSION_RETENTION_DAYS = 365;
+
+function runSessionTransaction<TResult>(
+  platform: Platform,
+  { workspaceId, userId }: Pick<Identity, 'workspaceId' | 'userId'>,
+  work: (transaction: Transaction) => Promise<TResult>,
+): Promise<TResult> {
+  return platform.runTransaction({ workspaceId, module: 'sessions', batchKey: userId }, work);
+}
+
+async function issueTokens(
+  { tokens }: Platform,
+  { generation, ...identity }: RefreshClaims,
+  user: User,
+): Promise<SessionTokens> {
+  return {
+    accessToken: await tokens.access.sign(identity, ACCESS_TOKEN_LIFETIME_SECONDS),
+    expiresInSeconds: ACCESS_TOKEN_LIFETIME_SECONDS,
+    refreshToken: await tokens.refresh.sign({ ...identity, generation }),
+    user: { ...user, workspaceId: identity.workspaceId },
+  };
+}
+
+/** The caller has already proved who the user is. */
+export async function startSession(
+  platform: Platform,
+  workspaceId: string,
+  userId: string,
+): Promise<SessionTokens> {
+  const identity = { workspaceId, userId, sessionId: createId() };
+
+  const user = await runSessionTransaction(platform, identity, async (transaction) => {
+    const currentUser = await transaction.read((rows) => rows.get(userKind, userId));
+    if (currentUser.isDisabled) throw createDisabledError();
+
+    const { now } = transaction;
+    await transaction.query(
+      queryBuilder.insertInto('sessions').values({
+        id: identity.sessionId,
+        userId,
+        generation: 0,
+        createdAt: now,
+        rotatedAt: now,
+        expiresAt: addDays(now, SESSION_IDLE_DAYS),
+      }),
+    );
+    return currentUser;
+  });
+
+  return issueTokens(platform, { ...identity, generation: 1 }, user);
+}
+
+/**
+ * A refresh token stays valid until its successor is presented, and always yields the same successor.
+ * So a lost reply and two tabs refreshing at once are harmless. An older token was copied: it ends the session.
+ */
+export async function refreshSession(platform: Platform, refreshToken: string): Promise<SessionTokens> {
+  const claims = await platform.tokens.refresh.verify(refreshToken);
+  if (!claims) throw createExpiredError();
+
+  const result = await runSessionTransaction(platform, claims, async (transaction) => {
+    await loadCaller(platform, transaction, claims);
+
+    const { now } = transaction;
+    const updateSession = queryBuilder.updateTable('sessions').where('id', '=', claims.sessionId);
+    const [session] = await transaction.query(
+      queryBuilder
+        .selectFrom('sessions')
+        .select(['generation', 'rotatedAt'])
+        .where('id', '=', claims.sessionId),
+    );
+    if (!session) return undefined;
+
+    const isWithinGrace = now < addSeconds(session.rotatedAt, ROTATION_GRACE_SECONDS);
+    if (claims.generation < session.generation - (isWithinGrace ? 1 : 0)) {
+      await transaction.query(updateSession.set({ expiresAt: now }));
+      transaction.markAccessChanged(getUserKey(claims.userId));
+      return undefined;
+    }
+
+    if (claims.generation > session.generation) {
+      await transaction.query(
+        updateSession.set({
+          generation: claims.generation,
+          rotatedAt: now,
+          expiresAt: addDays(now, SESSION_IDLE_DAYS),
+        }),
+      );
+    }
+    return {
+      generation: Math.max(claims.generation, session.generation) + 1,
+      user: await transaction.read((rows) => rows.get(userKind, claims.userId)),
+    };
+  });
+
+  if (!result) throw createExpiredError();
+  return issueTokens(platform, { ...claims, generation: result.generation }, result.user);
+}
+
+/** Revokes one session of the user, or all of them. Their sockets close and their devices are cleared. */
+export async function revokeSessions(
+  transaction: Transaction,
+  userId: string,
+  sessionId?: string,
+): Promise<void> {
+  const revokeAll = queryBuilder
+    .updateTable('sessions')
+    .set({ revokedAt: transaction.now })
+    .where('userId', '=', userId)
+    .where('revokedAt', 'is', null);
+
+  await transaction.query(sessionId === undefined ? revokeAll : revokeAll.where('id', '=', sessionId));
+  transaction.markAccessChanged(getUserKey(userId));
+}
+
+export async function endSession(platform: Platform, refreshToken: string): Promise<void> {
+  const claims = await platform.tokens.refresh.verify(refreshToken);
+  if (!claims) return;
+
+  await runSessionTransaction(platform, claims, (transaction) =>
+    revokeSessions(transaction, claims.userId, claims.sessionId),
+  );
+}
+
+export async function pruneSessions(connection: Connection, now: string): Promise<void> {
+  await connection.query(
+    queryBuilder.deleteFrom('sessions').where('expiresAt', '<', addDays(now, -SESSION_RETENTION_DAYS)),
+  );
+}

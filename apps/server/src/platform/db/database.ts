@@ -1,0 +1,91 @@
+import { sql } from 'kysely';
+import type pg from 'pg';
+
+import { type Connection, createConnection, queryBuilder, type Statement } from './connection.ts';
+
+declare module './tables.ts' {
+  interface Tables {
+    /** The one table that lists every workspace, since sign-in starts from a domain. */
+    tenants: { id: string; domain: string };
+  }
+}
+
+export interface WorkspaceConnection extends Connection {
+  readonly workspaceId: string;
+}
+
+export interface OpenTransaction extends WorkspaceConnection {
+  /** Commits early, in the same round trip as the statements that were just started. */
+  commit(): Promise<unknown>;
+}
+
+/** `query` runs outside any workspace, where tables under row-level security look empty. */
+export interface Database extends Connection {
+  readonly pool: pg.Pool;
+  /** Runs `read` on one consistent snapshot of the workspace. */
+  readSnapshot<TResult>(
+    workspaceId: string,
+    read: (connection: WorkspaceConnection) => Promise<TResult>,
+  ): Promise<TResult>;
+  /** A plain transaction, for tables that hold no declared rows. Declared rows need `runTransaction`. */
+  writeTables<TResult>(
+    workspaceId: string,
+    write: (connection: OpenTransaction) => Promise<TResult>,
+  ): Promise<TResult>;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  async function runInWorkspace<TResult>(
+    workspaceId: string,
+    begin: Statement,
+    run: (connection: OpenTransaction) => Promise<TResult>,
+  ): Promise<TResult> {
+    const client = await pool.connect();
+    const connection = createConnection(client);
+    let commitResult: Promise<unknown> | undefined;
+    let isOpen = true;
+
+    const transaction: OpenTransaction = {
+      workspaceId,
+      // A statement that outlived its transaction would run inside another workspace's.
+      query: (statement, options) =>
+        isOpen
+          ? connection.query(statement, options)
+          : Promise.reject(new Error('The transaction has ended')),
+      commit: () => (commitResult ??= transaction.query(sql`commit`)),
+    };
+
+    try {
+      const [, , result] = await Promise.all([
+        connection.query(begin),
+        connection.query(sql`select set_config('atrium.workspace_id', ${workspaceId}, true)`),
+        run(transaction),
+      ]);
+      await transaction.commit();
+      isOpen = false;
+      client.release();
+      return result;
+    } catch (error) {
+      isOpen = false;
+      await client.query('rollback').then(
+        () => client.release(),
+        () => client.release(true),
+      );
+      throw error;
+    }
+  }
+
+  return {
+    ...createConnection(pool),
+    pool,
+    readSnapshot: (workspaceId, read) =>
+      runInWorkspace(workspaceId, sql`begin isolation level repeatable read read only`, read),
+    writeTables: (workspaceId, write) =>
+      runInWorkspace(workspaceId, sql`begin isolation level read committed`, write),
+  };
+}
+
+export async function listWorkspaceIds(database: Database): Promise<string[]> {
+  const tenants = await database.query(queryBuilder.selectFrom('tenants').select('id'));
+  return tenants.map((tenant) => tenant.id);
+}

@@ -1,0 +1,31 @@
+import { ProblemError } from '@atrium/domain/engine/problem';
+import pg from 'pg';
+
+const UNIQUE_VIOLATION = '23505';
+const FOREIGN_KEY_VIOLATION = '23503';
+const DEADLOCK_DETECTED = '40P01';
+const DATA_EXCEPTION_CLASS = '22';
+
+function getSqlState(error: unknown): string | undefined {
+  return error instanceof pg.DatabaseError ? error.code : undefined;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return getSqlState(error) === DEADLOCK_DETECTED;
+}
+
+/** Returns the refusal for an error that the caller's input caused, and `undefined` for a fault of ours. */
+export function findRefusal(error: unknown): ProblemError | undefined {
+  if (error instanceof ProblemError) return error;
+
+  const state = getSqlState(error);
+  if (state === UNIQUE_VIOLATION)
+    return new ProblemError('conflict', 'An item with this id or name already exists.');
+  if (state === FOREIGN_KEY_VIOLATION) {
+    return new ProblemError('conflict', 'The item is still in use, or refers to one that was removed.');
+  }
+  if (state?.startsWith(DATA_EXCEPTION_CLASS)) {
+    return new ProblemError('invalid_input', 'A value has the wrong format or is out of range.');
+  }
+  return undefined;
+}

@@ -1,0 +1,111 @@
+import { parseInput } from '@atrium/domain/engine/input';
+import { MAX_INPUT_BYTES } from '@atrium/domain/engine/limits';
+import { API_PATH } from '@atrium/domain/engine/protocol';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { attempt } from 'es-toolkit';
+import {
+  fastify,
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyRequest,
+  LogController,
+} from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import type { z } from 'zod';
+
+import { type Identity, verifyAccessToken } from '../auth/tokens.ts';
+import { createGateway, type Gateway } from '../commands/gateway.ts';
+import type { ServerModule } from '../module.ts';
+import type { Platform } from '../platform.ts';
+import { registerSocketRoute } from '../socket/route.ts';
+import { registerCommandRoutes } from './command-routes.ts';
+import { sendError } from './problems.ts';
+import { registerRowRoutes } from './row-routes.ts';
+import { registerWebApps, type WebRoots } from './web-apps.ts';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    /** An `onRequest` hook that verifies the bearer token and sets `request.identity`. */
+    authenticate: (request: FastifyRequest) => Promise<void>;
+  }
+
+  interface FastifyRequest {
+    identity: Identity;
+  }
+}
+
+const CONTENT_SECURITY_DIRECTIVES = {
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  // It would break a server that is reached over plain HTTP on a private network.
+  upgradeInsecureRequests: null,
+};
+
+function configureSchemas(app: FastifyInstance): void {
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
+    const [error, value] = attempt<unknown, Error>(() => parseInput(schema, input));
+    return error ? { error } : { value };
+  });
+  // Response schemas document the API. Rows were validated when they were written.
+  app.setSerializerCompiler(() => (payload: unknown) => JSON.stringify(payload));
+}
+
+function configureAuthentication(app: FastifyInstance, { platform, userRateLimit }: Gateway): void {
+  app.decorateRequest('identity');
+  app.decorate('authenticate', async (request: FastifyRequest) => {
+    const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+    request.identity = await verifyAccessToken(platform.tokens, token);
+    await userRateLimit.consume(request.identity.userId);
+  });
+}
+
+async function registerOpenApi(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Atrium', version: '1' },
+      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+      security: [{ accessToken: [] }],
+    },
+  });
+  app.get(`${API_PATH}/openapi.json`, { schema: { hide: true } }, () => app.swagger());
+}
+
+export async function createHttpApp(
+  platform: Platform,
+  modules: readonly ServerModule[],
+  webRoots: WebRoots | undefined,
+): Promise<FastifyInstance> {
+  const gateway = createGateway(platform, modules);
+  const app = fastify({
+    loggerInstance: platform.logger as FastifyBaseLogger,
+    // Addresses can hold search terms and signed tokens.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_INPUT_BYTES,
+    trustProxy: platform.settings.trustedProxies,
+    frameworkErrors: (error, _request, reply) => void sendError(reply, error),
+  });
+
+  app.setErrorHandler<FastifyError>((error, _request, reply) => sendError(reply, error));
+  configureSchemas(app);
+  configureAuthentication(app, gateway);
+  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_SECURITY_DIRECTIVES } });
+  await app.register(cookie);
+  await registerSocketRoute(app, gateway);
+  await registerWebApps(app, webRoots);
+  await registerOpenApi(app);
+
+  app.get('/healthz', { schema: { hide: true } }, async () => {
+    await platform.database.query(sql`select`);
+    return { status: 'ok' };
+  });
+  registerCommandRoutes(app, gateway);
+  registerRowRoutes(app, platform);
+  for (const module of modules) await module.registerRoutes?.(app, platform);
+
+  return app;
+}

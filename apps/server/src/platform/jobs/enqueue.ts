@@ -1,0 +1,25 @@
+import type { RaisedEvent } from '@atrium/domain/engine/writes';
+import { groupBy } from 'es-toolkit';
+import { sql } from 'kysely';
+
+import type { Statement } from '../db/connection.ts';
+import type { Job, QueuedJob } from './job.ts';
+
+export function listListenerJobs(jobs: readonly Job[], events: readonly RaisedEvent[]): QueuedJob[] {
+  return Object.entries(groupBy(events, (event) => event.name)).flatMap(([eventName, group]) =>
+    jobs
+      .filter((job) => job.eventName === eventName)
+      .map((job) => ({ job, payload: group.map((event) => event.payload) })),
+  );
+}
+
+export function buildJobStatements(workspaceId: string, queuedJobs: readonly QueuedJob[]): Statement[] {
+  return queuedJobs.map(
+    ({ job, payload, runAt, key }) => sql`select id from graphile_worker.add_job(
+      ${job.name},
+      ${JSON.stringify({ workspaceId, payload })},
+      run_at => ${runAt ?? null},
+      max_attempts => ${job.maxAttempts ?? null},
+      job_key => ${key === undefined ? null : `${workspaceId}/${job.name}/${key}`})`,
+  );
+}

@@ -1,0 +1,44 @@
+import type { DomainEvent } from '@atrium/domain/engine/event';
+import { z } from 'zod';
+
+import type { Platform } from '../platform.ts';
+
+export interface JobContext {
+  readonly platform: Platform;
+  readonly workspaceId: string;
+}
+
+/** Work that runs after a commit. It is retried when it throws and can run twice, so `run` must be idempotent. */
+export interface Job<TPayload = unknown> {
+  readonly name: string;
+  readonly payload: z.ZodType<TPayload>;
+  /** Defaults to 25, which the exponential backoff spreads over three days. */
+  readonly maxAttempts?: number;
+  /** The name of the event that enqueues the job, if it is a listener. */
+  readonly eventName?: string;
+  run(context: JobContext, payload: TPayload): Promise<void>;
+}
+
+export interface JobOptions {
+  readonly runAt?: Date;
+  /** A waiting job with the same name and key is replaced. */
+  readonly key?: string;
+}
+
+export interface QueuedJob extends JobOptions {
+  readonly job: Job;
+  readonly payload: unknown;
+}
+
+export function defineJob<TPayload>(job: Job<TPayload>): Job<TPayload> {
+  return job;
+}
+
+/** `run` gets the payloads of all such events of one commit. */
+export function defineListener<TPayload>(
+  name: string,
+  event: DomainEvent<TPayload>,
+  run: (context: JobContext, payloads: TPayload[]) => Promise<void>,
+): Job<TPayload[]> {
+  return { name, eventName: event.name, payload: z.array(event.payload), run };
+}

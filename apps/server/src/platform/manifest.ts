@@ -1,0 +1,28 @@
+import { authModule } from './auth/manifest.ts';
+import { pruneIdempotencyKeys } from './commands/idempotency.ts';
+import { pruneLog } from './feed/change-log.ts';
+import type { ServerModule } from './module.ts';
+import { organisationModule } from './organisation/manifest.ts';
+import { searchModule } from './search/manifest.ts';
+import { addDays } from './time.ts';
+
+const LOG_RETENTION_DAYS = 30;
+const IDEMPOTENCY_RETENTION_DAYS = 7;
+
+const engineModule: ServerModule = {
+  migrations: new URL('./db/migrations/', import.meta.url),
+  runMaintenance: ({ database, ports }, workspaceId) =>
+    database.writeTables(workspaceId, async (connection) => {
+      const now = ports.getCurrentTime().toISOString();
+      await pruneLog(connection, addDays(now, -LOG_RETENTION_DAYS));
+      await pruneIdempotencyKeys(connection, addDays(now, -IDEMPOTENCY_RETENTION_DAYS));
+    }),
+};
+
+/** The parts of the platform, which every server runs. */
+export const platformModules: readonly ServerModule[] = [
+  engineModule,
+  organisationModule,
+  authModule,
+  searchModule,
+];

@@ -1,0 +1,25 @@
+import type { DomainModule } from '@atrium/domain/engine/registry';
+import type { FastifyInstance } from 'fastify';
+
+import type { RequestHandler } from './commands/requests.ts';
+import type { CommandStep } from './commands/steps.ts';
+import type { Job } from './jobs/job.ts';
+import type { Platform } from './platform.ts';
+
+export type Stop = () => Promise<void>;
+
+/** The manifest of a module, or of a part of the platform. */
+export interface ServerModule {
+  readonly domain?: DomainModule;
+  /** A directory of `<timestamp>-<name>.sql` files. */
+  readonly migrations?: URL;
+  readonly steps?: readonly CommandStep[];
+  readonly requests?: readonly RequestHandler[];
+  readonly jobs?: readonly Job[];
+  /** For what commands and requests cannot express, such as streamed bodies. */
+  readonly registerRoutes?: (app: FastifyInstance, platform: Platform) => void | Promise<void>;
+  /** Runs hourly for each workspace, on one process. */
+  readonly runMaintenance?: (platform: Platform, workspaceId: string) => Promise<void>;
+  /** Starts work that lasts as long as the process. */
+  readonly start?: (platform: Platform) => Stop | Promise<Stop>;
+}

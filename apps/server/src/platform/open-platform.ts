@@ -1,0 +1,76 @@
+import { createRegistry } from '@atrium/domain/engine/registry';
+import type pg from 'pg';
+import { pino } from 'pino';
+
+import type { Ports } from '#ports/ports';
+
+import { createViewerLoader } from './access/viewers.ts';
+import { createTokenService } from './auth/tokens.ts';
+import { openChannels } from './db/channels.ts';
+import { createDatabase } from './db/database.ts';
+import { migrateDatabase } from './db/migrate.ts';
+import { createPool, resolvePoolAddress } from './db/pool.ts';
+import { Feed } from './feed/feed.ts';
+import { JOB_POOL_SIZE, migrateJobQueue } from './jobs/worker.ts';
+import type { ServerModule, Stop } from './module.ts';
+import type { Foundation, Platform } from './platform.ts';
+import { createTransactionRunner } from './rows/transaction-runner.ts';
+import type { Settings } from './settings.ts';
+
+const MAIN_POOL_SIZE = 12;
+
+export interface OpenPlatform {
+  readonly platform: Platform;
+  /** The job queue's own connections, so that waiting for jobs takes none from requests. */
+  readonly jobPool: pg.Pool;
+  readonly close: Stop;
+}
+
+/** Connects to PostgreSQL and migrates it. Nothing listens and no job runs yet. */
+export async function openPlatform(
+  settings: Settings,
+  ports: Ports,
+  modules: readonly ServerModule[],
+): Promise<OpenPlatform> {
+  // PostgreSQL quotes the offending values in these properties of its errors.
+  const logger = pino({ level: settings.logLevel, redact: ['err.detail', 'err.where'] });
+  const registry = createRegistry(modules.flatMap((module) => module.domain ?? []));
+
+  const address = await resolvePoolAddress(settings.databaseUrl);
+  const pool = createPool(address, logger, { max: MAIN_POOL_SIZE, pipeline: true });
+  const jobPool = createPool(address, logger, { max: JOB_POOL_SIZE });
+  await migrateDatabase(
+    jobPool,
+    modules.flatMap((module) => module.migrations ?? []),
+    () => migrateJobQueue(jobPool, logger),
+  );
+
+  const foundation: Foundation = {
+    settings,
+    ports,
+    logger,
+    registry,
+    database: createDatabase(pool),
+    channels: await openChannels(settings.databaseUrl, logger),
+    loadViewers: createViewerLoader(registry),
+  };
+  const feed = new Feed(foundation);
+
+  return {
+    jobPool,
+    platform: {
+      ...foundation,
+      feed,
+      tokens: createTokenService(settings, ports),
+      runTransaction: createTransactionRunner(
+        foundation,
+        feed,
+        modules.flatMap((module) => module.jobs ?? []),
+      ),
+    },
+    async close() {
+      feed.close();
+      await Promise.all([foundation.channels.close(), pool.end(), jobPool.end()]);
+    },
+  };
+}

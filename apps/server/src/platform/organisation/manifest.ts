@@ -1,0 +1,28 @@
+import { createFieldError } from '@atrium/domain/engine/problem';
+import { listSwitchableModules } from '@atrium/domain/engine/registry';
+import { disableUser, setModuleEnabled } from '@atrium/domain/organisation/commands';
+import { organisationDomain } from '@atrium/domain/organisation/module';
+import { listModules } from '@atrium/domain/organisation/requests';
+
+import { revokeSessions } from '../auth/sessions.ts';
+import { handleRequest } from '../commands/requests.ts';
+import { extendCommand } from '../commands/steps.ts';
+import type { ServerModule } from '../module.ts';
+import { createUserHandler } from './users.ts';
+
+export const organisationModule: ServerModule = {
+  domain: organisationDomain,
+  migrations: new URL('./migrations/', import.meta.url),
+  requests: [
+    createUserHandler,
+    handleRequest(listModules, ({ platform }) => ({ modules: listSwitchableModules(platform.registry) })),
+  ],
+  steps: [
+    extendCommand(disableUser, ({ transaction, input }) => revokeSessions(transaction, input.id)),
+    extendCommand(setModuleEnabled, ({ platform, input }) => {
+      if (!listSwitchableModules(platform.registry).includes(input.module)) {
+        throw createFieldError('invalid_input', 'module', `There is no module named ${input.module}.`);
+      }
+    }),
+  ],
+};

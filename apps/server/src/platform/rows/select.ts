@@ -1,0 +1,132 @@
+import { assertLevel, canRead, type Viewer } from '@atrium/domain/engine/access';
+import type { Link, Row, RowKind, RowRecord } from '@atrium/domain/engine/kind';
+import { createFieldError } from '@atrium/domain/engine/problem';
+import type { Page, PageRequest } from '@atrium/domain/engine/protocol';
+import { completeQuery, getPageCursor } from '@atrium/domain/engine/query';
+import type { Registry } from '@atrium/domain/engine/registry';
+import { groupBy } from 'es-toolkit';
+import { sql } from 'kysely';
+
+import type { Connection } from '../db/connection.ts';
+import {
+  buildAudienceCondition,
+  buildFilterCondition,
+  buildSortExpression,
+  type Condition,
+  getComparableColumn,
+  joinConditions,
+} from './conditions.ts';
+import { getTable, type StoredRow, toRecord } from './table.ts';
+
+/** Checks no access. */
+export async function selectRecords<TRow extends Row>(
+  connection: Connection,
+  kind: RowKind<TRow>,
+  condition: Condition,
+  limit?: number,
+): Promise<RowRecord<TRow>[]> {
+  const limitClause = limit === undefined ? sql`` : sql`limit ${limit}`;
+  const rows = await connection.query(
+    sql<StoredRow>`${getTable(kind).selectAll} where ${condition} ${limitClause}`,
+  );
+  return rows.map((row) => toRecord(kind, row));
+}
+
+/** Selects the rows whose `field` is one of `values`, or as an array contains one. Checks no access. */
+export function selectRecordsByField<TRow extends Row>(
+  connection: Connection,
+  kind: RowKind<TRow>,
+  field: string,
+  values: readonly unknown[],
+): Promise<RowRecord<TRow>[]> {
+  const { name, type } = getComparableColumn(kind, field);
+  const condition: Condition = type.endsWith('[]')
+    ? sql`${sql.id(name)} && ${values}`
+    : sql`${sql.id(name)} = any(${values})`;
+  return selectRecords(connection, kind, condition);
+}
+
+/** Leaves out the links whose row or kind does not exist. Checks no access. */
+export async function selectLinkedRecords(
+  connection: Connection,
+  registry: Registry,
+  links: readonly Link[],
+): Promise<RowRecord[]> {
+  const knownLinks = links.filter((link) => registry.hasKind(link.kind));
+  const selections = Object.entries(groupBy(knownLinks, (link) => link.kind)).map(([kind, group]) =>
+    selectRecordsByField(
+      connection,
+      registry.getKind(kind),
+      'id',
+      group.map((link) => link.id),
+    ),
+  );
+  return (await Promise.all(selections)).flat();
+}
+
+export async function selectReadableRecords(
+  connection: Connection,
+  registry: Registry,
+  viewer: Viewer,
+  links: readonly Link[],
+): Promise<RowRecord[]> {
+  const records = await selectLinkedRecords(connection, registry, links);
+  return records.filter((record) => canRead(viewer, registry.getKind(record.kind).module, record));
+}
+
+/** Selects one page of the rows that `viewer` may read. */
+export async function selectPage(
+  connection: Connection,
+  kind: RowKind,
+  viewer: Viewer,
+  { query: partialQuery, after, limit }: Omit<PageRequest, 'kind'>,
+): Promise<Page> {
+  assertLevel(viewer, kind.module, 'read');
+
+  const query = completeQuery(kind, partialQuery);
+  const sortColumn = getComparableColumn(kind, query.orderBy);
+  if (sortColumn.isNullable || sortColumn.type === 'boolean' || sortColumn.type.endsWith('[]')) {
+    throw createFieldError(
+      'invalid_input',
+      'orderBy',
+      `${kind.collection} cannot be sorted by ${query.orderBy}.`,
+    );
+  }
+
+  const sortExpression = buildSortExpression(sortColumn);
+  const [direction, comparison] = query.direction === 'asc' ? [sql`asc`, sql`>`] : [sql`desc`, sql`<`];
+  const conditions = [buildFilterCondition(kind, query.where), buildAudienceCondition(viewer.keys)];
+  if (after) conditions.push(sql`(${sortExpression}, id) ${comparison} (${after[0]}, ${after[1]})`);
+
+  // Unprepared, because the audience index is right for rare keys and wrong for common ones.
+  const rows = await connection.query(
+    sql<StoredRow>`${getTable(kind).selectAll} where ${joinConditions(conditions)}
+      order by ${sortExpression} ${direction}, id ${direction} limit ${limit + 1}`,
+    { isPrepared: false },
+  );
+
+  const records = rows.slice(0, limit).map((row) => toRecord(kind, row));
+  const lastRecord = records.at(-1);
+  return { records, next: lastRecord && rows.length > limit ? getPageCursor(lastRecord.row, query) : null };
+}
+
+/** Selects the readable children of `parents` whose kind is declared with `loadsWithParent`. */
+export async function selectAccompanyingRecords(
+  connection: Connection,
+  registry: Registry,
+  viewer: Viewer,
+  parents: readonly RowRecord[],
+): Promise<RowRecord[]> {
+  const [firstParent] = parents;
+  if (!firstParent) return [];
+
+  const parentIds = parents.map((record) => record.row.id);
+  const selections = registry
+    .listChildRelations(registry.getKind(firstParent.kind))
+    .filter(({ kind }) => kind.paging?.loadsWithParent)
+    .map(async ({ kind, field }) => {
+      const children = await selectRecordsByField(connection, kind, field, parentIds);
+      return children.filter((record) => canRead(viewer, kind.module, record));
+    });
+  return (await Promise.all(selections)).flat();
+}

@@ -1,0 +1,53 @@
+import type { RowChange } from '@atrium/domain/engine/change-set';
+import { getOrCreate } from '@atrium/domain/engine/collections';
+import type { RowKind, RowRecord } from '@atrium/domain/engine/kind';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Statement } from '../db/connection.ts';
+import { type Column, getTable } from './table.ts';
+
+const ACCESS_COLUMNS: readonly Column[] = ['audience', 'editors'].map((name) => ({
+  field: name,
+  name,
+  type: 'text[]',
+  isNullable: false,
+}));
+
+function listColumns(kind: RowKind, format: (column: Column) => string): RawBuilder<unknown> {
+  return sql.raw([...getTable(kind).columns, ...ACCESS_COLUMNS].map(format).join(', '));
+}
+
+function buildInsert(kind: RowKind, records: readonly RowRecord[]): RawBuilder<unknown> {
+  const json = JSON.stringify(records.map(({ row, audience, editors }) => ({ ...row, audience, editors })));
+
+  return sql`insert into ${sql.id(getTable(kind).name)} (${listColumns(kind, ({ name }) => `"${name}"`)})
+    select * from json_to_recordset(${json}) as record(${listColumns(kind, ({ field, type }) => `"${field}" ${type}`)})`;
+}
+
+/** An upsert, whose plan does not depend on table statistics as that of a joined `update` does. */
+function buildUpdate(kind: RowKind, records: readonly RowRecord[]): Statement {
+  const assignments = listColumns(kind, ({ name }) => `"${name}" = excluded."${name}"`);
+  return sql`${buildInsert(kind, records)} on conflict (id) do update set ${assignments}`;
+}
+
+function buildKindStatements(kind: RowKind, changes: readonly RowChange[]): Statement[] {
+  const deletedIds = changes.filter(({ previous, next }) => previous && !next).map(({ id }) => id);
+  const updated = changes.flatMap(({ previous, next }) => (previous && next ? next : []));
+  const inserted = changes.flatMap(({ previous, next }) => (!previous && next ? next : []));
+
+  // In this order, a unique value that one row gives up is free for the next.
+  const statements: Statement[] = [];
+  if (deletedIds.length > 0)
+    statements.push(sql`delete from ${sql.id(getTable(kind).name)} where id = any(${deletedIds})`);
+  if (updated.length > 0) statements.push(buildUpdate(kind, updated));
+  if (inserted.length > 0) statements.push(buildInsert(kind, inserted));
+  return statements;
+}
+
+/** At most three statements per table, however many rows changed. */
+export function buildRowStatements(changes: readonly RowChange[]): Statement[] {
+  const changesByKind = new Map<RowKind, RowChange[]>();
+  for (const change of changes) getOrCreate(changesByKind, change.kind, () => []).push(change);
+
+  return [...changesByKind].flatMap(([kind, changesOfKind]) => buildKindStatements(kind, changesOfKind));
+}

@@ -1,0 +1,98 @@
+import { type ChangeSet, mergeChange, planChanges, type RowChange } from '@atrium/domain/engine/change-set';
+import { executeCommand, type Invocation } from '@atrium/domain/engine/execute';
+import { ProblemError } from '@atrium/domain/engine/problem';
+import type { Registry } from '@atrium/domain/engine/registry';
+import { createRowReader, type RowReader } from '@atrium/domain/engine/row-reader';
+import type { RaisedEvent, Write } from '@atrium/domain/engine/writes';
+
+import type { AccessChange } from '../access/access-changes.ts';
+import type { Connection, Statement } from '../db/connection.ts';
+import type { WorkspaceConnection } from '../db/database.ts';
+import type { DeviceAcknowledgement } from '../feed/turn.ts';
+import type { Job, JobOptions, QueuedJob } from '../jobs/job.ts';
+import { buildSearchStatements } from '../search/index-rows.ts';
+import { RecordCache } from './record-cache.ts';
+import { buildRowStatements } from './store-rows.ts';
+
+/** The one way to write declared rows. Each write is stored with its audience, search text and log entry. */
+export interface Transaction extends WorkspaceConnection {
+  readonly now: string;
+  /** `select` must be pure. It sees this transaction's earlier writes. */
+  read<TResult>(select: (rows: RowReader) => TResult): Promise<TResult>;
+  write(writes: readonly Write[]): Promise<void>;
+  /** Runs a command with its access checks. `input` must already be parsed. */
+  runCommand(invocation: Omit<Invocation, 'now'>): Promise<void>;
+  /** Sends the writes so far to the database, so that `query` sees them. Committing does it too. */
+  flush(): Promise<void>;
+  enqueueJob<TPayload>(job: Job<TPayload>, payload: TPayload, options?: JobOptions): void;
+  /** Makes the sockets of `subject`, a user key or the workspace key, check their session and access again. */
+  markAccessChanged(subject: string): void;
+}
+
+/** Collects a transaction's effects in memory until they are flushed or committed. */
+export class StagedTransaction implements Transaction {
+  readonly workspaceId: string;
+  readonly query: Connection['query'];
+  readonly cache: RecordCache;
+  readonly changes = new Map<string, RowChange>();
+  readonly events: RaisedEvent[] = [];
+  readonly jobs: QueuedJob[] = [];
+  readonly accessChanges: AccessChange[] = [];
+  readonly acknowledgements: DeviceAcknowledgement[] = [];
+  private readonly unflushedChanges = new Map<string, RowChange>();
+
+  constructor(
+    connection: WorkspaceConnection,
+    private readonly registry: Registry,
+    readonly now: string,
+  ) {
+    this.workspaceId = connection.workspaceId;
+    this.query = (statement, options) => connection.query(statement, options);
+    this.cache = new RecordCache(connection, registry);
+  }
+
+  read<TResult>(select: (rows: RowReader) => TResult): Promise<TResult> {
+    return this.cache.evaluate((source) => select(createRowReader(source)));
+  }
+
+  async write(writes: readonly Write[]): Promise<void> {
+    this.stage(await this.cache.evaluate((source) => planChanges(this.registry, source, writes)));
+  }
+
+  async runCommand(invocation: Omit<Invocation, 'now'>): Promise<void> {
+    const timedInvocation = { ...invocation, now: this.now };
+    this.stage(await this.cache.evaluate((source) => executeCommand(this.registry, source, timedInvocation)));
+  }
+
+  async flush(): Promise<void> {
+    await Promise.all(this.takeUnflushedStatements().map((statement) => this.query(statement)));
+  }
+
+  takeUnflushedStatements(): Statement[] {
+    const changes = [...this.unflushedChanges.values()];
+    this.unflushedChanges.clear();
+    return [...buildRowStatements(changes), ...buildSearchStatements(changes)];
+  }
+
+  enqueueJob<TPayload>(job: Job<TPayload>, payload: TPayload, options: JobOptions = {}): void {
+    this.jobs.push({ ...options, job, payload });
+  }
+
+  markAccessChanged(subject: string): void {
+    this.accessChanges.push({ subject });
+  }
+
+  private stage({ changes, events }: ChangeSet): void {
+    // The primary key catches other duplicates, but here the insert would be merged into an update.
+    if (changes.some(({ kind, id, previous }) => !previous && this.cache.hasLoadedRecord(kind.name, id))) {
+      throw new ProblemError('conflict', 'An item with this id already exists.');
+    }
+
+    for (const change of changes) {
+      this.cache.applyChange(change);
+      mergeChange(this.changes, change);
+      mergeChange(this.unflushedChanges, change);
+    }
+    for (const event of events) this.events.push(event);
+  }
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+const MIN_SECRET_LENGTH = 32;
+const SECRET_HINT = `must be at least ${MIN_SECRET_LENGTH} random characters; create one with: openssl rand -base64 32`;
+
+const environmentSchema = z.object({
+  DATABASE_URL: z
+    .string('is required, such as postgres://atrium:PASSWORD@localhost/atrium')
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  SECRET_KEY: z.string(SECRET_HINT).min(MIN_SECRET_LENGTH, SECRET_HINT),
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
+  HOST: z.string().min(1).default('127.0.0.1'),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),
+  DATA_DIR: z.string().min(1).default('data'),
+  TRUSTED_PROXIES: z.string().default('loopback'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export interface Settings {
+  readonly databaseUrl: string;
+  readonly secretKey: string;
+  readonly port: number;
+  readonly host: string;
+  /** An origin, without a trailing slash. */
+  readonly publicUrl: string;
+  readonly dataDirectory: string;
+  /** Comma-separated addresses and ranges whose `X-Forwarded-For` header is believed. */
+  readonly trustedProxies: string;
+  readonly logLevel: string;
+}
+
+/** A fault in the operator's configuration. Entry points print its message without a stack trace. */
+export class ConfigurationError extends Error {}
+
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  const result = environmentSchema.safeParse(environment);
+  if (!result.success) {
+    const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+    throw new ConfigurationError(['Invalid settings:', ...lines].join('\n'));
+  }
+
+  const values = result.data;
+  return {
+    databaseUrl: values.DATABASE_URL,
+    secretKey: values.SECRET_KEY,
+    port: values.PORT,
+    host: values.HOST,
+    publicUrl: new URL(values.PUBLIC_URL ?? `http://localhost:${values.PORT}`).origin,
+    dataDirectory: values.DATA_DIR,
+    trustedProxies: values.TRUSTED_PROXIES,
+    logLevel: values.LOG_LEVEL,
+  };
+}

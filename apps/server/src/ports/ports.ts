@@ -1,0 +1,4 @@
+/** The server's interfaces to the outside. An entry point supplies the adapters. */
+export interface Ports {
+  readonly getCurrentTime: () => Date;
+}

@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+
+import { ProblemError } from '@atrium/domain/engine/problem';
+
+import type { Stop } from '#platform/module';
+import { ConfigurationError } from '#platform/settings';
+
+/** Variables that are already set take precedence. */
+export function loadEnvironmentFile(): void {
+  if (existsSync('.env')) process.loadEnvFile('.env');
+}
+
+/** Runs an entry point. A fault that the operator can mend is printed without a stack trace. */
+export async function runProgram(main: () => Promise<void>): Promise<void> {
+  try {
+    loadEnvironmentFile();
+    await main();
+  } catch (error) {
+    console.error(
+      error instanceof ConfigurationError || error instanceof ProblemError ? error.message : error,
+    );
+    process.exit(1);
+  }
+}
+
+export function stopOnSignal(stop: Stop): void {
+  let stopping: Promise<void> | undefined;
+
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => {
+      stopping ??= stop().then(() => process.exit(0));
+    });
+  }
+}

@@ -1,0 +1,9 @@
+import { createProductionPorts } from '@atrium/server/adapters/ports';
+import type { Ports } from '@atrium/server/ports/ports';
+
+/** The production adapters, with a stand-in for each outside service. Tests use the same ones. */
+export function createDevelopmentPorts(): Ports {
+  return {
+    ...createProductionPorts(),
+  };
+}
