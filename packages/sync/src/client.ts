@@ -1,0 +1,149 @@
+import type { Command } from '@atrium/domain/engine/command';
+import type { Row, RowKind } from '@atrium/domain/engine/kind';
+import { MAX_INPUT_BYTES } from '@atrium/domain/engine/limits';
+import { type Problem, ProblemError } from '@atrium/domain/engine/problem';
+import type { Registry } from '@atrium/domain/engine/registry';
+import type { Signal } from '@atrium/domain/engine/signal';
+import type { z } from 'zod';
+
+import type { ApiClient } from './api/api-client.ts';
+import { Coordinator, type CoordinatorOptions } from './coordinator.ts';
+import type { SyncStatus } from './status.ts';
+import { LiveQuery, type LiveQueryOptions } from './store/live-query.ts';
+import { createEntry } from './store/outbox.ts';
+import { tryEntry } from './store/replay.ts';
+import { type AccountIds, Replica } from './store/replica.ts';
+import type { DeviceStorage } from './store/storage.ts';
+
+export interface SyncClientOptions extends CoordinatorOptions {
+  readonly registry: Registry;
+  readonly account: AccountIds;
+  readonly storage: DeviceStorage;
+  readonly getCurrentTime: () => Date;
+}
+
+/** One signed-in account on one device or tab. No method waits for the network. */
+export class SyncClient {
+  readonly api: ApiClient;
+  readonly replica: Replica;
+  private readonly coordinator: Coordinator;
+  private lastDispatch: Promise<unknown> = Promise.resolve();
+
+  private constructor(private readonly options: SyncClientOptions) {
+    this.api = options.api;
+    this.replica = new Replica(options.registry, options.account, options.storage);
+    this.coordinator = new Coordinator(this.replica, options);
+  }
+
+  /** Resolves once the stored state is read. It connects in the background. */
+  static async open(options: SyncClientOptions): Promise<SyncClient> {
+    const client = new SyncClient(options);
+    await client.coordinator.start();
+    return client;
+  }
+
+  get status(): SyncStatus {
+    return this.coordinator.status;
+  }
+
+  /** Calls `notify` whenever the status, the state or any row may have changed. */
+  readonly subscribe = (notify: () => void): (() => void) => {
+    const unsubscribers = [
+      this.replica.events.on('change', notify),
+      this.coordinator.events.on('status', notify),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  };
+
+  createQuery<TRow extends Row>(
+    kind: RowKind<TRow>,
+    options: LiveQueryOptions<NoInfer<TRow>> = {},
+  ): LiveQuery<TRow> {
+    return new LiveQuery(this.replica, kind, options, {
+      demandPage: (demand) => this.coordinator.runOnLeader({ type: 'fetchPage', demand }),
+      onStatusChange: (listener) => this.coordinator.events.on('status', listener),
+    });
+  }
+
+  /**
+   * Shows the command's result and queues it for the server, in call order.
+   * Rejects with a `ProblemError`, and queues nothing, if the device can already tell that it would be refused.
+   */
+  dispatch<TSchema extends z.ZodType>(command: Command<TSchema>, input: z.input<TSchema>): Promise<void> {
+    const result = this.lastDispatch.then(() => this.enqueueCommand(command.name, input));
+    this.lastDispatch = result.catch(() => undefined);
+    return result;
+  }
+
+  /** Queues a failed command again, after those that are pending. */
+  retryEntry(entryId: string): void {
+    const { outbox } = this.replica.state;
+    const failedEntry = outbox[entryId];
+    if (!failedEntry?.problem) return;
+
+    const entry = createEntry(outbox, failedEntry.name, failedEntry.input, this.getTimestamp());
+    this.replica.commit({ patch: { outbox: { [entryId]: null, [entry.id]: entry } } });
+  }
+
+  discardEntry(entryId: string): void {
+    if (this.replica.state.outbox[entryId]?.problem)
+      this.replica.commit({ patch: { outbox: { [entryId]: null } } });
+  }
+
+  /** Stores JSON that stays on the device, such as a draft. `null` deletes it. */
+  setLocalValue(key: string, value: unknown): void {
+    this.replica.commit({ patch: { values: { [key]: value } } });
+  }
+
+  /** Dropped when offline. */
+  sendSignal<TPayload>(signal: Signal<TPayload>, payload: TPayload): void {
+    this.coordinator.runOnLeader({ type: 'sendSignal', name: signal.name, payload });
+  }
+
+  onSignal<TPayload>(
+    signal: Signal<TPayload>,
+    handleSignal: (payload: TPayload, senderId: string | null) => void,
+  ): () => void {
+    return this.coordinator.events.on('signal', ({ name, payload, senderId }) => {
+      if (name === signal.name) handleSignal(payload as TPayload, senderId);
+    });
+  }
+
+  /** Call it when the network changes, since a dead socket takes long to notice. */
+  reconnect(): void {
+    this.coordinator.runOnLeader({ type: 'reconnect' });
+  }
+
+  /** Sets `status.endProblem` in every tab. */
+  endSession(endProblem: Problem): void {
+    this.coordinator.broadcastStatus({ connection: 'offline', endProblem });
+  }
+
+  async close(mode: 'keep' | 'destroy'): Promise<void> {
+    this.coordinator.stop();
+    await this.replica.storage.close(mode).finally(() => this.options.tabs.close());
+  }
+
+  private async enqueueCommand(name: string, input: unknown): Promise<void> {
+    const json = JSON.stringify(input);
+    if (new TextEncoder().encode(json).length > MAX_INPUT_BYTES)
+      throw new ProblemError('too_large', 'This is too large to save.');
+
+    const { replica } = this;
+    for (;;) {
+      const entry = createEntry(replica.state.outbox, name, JSON.parse(json), this.getTimestamp());
+      const trial = tryEntry(replica.registry, replica.store, replica.viewer, entry);
+      const missingScopes = trial.scopes.filter((scope) => !replica.isLoaded(scope));
+
+      if (missingScopes.length === 0) {
+        if ('error' in trial) throw trial.error;
+        return replica.commit({ patch: { outbox: { [entry.id]: entry } } });
+      }
+      await Promise.all(missingScopes.map((scope) => replica.loadScope(scope)));
+    }
+  }
+
+  private getTimestamp(): string {
+    return this.options.getCurrentTime().toISOString();
+  }
+}

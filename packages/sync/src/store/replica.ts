@@ -1,0 +1,168 @@
+import type { Viewer } from '@atrium/domain/engine/access';
+import { getOrCreate } from '@atrium/domain/engine/collections';
+import type { RowRecord } from '@atrium/domain/engine/kind';
+import type { Registry } from '@atrium/domain/engine/registry';
+import { createNanoEvents } from 'nanoevents';
+
+import { OptimisticStore, type TouchedRows } from './optimistic-store.ts';
+import { listPendingEntries } from './outbox.ts';
+import { applyOptimistically, tryEntry } from './replay.ts';
+import {
+  applyEntries,
+  type DeviceState,
+  EMPTY_STATE,
+  getPosition,
+  listPatchEntries,
+  type Update,
+} from './state.ts';
+import { StorageQueue } from './storage-queue.ts';
+import type { DeviceStorage, RecordScope } from './storage.ts';
+
+export type AccountIds = Pick<Viewer, 'userId' | 'workspaceId'>;
+
+interface ReplicaEvents {
+  /** Rows, the state or the set of loaded scopes changed. */
+  change: (touchedRows: TouchedRows) => void;
+  scopeLoaded: (scope: RecordScope, records: readonly RowRecord[]) => void;
+  stored: (updates: readonly Update[]) => void;
+  storageError: (error: unknown) => void;
+}
+
+function getScopeKey({ kind, partition, id }: RecordScope): string {
+  return `${kind}/${partition ?? '*'}/${id ?? '*'}`;
+}
+
+/** One tab's view of the account: the stored state, the rows loaded so far, and pending commands replayed over them. */
+export class Replica {
+  readonly events = createNanoEvents<ReplicaEvents>();
+  readonly store = new OptimisticStore();
+  readonly storage: StorageQueue;
+  state: DeviceState = EMPTY_STATE;
+  /** Includes the keys that pending commands grant. */
+  viewer: Viewer;
+  private confirmedViewer: Viewer;
+  private readonly kindNames: readonly string[];
+  private readonly loadedScopeKeys = new Set<string>();
+  private readonly scopeLoads = new Map<string, Promise<void>>();
+  private readonly updateRecorders = new Set<Update[]>();
+
+  constructor(
+    readonly registry: Registry,
+    account: AccountIds,
+    storage: DeviceStorage,
+  ) {
+    this.confirmedViewer = {
+      userId: account.userId,
+      workspaceId: account.workspaceId,
+      keys: new Set(),
+      rights: {},
+    };
+    this.viewer = this.confirmedViewer;
+    this.kindNames = registry.kinds.map((kind) => kind.name);
+    this.storage = new StorageQueue(storage, registry, {
+      onStored: (updates) => this.events.emit('stored', updates),
+      onWriteError: (error) => this.events.emit('storageError', error),
+    });
+  }
+
+  /** Applies `update` at once, and stores it in the background. */
+  commit(update: Update): void {
+    this.storage.write(update);
+    this.applyStored(update);
+  }
+
+  /** Applies an update without storing it, because another tab did. */
+  applyStored(update: Update): void {
+    for (const recorder of this.updateRecorders) recorder.push(update);
+    this.rebase(applyEntries(this.state, listPatchEntries(update.patch)), [update]);
+  }
+
+  /** Reads the state from storage. If the stored rows have moved on, those in memory are dropped and load again. */
+  restore(): Promise<void> {
+    return this.readStorage(
+      (storage) => storage.readEntries(),
+      (entries, laterUpdates) => {
+        const state = applyEntries(EMPTY_STATE, [
+          ...entries,
+          ...laterUpdates.flatMap(({ patch }) => listPatchEntries(patch)),
+        ]);
+        if (getPosition(state).revision === getPosition(this.state).revision) return this.rebase(state, []);
+
+        this.loadedScopeKeys.clear();
+        this.rebase(state, [{ clearedKinds: this.kindNames, patch: {} }]);
+      },
+    );
+  }
+
+  isLoaded(scope: RecordScope): boolean {
+    return (
+      this.loadedScopeKeys.has(getScopeKey({ kind: scope.kind })) ||
+      this.loadedScopeKeys.has(getScopeKey(scope))
+    );
+  }
+
+  /** Never rejects: after a failed read, the scope counts as loaded and the failure is reported. */
+  loadScope(scope: RecordScope): Promise<void> {
+    const key = getScopeKey(scope);
+    const readRecords = (storage: DeviceStorage): Promise<RowRecord[]> =>
+      storage.readRecords(scope).catch((error: unknown) => {
+        this.events.emit('storageError', error);
+        return [];
+      });
+
+    return getOrCreate(this.scopeLoads, key, () =>
+      this.readStorage(readRecords, (records, laterUpdates) => {
+        this.scopeLoads.delete(key);
+        this.loadedScopeKeys.add(key);
+        this.rebase(this.state, [{ records, patch: {} }, ...laterUpdates]);
+        this.events.emit('scopeLoaded', scope, records);
+      }),
+    );
+  }
+
+  /** `merge` also gets the updates that were applied while the read waited, since its result may predate them. */
+  private async readStorage<TResult>(
+    read: (storage: DeviceStorage) => Promise<TResult>,
+    merge: (result: TResult, laterUpdates: readonly Update[]) => void,
+  ): Promise<void> {
+    const laterUpdates: Update[] = [];
+    this.updateRecorders.add(laterUpdates);
+
+    try {
+      merge(await this.storage.read(read), laterUpdates);
+    } finally {
+      this.updateRecorders.delete(laterUpdates);
+    }
+  }
+
+  private rebase(state: DeviceState, rowUpdates: readonly Update[]): void {
+    const { access } = state.device;
+    if (access !== this.state.device.access) {
+      this.confirmedViewer = {
+        ...this.confirmedViewer,
+        keys: new Set(access?.keys),
+        rights: access?.rights ?? {},
+      };
+    }
+    this.state = state;
+
+    this.store.rollBack();
+    for (const update of rowUpdates) this.store.applyConfirmed(update, this.kindNames);
+    this.replayOutbox();
+    this.events.emit('change', this.store.takeTouchedRows());
+  }
+
+  /** A command that no longer applies shows nothing. It is still sent, and the server decides. */
+  private replayOutbox(): void {
+    this.viewer = this.confirmedViewer;
+
+    for (const entry of listPendingEntries(this.state.outbox)) {
+      const { changes, scopes } = tryEntry(this.registry, this.store, this.viewer, entry);
+      this.viewer = applyOptimistically(this.store, this.viewer, changes);
+
+      for (const scope of scopes) {
+        if (!this.isLoaded(scope)) void this.loadScope(scope);
+      }
+    }
+  }
+}

@@ -1,0 +1,17 @@
+import { taskCommands } from '@atrium/domain/tasks/commands';
+import { taskKind } from '@atrium/domain/tasks/rows';
+
+export const cases = [
+  {
+    kind: taskKind,
+    audience: 'shared',
+    async create({ owner, reader, secret }) {
+      const id = await owner.createRow(taskCommands.create, { title: secret, assigneeId: reader.id });
+      return {
+        id,
+        edit: (person) => person.sendCommand(taskCommands.update, { id, column: 'done' }),
+        revoke: () => owner.sendCommand(taskCommands.update, { id, assigneeId: owner.id }),
+      };
+    },
+  },
+];

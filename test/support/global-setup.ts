@@ -1,0 +1,38 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { createProductionPorts } from '@atrium/server/adapters/ports';
+import { serverModules } from '@atrium/server/modules';
+import { openPlatform } from '@atrium/server/platform/open-platform';
+import { loadEnvironmentFile } from '@atrium/server/process';
+
+import { dropDatabase, ensureDatabase, findPostgresServer, listDatabaseNames } from '../../dev/postgres.ts';
+import { createTestSettings } from './settings.ts';
+
+/** Migrates one template database, which each test file then copies. */
+export default async function setUpTemplateDatabase(project) {
+  loadEnvironmentFile();
+  const serverUrl = await findPostgresServer();
+  const templateName = `atrium_test_${randomBytes(4).toString('hex')}`;
+  const scratchDirectory = await mkdtemp(join(tmpdir(), 'atrium-test-'));
+
+  async function tearDown() {
+    const names = (await listDatabaseNames(serverUrl)).filter((name) => name.startsWith(templateName));
+    for (const name of names) await dropDatabase(serverUrl, name);
+    await rm(scratchDirectory, { recursive: true, force: true });
+  }
+
+  try {
+    const settings = createTestSettings(await ensureDatabase(serverUrl, templateName), scratchDirectory);
+    const { close } = await openPlatform(settings, createProductionPorts(), serverModules);
+    await close();
+  } catch (error) {
+    await tearDown();
+    throw error;
+  }
+
+  project.provide('testRun', { serverUrl, templateName, scratchDirectory });
+  return tearDown;
+}

@@ -1,0 +1,94 @@
+import { randomBytes } from 'node:crypto';
+
+import { createId } from '@atrium/domain/engine/ids';
+import { insertRow } from '@atrium/domain/engine/writes';
+import { ORGANISATION, roleKind } from '@atrium/domain/organisation/rows';
+import { hashPassword } from '@atrium/server/platform/auth/passwords';
+import { startSession } from '@atrium/server/platform/auth/sessions';
+import { insertUser } from '@atrium/server/platform/organisation/users';
+import { createWorkspace } from '@atrium/server/platform/organisation/workspaces';
+import { ApiClient } from '@atrium/sync/api/api-client';
+
+import { PASSWORD } from './settings.ts';
+
+const passwordHash = hashPassword(PASSWORD);
+
+export function createTokenStore(initialToken) {
+  let token = initialToken;
+  return { readToken: async () => token, writeToken: async (newToken) => void (token = newToken) };
+}
+
+/** A signed-in user who acts through REST. */
+function createPerson(server, user, tokenStore) {
+  const api = new ApiClient(server.url, tokenStore);
+
+  return {
+    ...user,
+    api,
+    tokenStore,
+    sendCommand: (command, input) => api.sendCommand(command, input),
+    sendRequest: (request, input) => api.sendRequest(request, input),
+    listRows: (kind, parameters) => api.fetchAllRows(kind, parameters),
+    getRow: (kind, id) => api.fetchAuthorized(`/${kind.collection}/${id}`),
+
+    /** Runs a command that takes a new `id`, and returns that id. */
+    async createRow(command, input) {
+      const id = createId();
+      await api.sendCommand(command, { id, ...input });
+      return id;
+    },
+  };
+}
+
+/** A workspace with an administrator and the members Maya, Jonas and Priya. */
+export async function createTestWorkspace(server) {
+  const { platform } = server;
+  const domain = `${randomBytes(6).toString('hex')}.example`;
+  const credentials = { email: `admin@${domain}`, password: PASSWORD };
+  const workspaceId = await createWorkspace(platform, {
+    ...credentials,
+    domain,
+    name: 'Larkspur',
+    administratorName: 'Noor Haddad',
+  });
+  const runTransaction = (module, work) => platform.runTransaction({ workspaceId, module }, work);
+
+  async function addPerson(name, fields = {}) {
+    const newUser = {
+      id: createId(),
+      name,
+      email: `${name.split(' ')[0].toLowerCase()}@${domain}`,
+      ...fields,
+    };
+    const hash = await passwordHash;
+    await runTransaction(ORGANISATION, (transaction) => insertUser(transaction, newUser, hash));
+
+    const { user, refreshToken } = await startSession(platform, workspaceId, newUser.id);
+    return createPerson(server, user, createTokenStore(refreshToken));
+  }
+
+  /** Adds a person whose only role gives `rights`, and the write level in every other module. */
+  async function addPersonWithRights(name, rights) {
+    const role = { id: createId(), name: `Role of ${name}`, defaultLevel: 'write', rights };
+    await runTransaction(ORGANISATION, (transaction) => transaction.write([insertRow(roleKind, role)]));
+    return addPerson(name, { roleIds: [role.id] });
+  }
+
+  const administratorTokens = createTokenStore();
+  const administrator = await new ApiClient(server.url, administratorTokens).signIn({
+    ...credentials,
+    workspace: domain,
+  });
+
+  return {
+    id: workspaceId,
+    domain,
+    runTransaction,
+    addPerson,
+    addPersonWithRights,
+    administrator: createPerson(server, administrator, administratorTokens),
+    maya: await addPerson('Maya Okafor'),
+    jonas: await addPerson('Jonas Lind'),
+    priya: await addPerson('Priya Raman'),
+  };
+}
