@@ -2,6 +2,7 @@ import type { Command } from '@atrium/domain/engine/command';
 import type { Row, RowKind } from '@atrium/domain/engine/kind';
 import { MAX_INPUT_BYTES } from '@atrium/domain/engine/limits';
 import { type Problem, ProblemError } from '@atrium/domain/engine/problem';
+import { completeQuery, type RowQuery } from '@atrium/domain/engine/query';
 import type { Registry } from '@atrium/domain/engine/registry';
 import type { Signal } from '@atrium/domain/engine/signal';
 import type { z } from 'zod';
@@ -9,6 +10,7 @@ import type { z } from 'zod';
 import type { ApiClient } from './api/api-client.ts';
 import { Coordinator, type CoordinatorOptions } from './coordinator.ts';
 import type { SyncStatus } from './status.ts';
+import { getCoverageKey } from './store/coverage.ts';
 import { LiveQuery, type LiveQueryOptions } from './store/live-query.ts';
 import { createEntry } from './store/outbox.ts';
 import { tryEntry } from './store/replay.ts';
@@ -65,6 +67,18 @@ export class SyncClient {
     });
   }
 
+  /** Fetches the first page of a query in the background, unless the device already has it. */
+  prefetchPage<TRow extends Row>(
+    kind: RowKind<TRow>,
+    partialQuery: RowQuery<NoInfer<TRow>>,
+    limit: number,
+  ): void {
+    const query = completeQuery(kind, partialQuery);
+    if (this.replica.state.coverage[getCoverageKey(kind.name, query)]) return;
+
+    this.coordinator.runOnLeader({ type: 'prefetchPage', demand: { kind: kind.name, query, limit } });
+  }
+
   /**
    * Shows the command's result and queues it for the server, in call order.
    * Rejects with a `ProblemError`, and queues nothing, if the device can already tell that it would be refused.
@@ -92,6 +106,7 @@ export class SyncClient {
 
   /** Stores JSON that stays on the device, such as a draft. `null` deletes it. */
   setLocalValue(key: string, value: unknown): void {
+    if (value === (this.replica.state.values[key] ?? null)) return;
     this.replica.commit({ patch: { values: { [key]: value } } });
   }
 

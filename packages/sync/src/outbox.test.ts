@@ -5,9 +5,9 @@ import { taskKind } from '@atrium/domain/tasks/rows';
 import { serverModules } from '@atrium/server/modules';
 import { extendCommand } from '@atrium/server/platform/commands/steps';
 import { createGroup, dispatchMessage, fetchMessageBodies, getMessageBodies } from '@atrium/test/chat';
-import { waitUntil } from '@atrium/test/device';
 import { startTestServer } from '@atrium/test/server';
 import { expectRefusal } from '@atrium/test/verify-command';
+import { waitUntil } from '@atrium/test/wait';
 import { beforeEach, expect, test, vi } from 'vitest';
 
 let remainingFaultCount;

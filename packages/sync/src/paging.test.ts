@@ -1,8 +1,8 @@
 import { addMember, removeMember } from '@atrium/domain/chat/conversation-commands';
 import { messageKind } from '@atrium/domain/chat/rows';
 import { createGroup, postMessage } from '@atrium/test/chat';
-import { waitUntil } from '@atrium/test/device';
 import { startTestServer } from '@atrium/test/server';
+import { waitUntil } from '@atrium/test/wait';
 import { beforeEach, expect, test } from 'vitest';
 
 const MESSAGE_COUNT = messageKind.paging.cacheLimit + 20;

@@ -15,7 +15,7 @@ import { planTrimUpdate } from './trim-update.ts';
 
 /** What any tab can ask of the one that leads. */
 export type LeaderTask =
-  | { readonly type: 'fetchPage'; readonly demand: PageDemand }
+  | { readonly type: 'fetchPage' | 'prefetchPage'; readonly demand: PageDemand }
   | { readonly type: 'sendSignal'; readonly name: string; readonly payload: unknown }
   | { readonly type: 'reconnect' };
 
@@ -68,10 +68,17 @@ export class Leader {
   }
 
   runTask(task: LeaderTask): void {
-    if (task.type === 'fetchPage') this.pager.addDemand(task.demand);
-    else if (task.type === 'reconnect') this.connection.reconnect();
-    else if (this.sender)
-      this.connection.sendMessage({ type: 'signal', name: task.name, payload: task.payload });
+    switch (task.type) {
+      case 'fetchPage':
+        return this.pager.addDemand(task.demand);
+      case 'prefetchPage':
+        return this.pager.addPrefetch(task.demand);
+      case 'reconnect':
+        return this.connection.reconnect();
+      case 'sendSignal':
+        if (this.sender)
+          this.connection.sendMessage({ type: 'signal', name: task.name, payload: task.payload });
+    }
   }
 
   stop(): void {

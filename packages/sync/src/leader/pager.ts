@@ -19,6 +19,7 @@ const RETRY_DELAY_MS = 3000;
 /** Fetches the pages that screens ask for and, in the background, every kind that syncs whole. */
 export class Pager {
   private readonly waitingDemands = new Map<string, PageDemand>();
+  private readonly prefetchDemands = new Map<string, PageDemand>();
   private readonly sentRequests = new Map<number, SentPageRequest>();
   private readonly backgroundDemands: readonly (readonly [string, PageDemand])[];
   private sendMessage: ((message: ClientMessage) => void) | undefined;
@@ -36,6 +37,11 @@ export class Pager {
   addDemand(demand: PageDemand): void {
     const key = getDemandKey(demand);
     if (!this.isInFlight(key)) this.waitingDemands.set(key, demand);
+    this.sendRequests();
+  }
+
+  addPrefetch(demand: PageDemand): void {
+    this.prefetchDemands.set(getDemandKey(demand), demand);
     this.sendRequests();
   }
 
@@ -84,6 +90,11 @@ export class Pager {
     for (const [key, demand] of this.backgroundDemands) {
       if (this.sentRequests.size >= MAX_BACKGROUND_PAGES_IN_FLIGHT) return;
       this.sendRequest(key, demand);
+    }
+    for (const [key, demand] of this.prefetchDemands) {
+      if (this.sentRequests.size > 0) return;
+      this.prefetchDemands.delete(key);
+      if (!this.replica.state.coverage[key]) this.sendRequest(key, demand);
     }
   }
 

@@ -1,4 +1,5 @@
 import { hasLevel } from '@atrium/domain/engine/access';
+import { isUuid } from '@atrium/domain/engine/ids';
 import type { Row, RowKind } from '@atrium/domain/engine/kind';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from '@atrium/domain/engine/limits';
 import {
@@ -58,10 +59,11 @@ export class LiveQuery<TRow extends Row> {
   private readonly query: CompleteQuery;
   private readonly scope: RecordScope;
   private readonly coverageKey: string;
+  private readonly hasImpossibleId: boolean;
   private readonly minRowCount: number;
   private result: QueryResult<TRow>;
   private coverage: Coverage | undefined;
-  private wasForbidden = false;
+  private wasKnownEmpty = false;
 
   constructor(
     private readonly replica: Replica,
@@ -70,6 +72,7 @@ export class LiveQuery<TRow extends Row> {
     private readonly pageSource: PageSource,
   ) {
     this.query = completeQuery(kind, options);
+    this.hasImpossibleId = 'id' in this.query.where && !isUuid(this.query.where.id);
     this.scope = getRecordScope(kind, this.query.where);
     this.coverageKey = getCoverageKey(kind.name, getFetchedQuery(kind, this.query));
     this.minRowCount = options.minRowCount ?? Infinity;
@@ -99,8 +102,11 @@ export class LiveQuery<TRow extends Row> {
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   };
 
-  private isForbidden(): boolean {
+  /** The module cannot be read, or the query names an id that no row can have. */
+  private isKnownEmpty(): boolean {
     const { state, viewer } = this.replica;
+    if (this.hasImpossibleId) return true;
+
     return state.device.access !== undefined && !hasLevel(viewer, this.kind.module, 'read');
   }
 
@@ -109,7 +115,7 @@ export class LiveQuery<TRow extends Row> {
 
     return (
       replica.state.coverage[this.coverageKey] !== this.coverage ||
-      this.isForbidden() !== this.wasForbidden ||
+      this.isKnownEmpty() !== this.wasKnownEmpty ||
       replica.isLoaded(this.scope) !== this.result.isLoaded ||
       (touchedRows.get(kind.name) ?? []).some((row) => matchesFilter(row, this.query.where))
     );
@@ -118,7 +124,7 @@ export class LiveQuery<TRow extends Row> {
   private computeResult(): QueryResult<TRow> {
     const { replica, kind, query } = this;
     this.coverage = replica.state.coverage[this.coverageKey];
-    this.wasForbidden = this.isForbidden();
+    this.wasKnownEmpty = this.isKnownEmpty();
 
     // Rows past the covered range arrived by the feed or by other queries, so gaps lie between them.
     const boundary = kind.paging && this.coverage?.next;
@@ -130,7 +136,7 @@ export class LiveQuery<TRow extends Row> {
 
     const isFoundById = typeof query.where.id === 'string' && rows.length > 0;
     const hasMore =
-      !this.wasForbidden && !isFoundById && !kind.paging?.loadsWithParent && this.coverage?.next !== null;
+      !this.wasKnownEmpty && !isFoundById && !kind.paging?.loadsWithParent && this.coverage?.next !== null;
     const isLoaded = replica.isLoaded(this.scope);
     const hasEnoughRows = Boolean(boundary) && rows.length >= this.minRowCount;
 

@@ -1,0 +1,62 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './icon.tsx';
+import { createStyleHook } from './theme.tsx';
+import { RADIUS } from './tokens.ts';
+import { Touchable } from './touchable.tsx';
+
+/** Only the mark, for a row that is itself the checkbox. */
+export function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, isChecked && styles.checked]}>
+      {isChecked && <Icon glyph={Check} size={16} color="onSolid" />}
+    </View>
+  );
+}
+
+interface CheckboxProps {
+  label: string;
+  isChecked: boolean;
+  isDisabled?: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+export function Checkbox({ label, isChecked, isDisabled, onChange }: CheckboxProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      style={styles.target}
+      onPress={() => onChange(!isChecked)}
+    >
+      <CheckMark isChecked={isChecked} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, targetSize }) => ({
+  target: {
+    width: targetSize,
+    height: targetSize,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.row,
+  },
+  mark: {
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+    borderWidth: 1.5,
+    borderColor: colors.control,
+  },
+  checked: { backgroundColor: colors.accent, borderColor: colors.accent },
+}));

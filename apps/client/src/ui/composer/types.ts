@@ -1,0 +1,5 @@
+import type { TextInputProps } from '../text-input.tsx';
+
+export interface GrowingInputProps extends TextInputProps {
+  onSubmit: () => void;
+}

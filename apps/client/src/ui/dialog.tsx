@@ -1,0 +1,70 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './button.tsx';
+import { Header } from './header.tsx';
+import { Overlay } from './overlay.tsx';
+import { createStyleHook } from './theme.tsx';
+import { GUTTER, OVERLAY_SHADOW, RADIUS } from './tokens.ts';
+import { t } from './translations.ts';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  /** `form` pads and scrolls the content. `rows` only scrolls it. `list` gives a fixed height for content that scrolls itself. */
+  layout?: 'form' | 'rows' | 'list';
+  /** The buttons, with the main action last. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A sheet on phones and a modal on larger screens. It is open for as long as it is rendered. */
+export function Dialog({ title, onClose, layout = 'form', footer, children }: DialogProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Overlay label={title} onClose={onClose} style={[styles.layer, { paddingTop: insets.top + GUTTER }]}>
+      <View style={[styles.dialog, layout === 'list' && styles.tall, { paddingBottom: insets.bottom }]}>
+        <Header title={title} actions={<IconButton icon={X} label={t('close')} onPress={onClose} />} />
+        {layout === 'list' ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles[layout]}>
+            {children}
+          </ScrollView>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, isPhone }) => ({
+  layer: { alignItems: 'center', justifyContent: isPhone ? 'flex-end' : 'center' },
+  dialog: {
+    flexShrink: 1,
+    width: isPhone ? '100%' : 480,
+    marginBottom: isPhone ? 0 : GUTTER,
+    overflow: 'hidden',
+    borderRadius: RADIUS.dialog,
+    borderBottomStartRadius: isPhone ? 0 : RADIUS.dialog,
+    borderBottomEndRadius: isPhone ? 0 : RADIUS.dialog,
+    backgroundColor: colors.raised,
+    boxShadow: OVERLAY_SHADOW,
+  },
+  tall: { height: isPhone ? '100%' : 580 },
+  form: { gap: GUTTER, padding: GUTTER },
+  rows: { paddingVertical: 8 },
+  footer: {
+    flexDirection: isPhone ? 'column-reverse' : 'row',
+    justifyContent: 'flex-end',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+}));

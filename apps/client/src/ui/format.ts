@@ -1,0 +1,59 @@
+import { getOrCreate } from '@atrium/domain/engine/collections';
+
+import { t } from './translations.ts';
+
+const MS_PER_DAY = 86_400_000;
+const DAYS_PER_WEEK = 7;
+
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** Follows the device's locale and time zone. */
+export function formatDate(timestamp: string, options: Intl.DateTimeFormatOptions): string {
+  const format = getOrCreate(
+    dateFormats,
+    JSON.stringify(options),
+    () => new Intl.DateTimeFormat(undefined, options),
+  );
+  return format.format(new Date(timestamp));
+}
+
+export function formatTime(timestamp: string): string {
+  return formatDate(timestamp, { hour: 'numeric', minute: '2-digit' });
+}
+
+/** Counts calendar days in the device's time zone. Rounding absorbs daylight-saving shifts. */
+export function countDaysBetween(earlier: string, later: string | number = Date.now()): number {
+  return Math.round(
+    (new Date(later).setHours(0, 0, 0, 0) - new Date(earlier).setHours(0, 0, 0, 0)) / MS_PER_DAY,
+  );
+}
+
+function getYearOption(timestamp: string): 'numeric' | undefined {
+  return new Date(timestamp).getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
+}
+
+/** For list rows: the time today, the weekday within a week, and the date after that. */
+export function formatRecentTime(timestamp: string): string {
+  const ageInDays = countDaysBetween(timestamp);
+  if (ageInDays === 0) return formatTime(timestamp);
+  if (ageInDays > 0 && ageInDays < DAYS_PER_WEEK) return formatDate(timestamp, { weekday: 'short' });
+
+  return formatDate(timestamp, { day: 'numeric', month: 'short', year: getYearOption(timestamp) });
+}
+
+export function formatDay(timestamp: string): string {
+  const ageInDays = countDaysBetween(timestamp);
+  if (ageInDays === 0) return t('today');
+  if (ageInDays === 1) return t('yesterday');
+
+  return formatDate(timestamp, {
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+    year: getYearOption(timestamp),
+  });
+}
+
+export const compareText: (left: string, right: string) => number = new Intl.Collator(undefined, {
+  numeric: true,
+}).compare;

@@ -1,0 +1,1 @@
+export { FormScrollView, KeyboardAvoidingArea, KeyboardRoot } from './keyboard/views';

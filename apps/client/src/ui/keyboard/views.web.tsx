@@ -1,0 +1,9 @@
+import { Fragment } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { FormScrollComponent, KeyboardAvoidingComponent, KeyboardRootComponent } from './types.ts';
+
+// A browser resizes the page for its keyboard, as the viewport tag in index.html asks.
+export const KeyboardRoot: KeyboardRootComponent = Fragment;
+export const KeyboardAvoidingArea: KeyboardAvoidingComponent = View;
+export const FormScrollView: FormScrollComponent = ScrollView;

@@ -1,0 +1,125 @@
+import Check from 'lucide-react-native/icons/check';
+import { type ReactNode, type Ref, useState } from 'react';
+import { type LayoutRectangle, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
+
+import { Dialog } from './dialog.tsx';
+import { type Glyph, Icon } from './icon.tsx';
+import { Overlay } from './overlay.tsx';
+import { Text } from './text.tsx';
+import { createStyleHook, useTheme } from './theme.tsx';
+import { GUTTER, OVERLAY_SHADOW, RADIUS } from './tokens.ts';
+import { Touchable } from './touchable.tsx';
+
+const MIN_WIDTH = 220;
+const EDGE_GAP = 8;
+
+export interface MenuItem {
+  readonly label: string;
+  readonly icon?: Glyph;
+  /** Makes the item one of a set of choices. */
+  readonly isChecked?: boolean;
+  readonly isDestructive?: boolean;
+  readonly onSelect: () => void;
+}
+
+interface MenuTrigger {
+  readonly ref: Ref<View>;
+  readonly onPress: () => void;
+}
+
+interface MenuProps {
+  label: string;
+  items: readonly MenuItem[];
+  /** Spread the argument onto the control that opens the menu. */
+  renderTrigger: (trigger: MenuTrigger) => ReactNode;
+}
+
+function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): ReactNode {
+  const { isPhone } = useTheme();
+  const styles = useStyles();
+
+  function selectItem(): void {
+    onClose();
+    item.onSelect();
+  }
+
+  return (
+    <Touchable role="menuitem" aria-current={item.isChecked} style={styles.item} onPress={selectItem}>
+      {item.icon && (
+        <Icon glyph={item.icon} size={isPhone ? 20 : 16} color={item.isDestructive ? 'danger' : 'text2'} />
+      )}
+      <Text color={item.isDestructive ? 'danger' : 'text'} numberOfLines={1} style={styles.label}>
+        {item.label}
+      </Text>
+      {item.isChecked && <Icon glyph={Check} size={16} color="accent" />}
+    </Touchable>
+  );
+}
+
+/** Opens towards the larger half of the window, and stays inside it. */
+function getPopoverPosition(anchor: LayoutRectangle, viewport: { width: number; height: number }): ViewStyle {
+  const width = Math.max(MIN_WIDTH, anchor.width);
+  const left = Math.min(anchor.x, viewport.width - width - EDGE_GAP);
+  const top = anchor.y + anchor.height + 4;
+
+  return anchor.y < viewport.height / 2
+    ? { width, left, top, maxHeight: viewport.height - top - EDGE_GAP }
+    : { width, left, bottom: viewport.height - anchor.y + 4, maxHeight: anchor.y - 2 * EDGE_GAP };
+}
+
+/** A sheet on phones, and a popover at its trigger on larger screens. */
+export function Menu({ label, items, renderTrigger }: MenuProps): ReactNode {
+  const { isPhone } = useTheme();
+  const styles = useStyles();
+  const viewport = useWindowDimensions();
+  const [trigger, setTrigger] = useState<View | null>(null);
+  const [placement, setPlacement] = useState<LayoutRectangle | 'sheet'>();
+  const closeMenu = (): void => setPlacement(undefined);
+
+  function openMenu(): void {
+    if (isPhone) setPlacement('sheet');
+    else trigger?.measureInWindow((x, y, width, height) => setPlacement({ x, y, width, height }));
+  }
+
+  const rows =
+    placement && items.map((item, index) => <MenuRow key={index} item={item} onClose={closeMenu} />);
+
+  return (
+    <>
+      {renderTrigger({ ref: setTrigger, onPress: openMenu })}
+      {placement === 'sheet' && (
+        <Dialog title={label} layout="rows" onClose={closeMenu}>
+          <View role="menu">{rows}</View>
+        </Dialog>
+      )}
+      {typeof placement === 'object' && (
+        <Overlay label={label} hasScrim={false} onClose={closeMenu}>
+          <ScrollView role="menu" style={[styles.popover, getPopoverPosition(placement, viewport)]}>
+            {rows}
+          </ScrollView>
+        </Overlay>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, isPhone, targetSize }) => ({
+  popover: {
+    position: 'absolute',
+    padding: 4,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.raised,
+    boxShadow: OVERLAY_SHADOW,
+  },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: isPhone ? 12 : 8,
+    minHeight: isPhone ? 48 : targetSize,
+    paddingHorizontal: isPhone ? GUTTER : 8,
+    borderRadius: isPhone ? 0 : RADIUS.row,
+  },
+  label: { flex: 1 },
+}));

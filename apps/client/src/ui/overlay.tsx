@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, type ViewProps } from 'react-native';
+
+import { KeyboardAvoidingArea } from './keyboard.ts';
+import { useTheme } from './theme.tsx';
+
+interface OverlayProps extends Pick<ViewProps, 'style' | 'children'> {
+  label: string;
+  hasScrim?: boolean;
+  /** Called for Escape, Android's back button and a press outside. */
+  onClose: () => void;
+}
+
+/** A layer over the whole window that holds the keyboard focus. */
+export function Overlay({ label, hasScrim = true, onClose, style, children }: OverlayProps): ReactNode {
+  const { colors } = useTheme();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingArea style={[styles.layer, style]}>
+        {children}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={[StyleSheet.absoluteFill, styles.backdrop, hasScrim && { backgroundColor: colors.scrim }]}
+          onPress={onClose}
+        />
+      </KeyboardAvoidingArea>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+  // It comes after the content, so that the focus enters the content first.
+  backdrop: { zIndex: -1, cursor: 'auto' },
+});

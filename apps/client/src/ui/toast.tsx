@@ -1,0 +1,81 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { Button } from './button.tsx';
+import { Row } from './stack.tsx';
+import { Text } from './text.tsx';
+import { createStyleHook } from './theme.tsx';
+import { GUTTER, OVERLAY_SHADOW, RADIUS } from './tokens.ts';
+
+const VISIBLE_MS = 7000;
+
+/** Clears the header. At the bottom, the keyboard would cover it. */
+const TOP_OFFSET = 60;
+
+interface Toast {
+  readonly message: string;
+  readonly action?: { readonly label: string; readonly onPress: () => void };
+}
+
+const useToastStore = create<{ toast?: Toast }>(() => ({}));
+
+/** Shows a short notice, in place of any earlier one. */
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: undefined });
+}
+
+export function ToastHost(): ReactNode {
+  const toast = useToastStore((state) => state.toast);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    const timer = toast && setTimeout(hideToast, VISIBLE_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function runAction(): void {
+    hideToast();
+    toast?.action?.onPress();
+  }
+
+  return (
+    <View role="status" style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
+      {toast && (
+        <Row gap={8} style={styles.toast}>
+          <Text variant="label" style={styles.message}>
+            {toast.message}
+          </Text>
+          {toast.action && <Button variant="link" label={toast.action.label} onPress={runAction} />}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  host: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: 480,
+    paddingHorizontal: 8,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.raised,
+    boxShadow: OVERLAY_SHADOW,
+  },
+  message: { flexShrink: 1, paddingHorizontal: 8, paddingVertical: 12 },
+}));

@@ -1,0 +1,38 @@
+import { createInstance } from 'i18next';
+
+const LANGUAGE = 'en';
+
+/** Numbers inside sentences follow it, whatever the language of the text. */
+const DEVICE_LOCALE = new Intl.NumberFormat().resolvedOptions().locale;
+
+/** Sentences from the server and from validation are their own keys in this namespace. */
+const MESSAGE_NAMESPACE = 'messages';
+
+const i18n = createInstance();
+// React renders strings as text, so escaping here would show as entities.
+void i18n.init({ lng: LANGUAGE, resources: {}, initAsync: false, interpolation: { escapeValue: false } });
+
+type WithoutPluralSuffix<TKey> = TKey extends `${infer TBase}_${'one' | 'other'}` ? TBase : TKey;
+
+export type Translate<TKey extends string> = (key: TKey, values?: Record<string, string | number>) => string;
+
+/** Registers a namespace's English text, and returns its typed `t` function. */
+export function defineTranslations<TKey extends string>(
+  namespace: string,
+  english: Record<TKey, string>,
+): Translate<WithoutPluralSuffix<TKey>> {
+  i18n.addResourceBundle(LANGUAGE, namespace, english);
+  return (key, values) =>
+    i18n.t(key as string, {
+      ns: namespace,
+      count: values?.count as number | undefined,
+      replace: { ...values, locale: DEVICE_LOCALE },
+    });
+}
+
+export function translateMessage(message: string): string {
+  return (
+    (i18n.getResource(LANGUAGE, MESSAGE_NAMESPACE, message, { keySeparator: false }) as string | undefined) ??
+    message
+  );
+}
