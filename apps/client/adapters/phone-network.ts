@@ -1,0 +1,18 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+/** Reports a switch of network, and a return from the background, where the system may have cut the socket. */
+export function watchPhoneNetwork(listener: () => void): void {
+  let previousNetwork: string | undefined;
+  NetInfo.addEventListener(({ type, isConnected }) => {
+    const network = `${type} ${isConnected}`;
+    if (previousNetwork !== undefined && network !== previousNetwork) listener();
+    previousNetwork = network;
+  });
+
+  let previousAppState = AppState.currentState;
+  AppState.addEventListener('change', (appState) => {
+    if (previousAppState === 'background' && appState === 'active') listener();
+    previousAppState = appState;
+  });
+}

@@ -1,0 +1,29 @@
+import './hermes-globals.ts';
+import { singleTabGroup } from '@atrium/sync/tabs';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { Storage } from 'expo-sqlite/kv-store';
+
+import type { Ports } from '#ports/ports.ts';
+
+import { watchPhoneNetwork } from './phone-network.ts';
+import { secureTokenStore } from './secure-token-store.ts';
+import { createSqliteStorage } from './sqlite-storage.ts';
+import { openWebSocket } from './web-socket.ts';
+
+export function createProductionPorts(): Ports {
+  return {
+    defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL as string | undefined,
+    canChooseServer: true,
+    credentials: secureTokenStore,
+    preferences: {
+      getItem: (key) => Storage.getItemSync(key),
+      setItem: (key, value) => Storage.setItemSync(key, value),
+      removeItem: (key) => void Storage.removeItemSync(key),
+    },
+    openStorage: async (name) =>
+      createSqliteStorage(await openDatabaseAsync(name), () => deleteDatabaseAsync(name)),
+    openTabGroup: () => singleTabGroup,
+    openSocket: openWebSocket,
+    onNetworkChange: watchPhoneNetwork,
+  };
+}

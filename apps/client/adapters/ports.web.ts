@@ -1,0 +1,24 @@
+import type { Ports } from '#ports/ports.ts';
+
+import { openBrowserTabGroup } from './browser-tabs.ts';
+import { openIndexedDbStorage } from './indexeddb-storage.ts';
+import { registerServiceWorker } from './service-worker.ts';
+import { openWebSocket } from './web-socket.ts';
+
+export function createProductionPorts(): Ports {
+  registerServiceWorker();
+
+  return {
+    defaultServerUrl: location.origin,
+    canChooseServer: false,
+    credentials: 'app',
+    preferences: localStorage,
+    openStorage: openIndexedDbStorage,
+    openTabGroup: openBrowserTabGroup,
+    openSocket: openWebSocket,
+    onNetworkChange(listener) {
+      addEventListener('online', listener);
+      addEventListener('offline', listener);
+    },
+  };
+}

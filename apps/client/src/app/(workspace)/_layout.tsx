@@ -1,0 +1,1 @@
+export { WorkspaceLayout as default } from '#platform/shell/workspace-layout.tsx';

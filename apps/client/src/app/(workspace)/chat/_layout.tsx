@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { ConversationListScreen } from '#features/chat/conversation-list-screen.tsx';
+import { ModuleLayout } from '#platform/shell/module-layout.tsx';
+
+export default function ChatLayout(): ReactNode {
+  return <ModuleLayout module="chat" sidebar={<ConversationListScreen />} />;
+}

@@ -1,0 +1,7 @@
+import { chatFeature } from '#features/chat/manifest.ts';
+import { settingsFeature } from '#features/settings/manifest.ts';
+import { tasksFeature } from '#features/tasks/manifest.ts';
+import type { Feature } from '#platform/feature.ts';
+
+/** In the order of the navigation. */
+export const features: readonly Feature[] = [chatFeature, tasksFeature, settingsFeature];

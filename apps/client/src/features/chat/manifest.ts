@@ -1,0 +1,38 @@
+import { chatDomain } from '@atrium/domain/chat/module';
+import { conversationKind, messageKind } from '@atrium/domain/chat/rows';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Users from 'lucide-react-native/icons/users';
+
+import { defineLink, type Feature } from '#platform/feature.ts';
+
+import { prefetchRecentMessages } from './prefetch-messages.ts';
+import { t } from './translations.ts';
+import { UnreadBadge } from './unread-badge.tsx';
+
+export const chatFeature: Feature = {
+  module: chatDomain.name,
+  domain: chatDomain,
+  destination: {
+    label: t('chat'),
+    icon: MessageCircle,
+    href: '/chat',
+    placement: 'tab',
+    Badge: UnreadBadge,
+    isFullScreen: (pathname) => pathname !== '/chat',
+  },
+  start: prefetchRecentMessages,
+  links: [
+    defineLink({
+      kind: conversationKind,
+      label: t('conversations'),
+      icon: Users,
+      getHref: ({ id }) => `/chat/${id}`,
+    }),
+    defineLink({
+      kind: messageKind,
+      label: t('messages'),
+      icon: MessageCircle,
+      getHref: ({ conversationId }) => `/chat/${conversationId}`,
+    }),
+  ],
+};

@@ -1,0 +1,16 @@
+import { conversationKind, messageKind } from '@atrium/domain/chat/rows';
+import { DEFAULT_PAGE_SIZE } from '@atrium/domain/engine/limits';
+import type { SyncClient } from '@atrium/sync/client';
+
+const RECENT_CONVERSATION_COUNT = 20;
+
+/** Fetches the last page of the most recent conversations, so that they open at once and can be read offline. */
+export function prefetchRecentMessages(client: SyncClient): () => void {
+  const conversations = client.createQuery(conversationKind, { orderBy: 'lastMessageAt', direction: 'desc' });
+
+  return conversations.subscribe(() => {
+    for (const { id } of conversations.getResult().rows.slice(0, RECENT_CONVERSATION_COUNT)) {
+      client.prefetchPage(messageKind, { where: { conversationId: id } }, DEFAULT_PAGE_SIZE);
+    }
+  });
+}

@@ -1,0 +1,21 @@
+import { tasksDomain } from '@atrium/domain/tasks/module';
+import { taskKind } from '@atrium/domain/tasks/rows';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+
+import { defineLink, type Feature } from '#platform/feature.ts';
+
+import { t } from './translations.ts';
+
+export const tasksFeature: Feature = {
+  module: tasksDomain.name,
+  domain: tasksDomain,
+  destination: { label: t('tasks'), icon: SquareCheck, href: '/tasks', placement: 'more' },
+  links: [
+    defineLink({
+      kind: taskKind,
+      label: t('tasks'),
+      icon: SquareCheck,
+      getHref: (task) => `/tasks/${task.id}`,
+    }),
+  ],
+};

@@ -1,0 +1,31 @@
+import type { Row, RowKind } from '@atrium/domain/engine/kind';
+import type { LiveQueryOptions, QueryResult } from '@atrium/sync/store/live-query';
+import { useMemo, useSyncExternalStore } from 'react';
+
+import { useClient } from './client.ts';
+
+export type LoadState = Pick<QueryResult<Row>, 'isLoaded' | 'isComplete'>;
+
+/** The one way for screens to read rows. It answers at once, and renders again as rows load or change. */
+export function useRows<TRow extends Row>(
+  kind: RowKind<TRow>,
+  options: LiveQueryOptions<NoInfer<TRow>> = {},
+): QueryResult<TRow> {
+  const client = useClient();
+  // Comparing the options by value lets callers write them inline.
+  const optionsJson = JSON.stringify(options);
+  const query = useMemo(
+    () => client.createQuery(kind, JSON.parse(optionsJson) as LiveQueryOptions<TRow>),
+    [client, kind, optionsJson],
+  );
+
+  return useSyncExternalStore(query.subscribe, query.getResult);
+}
+
+export function useRow<TRow extends Row>(
+  kind: RowKind<TRow>,
+  id: string | null | undefined,
+): LoadState & { row: TRow | undefined } {
+  const { rows, isLoaded, isComplete } = useRows<Row>(kind, { where: { id: id ?? null } });
+  return { row: rows[0] as TRow | undefined, isLoaded, isComplete };
+}

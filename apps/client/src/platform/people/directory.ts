@@ -1,0 +1,34 @@
+import { type User, userKind, type Workspace, workspaceKind } from '@atrium/domain/organisation/rows';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useClientState } from '../data/client.ts';
+import { useRow, useRows } from '../data/rows.ts';
+import { t } from '../translations.ts';
+
+export function useWorkspace(): Workspace | undefined {
+  return useRows(workspaceKind).rows[0];
+}
+
+export function useUser(userId: string | null | undefined): User | undefined {
+  return useRow(userKind, userId).row;
+}
+
+/** The shell keeps the directory loaded, so names are there on the first render. */
+export function useUserNames(userIds: readonly string[]): string[] {
+  return useClientState(
+    useShallow(({ replica }) =>
+      userIds.map(
+        (id) =>
+          (replica.store.findRecord(userKind.name, id)?.row as User | undefined)?.name ?? t('unknownPerson'),
+      ),
+    ),
+  );
+}
+
+export function useUserName(userId: string): string {
+  return useUserNames([userId]).join();
+}
+
+export function getFirstName(name: string): string {
+  return name.split(' ')[0] ?? name;
+}

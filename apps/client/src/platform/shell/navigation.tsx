@@ -1,0 +1,131 @@
+import { router, usePathname } from 'expo-router';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Icon } from '#ui/icon.tsx';
+import { Column, Row } from '#ui/stack.tsx';
+import { Text } from '#ui/text.tsx';
+import { createStyleHook } from '#ui/theme.tsx';
+import { PANE_WIDTH, RADIUS } from '#ui/tokens.ts';
+import { Touchable } from '#ui/touchable.tsx';
+
+import { useDestinations } from '../data/viewer.ts';
+import type { Destination } from '../feature.ts';
+import { t } from '../translations.ts';
+
+const MORE: Destination = { label: t('more'), icon: LayoutGrid, href: '/more', placement: 'tab' };
+
+function isWithin(pathname: string, { href }: Destination): boolean {
+  return pathname === href || pathname.startsWith(`${href}/`);
+}
+
+/** Leads to where the person left the module. Pressed again, it leads to the module's first screen. */
+function NavigationItem({
+  destination,
+  isSelected,
+}: {
+  destination: Destination;
+  isSelected: boolean;
+}): ReactNode {
+  const { label, icon, href, Badge } = destination;
+  const styles = useStyles();
+  const pathname = usePathname();
+  const lastPathname = useRef(href);
+  const isCurrent = isWithin(pathname, destination);
+
+  useEffect(() => {
+    if (isCurrent) lastPathname.current = pathname;
+  }, [isCurrent, pathname]);
+
+  function openDestination(): void {
+    if (!isCurrent) router.navigate(lastPathname.current);
+    else if (pathname !== href) router.dismissTo(href);
+  }
+
+  return (
+    <Touchable
+      role="link"
+      aria-current={isSelected && 'page'}
+      style={[styles.item, isSelected && styles.selected]}
+      activeStyle={isSelected ? styles.selected : undefined}
+      onPress={openDestination}
+    >
+      <Icon glyph={icon} size={20} color={isSelected ? 'accent' : 'text2'} />
+      <Text
+        variant="micro"
+        weight={isSelected ? 600 : 500}
+        color={isSelected ? 'accent' : 'text3'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </Text>
+      <View style={styles.badge}>{Badge && <Badge />}</View>
+    </Touchable>
+  );
+}
+
+export function TabBar(): ReactNode {
+  const styles = useStyles();
+  const pathname = usePathname();
+  const destinations = useDestinations();
+  const current = destinations.find((destination) => isWithin(pathname, destination));
+  if (current?.isFullScreen?.(pathname)) return null;
+
+  const tabs = [...destinations.filter((destination) => destination.placement === 'tab'), MORE];
+  const selectedTab = current?.placement === 'tab' ? current : MORE;
+
+  return (
+    <Row role="navigation" aria-label={t('navigation')} align="stretch" style={styles.tabBar}>
+      {tabs.map((tab) => (
+        <NavigationItem key={tab.href} destination={tab} isSelected={tab === selectedTab} />
+      ))}
+    </Row>
+  );
+}
+
+export function Rail(): ReactNode {
+  const styles = useStyles();
+  const pathname = usePathname();
+  const destinations = useDestinations();
+
+  const renderItem = (destination: Destination): ReactNode => (
+    <NavigationItem
+      key={destination.href}
+      destination={destination}
+      isSelected={isWithin(pathname, destination)}
+    />
+  );
+
+  return (
+    <Column role="navigation" aria-label={t('navigation')} style={styles.rail}>
+      <ScrollView showsVerticalScrollIndicator={false}>
+        {destinations.filter((destination) => destination.placement !== 'footer').map(renderItem)}
+      </ScrollView>
+      {destinations.filter((destination) => destination.placement === 'footer').map(renderItem)}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, isPhone }) => ({
+  tabBar: { minHeight: 56, borderTopWidth: 1, borderColor: colors.line },
+  rail: {
+    width: PANE_WIDTH.rail,
+    paddingHorizontal: 4,
+    paddingVertical: 8,
+    borderEndWidth: 1,
+    borderColor: colors.line,
+  },
+  item: {
+    flex: isPhone ? 1 : undefined,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    minHeight: 52,
+    marginBottom: isPhone ? 0 : 2,
+    borderRadius: RADIUS.row,
+  },
+  selected: { backgroundColor: isPhone ? 'transparent' : colors.accentSoft },
+  badge: { position: 'absolute', top: 3, start: '50%', marginStart: 7 },
+}));

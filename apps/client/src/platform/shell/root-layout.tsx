@@ -1,0 +1,68 @@
+import { useFonts } from 'expo-font';
+import {
+  DarkTheme,
+  DefaultTheme,
+  type ErrorBoundaryProps,
+  ThemeProvider as NavigationThemeProvider,
+  Slot,
+} from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useMemo } from 'react';
+import { Platform, useColorScheme, View } from 'react-native';
+
+import { Button } from '#ui/button.tsx';
+import { EmptyState } from '#ui/empty-state.tsx';
+import { FONT_FILES } from '#ui/fonts.ts';
+import { KeyboardRoot } from '#ui/keyboard.ts';
+import { ThemeProvider } from '#ui/theme.tsx';
+import { ToastHost } from '#ui/toast.tsx';
+import { COLORS } from '#ui/tokens.ts';
+
+import { t } from '../translations.ts';
+
+function ThemedRoot({ children }: { children: ReactNode }): ReactNode {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { surface } = COLORS[scheme];
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: surface } };
+  }, [scheme, surface]);
+
+  return (
+    <ThemeProvider scheme={scheme}>
+      <NavigationThemeProvider value={navigationTheme}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <View style={{ flex: 1, backgroundColor: surface }}>{children}</View>
+      </NavigationThemeProvider>
+    </ThemeProvider>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  // A browser swaps the font in when it arrives. A phone would keep the fallback's text layout.
+  if (!areFontsLoaded && !fontError && Platform.OS !== 'web') return null;
+
+  return (
+    <KeyboardRoot>
+      <ThemedRoot>
+        <Slot />
+        <ToastHost />
+      </ThemedRoot>
+    </KeyboardRoot>
+  );
+}
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <ThemedRoot>
+      <EmptyState
+        icon={TriangleAlert}
+        title={t('crashTitle')}
+        message={t('crashMessage')}
+        action={<Button variant="primary" label={t('tryAgain')} onPress={() => void retry()} />}
+      />
+    </ThemedRoot>
+  );
+}

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '#ui/button.tsx';
+import { Header, type HeaderProps } from '#ui/header.tsx';
+import { Column } from '#ui/stack.tsx';
+import { createStyleHook, useTheme } from '#ui/theme.tsx';
+import { OVERLAY_SHADOW, PANE_WIDTH } from '#ui/tokens.ts';
+
+import { Slot } from '../slot.tsx';
+import { t } from '../translations.ts';
+import { StatusBanners } from './status-banners.tsx';
+
+/** Leaves the current screen for its parent, also when the screen was opened by a link and has no history. */
+export function returnTo(href: string): void {
+  if (href === '/more') router.navigate(href);
+  else router.dismissTo(href);
+}
+
+interface ScreenProps extends Omit<HeaderProps, 'onBack'> {
+  /** Where Back leads on phones. */
+  parentHref?: string;
+  /** Docks beside the main view on desktops and floats over it on tablets, with a Close button. */
+  isDetailPane?: boolean;
+  children: ReactNode;
+}
+
+/** A header and its content: a whole screen on phones, and one pane on larger screens. */
+export function Screen({
+  parentHref,
+  isDetailPane,
+  actions,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const { isPhone, layout } = useTheme();
+  const styles = useStyles();
+  const leaveScreen = parentHref === undefined ? undefined : (): void => returnTo(parentHref);
+
+  return (
+    <Column
+      isFlexible={isPhone || !isDetailPane}
+      style={isDetailPane && !isPhone && [styles.detail, layout === 'tablet' && styles.floating]}
+    >
+      <Header
+        {...headerProps}
+        onBack={isPhone ? leaveScreen : undefined}
+        actions={
+          <>
+            {isPhone && !isDetailPane && <Slot name="header.actions" />}
+            {actions}
+            {!isPhone && isDetailPane && <IconButton icon={X} label={t('close')} onPress={leaveScreen} />}
+          </>
+        }
+      />
+      {isPhone && <StatusBanners />}
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  detail: {
+    width: PANE_WIDTH.detail,
+    borderStartWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  floating: { position: 'absolute', top: 0, bottom: 0, end: 0, boxShadow: OVERLAY_SHADOW },
+}));

@@ -1,0 +1,53 @@
+import { translateMessage } from '@atrium/domain/engine/i18n';
+import { listFailedEntries } from '@atrium/sync/store/outbox';
+import type { OutboxEntry } from '@atrium/sync/store/state';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactNode, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Banner } from '#ui/banner.tsx';
+import { Button } from '#ui/button.tsx';
+
+import { useClientState } from '../data/client.ts';
+import { t } from '../translations.ts';
+import { FailedChangesDialog } from './failed-changes-dialog.tsx';
+
+function FailedChangesBanner({ entries }: { entries: readonly OutboxEntry[] }): ReactNode {
+  const [isReviewing, setIsReviewing] = useState(false);
+
+  return (
+    <>
+      <Banner
+        tone="danger"
+        icon={CircleAlert}
+        title={t('failedChanges', { count: entries.length })}
+        action={<Button variant="link" label={t('review')} onPress={() => setIsReviewing(true)} />}
+      />
+      {isReviewing && <FailedChangesDialog entries={entries} onClose={() => setIsReviewing(false)} />}
+    </>
+  );
+}
+
+export function StatusBanners(): ReactNode {
+  const { connection, endProblem, hasStorageFailed } = useClientState((client) => client.status);
+  const failedEntries = useClientState(useShallow(({ replica }) => listFailedEntries(replica.state.outbox)));
+
+  return (
+    <>
+      {endProblem && <Banner tone="danger" icon={CircleAlert} title={translateMessage(endProblem.detail)} />}
+      {connection === 'offline' && !endProblem && (
+        <Banner tone="warning" icon={WifiOff} title={t('offlineTitle')} message={t('offlineMessage')} />
+      )}
+      {hasStorageFailed && (
+        <Banner
+          tone="danger"
+          icon={CircleAlert}
+          title={t('storageFailedTitle')}
+          message={t('storageFailedMessage')}
+        />
+      )}
+      {failedEntries.length > 0 && <FailedChangesBanner entries={failedEntries} />}
+    </>
+  );
+}

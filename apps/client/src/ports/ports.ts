@@ -1,0 +1,26 @@
+import type { Credentials } from '@atrium/sync/api/api-client';
+import type { SocketFactory } from '@atrium/sync/leader/connection';
+import type { DeviceStorage } from '@atrium/sync/store/storage';
+import type { TabGroup } from '@atrium/sync/tabs';
+
+/** Small values that belong to the device and not to an account. Reads are synchronous, for the first frame. */
+export interface Preferences {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+  removeItem(key: string): void;
+}
+
+/** The app's interfaces to the device. An entry point supplies the adapters. */
+export interface Ports {
+  /** The page's origin in a browser. On a phone, the server named in the build, if any. */
+  readonly defaultServerUrl: string | undefined;
+  /** A browser talks only to the server that it came from. */
+  readonly canChooseServer: boolean;
+  readonly credentials: Credentials;
+  readonly preferences: Preferences;
+  readonly openStorage: (name: string) => Promise<DeviceStorage>;
+  readonly openTabGroup: (name: string) => TabGroup;
+  readonly openSocket: SocketFactory;
+  /** Reports moments at which an open socket may be dead, or a new one may succeed. */
+  readonly onNetworkChange: (listener: () => void) => void;
+}

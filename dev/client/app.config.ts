@@ -1,0 +1,3 @@
+import production from '../../apps/client/app.json';
+
+export default production.expo;
