@@ -1,0 +1,74 @@
+import { createTheme, type CSSVariablesResolver } from '@mantine/core';
+
+import { t } from './translations.ts';
+
+/** The app's tokens, as Mantine's ten-shade scales. */
+export const theme = createTheme({
+  fontFamily: '"Inter Variable", system-ui, sans-serif',
+  headings: { fontWeight: '600' },
+  defaultRadius: 'md',
+  cursorType: 'pointer',
+  respectReducedMotion: true,
+  primaryColor: 'blue',
+  primaryShade: 6,
+  black: '#17191E',
+  colors: {
+    blue: [
+      '#F3F6FE',
+      '#E8EDFC',
+      '#C5D3FB',
+      '#ABC0FF',
+      '#92ADFF',
+      '#4B70E0',
+      '#2650CF',
+      '#2146B6',
+      '#1C3C9C',
+      '#202B4A',
+    ],
+    red: [
+      '#FEF5F5',
+      '#FCECEB',
+      '#F8CBC7',
+      '#FFADA6',
+      '#FF8A80',
+      '#D23434',
+      '#B92929',
+      '#A32323',
+      '#8A1D1D',
+      '#3A1F1F',
+    ],
+    dark: [
+      '#ECEDF0',
+      '#B8BDC7',
+      '#999FAB',
+      '#737A87',
+      '#2D3138',
+      '#262930',
+      '#1F2227',
+      '#17191D',
+      '#121417',
+      '#10131A',
+    ],
+  },
+  components: {
+    Modal: {
+      defaultProps: { centered: true, radius: 'lg', closeButtonProps: { 'aria-label': t('close') } },
+      styles: { title: { fontWeight: 600 } },
+    },
+    Badge: { defaultProps: { variant: 'light', radius: 'sm', tt: 'none', fw: 500 } },
+  },
+});
+
+export const resolveCssVariables: CSSVariablesResolver = () => ({
+  variables: {},
+  light: {
+    '--mantine-color-dimmed': '#616672',
+    '--mantine-color-placeholder': '#616672',
+    '--atrium-panel': '#F7F7F8',
+  },
+  dark: {
+    '--mantine-color-error': '#FF8A80',
+    '--mantine-color-placeholder': '#999FAB',
+    '--atrium-panel': '#121417',
+  },
+});
