@@ -32,3 +32,10 @@ export function stopOnSignal(stop: Stop): void {
     });
   }
 }
+
+export function explainListenError(error: unknown, port: number): unknown {
+  if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') return error;
+  return new ConfigurationError(
+    `Port ${port} is in use. Stop the program that uses it, or set another: PORT=${port + 1}`,
+  );
+}

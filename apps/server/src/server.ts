@@ -4,10 +4,11 @@ import { startWorker } from '#platform/jobs/worker';
 import type { ServerModule, Stop } from '#platform/module';
 import { openPlatform } from '#platform/open-platform';
 import type { Platform } from '#platform/platform';
-import { ConfigurationError, type Settings } from '#platform/settings';
+import type { Settings } from '#platform/settings';
 import type { Ports } from '#ports/ports';
 
 import { serverModules } from './modules.ts';
+import { explainListenError } from './process.ts';
 
 export interface ServerOptions {
   readonly settings: Settings;
@@ -22,13 +23,6 @@ export interface Server {
   readonly url: string;
   readonly platform: Platform;
   readonly close: Stop;
-}
-
-function explainListenError(error: unknown, port: number): unknown {
-  if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') return error;
-  return new ConfigurationError(
-    `Port ${port} is in use. Stop the program that uses it, or set another: PORT=${port + 1}`,
-  );
 }
 
 /** Migrates the database, then listens and runs jobs until `close`. */

@@ -1,5 +1,6 @@
 import { taskCommands } from '@atrium/domain/tasks/commands';
-import { createTestDatabase, startTestServer } from '@atrium/test/server';
+import { createTestDatabase } from '@atrium/test/open-server';
+import { startTestServer } from '@atrium/test/server';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 

@@ -1,7 +1,6 @@
 import type { Generated } from 'kysely';
 
 /** Each folder that owns a table adds its type here through `declare module`. */
-// oxlint-disable-next-line typescript/no-empty-object-type
 export interface Tables {}
 
 /** Row-level security fills in and filters by this column. */

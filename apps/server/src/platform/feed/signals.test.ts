@@ -3,8 +3,8 @@ import { getConversationKey } from '@atrium/domain/chat/rows';
 import { getUserKey } from '@atrium/domain/engine/access';
 import { defineSignal } from '@atrium/domain/engine/signal';
 import { createGroup } from '@atrium/test/chat';
-import { waitUntil } from '@atrium/test/device';
 import { startTestServer } from '@atrium/test/server';
+import { waitUntil } from '@atrium/test/wait';
 import { beforeEach, expect, test } from 'vitest';
 import { z } from 'zod';
 

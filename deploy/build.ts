@@ -1,0 +1,56 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+
+import { execa } from 'execa';
+import { generateSW } from 'workbox-build';
+
+const APP_DIRECTORY = 'apps/client/dist';
+const CONSOLE_DIRECTORY = 'apps/console/dist';
+const COMPRESSIBLE_FILE = /\.(js|css|html|svg|ttf|json)$/;
+
+const runTool = execa({
+  preferLocal: true,
+  stdio: 'inherit',
+  env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+});
+
+/** Caches the whole app on first use, so that every screen opens offline. */
+async function addServiceWorker(): Promise<void> {
+  const indexPath = join(APP_DIRECTORY, 'index.html');
+  const html = await readFile(indexPath, 'utf8');
+  await writeFile(indexPath, html.replace('</head>', '<link rel="serviceworker" href="/sw.js" /></head>'));
+
+  const { warnings } = await generateSW({
+    globDirectory: APP_DIRECTORY,
+    globPatterns: ['**/*'],
+    globIgnores: ['metadata.json'],
+    swDest: join(APP_DIRECTORY, 'sw.js'),
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(api|admin|healthz)\b/],
+    dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+async function compressFiles(directory: string): Promise<void> {
+  const names = (await readdir(directory, { recursive: true })).filter((name) =>
+    COMPRESSIBLE_FILE.test(name),
+  );
+
+  for (const name of names) {
+    const path = join(directory, name);
+    await writeFile(`${path}.gz`, await promisify(gzip)(await readFile(path), { level: 9 }));
+  }
+}
+
+await runTool({ cwd: 'apps/client' })`expo export --platform web`;
+await runTool({ cwd: 'apps/console' })`vite build --logLevel error`;
+await addServiceWorker();
+await compressFiles(APP_DIRECTORY);
+await compressFiles(CONSOLE_DIRECTORY);

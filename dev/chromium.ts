@@ -1,0 +1,24 @@
+import { existsSync } from 'node:fs';
+
+import { ConfigurationError } from '@atrium/server/platform/settings';
+import which from 'which';
+
+const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const INSTALL_PATHS = [
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  String.raw`C:\Program Files\Google\Chrome\Application\chrome.exe`,
+];
+
+export function findChromium(): string {
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : [...COMMAND_NAMES.flatMap((name) => which.sync(name, { nothrow: true }) ?? []), ...INSTALL_PATHS];
+
+  const path = candidates.find((candidate) => existsSync(candidate));
+  if (!path)
+    throw new ConfigurationError(
+      'Cannot find Chromium or Chrome. Install one, or set CHROMIUM_PATH to its executable.',
+    );
+  return path;
+}

@@ -1,0 +1,38 @@
+import { createId } from '@atrium/domain/engine/ids';
+import { ORGANISATION } from '@atrium/domain/organisation/rows';
+import { hashPassword } from '@atrium/server/platform/auth/passwords';
+import { insertUser } from '@atrium/server/platform/organisation/users';
+import { createWorkspace, findWorkspaceId } from '@atrium/server/platform/organisation/workspaces';
+import type { Platform } from '@atrium/server/platform/platform';
+import { parseSettings } from '@atrium/server/platform/settings';
+import { runProgram, stopOnSignal } from '@atrium/server/process';
+import { createServer } from '@atrium/server/server';
+
+import { DEVELOPMENT_ADMINISTRATOR, DEVELOPMENT_COLLEAGUES, DEVELOPMENT_DOMAIN } from './accounts.ts';
+import { createDevelopmentPorts } from './ports.ts';
+import { loadDevelopmentSecrets } from './secrets.ts';
+
+async function createFirstWorkspace(platform: Platform): Promise<void> {
+  const { password } = await loadDevelopmentSecrets(platform.settings.databaseUrl);
+  const passwordHash = await hashPassword(password);
+  const workspaceId = await createWorkspace(platform, {
+    domain: DEVELOPMENT_DOMAIN,
+    name: 'Atrium',
+    administratorName: DEVELOPMENT_ADMINISTRATOR.name,
+    email: DEVELOPMENT_ADMINISTRATOR.email,
+    password,
+  });
+
+  await platform.runTransaction({ workspaceId, module: ORGANISATION }, async (transaction) => {
+    for (const colleague of DEVELOPMENT_COLLEAGUES)
+      await insertUser(transaction, { id: createId(), ...colleague }, passwordHash);
+  });
+}
+
+await runProgram(async () => {
+  const settings = parseSettings(process.env);
+  const { platform, close } = await createServer({ settings, ports: createDevelopmentPorts() });
+  stopOnSignal(close);
+
+  if (!(await findWorkspaceId(platform.database, DEVELOPMENT_DOMAIN))) await createFirstWorkspace(platform);
+});
