@@ -12,6 +12,10 @@ export function createTestClock() {
       offsetMs += ((days * 24 * 60 + minutes) * 60 + seconds) * 1000;
     },
 
+    reset() {
+      offsetMs = 0;
+    },
+
     async runFrozen(run) {
       frozenTime = getCurrentTime();
       try {

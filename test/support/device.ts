@@ -4,15 +4,11 @@ import { SyncClient } from '@atrium/sync/client';
 import { listFailedEntries, listPendingEntries } from '@atrium/sync/store/outbox';
 import { getPosition } from '@atrium/sync/store/state';
 import { singleTabGroup } from '@atrium/sync/tabs';
-import { vi } from 'vitest';
 
 import { createSqliteStorage } from '../../apps/client/adapters/sqlite-storage.ts';
 import { createTestNetwork } from './network.ts';
 import { openMemoryDatabase } from './sqlite.ts';
-
-export function waitUntil(isReady) {
-  return vi.waitUntil(isReady, { timeout: 30_000, interval: 5 });
-}
+import { waitUntil } from './wait.ts';
 
 export async function createTestStorage() {
   return createSqliteStorage(await openMemoryDatabase(), async () => {});

@@ -6,17 +6,19 @@ import { join } from 'node:path';
 import { createProductionPorts } from '@atrium/server/adapters/ports';
 import { serverModules } from '@atrium/server/modules';
 import { openPlatform } from '@atrium/server/platform/open-platform';
+import { parseSettings } from '@atrium/server/platform/settings';
 import { loadEnvironmentFile } from '@atrium/server/process';
 
 import { dropDatabase, ensureDatabase, findPostgresServer, listDatabaseNames } from '../../dev/postgres.ts';
-import { createTestSettings } from './settings.ts';
+import { createTestEnvironment } from './settings.ts';
 
 /** Migrates one template database, which each test file then copies. */
-export default async function setUpTemplateDatabase(project) {
+export default async function setUpTemplateDatabase() {
   loadEnvironmentFile();
   const serverUrl = await findPostgresServer();
   const templateName = `atrium_test_${randomBytes(4).toString('hex')}`;
   const scratchDirectory = await mkdtemp(join(tmpdir(), 'atrium-test-'));
+  process.env.ATRIUM_TEST_RUN = JSON.stringify({ serverUrl, templateName, scratchDirectory });
 
   async function tearDown() {
     const names = (await listDatabaseNames(serverUrl)).filter((name) => name.startsWith(templateName));
@@ -25,7 +27,7 @@ export default async function setUpTemplateDatabase(project) {
   }
 
   try {
-    const settings = createTestSettings(await ensureDatabase(serverUrl, templateName), scratchDirectory);
+    const settings = parseSettings(createTestEnvironment(await ensureDatabase(serverUrl, templateName)));
     const { close } = await openPlatform(settings, createProductionPorts(), serverModules);
     await close();
   } catch (error) {
@@ -33,6 +35,5 @@ export default async function setUpTemplateDatabase(project) {
     throw error;
   }
 
-  project.provide('testRun', { serverUrl, templateName, scratchDirectory });
   return tearDown;
 }

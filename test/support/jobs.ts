@@ -1,4 +1,4 @@
-import { waitUntil } from './device.ts';
+import { waitUntil } from './wait.ts';
 
 /** Waits until no job is due or running. A job that failed fails the test. */
 export async function waitForJobs({ platform }) {

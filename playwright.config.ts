@@ -1,0 +1,32 @@
+import { loadEnvironmentFile } from '@atrium/server/process';
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './dev/chromium.ts';
+
+loadEnvironmentFile();
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/e2e/support/global-setup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  // Generous, because a timeout here only detects a hang. Speed is measured in bench/.
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    locale: 'en-GB',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+  // A test runs at desktop width, unless its title has @phone. With @both it runs at both widths.
+  projects: [
+    { name: 'desktop', grepInvert: /@phone/, use: { viewport: { width: 1440, height: 900 } } },
+    {
+      name: 'phone',
+      grep: /@phone|@both/,
+      use: { viewport: { width: 390, height: 844 }, hasTouch: true, isMobile: true },
+    },
+  ],
+});

@@ -1,0 +1,26 @@
+import { expect } from '@playwright/test';
+
+import { getButton, getField } from './actions.ts';
+
+export const getMessages = (page) => page.getByRole('log').getByRole('article');
+export const getMessage = (page, text) => getMessages(page).filter({ hasText: text });
+
+/** From top to bottom. The virtualised list positions its rows, so their order in the document can differ. */
+export function readMessageTexts(page) {
+  return getMessages(page).evaluateAll((elements) =>
+    elements
+      .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
+      .map((element) => element.textContent),
+  );
+}
+
+export async function sendFromComposer(page, text) {
+  await getField(page, 'Message').fill(text);
+  await getButton(page, 'Send').click();
+  await expect(getField(page, 'Message')).toBeEmpty();
+}
+
+export async function pickPeople(page, names) {
+  await getButton(page, 'New').click();
+  for (const name of names) await page.getByRole('checkbox', { name }).click();
+}

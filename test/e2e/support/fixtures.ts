@@ -1,0 +1,67 @@
+import { resolve } from 'node:path';
+
+import { test as baseTest, expect } from '@playwright/test';
+
+import { openTestServer } from '../../support/open-server.ts';
+import { signIn } from './actions.ts';
+
+const WEB_ROOTS = { app: resolve('apps/client/dist'), console: resolve('apps/console/dist') };
+
+/** The browser's own reports of refused requests and dropped connections, which tests cause on purpose. */
+const NETWORK_ERROR = /Failed to load resource|WebSocket connection to/;
+
+export const test = baseTest.extend({
+  /** Serves the production builds of the app and the console, with the stand-ins of development. */
+  server: [
+    async ({}, use) => {
+      const server = await openTestServer({ webRoots: WEB_ROOTS });
+      await use(server);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  // Installing the service worker is slow, so only tests with @offline in their title get one.
+  serviceWorkers: ({}, use, { tags }) => use(tags.includes('@offline') ? 'allow' : 'block'),
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  async workspace({ server }, use) {
+    await use(await server.createWorkspace());
+    server.clock.reset();
+  },
+
+  /** Fails the test on any uncaught exception or logged error. */
+  async watchErrors({}, use) {
+    const errors = [];
+    await use((context) => {
+      context.on('weberror', (error) => errors.push(error.error().stack));
+      context.on('console', (message) => {
+        if (message.type() === 'error' && !NETWORK_ERROR.test(message.text())) errors.push(message.text());
+      });
+    });
+    expect(errors).toEqual([]);
+  },
+
+  async context({ context, watchErrors }, use) {
+    watchErrors(context);
+    await use(context);
+  },
+
+  /** Opens another browser. With a person, it signs them in at `path`. */
+  async openBrowser({ browser, watchErrors }, use) {
+    const contexts = [];
+    await use(async (person, path) => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      watchErrors(context);
+
+      const page = await context.newPage();
+      if (person) await signIn(page, person, path);
+      return page;
+    });
+    for (const context of contexts) await context.close();
+  },
+});
+
+export { expect };

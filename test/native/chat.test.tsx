@@ -1,0 +1,37 @@
+import { createConversation } from '@atrium/domain/chat/conversation-commands';
+import { sendMessage } from '@atrium/domain/chat/message-commands';
+import { messageKind } from '@atrium/domain/chat/rows';
+import { createId } from '@atrium/domain/engine/ids';
+import { screen } from '@testing-library/react-native';
+
+import { createWorkspace, findInList, pressControl, signIn, typeText } from './support/app.tsx';
+
+test('a message is sent in a new direct conversation', async () => {
+  const { maya, jonas } = await createWorkspace();
+  await signIn(maya);
+
+  await pressControl('New');
+  await pressControl(/Jonas Lind/, 'checkbox');
+  await pressControl('Start conversation');
+  await typeText('Message', 'Hello from the phone');
+  await pressControl('Send');
+
+  expect(await findInList(() => screen.getByText('Sent'))).toBeOnTheScreen();
+  expect(await jonas.api.fetchAllRows(messageKind)).toMatchObject([{ body: 'Hello from the phone' }]);
+});
+
+test('an incoming message shows in the conversation list', async () => {
+  const { maya, jonas } = await createWorkspace();
+  await signIn(maya);
+  await screen.findByText('No conversations yet');
+
+  const conversationId = createId();
+  await jonas.api.sendCommand(createConversation, {
+    id: conversationId,
+    type: 'direct',
+    memberIds: [maya.id],
+  });
+  await jonas.api.sendCommand(sendMessage, { id: createId(), conversationId, body: 'Are you there?' });
+
+  expect(await findInList(() => screen.getByText('Are you there?'))).toBeOnTheScreen();
+});

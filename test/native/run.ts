@@ -1,0 +1,65 @@
+import { serverModules } from '@atrium/server/modules';
+import { runProgram } from '@atrium/server/process';
+import { execa } from 'execa';
+
+import setUpTemplateDatabase from '../support/global-setup.ts';
+import { openTestServer } from '../support/open-server.ts';
+
+/** Packages that ship only ES modules, Flow or JSX. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  'uuid',
+  'p-limit',
+  'yocto-queue',
+  'nanoevents',
+];
+
+const JEST_CONFIG = {
+  testTimeout: 180_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: process.cwd(),
+    roots: ['<rootDir>/test/native'],
+    setupFiles: ['<rootDir>/test/native/support/native-modules.ts'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+      ],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+  })),
+};
+
+// The server cannot load inside Jest's React Native environment, so it runs here and the tests reach it by HTTP.
+await runProgram(async () => {
+  const tearDown = await setUpTemplateDatabase();
+  const testRoutes = {
+    registerRoutes: (app) =>
+      void app.post('/api/test/workspaces', async () => ({
+        domain: (await server.createWorkspace()).domain,
+      })),
+  };
+  const server = await openTestServer({ modules: [...serverModules, testRoutes] });
+
+  // Expo's own fetch is a native module. Without it, Node's stays in place.
+  const env = { EXPO_PUBLIC_SERVER_URL: server.url, EXPO_PUBLIC_USE_RN_FETCH: '1' };
+  const options = { preferLocal: true, stdio: 'inherit', reject: false, env };
+  const { exitCode = 1 } = await execa(
+    options,
+  )`jest --config ${JSON.stringify(JEST_CONFIG)} ${process.argv.slice(2)}`;
+
+  await server.close();
+  await tearDown();
+  process.exitCode = exitCode;
+});

@@ -1,0 +1,45 @@
+/** Replaces what only a phone has. Everything above these modules, the app's adapters included, is the real code. */
+import { WebSocket } from 'ws';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+
+jest.mock('expo-sqlite/kv-store', () => {
+  const items = new Map();
+  return {
+    Storage: {
+      getItemSync: (key) => items.get(key) ?? null,
+      setItemSync: (key, value) => items.set(key, value),
+      removeItemSync: (key) => items.delete(key),
+      clearSync: () => items.clear(),
+    },
+  };
+});
+
+jest.mock('expo-sqlite', () => {
+  const { openMemoryDatabase } = jest.requireActual('../../support/sqlite.ts');
+  const databases = new Map();
+  return {
+    openDatabaseAsync: (name) => databases.get(name) ?? databases.set(name, openMemoryDatabase()).get(name),
+    deleteDatabaseAsync: async (name) => void databases.delete(name),
+  };
+});
+
+Object.assign(globalThis, { WebSocket });

@@ -1,0 +1,50 @@
+import { randomBytes, randomInt } from 'node:crypto';
+
+import { parseSettings } from '@atrium/server/platform/settings';
+import { createServer } from '@atrium/server/server';
+import getPort from 'get-port';
+
+import { createDevelopmentPorts } from '../../dev/ports.ts';
+import { ensureDatabase } from '../../dev/postgres.ts';
+import { createTestClock } from './clock.ts';
+import { createTestEnvironment, getTestRun } from './settings.ts';
+import { createTestWorkspace } from './workspace.ts';
+
+export function createTestDatabase({ isMigrated = true } = {}) {
+  const { serverUrl, templateName } = getTestRun();
+  return ensureDatabase(
+    serverUrl,
+    `${templateName}_${randomBytes(4).toString('hex')}`,
+    isMigrated ? templateName : undefined,
+  );
+}
+
+/** Below the range of outgoing connections, one of which could take the port before the server listens. */
+export function findFreePort() {
+  return getPort({ host: '127.0.0.1', port: Array.from({ length: 20 }, () => randomInt(12_000, 32_000)) });
+}
+
+/** Starts a real server on a database of its own. Another server's `databaseUrl` makes it a second process of that one. */
+export async function openTestServer({ databaseUrl, ports, environment, ...options } = {}) {
+  const clock = createTestClock();
+  const baseEnvironment = createTestEnvironment(databaseUrl ?? (await createTestDatabase()));
+  const port = await findFreePort();
+  const settings = parseSettings({
+    ...baseEnvironment,
+    PORT: String(port),
+    PUBLIC_URL: `http://127.0.0.1:${port}`,
+    ...environment,
+  });
+  const server = await createServer({
+    ...options,
+    settings,
+    ports: { ...createDevelopmentPorts(), getCurrentTime: clock.getCurrentTime, ...ports },
+  });
+
+  return {
+    ...server,
+    clock,
+    databaseUrl: settings.databaseUrl,
+    createWorkspace: () => createTestWorkspace(server),
+  };
+}
