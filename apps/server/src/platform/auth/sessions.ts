@@ -1,5 +1,7 @@
+import { sessionEnded } from '@atrium/domain/auth/events';
 import { getUserKey } from '@atrium/domain/engine/access';
 import { createId } from '@atrium/domain/engine/ids';
+import { raiseEvent } from '@atrium/domain/engine/writes';
 import { type User, userKind } from '@atrium/domain/organisation/rows';
 import type { SessionTokens } from '@atrium/domain/organisation/sessions';
 
@@ -38,6 +40,15 @@ function runSessionTransaction<TResult>(
   work: (transaction: Transaction) => Promise<TResult>,
 ): Promise<TResult> {
   return platform.runTransaction({ workspaceId, module: 'sessions', batchKey: userId }, work);
+}
+
+async function announceEndedSessions(
+  transaction: Transaction,
+  userId: string,
+  sessionIds: readonly string[],
+): Promise<void> {
+  await transaction.write(sessionIds.map((sessionId) => raiseEvent(sessionEnded, { sessionId, userId })));
+  transaction.markAccessChanged(getUserKey(userId));
 }
 
 async function issueTokens(
@@ -106,7 +117,7 @@ export async function refreshSession(platform: Platform, refreshToken: string): 
     const isWithinGrace = now < addSeconds(session.rotatedAt, ROTATION_GRACE_SECONDS);
     if (claims.generation < session.generation - (isWithinGrace ? 1 : 0)) {
       await transaction.query(updateSession.set({ expiresAt: now }));
-      transaction.markAccessChanged(getUserKey(claims.userId));
+      await announceEndedSessions(transaction, claims.userId, [claims.sessionId]);
       return undefined;
     }
 
@@ -139,10 +150,17 @@ export async function revokeSessions(
     .updateTable('sessions')
     .set({ revokedAt: transaction.now })
     .where('userId', '=', userId)
-    .where('revokedAt', 'is', null);
+    .where('revokedAt', 'is', null)
+    .returning('id');
 
-  await transaction.query(sessionId === undefined ? revokeAll : revokeAll.where('id', '=', sessionId));
-  transaction.markAccessChanged(getUserKey(userId));
+  const sessions = await transaction.query(
+    sessionId === undefined ? revokeAll : revokeAll.where('id', '=', sessionId),
+  );
+  await announceEndedSessions(
+    transaction,
+    userId,
+    sessions.map((session) => session.id),
+  );
 }
 
 export async function endSession(platform: Platform, refreshToken: string): Promise<void> {
