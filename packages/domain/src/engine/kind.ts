@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import type { Attachment } from '../attachments/attachment.ts';
 import type { RowAccess } from './access.ts';
 
 export interface Row {
@@ -58,6 +59,8 @@ interface KindDefinition<TRow extends Row, TField extends string> {
   getAccess(row: TRow, getParentAccess: () => RowAccess): RowAccess;
   /** Makes the kind searchable and linkable. Returning `undefined` leaves the row out of both. */
   getSearchText?(row: TRow): SearchText | undefined;
+  /** Whoever may read the row may download these, and they stay stored while any row holds them. */
+  getAttachments?(row: TRow): readonly Attachment[];
   /** The user holds the key for as long as the row exists. */
   getKeyGrant?(row: TRow): KeyGrant | undefined;
   /** Returns the key of the user, or of the workspace, whose rights this update changes. */
