@@ -2,6 +2,12 @@ import { platformModules } from '#platform/manifest';
 import type { ServerModule } from '#platform/module';
 
 import { chatModule } from './modules/chat/manifest.ts';
+import { contactsModule } from './modules/contacts/manifest.ts';
 import { tasksModule } from './modules/tasks/manifest.ts';
 
-export const serverModules: readonly ServerModule[] = [...platformModules, chatModule, tasksModule];
+export const serverModules: readonly ServerModule[] = [
+  ...platformModules,
+  chatModule,
+  tasksModule,
+  contactsModule,
+];

@@ -1,0 +1,18 @@
+import type { DomainModule } from '../engine/registry.ts';
+import { companyCommands, contactCommands } from './commands.ts';
+import { setColleagueFavourite, setContactFavourite } from './favourite-commands.ts';
+import { mergeCompanies, mergeContacts } from './merge-commands.ts';
+import { companyKind, contactKind, CONTACTS, favouriteKind } from './rows.ts';
+
+export const contactsDomain: DomainModule = {
+  name: CONTACTS,
+  kinds: [favouriteKind, companyKind, contactKind],
+  commands: [
+    ...Object.values(contactCommands),
+    ...Object.values(companyCommands),
+    mergeContacts,
+    mergeCompanies,
+    setContactFavourite,
+    setColleagueFavourite,
+  ],
+};
