@@ -10,7 +10,7 @@ import { Navigate, NavLink as RouterLink, Route, Routes } from 'react-router';
 import { api, setSessionUser, useAllRows, useSessionUser } from './api.ts';
 import { showError } from './errors.ts';
 import logoUrl from './logo.svg';
-import type { ConsoleModule, ConsolePage } from './module.ts';
+import { type ConsoleModule, type ConsolePage, ModulesContext } from './module.ts';
 import { QueryView } from './page.tsx';
 import { SignInPage } from './sign-in-page.tsx';
 import { t } from './translations.ts';
@@ -101,8 +101,10 @@ export function ConsoleApp({ modules }: { modules: readonly ConsoleModule[] }): 
   const pages = modules.flatMap((module) => module.pages ?? []);
 
   return (
-    <QueryView query={useSessionUser()}>
-      {(user) => (user ? <ConsoleShell user={user} pages={pages} /> : <SignInPage />)}
-    </QueryView>
+    <ModulesContext value={modules}>
+      <QueryView query={useSessionUser()}>
+        {(user) => (user ? <ConsoleShell user={user} pages={pages} /> : <SignInPage />)}
+      </QueryView>
+    </ModulesContext>
   );
 }

@@ -1,5 +1,7 @@
+import { auditModule } from './audit/manifest.ts';
 import { authModule } from './auth/manifest.ts';
 import { pruneIdempotencyKeys } from './commands/idempotency.ts';
+import { connectionsModule } from './connections/manifest.ts';
 import { pruneLog } from './feed/change-log.ts';
 import type { ServerModule } from './module.ts';
 import { organisationModule } from './organisation/manifest.ts';
@@ -23,6 +25,8 @@ const engineModule: ServerModule = {
 export const platformModules: readonly ServerModule[] = [
   engineModule,
   organisationModule,
+  auditModule,
+  connectionsModule,
   authModule,
   searchModule,
 ];

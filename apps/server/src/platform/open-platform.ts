@@ -1,4 +1,4 @@
-import { createRegistry } from '@atrium/domain/engine/registry';
+import { createLookup, createRegistry } from '@atrium/domain/engine/registry';
 import type pg from 'pg';
 import { pino } from 'pino';
 
@@ -62,6 +62,10 @@ export async function openPlatform(
       ...foundation,
       feed,
       tokens: createTokenService(settings, ports),
+      getConnectionHandler: createLookup(
+        'connection',
+        modules.flatMap((module) => module.connections ?? []),
+      ),
       runTransaction: createTransactionRunner(
         foundation,
         feed,

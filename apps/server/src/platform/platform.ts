@@ -5,6 +5,7 @@ import type { Ports } from '#ports/ports';
 
 import type { ViewerLoader } from './access/viewers.ts';
 import type { TokenService } from './auth/tokens.ts';
+import type { ConnectionHandler } from './connections/handler.ts';
 import type { Channels } from './db/channels.ts';
 import type { Database } from './db/database.ts';
 import type { Feed } from './feed/feed.ts';
@@ -26,5 +27,6 @@ export interface Foundation {
 export interface Platform extends Foundation {
   readonly feed: Feed;
   readonly tokens: TokenService;
+  readonly getConnectionHandler: (name: string) => ConnectionHandler;
   readonly runTransaction: TransactionRunner;
 }

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { defineCommand } from '../engine/command.ts';
-import { ProblemError } from '../engine/problem.ts';
-import { requireEditable } from '../engine/references.ts';
+import { createFieldError, ProblemError } from '../engine/problem.ts';
+import { requireEditable, requireReadable } from '../engine/references.ts';
 import type { RowReader } from '../engine/row-reader.ts';
 import { raiseEvent, updateRow } from '../engine/writes.ts';
-import { userDisabled } from './events.ts';
+import { userDisabled, userEnabled } from './events.ts';
 import { isActiveAdministrator } from './roles.ts';
 import { moduleNameField, ORGANISATION, roleKind, userKind, workspaceKind } from './rows.ts';
 
@@ -23,12 +23,19 @@ export const disableUser = defineCommand({
   summary: 'Disables an account and ends its sessions. Its history stays.',
   module: ORGANISATION,
   level: 'admin',
-  input: z.strictObject({ id: requireEditable(userKind) }),
+  input: z.strictObject({
+    id: requireEditable(userKind),
+    successorId: requireReadable(userKind).nullable().default(null),
+  }),
   apply: ({ input, rows }) => {
+    const { successorId } = input;
+    if (successorId !== null && (successorId === input.id || rows.get(userKind, successorId).isDisabled)) {
+      throw createFieldError('invalid_input', 'successorId', 'Choose a colleague whose account is active.');
+    }
     assertOtherAdministratorExists(rows, input.id);
     return [
       updateRow(userKind, input.id, { isDisabled: true }),
-      raiseEvent(userDisabled, { userId: input.id }),
+      raiseEvent(userDisabled, { userId: input.id, successorId }),
     ];
   },
 });
@@ -39,7 +46,10 @@ export const enableUser = defineCommand({
   module: ORGANISATION,
   level: 'admin',
   input: z.strictObject({ id: requireEditable(userKind) }),
-  apply: ({ input }) => [updateRow(userKind, input.id, { isDisabled: false })],
+  apply: ({ input }) => [
+    updateRow(userKind, input.id, { isDisabled: false }),
+    raiseEvent(userEnabled, { userId: input.id }),
+  ],
 });
 
 export const setModuleEnabled = defineCommand({

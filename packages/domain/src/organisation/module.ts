@@ -1,10 +1,20 @@
 import type { DomainModule } from '../engine/registry.ts';
 import { disableUser, enableUser, setModuleEnabled } from './commands.ts';
+import { customFieldCommands } from './custom-field-commands.ts';
+import { customFieldKind } from './custom-fields.ts';
 import { ORGANISATION, roleKind, userKind, workspaceKind } from './rows.ts';
+import { teamCommands } from './team-commands.ts';
+import { teamKind, teamMemberKind } from './teams.ts';
 
 export const organisationDomain: DomainModule = {
   name: ORGANISATION,
   isAlwaysOn: true,
-  kinds: [workspaceKind, roleKind, userKind],
-  commands: [disableUser, enableUser, setModuleEnabled],
+  kinds: [workspaceKind, roleKind, userKind, teamKind, teamMemberKind, customFieldKind],
+  commands: [
+    ...Object.values(teamCommands),
+    ...Object.values(customFieldCommands),
+    disableUser,
+    enableUser,
+    setModuleEnabled,
+  ],
 };

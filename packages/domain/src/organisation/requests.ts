@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { emailField } from '../engine/fields.ts';
 import { newId, requireReadable } from '../engine/references.ts';
 import { defineRequest } from '../engine/request.ts';
-import { moduleNameField, ORGANISATION, personNameField, roleKind, userSchema } from './rows.ts';
+import { moduleNameField, ORGANISATION, roleKind, userFields, userSchema } from './rows.ts';
 import { newPasswordField } from './sessions.ts';
 
 export const createUser = defineRequest({
@@ -13,8 +12,7 @@ export const createUser = defineRequest({
   level: 'admin',
   input: z.strictObject({
     id: newId,
-    name: personNameField,
-    email: emailField,
+    ...userFields,
     password: newPasswordField,
     roleIds: z.array(requireReadable(roleKind)).max(50).optional(),
   }),

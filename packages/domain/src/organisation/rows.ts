@@ -8,13 +8,22 @@ import {
   type RowAccess,
   WORKSPACE_KEY,
 } from '../engine/access.ts';
-import { createRequiredTextField, emailField, idField, timestampField } from '../engine/fields.ts';
+import {
+  createRequiredTextField,
+  createTextField,
+  emailField,
+  idField,
+  timestampField,
+} from '../engine/fields.ts';
 import { defineKind, type RowOf } from '../engine/kind.ts';
 
 export const ORGANISATION = 'organisation';
 
 /** Everyone reads the directory, and administrators edit it. */
-const DIRECTORY_ACCESS: RowAccess = { audience: [WORKSPACE_KEY], editors: [getAdminKey(ORGANISATION)] };
+export const DIRECTORY_ACCESS: RowAccess = {
+  audience: [WORKSPACE_KEY],
+  editors: [getAdminKey(ORGANISATION)],
+};
 
 export const moduleNameField = z.string().regex(/^[a-z]{1,30}$/);
 export const personNameField = createRequiredTextField(200, 'Enter a name.');
@@ -23,13 +32,49 @@ export const domainField = createRequiredTextField(253, 'Enter your workspace, s
   .toLowerCase()
   .regex(/^[\p{L}\p{N}.-]*$/u, 'Use letters, digits, dots and hyphens, such as company.example.');
 
+export const workspaceFields = {
+  name: workspaceNameField,
+  /** ISO 3166-1 alpha-2. A phone number without a country code is read as one of this country. */
+  country: z.string().regex(/^[A-Z]{2}$/, 'Choose a country.'),
+  /** ISO 4217. */
+  currency: z.string().regex(/^[A-Z]{3}$/, 'Choose a currency.'),
+  /** An IANA name, such as `Europe/Berlin`. */
+  timeZone: createRequiredTextField(100, 'Choose a time zone.'),
+};
+
+export const roleFields = {
+  name: createRequiredTextField(100, 'Enter a name for the role.'),
+  /** Applies to every switchable module that `rights` does not name, future ones included. */
+  defaultLevel: z.enum(['none', 'read', 'write']).default('none'),
+  rights: z.record(moduleNameField, z.enum(ACCESS_LEVELS)).default({}),
+};
+
+export const userFields = {
+  name: personNameField,
+  email: emailField,
+  title: createTextField(200).default(''),
+  phoneExtension: z
+    .string()
+    .trim()
+    .regex(/^\d{2,6}$/, 'Use 2 to 6 digits.')
+    .nullable()
+    .default(null),
+  /** Stored in E.164 form. */
+  businessNumber: z
+    .string()
+    .overwrite((text) => text.replaceAll(/\(0\)|[\s()./-]/g, ''))
+    .regex(/^\+[1-9]\d{6,14}$/, 'Enter the number with its country code, such as +44 20 7946 0123.')
+    .nullable()
+    .default(null),
+};
+
 export const workspaceKind = defineKind({
   name: 'workspace',
   collection: 'workspaces',
   module: ORGANISATION,
   schema: z.object({
     id: idField,
-    name: workspaceNameField,
+    ...workspaceFields,
     domain: domainField,
     enabledModules: z.array(moduleNameField).max(100),
   }),
@@ -42,21 +87,14 @@ export const roleKind = defineKind({
   name: 'role',
   collection: 'roles',
   module: ORGANISATION,
-  schema: z.object({
-    id: idField,
-    name: createRequiredTextField(100, 'Enter a name for the role.'),
-    /** Applies to every switchable module that `rights` does not name, future ones included. */
-    defaultLevel: z.enum(['none', 'read', 'write']),
-    rights: z.record(moduleNameField, z.enum(ACCESS_LEVELS)),
-  }),
+  schema: z.object({ id: idField, ...roleFields }),
   getAccess: () => DIRECTORY_ACCESS,
   getRightsSubject: () => WORKSPACE_KEY,
 });
 
 export const userSchema = z.object({
   id: idField,
-  name: personNameField,
-  email: emailField,
+  ...userFields,
   roleIds: z.array(idField),
   isDisabled: z.boolean(),
   createdAt: timestampField,
@@ -68,7 +106,7 @@ export const userKind = defineKind({
   module: ORGANISATION,
   schema: userSchema,
   getAccess: () => DIRECTORY_ACCESS,
-  getSearchText: (user) => ({ title: user.name, body: user.email }),
+  getSearchText: (user) => ({ title: user.name, body: `${user.title} ${user.email}`.trim() }),
   getRightsSubject: (previous, next) =>
     previous.isDisabled === next.isDisabled && areKeysEqual(previous.roleIds, next.roleIds)
       ? undefined

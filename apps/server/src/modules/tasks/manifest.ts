@@ -2,7 +2,10 @@ import { tasksDomain } from '@atrium/domain/tasks/module';
 
 import type { ServerModule } from '#platform/module';
 
+import { handOverTasks } from './hand-over.ts';
+
 export const tasksModule: ServerModule = {
   domain: tasksDomain,
   migrations: new URL('./migrations/', import.meta.url),
+  jobs: [handOverTasks],
 };

@@ -6,6 +6,7 @@ import { listIdsAtPath } from '@atrium/domain/engine/references';
 import { createRowReader } from '@atrium/domain/engine/row-reader';
 import { attempt } from 'es-toolkit';
 
+import { auditCommand } from '../audit/operations.ts';
 import { type CallerLookup, loadCallers } from '../auth/callers.ts';
 import type { Platform } from '../platform.ts';
 import type { StagedTransaction } from '../rows/transaction.ts';
@@ -80,6 +81,7 @@ async function runCall(
   for (const step of steps) {
     if (step.command === command) await step.run({ platform, transaction, viewer, input });
   }
+  if (command.level === 'admin') await auditCommand(transaction, { operation: command, input, viewer });
   return { status: 'applied' };
 }
 

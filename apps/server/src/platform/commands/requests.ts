@@ -3,6 +3,7 @@ import { authorizeOperation } from '@atrium/domain/engine/operation';
 import type { OnlineRequest } from '@atrium/domain/engine/request';
 import type { z } from 'zod';
 
+import { auditRequest } from '../audit/operations.ts';
 import { loadCaller } from '../auth/callers.ts';
 import type { Identity } from '../auth/tokens.ts';
 import type { WorkspaceConnection } from '../db/database.ts';
@@ -15,7 +16,10 @@ export interface RequestContext<TInput = unknown> {
   readonly identity: Identity;
   readonly viewer: Viewer;
   readonly input: TInput;
-  /** Locks the request's module and repeats its access checks, so that slow work before it cannot outlast a revocation. */
+  /**
+   * Locks the request's module and repeats its access checks, so that slow work before it cannot outlast
+   * a revocation. For a request at the `admin` level, it also writes an audit entry.
+   */
   readonly runTransaction: <TResult>(
     work: (transaction: Transaction) => Promise<TResult>,
   ) => Promise<TResult>;
@@ -58,8 +62,10 @@ export async function runRequest(
     viewer: await platform.database.readSnapshot(workspaceId, authorizeCaller),
     runTransaction: (work) =>
       platform.runTransaction({ workspaceId, module: request.module }, async (transaction) => {
-        await authorizeCaller(transaction);
-        return work(transaction);
+        const viewer = await authorizeCaller(transaction);
+        const workResult = await work(transaction);
+        if (request.level === 'admin') await auditRequest(transaction, { operation: request, input, viewer });
+        return workResult;
       }),
   });
 

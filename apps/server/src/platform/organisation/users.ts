@@ -1,26 +1,28 @@
-import { createFieldError } from '@atrium/domain/engine/problem';
 import { insertRow } from '@atrium/domain/engine/writes';
 import { createUser } from '@atrium/domain/organisation/requests';
 import { getBuiltInRoleId } from '@atrium/domain/organisation/roles';
 import { type User, userKind } from '@atrium/domain/organisation/rows';
+import { assertUniqueUserFields } from '@atrium/domain/organisation/uniqueness';
 
 import { hashPassword, storePasswordHash } from '../auth/passwords.ts';
 import { handleRequest } from '../commands/requests.ts';
 import type { Transaction } from '../rows/transaction.ts';
 
-export type NewUser = Pick<User, 'id' | 'name' | 'email'> & { readonly roleIds?: string[] | undefined };
+export type NewUser = Pick<User, 'id' | 'name' | 'email'> &
+  Partial<Pick<User, 'title' | 'phoneExtension' | 'businessNumber' | 'roleIds'>>;
 
 export async function insertUser(
   transaction: Transaction,
   newUser: NewUser,
   passwordHash: string,
 ): Promise<User> {
-  const holders = await transaction.read((rows) => rows.list(userKind, { email: newUser.email }));
-  if (holders.length > 0)
-    throw createFieldError('conflict', 'email', 'Someone in this workspace already has this e-mail address.');
+  await transaction.read((rows) => assertUniqueUserFields(rows, newUser));
 
   const user: User = {
     ...newUser,
+    title: newUser.title ?? '',
+    phoneExtension: newUser.phoneExtension ?? null,
+    businessNumber: newUser.businessNumber ?? null,
     roleIds: newUser.roleIds ?? [getBuiltInRoleId(transaction.workspaceId, 'member')],
     isDisabled: false,
     createdAt: transaction.now,

@@ -21,6 +21,8 @@ import { type Connection, queryBuilder } from '../db/connection.ts';
 import type { Platform } from '../platform.ts';
 import { insertUser } from './users.ts';
 
+const DEFAULT_REGION = { country: 'US', currency: 'USD', timeZone: 'UTC' };
+
 const newWorkspaceSchema = z.object({
   domain: domainField,
   name: workspaceNameField,
@@ -57,6 +59,7 @@ export async function createWorkspace(
         id: workspaceId,
         name,
         domain,
+        ...DEFAULT_REGION,
         enabledModules: listSwitchableModules(platform.registry),
       }),
       ...listBuiltInRoles(workspaceId).map((role) => insertRow(roleKind, role)),

@@ -7,3 +7,4 @@ create table tasks (
   assignee_id uuid not null references users initially deferred,
   created_at timestamptz not null
 );
+create index on tasks (assignee_id);
