@@ -13,7 +13,8 @@ export const createUser = defineRequest({
   input: z.strictObject({
     id: newId,
     ...userFields,
-    password: newPasswordField,
+    password: newPasswordField.optional().describe('Without it, the person needs an invitation.'),
+    mustChangePassword: z.boolean().optional(),
     roleIds: z.array(requireReadable(roleKind)).max(50).optional(),
   }),
   output: userSchema,

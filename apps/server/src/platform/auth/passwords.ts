@@ -8,7 +8,7 @@ import { type Connection, queryBuilder } from '../db/connection.ts';
 
 declare module '../db/tables.ts' {
   interface Tables {
-    passwords: WorkspaceColumn & { userId: string; hash: string };
+    passwords: WorkspaceColumn & { userId: string; hash: string; mustChange: boolean };
   }
 }
 
@@ -43,7 +43,16 @@ export async function storePasswordHash(
   await connection.query(
     queryBuilder
       .insertInto('passwords')
-      .values({ userId, hash: passwordHash })
-      .onConflict((conflict) => conflict.column('userId').doUpdateSet({ hash: passwordHash })),
+      .values({ userId, hash: passwordHash, mustChange: false })
+      .onConflict((conflict) =>
+        conflict.column('userId').doUpdateSet({ hash: passwordHash, mustChange: false }),
+      ),
+  );
+}
+
+/** The next sign-in has to replace the stored password. */
+export async function requirePasswordChange(connection: Connection, userId: string): Promise<void> {
+  await connection.query(
+    queryBuilder.updateTable('passwords').set({ mustChange: true }).where('userId', '=', userId),
   );
 }

@@ -4,17 +4,18 @@ import { getBuiltInRoleId } from '@atrium/domain/organisation/roles';
 import { type User, userKind } from '@atrium/domain/organisation/rows';
 import { assertUniqueUserFields } from '@atrium/domain/organisation/uniqueness';
 
-import { hashPassword, storePasswordHash } from '../auth/passwords.ts';
+import { hashPassword, requirePasswordChange, storePasswordHash } from '../auth/passwords.ts';
 import { handleRequest } from '../commands/requests.ts';
 import type { Transaction } from '../rows/transaction.ts';
 
 export type NewUser = Pick<User, 'id' | 'name' | 'email'> &
   Partial<Pick<User, 'title' | 'phoneExtension' | 'businessNumber' | 'roleIds'>>;
 
+/** Without `passwordHash`, the user cannot sign in until they accept an invitation. */
 export async function insertUser(
   transaction: Transaction,
   newUser: NewUser,
-  passwordHash: string,
+  passwordHash?: string,
 ): Promise<User> {
   await transaction.read((rows) => assertUniqueUserFields(rows, newUser));
 
@@ -28,6 +29,8 @@ export async function insertUser(
     createdAt: transaction.now,
   };
   await transaction.write([insertRow(userKind, user)]);
+  if (passwordHash === undefined) return user;
+
   // Fails here if the id is taken, before the upsert below could reach another user's password.
   await transaction.flush();
   await storePasswordHash(transaction, user.id, passwordHash);
@@ -36,8 +39,13 @@ export async function insertUser(
 
 export const createUserHandler = handleRequest(
   createUser,
-  async ({ input: { password, ...newUser }, runTransaction }) => {
-    const passwordHash = await hashPassword(password);
-    return runTransaction((transaction) => insertUser(transaction, newUser, passwordHash));
+  async ({ input: { password, mustChangePassword, ...newUser }, runTransaction }) => {
+    const passwordHash = password === undefined ? undefined : await hashPassword(password);
+
+    return runTransaction(async (transaction) => {
+      const user = await insertUser(transaction, newUser, passwordHash);
+      if (mustChangePassword) await requirePasswordChange(transaction, user.id);
+      return user;
+    });
   },
 );

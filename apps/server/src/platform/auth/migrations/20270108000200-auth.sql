@@ -1,7 +1,8 @@
 create table passwords (
   user_id uuid primary key references users initially deferred,
   workspace_id uuid not null default current_workspace_id(),
-  hash text not null
+  hash text not null,
+  must_change boolean not null
 );
 
 create table sessions (
