@@ -1,26 +1,46 @@
 import { z } from 'zod';
 
 import { defineCommand } from '../engine/command.ts';
+import { toPatchShape } from '../engine/crud.ts';
 import { createFieldError, ProblemError } from '../engine/problem.ts';
 import { requireEditable, requireReadable } from '../engine/references.ts';
-import type { RowReader } from '../engine/row-reader.ts';
 import { raiseEvent, updateRow } from '../engine/writes.ts';
+import { assertAdministratorRemains } from './administrators.ts';
 import { userDisabled, userEnabled } from './events.ts';
-import { isActiveAdministrator } from './roles.ts';
-import { moduleNameField, ORGANISATION, roleKind, userKind, workspaceKind } from './rows.ts';
+import {
+  moduleNameField,
+  ORGANISATION,
+  roleKind,
+  userFields,
+  userKind,
+  workspaceFields,
+  workspaceKind,
+} from './rows.ts';
+import { assertUniqueUserFields } from './uniqueness.ts';
 
-function assertOtherAdministratorExists(rows: RowReader, userId: string): void {
-  const roles = rows.list(roleKind).filter((role) => role.rights[ORGANISATION] === 'admin');
-  const holders = roles.flatMap((role) => rows.list(userKind, { roleIds: role.id }));
+export const roleIdsField = z.array(requireReadable(roleKind)).max(50);
 
-  if (!holders.some((user) => user.id !== userId && isActiveAdministrator(user, roles))) {
-    throw new ProblemError('conflict', 'The workspace needs at least one administrator.');
-  }
-}
+export const updateUser = defineCommand({
+  name: 'user.update',
+  summary: 'Changes the given fields of an account.',
+  module: ORGANISATION,
+  level: 'admin',
+  input: z.strictObject({
+    id: requireEditable(userKind),
+    ...toPatchShape({ ...userFields, roleIds: roleIdsField }),
+  }),
+  apply: ({ input, rows }) => {
+    assertUniqueUserFields(rows, input, input.id);
+    if (input.roleIds)
+      assertAdministratorRemains(rows, { user: { ...rows.get(userKind, input.id), roleIds: input.roleIds } });
+    return [updateRow(userKind, input.id, input)];
+  },
+});
 
 export const disableUser = defineCommand({
   name: 'user.disable',
-  summary: 'Disables an account and ends its sessions. Its history stays.',
+  summary:
+    'Disables an account and ends its sessions. Its history stays, and `successorId` takes over its open work.',
   module: ORGANISATION,
   level: 'admin',
   input: z.strictObject({
@@ -32,7 +52,7 @@ export const disableUser = defineCommand({
     if (successorId !== null && (successorId === input.id || rows.get(userKind, successorId).isDisabled)) {
       throw createFieldError('invalid_input', 'successorId', 'Choose a colleague whose account is active.');
     }
-    assertOtherAdministratorExists(rows, input.id);
+    assertAdministratorRemains(rows, { user: { ...rows.get(userKind, input.id), isDisabled: true } });
     return [
       updateRow(userKind, input.id, { isDisabled: true }),
       raiseEvent(userDisabled, { userId: input.id, successorId }),
@@ -50,6 +70,15 @@ export const enableUser = defineCommand({
     updateRow(userKind, input.id, { isDisabled: false }),
     raiseEvent(userEnabled, { userId: input.id }),
   ],
+});
+
+export const updateWorkspace = defineCommand({
+  name: 'workspace.update',
+  summary: 'Changes the given fields of the workspace.',
+  module: ORGANISATION,
+  level: 'admin',
+  input: z.strictObject(toPatchShape(workspaceFields)),
+  apply: ({ input, viewer }) => [updateRow(workspaceKind, viewer.workspaceId, input)],
 });
 
 export const setModuleEnabled = defineCommand({

@@ -1,7 +1,8 @@
 import type { DomainModule } from '../engine/registry.ts';
-import { disableUser, enableUser, setModuleEnabled } from './commands.ts';
+import { disableUser, enableUser, setModuleEnabled, updateUser, updateWorkspace } from './commands.ts';
 import { customFieldCommands } from './custom-field-commands.ts';
 import { customFieldKind } from './custom-fields.ts';
+import { roleCommands } from './role-commands.ts';
 import { ORGANISATION, roleKind, userKind, workspaceKind } from './rows.ts';
 import { teamCommands } from './team-commands.ts';
 import { teamKind, teamMemberKind } from './teams.ts';
@@ -11,10 +12,13 @@ export const organisationDomain: DomainModule = {
   isAlwaysOn: true,
   kinds: [workspaceKind, roleKind, userKind, teamKind, teamMemberKind, customFieldKind],
   commands: [
+    ...Object.values(roleCommands),
     ...Object.values(teamCommands),
     ...Object.values(customFieldCommands),
+    updateUser,
     disableUser,
     enableUser,
+    updateWorkspace,
     setModuleEnabled,
   ],
 };

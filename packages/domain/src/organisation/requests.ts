@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { newId, requireReadable } from '../engine/references.ts';
+import { newId, requireEditable } from '../engine/references.ts';
 import { defineRequest } from '../engine/request.ts';
-import { moduleNameField, ORGANISATION, roleKind, userFields, userSchema } from './rows.ts';
+import { roleIdsField } from './commands.ts';
+import { moduleNameField, ORGANISATION, userFields, userKind, userSchema } from './rows.ts';
 import { newPasswordField } from './sessions.ts';
 
 export const createUser = defineRequest({
@@ -15,9 +16,18 @@ export const createUser = defineRequest({
     ...userFields,
     password: newPasswordField.optional().describe('Without it, the person needs an invitation.'),
     mustChangePassword: z.boolean().optional(),
-    roleIds: z.array(requireReadable(roleKind)).max(50).optional(),
+    roleIds: roleIdsField.optional(),
   }),
   output: userSchema,
+});
+
+export const endUserSessions = defineRequest({
+  name: 'user.endSessions',
+  summary: 'Signs a person out everywhere and clears their devices. They can sign in again.',
+  module: ORGANISATION,
+  level: 'admin',
+  input: z.strictObject({ id: requireEditable(userKind) }),
+  output: z.object({}),
 });
 
 export const listModules = defineRequest({

@@ -1,5 +1,5 @@
 import { ACCESS_LEVELS, type AccessLevel, type Rights } from '../engine/access.ts';
-import { deriveId } from '../engine/ids.ts';
+import { deriveId, isDerivedId } from '../engine/ids.ts';
 import type { DomainModule } from '../engine/registry.ts';
 import { ORGANISATION, type Role, type User } from './rows.ts';
 
@@ -15,6 +15,10 @@ export function getBuiltInRoleId(workspaceId: string, role: BuiltInRole): string
   return deriveId('role', workspaceId, role);
 }
 
+export function isBuiltInRole(role: Pick<Role, 'id'>): boolean {
+  return isDerivedId(role.id);
+}
+
 export function listBuiltInRoles(workspaceId: string): Role[] {
   return (Object.keys(BUILT_IN_ROLES) as BuiltInRole[]).map((role) => ({
     id: getBuiltInRoleId(workspaceId, role),
@@ -22,8 +26,12 @@ export function listBuiltInRoles(workspaceId: string): Role[] {
   }));
 }
 
+export function getRoleLevel(role: Role, module: string): AccessLevel {
+  return role.rights[module] ?? role.defaultLevel;
+}
+
 function getModuleLevel(module: DomainModule, roles: readonly Role[]): AccessLevel {
-  const levels = roles.map((role) => role.rights[module.name] ?? role.defaultLevel);
+  const levels = roles.map((role) => getRoleLevel(role, module.name));
   if (module.isAlwaysOn) levels.push('write');
 
   return ACCESS_LEVELS.findLast((level) => levels.includes(level)) ?? 'none';
@@ -42,9 +50,12 @@ export function computeRights(
   );
 }
 
+export function isAdministratorRole(role: Role): boolean {
+  return role.rights[ORGANISATION] === 'admin';
+}
+
 export function isActiveAdministrator(user: User, roles: readonly Role[]): boolean {
   return (
-    !user.isDisabled &&
-    roles.some((role) => user.roleIds.includes(role.id) && role.rights[ORGANISATION] === 'admin')
+    !user.isDisabled && roles.some((role) => user.roleIds.includes(role.id) && isAdministratorRole(role))
   );
 }

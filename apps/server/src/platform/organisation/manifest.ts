@@ -1,13 +1,14 @@
 import { createFieldError } from '@atrium/domain/engine/problem';
 import { listSwitchableModules } from '@atrium/domain/engine/registry';
-import { disableUser, setModuleEnabled } from '@atrium/domain/organisation/commands';
+import { disableUser, setModuleEnabled, updateWorkspace } from '@atrium/domain/organisation/commands';
 import { organisationDomain } from '@atrium/domain/organisation/module';
-import { listModules } from '@atrium/domain/organisation/requests';
+import { endUserSessions, listModules } from '@atrium/domain/organisation/requests';
 
 import { revokeSessions } from '../auth/sessions.ts';
 import { handleRequest } from '../commands/requests.ts';
 import { extendCommand } from '../commands/steps.ts';
 import type { ServerModule } from '../module.ts';
+import { assertKnownRegion } from './region.ts';
 import { createUserHandler } from './users.ts';
 
 export const organisationModule: ServerModule = {
@@ -15,10 +16,15 @@ export const organisationModule: ServerModule = {
   migrations: new URL('./migrations/', import.meta.url),
   requests: [
     createUserHandler,
+    handleRequest(endUserSessions, async ({ input, runTransaction }) => {
+      await runTransaction((transaction) => revokeSessions(transaction, input.id));
+      return {};
+    }),
     handleRequest(listModules, ({ platform }) => ({ modules: listSwitchableModules(platform.registry) })),
   ],
   steps: [
     extendCommand(disableUser, ({ transaction, input }) => revokeSessions(transaction, input.id)),
+    extendCommand(updateWorkspace, ({ input }) => assertKnownRegion(input)),
     extendCommand(setModuleEnabled, ({ platform, input }) => {
       if (!listSwitchableModules(platform.registry).includes(input.module)) {
         throw createFieldError('invalid_input', 'module', `There is no module named ${input.module}.`);
