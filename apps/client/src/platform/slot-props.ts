@@ -1,5 +1,12 @@
 type NoProps = Record<never, never>;
 
+/** How to reach a contact, company or colleague. Each list starts with the preferred entry, and can be empty. */
+interface ContactAddresses {
+  /** As typed, without fax numbers. */
+  phoneNumbers: readonly string[];
+  emails: readonly string[];
+}
+
 /** The places in one feature's screens, or the shell's, that other features can fill. */
 export interface SlotProps {
   /** Before a screen's own actions, in headers on phones. */
@@ -10,6 +17,10 @@ export interface SlotProps {
   /** Mounted once while signed in, over everything. */
   'shell.overlay': NoProps;
   'settings.section': NoProps;
+  /** A row of buttons. A fill is one `Button` with `flex: 1`, or nothing. Only a colleague has a `userId`. */
+  'contact.actions': ContactAddresses & { userId?: string };
+  /** `Section`s on a contact's page, and on a company's, where `contactId` is null. */
+  'contact.summary': ContactAddresses & { contactId: string | null; companyId: string | null };
 }
 
 export type SlotName = keyof SlotProps;
