@@ -1,8 +1,17 @@
 import { chatFeature } from '#features/chat/manifest.ts';
 import { contactsFeature } from '#features/contacts/manifest.ts';
+import { notificationsFeature } from '#features/notifications/manifest.ts';
+import { presenceFeature } from '#features/presence/manifest.ts';
 import { settingsFeature } from '#features/settings/manifest.ts';
 import { tasksFeature } from '#features/tasks/manifest.ts';
 import type { Feature } from '#platform/feature.ts';
 
 /** In the order of the navigation. */
-export const features: readonly Feature[] = [chatFeature, tasksFeature, contactsFeature, settingsFeature];
+export const features: readonly Feature[] = [
+  chatFeature,
+  tasksFeature,
+  contactsFeature,
+  presenceFeature,
+  notificationsFeature,
+  settingsFeature,
+];

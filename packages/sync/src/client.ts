@@ -124,6 +124,21 @@ export class SyncClient {
     });
   }
 
+  /** Reports each socket that opens or closes, starting with the current one. State that lives on a socket is sent again then. */
+  onConnectionChange(handleChange: (isOnline: boolean) => void): () => void {
+    let reportedId: string | undefined;
+    const reportChange = (): void => {
+      const currentId = this.status.connection === 'online' ? this.status.connectionId : undefined;
+      if (currentId === reportedId) return;
+
+      reportedId = currentId;
+      handleChange(currentId !== undefined);
+    };
+
+    reportChange();
+    return this.coordinator.events.on('status', reportChange);
+  }
+
   /** Call it when the network changes, since a dead socket takes long to notice. */
   reconnect(): void {
     this.coordinator.runOnLeader({ type: 'reconnect' });

@@ -2,6 +2,8 @@ import type { Problem } from '@atrium/domain/engine/problem';
 
 export interface ConnectionStatus {
   readonly connection: 'connecting' | 'online' | 'offline';
+  /** Differs for each socket, so that a tab notices a new leader although it never went offline. */
+  readonly connectionId?: string;
   /** Why the session is over. The client does not reconnect after it. */
   readonly endProblem?: Problem;
 }

@@ -4,7 +4,9 @@ import { pruneIdempotencyKeys } from './commands/idempotency.ts';
 import { connectionsModule } from './connections/manifest.ts';
 import { pruneLog } from './feed/change-log.ts';
 import type { ServerModule } from './module.ts';
+import { notifyModule } from './notify/manifest.ts';
 import { organisationModule } from './organisation/manifest.ts';
+import { presenceModule } from './presence/manifest.ts';
 import { searchModule } from './search/manifest.ts';
 import { addDays } from './time.ts';
 
@@ -29,4 +31,6 @@ export const platformModules: readonly ServerModule[] = [
   connectionsModule,
   authModule,
   searchModule,
+  presenceModule,
+  notifyModule,
 ];

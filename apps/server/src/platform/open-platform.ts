@@ -14,6 +14,7 @@ import { Feed } from './feed/feed.ts';
 import { JOB_POOL_SIZE, migrateJobQueue } from './jobs/worker.ts';
 import type { ServerModule, Stop } from './module.ts';
 import type { Foundation, Platform } from './platform.ts';
+import { ActivityTracker } from './presence/activity-tracker.ts';
 import { createTransactionRunner } from './rows/transaction-runner.ts';
 import type { Settings } from './settings.ts';
 
@@ -55,6 +56,9 @@ export async function openPlatform(
     loadViewers: createViewerLoader(registry),
   };
   const feed = new Feed(foundation);
+  const jobs = modules.flatMap((module) => module.jobs ?? []);
+  const runTransaction = createTransactionRunner(foundation, feed, jobs);
+  const activity = new ActivityTracker(foundation, runTransaction);
 
   return {
     jobPool,
@@ -66,14 +70,12 @@ export async function openPlatform(
         'connection',
         modules.flatMap((module) => module.connections ?? []),
       ),
-      runTransaction: createTransactionRunner(
-        foundation,
-        feed,
-        modules.flatMap((module) => module.jobs ?? []),
-      ),
+      activity,
+      runTransaction,
     },
     async close() {
       feed.close();
+      await activity.close();
       await Promise.all([foundation.channels.close(), pool.end(), jobPool.end()]);
     },
   };

@@ -9,6 +9,7 @@ import type { ConnectionHandler } from './connections/handler.ts';
 import type { Channels } from './db/channels.ts';
 import type { Database } from './db/database.ts';
 import type { Feed } from './feed/feed.ts';
+import type { ActivityTracker } from './presence/activity-tracker.ts';
 import type { TransactionRunner } from './rows/transaction-runner.ts';
 import type { Settings } from './settings.ts';
 
@@ -26,6 +27,7 @@ export interface Foundation {
 /** Everything that a module's handlers, jobs and routes can use. */
 export interface Platform extends Foundation {
   readonly feed: Feed;
+  readonly activity: ActivityTracker;
   readonly tokens: TokenService;
   readonly getConnectionHandler: (name: string) => ConnectionHandler;
   readonly runTransaction: TransactionRunner;

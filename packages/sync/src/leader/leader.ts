@@ -107,7 +107,7 @@ export class Leader {
     this.sender = new CommandSender(replica, sendMessage);
     this.sender.sendPending();
     this.pager.start(sendMessage);
-    onStatus({ connection: 'online' });
+    onStatus({ connection: 'online', connectionId: createId() });
   }
 
   private handleDisconnect(status: ConnectionStatus): void {

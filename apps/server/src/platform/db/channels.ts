@@ -23,6 +23,12 @@ export function buildPublishStatement(topic: string, message: unknown): Statemen
   return sql`select pg_notify(${POSTGRES_CHANNEL}, ${JSON.stringify([topic, message])})`;
 }
 
+/** Like `buildPublishStatement`, for any number of messages. The size limit applies to each. */
+export function buildBatchPublishStatement(topic: string, messages: readonly unknown[]): Statement {
+  const payloads = messages.map((message) => JSON.stringify([topic, message]));
+  return sql`select count(pg_notify(${POSTGRES_CHANNEL}, payload)) from unnest(${payloads}::text[]) as payload`;
+}
+
 export async function openChannels(databaseUrl: string, logger: Logger): Promise<Channels> {
   const emitter = new EventEmitter().setMaxListeners(0);
   let client: pg.Client;

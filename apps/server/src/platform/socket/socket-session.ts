@@ -8,6 +8,7 @@ import {
   PROTOCOL_VERSION,
   type ServerMessage,
 } from '@atrium/domain/engine/protocol';
+import { activitySignal } from '@atrium/domain/presence/signals';
 
 import { verifyAccessToken } from '../auth/tokens.ts';
 import { getScopedDeviceId, registerDevice } from '../commands/devices.ts';
@@ -52,6 +53,7 @@ export class SocketSession {
   private readonly subscription: Subscription;
   private readonly commandQueue: CommandQueue;
   private lastReportedSequence: number | undefined;
+  private isClosed = false;
 
   constructor(
     private readonly gateway: Gateway,
@@ -77,14 +79,18 @@ export class SocketSession {
       case 'request':
         return this.handleRequest(message.id, message.name, message.input);
       case 'signal':
-        return this.relaySignal(message.name, message.payload);
+        return message.name === activitySignal.name
+          ? this.reportActivity(message.payload)
+          : this.relaySignal(message.name, message.payload);
       case 'ping':
         return this.handlePing();
     }
   }
 
   close(): void {
+    this.isClosed = true;
     this.subscription.close();
+    this.gateway.platform.activity.removeSocket(this.subscriber);
   }
 
   private async handlePage(id: number, request: unknown): Promise<void> {
@@ -110,6 +116,15 @@ export class SocketSession {
     } catch (error) {
       this.sendProblem(id, error);
     }
+  }
+
+  private reportActivity(payload: unknown): void {
+    const activity = parseInput(activitySignal.payload, payload);
+
+    // The first catch-up checks the session.
+    this.subscription.runWhenCurrent(() => {
+      if (!this.isClosed) this.gateway.platform.activity.reportActivity(this.subscriber, activity);
+    });
   }
 
   /** A signal without access is dropped silently, since it can cross the removal of that access. */

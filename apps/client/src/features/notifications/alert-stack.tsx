@@ -1,0 +1,102 @@
+import type { Alert } from '@atrium/domain/notifications/alert';
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppServices } from '#platform/app.ts';
+import { IconTile } from '#ui/avatar.tsx';
+import { IconButton } from '#ui/button.tsx';
+import { Column, Row } from '#ui/stack.tsx';
+import { Text } from '#ui/text.tsx';
+import { createStyleHook, useTheme } from '#ui/theme.tsx';
+import { GUTTER, OVERLAY_SHADOW, PANE_WIDTH, RADIUS } from '#ui/tokens.ts';
+import { Touchable } from '#ui/touchable.tsx';
+
+import { hideAlerts, useAlerts } from './alert-store.ts';
+import { t } from './translations.ts';
+
+const VISIBLE_MS = 8000;
+
+function AlertCard({ alert }: { alert: Alert }): ReactNode {
+  const styles = useStyles();
+  const target = useAppServices()
+    .features.flatMap((feature) => feature.links ?? [])
+    .find((candidate) => candidate.kind.name === alert.link.kind);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${alert.title}. ${alert.text}`);
+    const timer = setTimeout(() => hideAlerts([alert.topic]), VISIBLE_MS);
+    return () => clearTimeout(timer);
+  }, [alert]);
+
+  function openAlert(): void {
+    hideAlerts([alert.topic]);
+    router.navigate(`/link/${alert.link.kind}/${alert.link.id}`);
+  }
+
+  return (
+    <Row style={styles.card}>
+      <Touchable role="link" style={styles.content} onPress={openAlert}>
+        <IconTile glyph={target?.icon ?? Bell} size={36} />
+        <Column isFlexible>
+          <Text variant="label" weight={600} numberOfLines={1}>
+            {alert.title}
+          </Text>
+          <Text variant="label" color="text2" numberOfLines={2}>
+            {alert.text}
+          </Text>
+        </Column>
+      </Touchable>
+      <IconButton icon={X} label={t('dismiss')} onPress={() => hideAlerts([alert.topic])} />
+    </Row>
+  );
+}
+
+export function AlertStack(): ReactNode {
+  const { isPhone } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { alerts } = useAlerts();
+
+  return (
+    <View
+      role="region"
+      aria-live="polite"
+      aria-label={t('notifications')}
+      style={[styles.stack, { marginTop: insets.top }]}
+    >
+      {(isPhone ? alerts.slice(0, 1) : alerts).map((alert) => (
+        <AlertCard key={alert.topic} alert={alert} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, isPhone }) => ({
+  // Under the headers, so that their buttons stay within reach.
+  stack: {
+    position: 'absolute',
+    gap: 8,
+    pointerEvents: 'box-none',
+    ...(isPhone ? { top: 56, start: 8, end: 8 } : { top: 112, end: GUTTER, width: PANE_WIDTH.detail }),
+  },
+  card: {
+    padding: 4,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.raised,
+    boxShadow: OVERLAY_SHADOW,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 8,
+    borderRadius: RADIUS.row,
+  },
+}));

@@ -1,0 +1,11 @@
+import { presenceDomain } from '@atrium/domain/presence/module';
+
+import type { Feature } from '#platform/feature.ts';
+
+import { startActivityReports } from './report-activity.ts';
+
+export const presenceFeature: Feature = {
+  module: presenceDomain.name,
+  domain: presenceDomain,
+  start: startActivityReports,
+};

@@ -1,0 +1,113 @@
+import type { Link } from '@atrium/domain/engine/kind';
+import { truncateText } from '@atrium/domain/engine/text';
+import { type Alert, formatTopic } from '@atrium/domain/notifications/alert';
+import { type Recipient, shouldAlert } from '@atrium/domain/notifications/decision';
+import { notificationSettingKind } from '@atrium/domain/notifications/rows';
+import { alertSignal } from '@atrium/domain/notifications/signals';
+
+import type { WorkspaceConnection } from '../db/database.ts';
+import type { JobContext } from '../jobs/job.ts';
+import type { Platform } from '../platform.ts';
+import { selectDoNotDisturbUserIds } from '../presence/queries.ts';
+import { selectRecordsByField } from '../rows/select.ts';
+import { loadLinkAccess } from './access.ts';
+import { selectUserRoutes, type UserRoutes } from './user-routes.ts';
+
+/** At six bytes per code unit, the most that JSON needs, an alert stays within every push service's limit. */
+const MAX_TITLE_LENGTH = 100;
+const MAX_TEXT_LENGTH = 300;
+
+export interface Notification {
+  /** The row that a tap opens. Only its current readers are alerted, and its module's toggle applies. */
+  readonly link: Link;
+  /** The row whose screen shows `link`, such as a message's conversation. Defaults to `link`. */
+  readonly topic?: Link;
+  readonly title: string;
+  readonly text: string;
+  readonly recipients: readonly Recipient[];
+}
+
+interface Delivery {
+  readonly alert: Alert;
+  readonly routes: readonly UserRoutes[];
+}
+
+function buildAlert({ link, topic = link, title, text }: Notification): Alert {
+  return {
+    link: { kind: link.kind, id: link.id },
+    topic: formatTopic(topic),
+    title: truncateText(title, MAX_TITLE_LENGTH),
+    text: truncateText(text, MAX_TEXT_LENGTH),
+  };
+}
+
+async function planDeliveries(
+  platform: Platform,
+  connection: WorkspaceConnection,
+  notifications: readonly Notification[],
+  now: string,
+): Promise<Delivery[]> {
+  const candidateIds = new Set(
+    notifications.flatMap(({ recipients }) => recipients.map(({ userId }) => userId)),
+  );
+  const routesByUser = await selectUserRoutes(connection, [...candidateIds], now);
+  const deliverables = notifications.filter(({ recipients }) =>
+    recipients.some(({ userId }) => routesByUser.has(userId)),
+  );
+  if (deliverables.length === 0) return [];
+
+  const userIds = [...routesByUser.keys()];
+  const links = deliverables.map((notification) => notification.link);
+  const [canReadLink, doNotDisturbIds, settings] = await Promise.all([
+    loadLinkAccess(platform, connection, userIds, links),
+    selectDoNotDisturbUserIds(connection, userIds),
+    selectRecordsByField(connection, notificationSettingKind, 'id', userIds),
+  ]);
+  const disabledModulesByUser = new Map(settings.map(({ row }) => [row.id, row.disabledModules]));
+
+  return deliverables.map((notification) => {
+    const alert = buildAlert(notification);
+    const subject = { module: platform.registry.getKind(alert.link.kind).module, topic: alert.topic };
+
+    const routes = notification.recipients.flatMap((recipient) => {
+      const { userId } = recipient;
+      const userRoutes = routesByUser.get(userId);
+      if (!userRoutes || !canReadLink(userId, alert.link)) return [];
+
+      const state = {
+        isDoNotDisturb: doNotDisturbIds.has(userId),
+        disabledModules: disabledModulesByUser.get(userId) ?? [],
+        shownTopics: userRoutes.shownTopics,
+      };
+      return shouldAlert(subject, recipient, state) ? userRoutes : [];
+    });
+    return { alert, routes: [...new Set(routes)] };
+  });
+}
+
+/** Alerts those recipients who may read the link and want to be told. The query count does not grow with the batch. */
+export async function sendNotifications(
+  { platform, workspaceId }: JobContext,
+  notifications: readonly Notification[],
+): Promise<void> {
+  if (notifications.every(({ recipients }) => recipients.length === 0)) return;
+
+  const now = platform.ports.getCurrentTime().toISOString();
+  const deliveries = await platform.database.readSnapshot(workspaceId, (connection) =>
+    planDeliveries(platform, connection, notifications, now),
+  );
+
+  await platform.activity.sendSignals(
+    alertSignal,
+    deliveries.flatMap(({ alert, routes }) => [
+      {
+        socketIds: routes.flatMap((user) => [...user.foregroundSocketIds]),
+        payload: { alert, display: 'app' as const },
+      },
+      {
+        socketIds: routes.flatMap((user) => [...user.backgroundSocketIds]),
+        payload: { alert, display: 'system' as const },
+      },
+    ]),
+  );
+}

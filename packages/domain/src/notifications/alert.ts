@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { idField } from '../engine/fields.ts';
+import type { Link } from '../engine/kind.ts';
+
+export const alertSchema = z.object({
+  /** The row that a tap opens. */
+  link: z.object({ kind: z.string(), id: idField }),
+  /** Showing the topic suppresses its new alerts and dismisses its earlier ones. */
+  topic: z.string(),
+  title: z.string(),
+  text: z.string(),
+});
+
+/** A notification as a device receives it. */
+export type Alert = z.infer<typeof alertSchema>;
+
+export function formatTopic({ kind, id }: Link): string {
+  return `${kind}/${id}`;
+}
