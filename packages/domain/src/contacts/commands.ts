@@ -7,6 +7,8 @@ import { emailField } from '../engine/fields.ts';
 import { ProblemError } from '../engine/problem.ts';
 import { newId, requireEditable, requireReadable } from '../engine/references.ts';
 import { deleteRow, insertRow, raiseEvent, updateRow } from '../engine/writes.ts';
+import { type CustomPatch, customPatchField, mergeCustomValues } from '../organisation/custom-fields.ts';
+import { teamKind } from '../organisation/teams.ts';
 import { companyDeleted, contactDeleted } from './events.ts';
 import {
   companyFields,
@@ -19,21 +21,23 @@ import {
   phoneField,
 } from './rows.ts';
 
-const primaryFields = {
+const partyInputFields = {
+  custom: customPatchField.optional(),
   phone: phoneField.nullable().optional().describe('Sets the first of `phones`. Null removes it.'),
   email: emailField.nullable().optional().describe('Sets the first of `emails`. Null removes it.'),
 };
 
-const companyInputFields = { ...companyFields, ...primaryFields };
+const companyInputFields = { ...companyFields, ...partyInputFields };
 const contactInputFields = {
   ...contactFields,
-  ...primaryFields,
+  ...partyInputFields,
   companyId: requireReadable(companyKind).nullable().default(null),
+  teamId: requireReadable(teamKind).nullable().default(null),
 };
 
-type EntryLists = Pick<Party, 'phones' | 'emails'>;
-type PrimaryValues = Partial<Pick<Party, 'phone' | 'email'>>;
-type InitialFields = Omit<Party, 'id' | 'name' | 'postalAddresses' | 'notes' | 'custom'>;
+type PartyEntity = 'contact' | 'company';
+type PartyInput = Partial<Pick<Party, 'phones' | 'emails' | 'phone' | 'email'>> & { custom?: CustomPatch };
+type ResolvedFields = Pick<Party, 'phones' | 'emails' | 'custom'>;
 
 /** A `value` that the list already holds moves to the front. Any other replaces the first entry. */
 function setPrimaryEntry(entries: Entry[], value: string | null | undefined): Entry[] {
@@ -59,26 +63,31 @@ function resolveEntries(
   return isListed ? setPrimaryEntry(list, value) : [{ label: 'work', value }, ...list];
 }
 
-function resolveEntryLists(input: Partial<EntryLists> & PrimaryValues, current?: EntryLists): EntryLists {
+/** Computes the fields for which the input holds a change, and not the new value. */
+function resolveFields(
+  entity: PartyEntity,
+  { input, rows }: CommandContext<PartyInput>,
+  current: ResolvedFields,
+): ResolvedFields {
   return {
-    phones: resolveEntries(current?.phones ?? [], input.phones, input.phone),
-    emails: resolveEntries(current?.emails ?? [], input.emails, input.email),
+    phones: resolveEntries(current.phones, input.phones, input.phone),
+    emails: resolveEntries(current.emails, input.emails, input.email),
+    custom: mergeCustomValues(rows, entity, current.custom, input.custom),
   };
 }
 
-function buildInitialFields({
-  input,
-  viewer,
-  now,
-}: CommandContext<EntryLists & PrimaryValues>): InitialFields {
+function buildInitialFields(
+  entity: PartyEntity,
+  context: CommandContext<PartyInput>,
+): Omit<Party, 'id' | 'name' | 'postalAddresses' | 'notes'> {
   return {
-    ...resolveEntryLists(input),
+    ...resolveFields(entity, context, { phones: [], emails: [], custom: {} }),
     phone: null,
     email: null,
     lookupKeys: [],
     lastContactAt: null,
-    ownerId: viewer.userId,
-    createdAt: now,
+    ownerId: context.viewer.userId,
+    createdAt: context.now,
   };
 }
 
@@ -102,7 +111,7 @@ export const contactCommands = {
     module: CONTACTS,
     input: z.strictObject({ id: newId, ...contactInputFields }),
     apply: (context) => [
-      insertRow(contactKind, { teamId: null, ...context.input, ...buildInitialFields(context) }),
+      insertRow(contactKind, { ...context.input, ...buildInitialFields('contact', context) }),
     ],
   }),
 
@@ -111,12 +120,15 @@ export const contactCommands = {
     summary: 'Changes the given fields of one contact.',
     module: CONTACTS,
     input: z.strictObject({ id: requireEditable(contactKind), ...toPatchShape(contactInputFields) }),
-    apply: ({ input, rows }) => [
-      updateRow(contactKind, input.id, {
-        ...input,
-        ...resolveEntryLists(input, rows.get(contactKind, input.id)),
-      }),
-    ],
+    apply(context) {
+      const contact = context.rows.get(contactKind, context.input.id);
+      return [
+        updateRow(contactKind, contact.id, {
+          ...context.input,
+          ...resolveFields('contact', context, contact),
+        }),
+      ];
+    },
   }),
 
   delete: defineCommand({
@@ -137,7 +149,9 @@ export const companyCommands = {
     summary: 'Creates one company.',
     module: CONTACTS,
     input: z.strictObject({ id: newId, ...companyInputFields }),
-    apply: (context) => [insertRow(companyKind, { ...context.input, ...buildInitialFields(context) })],
+    apply: (context) => [
+      insertRow(companyKind, { ...context.input, ...buildInitialFields('company', context) }),
+    ],
   }),
 
   update: defineCommand({
@@ -145,12 +159,15 @@ export const companyCommands = {
     summary: 'Changes the given fields of one company.',
     module: CONTACTS,
     input: z.strictObject({ id: requireEditable(companyKind), ...toPatchShape(companyInputFields) }),
-    apply: ({ input, rows }) => [
-      updateRow(companyKind, input.id, {
-        ...input,
-        ...resolveEntryLists(input, rows.get(companyKind, input.id)),
-      }),
-    ],
+    apply(context) {
+      const company = context.rows.get(companyKind, context.input.id);
+      return [
+        updateRow(companyKind, company.id, {
+          ...context.input,
+          ...resolveFields('company', context, company),
+        }),
+      ];
+    },
   }),
 
   delete: defineCommand({

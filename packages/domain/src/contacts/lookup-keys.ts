@@ -1,3 +1,5 @@
+import { getDigits, isEmailAddress } from '../engine/addresses.ts';
+
 /** Few enough that the national and the international spelling of a number share them. */
 const PHONE_KEY_DIGIT_COUNT = 7;
 const EXTENSION = /(\d)[\s()]*[a-z,;#].*$/i;
@@ -6,14 +8,6 @@ const HOME_PAGE = /^(?:https?:\/\/)?(?:www\.)?([^\s/@:]+\.[^\s/@:]+)\/?$/;
 /** Anyone can have an address at these, so the domain says nothing about an employer. */
 const PUBLIC_MAIL_DOMAIN =
   /^(?:(?:gmail|googlemail|outlook|hotmail|live|msn|yahoo|ymail|aol|icloud|gmx|proton|protonmail|fastmail|zoho|yandex|t-online|orange|libero|qq|163|naver)(?:\.[a-z]{2,3}){1,2}|(?:me|mac|mail|hey)\.com|web\.de|mail\.ru|free\.fr)$/;
-
-export function isEmailAddress(address: string): boolean {
-  return address.includes('@');
-}
-
-export function getDigits(text: string): string {
-  return text.replaceAll(/\D/g, '');
-}
 
 /**
  * The index key of a phone number or an e-mail address. Different numbers can share a key,

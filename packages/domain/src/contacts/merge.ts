@@ -1,5 +1,5 @@
+import { getDigits } from '../engine/addresses.ts';
 import { foldText } from '../search/fold.ts';
-import { getDigits } from './lookup-keys.ts';
 import type { Company, Contact, Entry, Party } from './rows.ts';
 
 function mergeEntries(entries: readonly Entry[], getKey: (value: string) => string): Entry[] {

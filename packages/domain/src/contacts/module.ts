@@ -1,4 +1,5 @@
 import type { DomainModule } from '../engine/registry.ts';
+import { findPartyByAddress } from './address-owner.ts';
 import { companyCommands, contactCommands } from './commands.ts';
 import { setColleagueFavourite, setContactFavourite } from './favourite-commands.ts';
 import { mergeCompanies, mergeContacts } from './merge-commands.ts';
@@ -7,6 +8,7 @@ import { companyKind, contactKind, CONTACTS, favouriteKind } from './rows.ts';
 export const contactsDomain: DomainModule = {
   name: CONTACTS,
   kinds: [favouriteKind, companyKind, contactKind],
+  addressBook: { kinds: [contactKind, companyKind], findOwner: findPartyByAddress },
   commands: [
     ...Object.values(contactCommands),
     ...Object.values(companyCommands),

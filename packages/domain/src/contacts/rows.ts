@@ -10,6 +10,7 @@ import {
 } from '../engine/fields.ts';
 import { deriveId } from '../engine/ids.ts';
 import { defineKind, type RowOf, type SearchText } from '../engine/kind.ts';
+import { customValuesField } from '../organisation/custom-fields.ts';
 import { getLookupKey, getWebsiteDomainKey } from './lookup-keys.ts';
 
 export const CONTACTS = 'contacts';
@@ -50,7 +51,6 @@ const partyFields = {
   emails: createEntryListField(emailField),
   postalAddresses: createEntryListField(createRequiredTextField(1000, 'Enter an address.')),
   notes: createTextField(20_000).default(''),
-  custom: z.record(z.string().max(100), z.union([z.string().max(2000), z.number()])).default({}),
 };
 
 export const contactFields = { ...partyFields, jobTitle: createTextField(200).default('') };
@@ -59,6 +59,7 @@ export const companyFields = { ...partyFields, website: createTextField(500).def
 const partySchema = z.object({
   id: idField,
   ...partyFields,
+  custom: customValuesField,
   /** The first of `phones`. Like `email` and `lookupKeys`, it is derived on every write. */
   phone: z.string().nullable(),
   email: z.string().nullable(),

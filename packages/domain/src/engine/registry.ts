@@ -1,3 +1,4 @@
+import type { AddressBook } from './addresses.ts';
 import { getOrCreate } from './collections.ts';
 import type { Command } from './command.ts';
 import type { RowKind } from './kind.ts';
@@ -11,6 +12,7 @@ export interface DomainModule {
   readonly isAlwaysOn?: boolean;
   readonly kinds: readonly RowKind[];
   readonly commands: readonly Command[];
+  readonly addressBook?: AddressBook;
   readonly signals?: readonly Signal[];
 }
 

@@ -1,15 +1,16 @@
-import { getEmailDomainKey, getLookupKey, isEmailAddress } from '@atrium/domain/contacts/lookup-keys';
-import { normalizeAddress } from '@atrium/domain/contacts/normalize-address';
+import { filterByAddress } from '@atrium/domain/contacts/address-owner';
+import { getEmailDomainKey, getLookupKey } from '@atrium/domain/contacts/lookup-keys';
 import {
   type Company,
   companyKind,
   type Contact,
   contactKind,
-  listAddresses,
   type Party,
 } from '@atrium/domain/contacts/rows';
+import { isEmailAddress } from '@atrium/domain/engine/addresses';
 import { getOrCreate } from '@atrium/domain/engine/collections';
 import type { RowKind } from '@atrium/domain/engine/kind';
+import { normalizeAddress } from '@atrium/domain/engine/normalize-address';
 import { sql } from 'kysely';
 
 import type { Connection } from '#platform/db/connection';
@@ -56,17 +57,15 @@ export async function matchAddresses(
     selectByLookupKeys(connection, contactKind, keys),
     selectByLookupKeys(connection, companyKind, [...keys, ...domainKeys]),
   ]);
+  const normalize = (address: string): string => normalizeAddress(address, country);
 
   function matchAddress(address: string): AddressMatch {
     const key = getLookupKey(address);
-    const normalizedAddress = normalizeAddress(address, country);
-    const hasAddress = (party: Party): boolean =>
-      listAddresses(party).some((candidate) => normalizeAddress(candidate, country) === normalizedAddress);
     const domainCompanies = isEmailAddress(address) ? companiesByKey.get(getEmailDomainKey(address)) : [];
 
     return {
-      contacts: contactsByKey.get(key)?.filter(hasAddress) ?? [],
-      companies: companiesByKey.get(key)?.filter(hasAddress) ?? [],
+      contacts: filterByAddress(contactsByKey.get(key) ?? [], address, normalize),
+      companies: filterByAddress(companiesByKey.get(key) ?? [], address, normalize),
       domainCompany: domainCompanies?.length === 1 ? domainCompanies[0] : undefined,
     };
   }
