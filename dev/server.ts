@@ -31,7 +31,7 @@ async function createFirstWorkspace(platform: Platform): Promise<void> {
 
 await runProgram(async () => {
   const settings = parseSettings(process.env);
-  const { platform, close } = await createServer({ settings, ports: createDevelopmentPorts() });
+  const { platform, close } = await createServer({ settings, ports: createDevelopmentPorts(settings) });
   stopOnSignal(close);
 
   if (!(await findWorkspaceId(platform.database, DEVELOPMENT_DOMAIN))) await createFirstWorkspace(platform);

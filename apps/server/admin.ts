@@ -25,11 +25,8 @@ async function readPassword(): Promise<string> {
 }
 
 async function runWithPlatform(run: (platform: Platform) => Promise<void>): Promise<void> {
-  const { platform, close } = await openPlatform(
-    parseSettings(process.env),
-    createProductionPorts(),
-    serverModules,
-  );
+  const settings = parseSettings(process.env);
+  const { platform, close } = await openPlatform(settings, createProductionPorts(settings), serverModules);
   await run(platform).finally(close);
 }
 

@@ -18,6 +18,6 @@ await runProgram(async () => {
     throw new ConfigurationError('The web app and the console are not built. Run: npm run build');
   }
 
-  const server = await createServer({ settings, ports: createProductionPorts(), webRoots });
+  const server = await createServer({ settings, ports: createProductionPorts(settings), webRoots });
   stopOnSignal(server.close);
 });

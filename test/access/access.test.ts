@@ -4,8 +4,9 @@
  * A file in cases/ exports `cases`, each with:
  * - `kind`;
  * - `audience`: 'workspace', 'shared' (the owner and the reader) or 'owner';
- * - `create({ server, workspace, owner, reader, secret })`, which makes a row with `secret` in its search text and
- *   returns `{ id, edit(person), revoke() }`. `revoke` takes a shared row away from the reader.
+ * - `create({ server, workspace, owner, reader, secret, attachment })`, which makes a row with `secret` in its search
+ *   text and returns `{ id, edit(person), revoke() }`. `revoke` takes a shared row away from the reader. If the kind
+ *   has `getAttachments`, the row must hold `attachment`, an image that the owner uploaded.
  *
  * A file in paths/ exports `paths`, each with `name`, `appliesTo(case)` and `prepare(server, person)`. `prepare` runs
  * before the row exists, and returns a function that tells whether the person can see the row on that path.
@@ -18,6 +19,7 @@ import { setModuleEnabled } from '@atrium/domain/organisation/commands';
 import { ORGANISATION, userKind } from '@atrium/domain/organisation/rows';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
+import { uploadImage } from '../support/attachments.ts';
 import { waitForJobs } from '../support/jobs.ts';
 import { startTestServer } from '../support/server.ts';
 import { expectRefusal } from '../support/verify-command.ts';
@@ -73,7 +75,9 @@ describe.each(cases.map((entry) => [entry.kind.name, entry.audience, entry]))(
 
     beforeAll(async () => {
       const secret = `secret${randomBytes(8).toString('hex')}`;
-      subject = { kind, secret, ...(await entry.create({ server, workspace, owner, reader, secret })) };
+      const attachment = 'getAttachments' in kind ? await uploadImage(owner) : undefined;
+      const scenario = { server, workspace, owner, reader, secret, attachment };
+      subject = { kind, secret, attachment, ...(await entry.create(scenario)) };
     });
 
     test('the owner reads it on every path', async () => {

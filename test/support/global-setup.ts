@@ -28,7 +28,7 @@ export default async function setUpTemplateDatabase() {
 
   try {
     const settings = parseSettings(createTestEnvironment(await ensureDatabase(serverUrl, templateName)));
-    const { close } = await openPlatform(settings, createProductionPorts(), serverModules);
+    const { close } = await openPlatform(settings, createProductionPorts(settings), serverModules);
     await close();
   } catch (error) {
     await tearDown();

@@ -38,7 +38,7 @@ export async function openTestServer({ databaseUrl, ports, environment, ...optio
   const server = await createServer({
     ...options,
     settings,
-    ports: { ...createDevelopmentPorts(), getCurrentTime: clock.getCurrentTime, ...ports },
+    ports: { ...createDevelopmentPorts(settings), getCurrentTime: clock.getCurrentTime, ...ports },
   });
 
   return {

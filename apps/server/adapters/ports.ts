@@ -1,7 +1,13 @@
+import { join } from 'node:path';
+
+import type { Settings } from '#platform/settings';
 import type { Ports } from '#ports/ports';
 
-export function createProductionPorts(): Ports {
+import { createDiskBlobStore } from './disk-blob-store.ts';
+
+export function createProductionPorts(settings: Settings): Ports {
   return {
     getCurrentTime: () => new Date(),
+    blobStore: createDiskBlobStore(join(settings.dataDirectory, 'blobs')),
   };
 }

@@ -1,5 +1,6 @@
 import { auditModule } from './audit/manifest.ts';
 import { authModule } from './auth/manifest.ts';
+import { blobsModule } from './blobs/manifest.ts';
 import { pruneIdempotencyKeys } from './commands/idempotency.ts';
 import { connectionsModule } from './connections/manifest.ts';
 import { pruneLog } from './feed/change-log.ts';
@@ -30,6 +31,7 @@ export const platformModules: readonly ServerModule[] = [
   auditModule,
   connectionsModule,
   authModule,
+  blobsModule,
   searchModule,
   presenceModule,
   notifyModule,

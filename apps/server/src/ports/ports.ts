@@ -1,4 +1,7 @@
+import type { BlobStore } from './blob-store.ts';
+
 /** The server's interfaces to the outside. An entry point supplies the adapters. */
 export interface Ports {
   readonly getCurrentTime: () => Date;
+  readonly blobStore: BlobStore;
 }

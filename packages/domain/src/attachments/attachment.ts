@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
 import { createRequiredTextField } from '../engine/fields.ts';
+import { ProblemError } from '../engine/problem.ts';
 import { uncheckedId } from '../engine/references.ts';
+import { truncateText } from '../engine/text.ts';
 
 export const MAX_ATTACHMENT_BYTES = 100 * 1024 * 1024;
 export const MAX_ATTACHMENT_COUNT = 20;
-export const MAX_ATTACHMENT_NAME_LENGTH = 255;
+const MAX_ATTACHMENT_NAME_LENGTH = 255;
 export const MAX_VOICE_CLIP_SECONDS = 300;
 export const WAVEFORM_LENGTH = 40;
 export const MAX_WAVEFORM_LEVEL = 100;
@@ -34,7 +36,33 @@ export const attachmentsField = z
   .array(attachmentSchema)
   .max(MAX_ATTACHMENT_COUNT, `Attach at most ${MAX_ATTACHMENT_COUNT} files.`);
 
+/** What the source of a file knows about it. `kind` defaults to `image` or `file`, by `mime`. */
+export type FileMetadata = Pick<Attachment, 'name' | 'size'> &
+  Partial<Omit<Attachment, 'id' | 'storageKey' | 'name' | 'size'>>;
+
 /** `workspaceId/entity/id/version`. Bytes are never overwritten, so new content gets a new id. */
-export function getStorageKey(workspaceId: string, entity: 'attachment' | 'thumbnail', id: string): string {
-  return `${workspaceId}/${entity}/${id}/1`;
+export function getStorageKey(workspaceId: string, id: string): string {
+  return `${workspaceId}/attachment/${id}/1`;
+}
+
+/** The formats that browsers, phones and the server's thumbnails all decode. */
+export function isImageType(mime: string): boolean {
+  return /^image\/(jpeg|png|gif|webp|avif)$/.test(mime);
+}
+
+export function assertAttachmentSize(size: number, name = 'The file'): void {
+  if (size > MAX_ATTACHMENT_BYTES) throw new ProblemError('too_large', `${name} is larger than 100 MB.`);
+}
+
+export function buildAttachment(workspaceId: string, id: string, metadata: FileMetadata): Attachment {
+  const mime = metadata.mime?.toLowerCase() || 'application/octet-stream';
+
+  return attachmentSchema.parse({
+    ...metadata,
+    id,
+    mime,
+    kind: metadata.kind ?? (isImageType(mime) ? 'image' : 'file'),
+    name: truncateText(metadata.name.trim(), MAX_ATTACHMENT_NAME_LENGTH) || 'file',
+    storageKey: getStorageKey(workspaceId, id),
+  });
 }

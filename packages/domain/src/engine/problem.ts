@@ -17,6 +17,7 @@ const STATUS_BY_CODE = {
   internal_error: 500,
   send_failed: 500,
   unavailable: 503,
+  storage_full: 507,
 } as const;
 
 export type ProblemCode = keyof typeof STATUS_BY_CODE;

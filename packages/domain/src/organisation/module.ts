@@ -1,3 +1,4 @@
+import { setAvatar } from '../attachments/avatar.ts';
 import type { DomainModule } from '../engine/registry.ts';
 import { disableUser, enableUser, setModuleEnabled, updateUser, updateWorkspace } from './commands.ts';
 import { customFieldCommands } from './custom-field-commands.ts';
@@ -12,6 +13,7 @@ export const organisationDomain: DomainModule = {
   isAlwaysOn: true,
   kinds: [workspaceKind, roleKind, userKind, teamKind, teamMemberKind, customFieldKind],
   commands: [
+    setAvatar,
     ...Object.values(roleCommands),
     ...Object.values(teamCommands),
     ...Object.values(customFieldCommands),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { attachmentSchema } from '../attachments/attachment.ts';
 import {
   ACCESS_LEVELS,
   areKeysEqual,
@@ -95,6 +96,7 @@ export const roleKind = defineKind({
 export const userSchema = z.object({
   id: idField,
   ...userFields,
+  avatar: attachmentSchema.nullable(),
   roleIds: z.array(idField),
   isDisabled: z.boolean(),
   createdAt: timestampField,
@@ -105,6 +107,7 @@ export const userKind = defineKind({
   collection: 'users',
   module: ORGANISATION,
   schema: userSchema,
+  getAttachments: ({ avatar }) => (avatar ? [avatar] : []),
   getAccess: () => DIRECTORY_ACCESS,
   getSearchText: (user) => ({ title: user.name, body: `${user.title} ${user.email}`.trim() }),
   getRightsSubject: (previous, next) =>

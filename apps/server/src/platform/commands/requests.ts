@@ -63,6 +63,7 @@ export async function runRequest(
     runTransaction: (work) =>
       platform.runTransaction({ workspaceId, module: request.module }, async (transaction) => {
         const viewer = await authorizeCaller(transaction);
+        transaction.caller = viewer;
         const workResult = await work(transaction);
         if (request.level === 'admin') await auditRequest(transaction, { operation: request, input, viewer });
         return workResult;

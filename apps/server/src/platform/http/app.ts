@@ -39,6 +39,8 @@ declare module 'fastify' {
 }
 
 const CONTENT_SECURITY_DIRECTIVES = {
+  connectSrc: ["'self'", 'blob:'],
+  mediaSrc: ["'self'", 'blob:'],
   imgSrc: ["'self'", 'data:', 'blob:'],
   // It would break a server that is reached over plain HTTP on a private network.
   upgradeInsecureRequests: null,

@@ -25,6 +25,7 @@ export async function insertUser(
     phoneExtension: newUser.phoneExtension ?? null,
     businessNumber: newUser.businessNumber ?? null,
     roleIds: newUser.roleIds ?? [getBuiltInRoleId(transaction.workspaceId, 'member')],
+    avatar: null,
     isDisabled: false,
     createdAt: transaction.now,
   };

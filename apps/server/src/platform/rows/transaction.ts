@@ -1,3 +1,5 @@
+import { listAddedAttachments } from '@atrium/domain/attachments/changes';
+import type { Viewer } from '@atrium/domain/engine/access';
 import { type ChangeSet, mergeChange, planChanges, type RowChange } from '@atrium/domain/engine/change-set';
 import { executeCommand, type Invocation } from '@atrium/domain/engine/execute';
 import { ProblemError } from '@atrium/domain/engine/problem';
@@ -6,6 +8,8 @@ import { createRowReader, type RowReader } from '@atrium/domain/engine/row-reade
 import type { RaisedEvent, Write } from '@atrium/domain/engine/writes';
 
 import type { AccessChange } from '../access/access-changes.ts';
+import { assertAttachable } from '../blobs/access.ts';
+import { buildBlobReferenceStatements } from '../blobs/references.ts';
 import type { Connection, Statement } from '../db/connection.ts';
 import type { WorkspaceConnection } from '../db/database.ts';
 import type { DeviceAcknowledgement } from '../feed/turn.ts';
@@ -39,6 +43,8 @@ export class StagedTransaction implements Transaction {
   readonly jobs: QueuedJob[] = [];
   readonly accessChanges: AccessChange[] = [];
   readonly acknowledgements: DeviceAcknowledgement[] = [];
+  /** Set during a request, so that the attachments that it writes are checked as a command's are. */
+  caller: Viewer | undefined;
   private readonly unflushedChanges = new Map<string, RowChange>();
 
   constructor(
@@ -56,12 +62,18 @@ export class StagedTransaction implements Transaction {
   }
 
   async write(writes: readonly Write[]): Promise<void> {
-    this.stage(await this.cache.evaluate((source) => planChanges(this.registry, source, writes)));
+    const changeSet = await this.cache.evaluate((source) => planChanges(this.registry, source, writes));
+    if (this.caller) await this.assertAttachments(changeSet, this.caller);
+    this.stage(changeSet);
   }
 
   async runCommand(invocation: Omit<Invocation, 'now'>): Promise<void> {
     const timedInvocation = { ...invocation, now: this.now };
-    this.stage(await this.cache.evaluate((source) => executeCommand(this.registry, source, timedInvocation)));
+    const changeSet = await this.cache.evaluate((source) =>
+      executeCommand(this.registry, source, timedInvocation),
+    );
+    await this.assertAttachments(changeSet, invocation.viewer);
+    this.stage(changeSet);
   }
 
   async flush(): Promise<void> {
@@ -71,7 +83,11 @@ export class StagedTransaction implements Transaction {
   takeUnflushedStatements(): Statement[] {
     const changes = [...this.unflushedChanges.values()];
     this.unflushedChanges.clear();
-    return [...buildRowStatements(changes), ...buildSearchStatements(changes)];
+    return [
+      ...buildRowStatements(changes),
+      ...buildSearchStatements(changes),
+      ...buildBlobReferenceStatements(changes, this.now),
+    ];
   }
 
   enqueueJob<TPayload>(job: Job<TPayload>, payload: TPayload, options: JobOptions = {}): void {
@@ -80,6 +96,12 @@ export class StagedTransaction implements Transaction {
 
   markAccessChanged(subject: string): void {
     this.accessChanges.push({ subject });
+  }
+
+  private async assertAttachments({ changes }: ChangeSet, viewer: Viewer): Promise<void> {
+    for (const attachment of changes.flatMap(listAddedAttachments)) {
+      await assertAttachable(this, this.registry, viewer, attachment);
+    }
   }
 
   private stage({ changes, events }: ChangeSet): void {

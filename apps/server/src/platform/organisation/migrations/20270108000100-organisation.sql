@@ -20,6 +20,7 @@ create table users (
   like whole_row including all,
   name text not null,
   email text not null,
+  avatar jsonb,
   title text not null,
   phone_extension text,
   business_number text,
