@@ -1,6 +1,14 @@
 import type { ConsoleModule } from '#platform/module.ts';
 
+import { auditModule } from './modules/audit/manifest.ts';
+import { connectionsModule } from './modules/connections/manifest.ts';
+import { customFieldsModule } from './modules/custom-fields/manifest.ts';
 import { organisationModule } from './modules/organisation/manifest.ts';
 
 /** In the order of the navigation. */
-export const consoleModules: readonly ConsoleModule[] = [organisationModule];
+export const consoleModules: readonly ConsoleModule[] = [
+  organisationModule,
+  customFieldsModule,
+  connectionsModule,
+  auditModule,
+];

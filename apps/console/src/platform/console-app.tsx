@@ -1,5 +1,5 @@
 import { isActiveAdministrator } from '@atrium/domain/organisation/roles';
-import { roleKind, workspaceKind } from '@atrium/domain/organisation/rows';
+import { roleKind, userKind, workspaceKind } from '@atrium/domain/organisation/rows';
 import type { SessionUser } from '@atrium/sync/api/api-client';
 import { Alert, AppShell, Burger, Button, Group, NavLink, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
@@ -32,7 +32,9 @@ function ConsoleShell({ user, pages }: { user: SessionUser; pages: readonly Cons
   const [isMenuOpen, menu] = useDisclosure();
   const roles = useAllRows(roleKind);
   const workspace = useAllRows(workspaceKind).data?.[0];
-  const isAdministrator = isActiveAdministrator(user, roles.data ?? []);
+  // The session holds the user as of sign-in, and their roles can change.
+  const currentUser = useAllRows(userKind, { id: user.id }).data?.[0] ?? user;
+  const isAdministrator = isActiveAdministrator(currentUser, roles.data ?? []);
 
   return (
     <AppShell

@@ -37,6 +37,18 @@ export const theme = createTheme({
       '#8A1D1D',
       '#3A1F1F',
     ],
+    green: [
+      '#F1FAF4',
+      '#E4F4EA',
+      '#BCE6CD',
+      '#96DDB5',
+      '#6CD198',
+      '#23894F',
+      '#17703F',
+      '#146237',
+      '#11532F',
+      '#173023',
+    ],
     dark: [
       '#ECEDF0',
       '#B8BDC7',
@@ -55,6 +67,7 @@ export const theme = createTheme({
       defaultProps: { centered: true, radius: 'lg', closeButtonProps: { 'aria-label': t('close') } },
       styles: { title: { fontWeight: 600 } },
     },
+    Notification: { defaultProps: { closeButtonProps: { 'aria-label': t('close') } } },
     Badge: { defaultProps: { variant: 'light', radius: 'sm', tt: 'none', fw: 500 } },
   },
 });

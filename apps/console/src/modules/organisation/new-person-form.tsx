@@ -1,16 +1,28 @@
 import { createId } from '@atrium/domain/engine/ids';
 import { createUser } from '@atrium/domain/organisation/requests';
-import { Button, PasswordInput, Stack, TextInput } from '@mantine/core';
+import { getBuiltInRoleId } from '@atrium/domain/organisation/roles';
+import { Button, PasswordInput, Stack } from '@mantine/core';
 import { schemaResolver, useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 
-import { useRequest } from '#platform/api.ts';
+import { useRequest, useSessionUser } from '#platform/api.ts';
 
+import { PersonFields } from './person-fields.tsx';
 import { t } from './translations.ts';
 
 export function NewPersonForm({ onCreated }: { onCreated: () => void }): ReactNode {
+  const workspaceId = useSessionUser().data?.workspaceId;
   const form = useForm({
-    initialValues: { id: createId(), name: '', email: '', password: '' },
+    initialValues: {
+      id: createId(),
+      name: '',
+      email: '',
+      title: '',
+      phoneExtension: null,
+      businessNumber: null,
+      roleIds: workspaceId ? [getBuiltInRoleId(workspaceId, 'member')] : [],
+      password: '',
+    },
     validate: schemaResolver(createUser.input, { sync: true }),
   });
   const creation = useRequest(createUser, form);
@@ -18,8 +30,7 @@ export function NewPersonForm({ onCreated }: { onCreated: () => void }): ReactNo
   return (
     <form noValidate onSubmit={form.onSubmit((values) => creation.mutate(values, { onSuccess: onCreated }))}>
       <Stack>
-        <TextInput label={t('name')} data-autofocus {...form.getInputProps('name')} />
-        <TextInput label={t('email')} type="email" autoComplete="off" {...form.getInputProps('email')} />
+        <PersonFields form={form} />
         <PasswordInput
           label={t('firstPassword')}
           autoComplete="new-password"

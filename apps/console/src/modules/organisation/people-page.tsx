@@ -1,88 +1,160 @@
-import { disableUser, enableUser } from '@atrium/domain/organisation/commands';
-import { type User, userKind } from '@atrium/domain/organisation/rows';
-import { Badge, Button, Modal, Table } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
-import { Plus } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { type Role, roleKind, type User } from '@atrium/domain/organisation/rows';
+import { matchesFilterText } from '@atrium/domain/search/fold';
+import { Anchor, Badge, Group, NativeSelect, Text, TextInput } from '@mantine/core';
+import { Search } from 'lucide-react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 
-import { useAllRows, useCommand } from '#platform/api.ts';
-import { askForConfirmation } from '#platform/confirm.tsx';
+import { ActionMenu } from '#platform/action-menu.tsx';
+import { useAllRows } from '#platform/api.ts';
+import { PagedTable, type TableColumn } from '#platform/data-table.tsx';
+import { AddButton } from '#platform/form-dialog.tsx';
 import { Page, QueryView } from '#platform/page.tsx';
+import { usePeople } from '#platform/person-select.tsx';
+import { Slot } from '#platform/slot.tsx';
 
 import { NewPersonForm } from './new-person-form.tsx';
+import { openEditPersonDialog, PersonMenuItems } from './person-menu-items.tsx';
 import { t } from './translations.ts';
 
-function PersonRow({ user }: { user: User }): ReactNode {
-  const toggle = useCommand(user.isDisabled ? enableUser : disableUser);
-  const toggleUser = (): void => toggle.mutate({ id: user.id });
+/** An empty string matches everyone. */
+interface PeopleFilter {
+  text: string;
+  roleId: string;
+  status: string;
+}
 
-  function confirmDisabling(): void {
-    askForConfirmation({
-      title: t('disableTitle', { name: user.name }),
-      message: t('disableMessage'),
-      confirmLabel: t('disable'),
-      onConfirm: toggleUser,
-    });
-  }
+function getStatus(user: User): 'active' | 'disabled' {
+  return user.isDisabled ? 'disabled' : 'active';
+}
+
+function matchesPeopleFilter(user: User, { text, roleId, status }: PeopleFilter): boolean {
+  const { name, email, title, phoneExtension, businessNumber } = user;
 
   return (
-    <Table.Tr>
-      <Table.Td fw={500}>{user.name}</Table.Td>
-      <Table.Td>{user.email}</Table.Td>
-      <Table.Td>
-        <Badge color={user.isDisabled ? 'gray' : 'blue'}>{t(user.isDisabled ? 'disabled' : 'active')}</Badge>
-      </Table.Td>
-      <Table.Td>
-        <Button
-          variant="default"
-          size="xs"
-          loading={toggle.isPending}
-          onClick={user.isDisabled ? toggleUser : confirmDisabling}
-        >
-          {t(user.isDisabled ? 'enable' : 'disable')}
-        </Button>
-      </Table.Td>
-    </Table.Tr>
+    (status === '' || status === getStatus(user)) &&
+    (roleId === '' || user.roleIds.includes(roleId)) &&
+    (text === '' || matchesFilterText([name, email, title, phoneExtension, businessNumber].join(' '), text))
   );
 }
 
+function listColumns(roles: readonly Role[]): TableColumn<User>[] {
+  return [
+    {
+      label: t('name'),
+      renderCell: (user) => (
+        <>
+          <Anchor
+            component="button"
+            size="sm"
+            fw={500}
+            c="inherit"
+            ta="left"
+            onClick={() => openEditPersonDialog(user)}
+          >
+            {user.name}
+          </Anchor>
+          <Text size="xs" c="dimmed">
+            {user.email}
+          </Text>
+        </>
+      ),
+    },
+    { label: t('jobTitle'), isHiddenOnPhones: true, renderCell: (user) => user.title },
+    { label: t('extension'), isHiddenOnPhones: true, renderCell: (user) => user.phoneExtension },
+    {
+      label: t('roles'),
+      isHiddenOnPhones: true,
+      renderCell: (user) =>
+        roles
+          .filter((role) => user.roleIds.includes(role.id))
+          .map((role) => role.name)
+          .join(', '),
+    },
+    {
+      label: t('status'),
+      renderCell: (user) => (
+        <Badge color={user.isDisabled ? 'gray' : 'blue'} miw="max-content">
+          {t(getStatus(user))}
+        </Badge>
+      ),
+    },
+  ];
+}
+
+/** Memoised, so that the search field updates before the table does. */
+const PeopleTable = memo(
+  ({ people, filter }: { people: readonly User[]; filter: PeopleFilter }): ReactNode => {
+    const roles = useAllRows(roleKind).data ?? [];
+
+    return (
+      <PagedTable
+        key={JSON.stringify(filter)}
+        rows={people.filter((user) => matchesPeopleFilter(user, filter))}
+        columns={listColumns(roles)}
+        emptyMessage={t('noPeopleMatch')}
+        renderActions={(user) => (
+          <ActionMenu itemName={user.name}>
+            <PersonMenuItems user={user} />
+          </ActionMenu>
+        )}
+      />
+    );
+  },
+);
+
 export default function PeoplePage(): ReactNode {
-  const users = useAllRows(userKind, { sort: 'name' });
-  const [isAdding, addDialog] = useDisclosure();
+  const roles = useAllRows(roleKind).data ?? [];
+  const [filter, setFilter] = useState<PeopleFilter>({ text: '', roleId: '', status: '' });
+  const deferredFilter = useDeferredValue(filter);
 
   return (
     <Page
       title={t('people')}
       description={t('peopleDescription')}
       actions={
-        <Button leftSection={<Plus size={16} />} onClick={addDialog.open}>
-          {t('addPerson')}
-        </Button>
+        <>
+          <Slot name="people.actions" props={{}} />
+          <AddButton
+            label={t('addPerson')}
+            renderForm={(closeDialog) => <NewPersonForm onCreated={closeDialog} />}
+          />
+        </>
       }
     >
-      <QueryView query={users}>
-        {(rows) => (
-          <Table.ScrollContainer minWidth={560}>
-            <Table>
-              <Table.Thead>
-                <Table.Tr>
-                  {(['name', 'email', 'status', 'actions'] as const).map((column) => (
-                    <Table.Th key={column}>{t(column)}</Table.Th>
-                  ))}
-                </Table.Tr>
-              </Table.Thead>
-              <Table.Tbody>
-                {rows.map((user) => (
-                  <PersonRow key={user.id} user={user} />
-                ))}
-              </Table.Tbody>
-            </Table>
-          </Table.ScrollContainer>
-        )}
+      <Group gap="xs">
+        <TextInput
+          type="search"
+          aria-label={t('searchPeople')}
+          placeholder={t('searchPeoplePlaceholder')}
+          leftSection={<Search size={16} />}
+          flex="1 1 280px"
+          value={filter.text}
+          onChange={(event) => setFilter({ ...filter, text: event.target.value })}
+        />
+        <NativeSelect
+          aria-label={t('role')}
+          data={[
+            { value: '', label: t('anyRole') },
+            ...roles.map((role) => ({ value: role.id, label: role.name })),
+          ]}
+          maw={200}
+          value={filter.roleId}
+          onChange={(event) => setFilter({ ...filter, roleId: event.target.value })}
+        />
+        <NativeSelect
+          aria-label={t('status')}
+          data={[
+            { value: '', label: t('anyStatus') },
+            { value: 'active', label: t('active') },
+            { value: 'disabled', label: t('disabled') },
+          ]}
+          value={filter.status}
+          onChange={(event) => setFilter({ ...filter, status: event.target.value })}
+        />
+      </Group>
+      <QueryView query={usePeople()}>
+        {(people) => <PeopleTable people={people} filter={deferredFilter} />}
       </QueryView>
-      <Modal opened={isAdding} title={t('addPerson')} onClose={addDialog.close}>
-        <NewPersonForm onCreated={addDialog.close} />
-      </Modal>
     </Page>
   );
 }
