@@ -1,5 +1,6 @@
 import { chatFeature } from '#features/chat/manifest.ts';
 import { contactsFeature } from '#features/contacts/manifest.ts';
+import { crmFeature } from '#features/crm/manifest.ts';
 import { notificationsFeature } from '#features/notifications/manifest.ts';
 import { presenceFeature } from '#features/presence/manifest.ts';
 import { settingsFeature } from '#features/settings/manifest.ts';
@@ -11,6 +12,7 @@ export const features: readonly Feature[] = [
   chatFeature,
   tasksFeature,
   contactsFeature,
+  crmFeature,
   presenceFeature,
   notificationsFeature,
   settingsFeature,

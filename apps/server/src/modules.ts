@@ -3,6 +3,7 @@ import type { ServerModule } from '#platform/module';
 
 import { chatModule } from './modules/chat/manifest.ts';
 import { contactsModule } from './modules/contacts/manifest.ts';
+import { crmModule } from './modules/crm/manifest.ts';
 import { tasksModule } from './modules/tasks/manifest.ts';
 
 export const serverModules: readonly ServerModule[] = [
@@ -10,4 +11,5 @@ export const serverModules: readonly ServerModule[] = [
   chatModule,
   tasksModule,
   contactsModule,
+  crmModule,
 ];

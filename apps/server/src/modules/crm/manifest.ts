@@ -1,0 +1,16 @@
+import { crmDomain } from '@atrium/domain/crm/module';
+
+import type { ServerModule } from '#platform/module';
+
+import { contactReferenceListeners } from './contact-references.ts';
+import { handOverCrm } from './hand-over.ts';
+import { updateLastContact } from './last-contact.ts';
+import { ticketNotificationListeners } from './ticket-notifications.ts';
+import { assignTicketNumber } from './ticket-numbers.ts';
+
+export const crmModule: ServerModule = {
+  domain: crmDomain,
+  migrations: new URL('./migrations/', import.meta.url),
+  steps: [assignTicketNumber],
+  jobs: [updateLastContact, handOverCrm, ...contactReferenceListeners, ...ticketNotificationListeners],
+};

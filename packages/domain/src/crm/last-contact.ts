@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { contactMade } from '../contacts/events.ts';
+import { defineCommand } from '../engine/command.ts';
+import { timestampField } from '../engine/fields.ts';
+import { newId, requireEditable } from '../engine/references.ts';
+import { deleteRow, insertRow, raiseEvent, updateRow, type Write } from '../engine/writes.ts';
+import {
+  type ContactLog,
+  contactLogFields,
+  contactLogKind,
+  CRM,
+  type Opportunity,
+  opportunityKind,
+} from './rows.ts';
+
+/** A future time would hide every real contact until then. */
+export function clampToPresent(at: string, now: string): string {
+  return at < now ? at : now;
+}
+
+/** Writes nothing unless the contact is newer than the opportunity's last one. */
+export function advanceLastContact(
+  opportunity: Opportunity,
+  { at, channel }: Pick<ContactLog, 'at' | 'channel'>,
+): Write[] {
+  if (opportunity.lastContactAt !== null && opportunity.lastContactAt >= at) return [];
+
+  return [updateRow(opportunityKind, opportunity.id, { lastContactAt: at, lastContactChannel: channel })];
+}
+
+export const contactLogCommands = {
+  create: defineCommand({
+    name: 'opportunityContactLog.create',
+    summary: 'Logs a call, mail or meeting on one opportunity, with a note.',
+    module: CRM,
+    input: z.strictObject({
+      id: newId,
+      opportunityId: requireEditable(opportunityKind),
+      ...contactLogFields,
+      at: timestampField.optional(),
+    }),
+    apply({ input, rows, viewer: { userId }, now }) {
+      const opportunity = rows.get(opportunityKind, input.opportunityId);
+      const contact = { channel: input.channel, at: clampToPresent(input.at ?? now, now) };
+      const writes = [
+        insertRow(contactLogKind, { ...input, ...contact, authorId: userId }),
+        ...advanceLastContact(opportunity, contact),
+      ];
+
+      // Everyone sees the company's last contact, which would reveal activity on a private opportunity.
+      if (opportunity.companyId !== null && !opportunity.isPrivate) {
+        writes.push(
+          raiseEvent(contactMade, { ...contact, userId, companyId: opportunity.companyId, contactId: null }),
+        );
+      }
+      return writes;
+    },
+  }),
+
+  delete: defineCommand({
+    name: 'opportunityContactLog.delete',
+    summary: 'Deletes one logged contact. The time of the last contact stays.',
+    module: CRM,
+    input: z.strictObject({ id: requireEditable(contactLogKind) }),
+    apply: ({ input }) => [deleteRow(contactLogKind, input.id)],
+  }),
+};
