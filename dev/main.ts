@@ -1,3 +1,4 @@
+import { cp } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
@@ -95,6 +96,8 @@ await runProgram(async () => {
   };
   await startGateway(networkOrigin ? '0.0.0.0' : '127.0.0.1', port, ports);
 
+  // Expo refuses a public directory outside its project, and a link to one.
+  await cp('apps/client/public', 'dev/client/public', { recursive: true });
   const processes = startProcesses(
     ports,
     { ...environment, PUBLIC_URL: publicUrl },
