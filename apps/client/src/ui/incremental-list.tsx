@@ -1,5 +1,5 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 
 import { List } from './list.tsx';
 
@@ -11,6 +11,7 @@ interface IncrementalListProps<TItem> {
   /** When it changes, as a filter does, the list scrolls to its start. */
   resetKey?: string;
   estimatedItemSize: number;
+  ListFooterComponent?: ReactElement;
   renderItem: (info: { item: TItem; index: number }) => ReactNode;
 }
 

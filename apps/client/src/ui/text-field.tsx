@@ -8,12 +8,16 @@ import { Field, type FieldProps, useControlStyle } from './field.tsx';
 import { TextInput, type TextInputProps } from './text-input.tsx';
 import { t } from './translations.ts';
 
-export type TextFieldProps = FieldProps & TextInputProps;
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  /** A control at the end of the box. */
+  trailing?: ReactNode;
+}
 
 export function TextField({
   label,
   hint,
   error,
+  trailing,
   secureTextEntry,
   onFocus,
   onBlur,
@@ -41,6 +45,7 @@ export function TextField({
             onBlur?.(event);
           }}
         />
+        {trailing}
         {secureTextEntry && (
           <IconButton
             icon={isRevealed ? EyeOff : Eye}

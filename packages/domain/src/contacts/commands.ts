@@ -100,7 +100,7 @@ export function assertDeletable(viewer: Viewer, party: Party): void {
 
   throw new ProblemError(
     'no_access',
-    `No access. Only the person who added “${party.name}” or a Contacts admin can remove it.`,
+    `No access. Only the owner of “${party.name}” or a Contacts admin can remove it.`,
   );
 }
 

@@ -1,6 +1,8 @@
 import { getDigits } from '../engine/addresses.ts';
+import type { RowReader } from '../engine/row-reader.ts';
+import { teamKind } from '../organisation/teams.ts';
 import { foldText } from '../search/fold.ts';
-import type { Company, Contact, Entry, Party } from './rows.ts';
+import { type Company, companyKind, type Contact, type Entry, type Party } from './rows.ts';
 
 function mergeEntries(entries: readonly Entry[], getKey: (value: string) => string): Entry[] {
   const entriesByKey = new Map<string, Entry>();
@@ -45,4 +47,33 @@ export function mergeCompanyRows(target: Company, duplicates: readonly Company[]
     ...mergeParties(target, duplicates),
     website: [target, ...duplicates].find((company) => company.website)?.website ?? '',
   };
+}
+
+/** The fields that hold one value, by name, as the text that people see. */
+function describeSingleValues(rows: RowReader, party: Contact | Company): Map<string, string | undefined> {
+  const values = new Map<string, string | undefined>([['name', party.name]]);
+
+  if ('website' in party) {
+    values.set('website', party.website);
+  } else {
+    values.set('jobTitle', party.jobTitle);
+    if (party.companyId) values.set('company', rows.find(companyKind, party.companyId)?.name);
+    if (party.teamId) values.set('team', rows.find(teamKind, party.teamId)?.name);
+  }
+  for (const [key, value] of Object.entries(party.custom)) values.set(`custom.${key}`, String(value));
+  return values;
+}
+
+/** Lists the values of `duplicates` that `merged` does not keep. */
+export function listDroppedValues(
+  rows: RowReader,
+  merged: Contact | Company,
+  duplicates: readonly (Contact | Company)[],
+): string[] {
+  const keptValues = describeSingleValues(rows, merged);
+  const droppedValues = duplicates
+    .flatMap((duplicate) => [...describeSingleValues(rows, duplicate)])
+    .flatMap(([field, value]) => (value && value !== keptValues.get(field) ? value : []));
+
+  return [...new Set(droppedValues)];
 }

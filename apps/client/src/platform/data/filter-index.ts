@@ -21,7 +21,10 @@ function compareEntries(left: FilterEntry<Row>, right: FilterEntry<Row>): number
   return left.sortKey < right.sortKey ? -1 : 1;
 }
 
-function mergeSortedEntries<TEntry extends FilterEntry<Row>>(left: TEntry[], right: TEntry[]): TEntry[] {
+export function mergeSortedEntries<TEntry extends FilterEntry<Row>>(
+  left: readonly TEntry[],
+  right: readonly TEntry[],
+): TEntry[] {
   const merged: TEntry[] = [];
   let rightIndex = 0;
 

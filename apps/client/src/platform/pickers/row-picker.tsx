@@ -33,6 +33,7 @@ interface RowChoiceProps<TRow extends Row> {
   /** A searchable kind that syncs whole. */
   kind: RowKind<TRow>;
   selectedId?: string | null;
+  excludedId?: string;
   /** Shown for each row. Without it, rows show their initials. */
   icon?: Glyph;
   /** A command that accepts `{ id, name }`. With it, the typed name can be added. */
@@ -48,6 +49,7 @@ export function RowPickerDialog<TRow extends Row>({
   title,
   kind,
   selectedId,
+  excludedId,
   icon,
   createCommand,
   getPreview,
@@ -60,7 +62,10 @@ export function RowPickerDialog<TRow extends Row>({
   const canCreate = useHasLevel(kind.module, 'write') && createCommand !== undefined;
   const [query, setQuery] = useState('');
   const { entries, ...loadState } = useFilterIndex(kind);
-  const rows = useMemo(() => filterEntries(entries, query), [entries, query]);
+  const rows = useMemo(
+    () => filterEntries(entries, query).filter((row) => row.id !== excludedId),
+    [entries, query, excludedId],
+  );
   const name = query.trim();
   const foldedName = foldText(name);
   const isNewName = name !== '' && !entries.some((entry) => entry.sortKey === foldedName);

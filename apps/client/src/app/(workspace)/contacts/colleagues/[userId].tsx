@@ -1,0 +1,1 @@
+export { ColleagueScreen as default } from '#features/contacts/colleague-screen.tsx';

@@ -1,0 +1,39 @@
+import { companyKind, contactKind } from '@atrium/domain/contacts/rows';
+import { userKind } from '@atrium/domain/organisation/rows';
+import { teamKind } from '@atrium/domain/organisation/teams';
+import Building from 'lucide-react-native/icons/building';
+import Contact from 'lucide-react-native/icons/contact';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+
+import { defineLink } from '#platform/feature.ts';
+
+import { t } from './translations.ts';
+
+export const contactLink = defineLink({
+  kind: contactKind,
+  label: t('contacts'),
+  icon: Contact,
+  getHref: ({ id }) => `/contacts/${id}`,
+});
+
+export const companyLink = defineLink({
+  kind: companyKind,
+  label: t('companies'),
+  icon: Building,
+  getHref: ({ id }) => `/contacts/companies/${id}`,
+});
+
+export const colleagueLink = defineLink({
+  kind: userKind,
+  label: t('colleagues'),
+  icon: User,
+  getHref: ({ id }) => `/contacts/colleagues/${id}`,
+});
+
+export const teamLink = defineLink({
+  kind: teamKind,
+  label: t('teams'),
+  icon: Users,
+  getHref: ({ id }) => `/contacts/teams/${id}`,
+});

@@ -1,0 +1,63 @@
+import { companyKind, contactKind } from '@atrium/domain/contacts/rows';
+import { userKind } from '@atrium/domain/organisation/rows';
+import { teamKind } from '@atrium/domain/organisation/teams';
+import { useMemo } from 'react';
+
+import { filterEntries, type FilterEntry, mergeSortedEntries } from '#platform/data/filter-index.ts';
+import type { LoadState } from '#platform/data/rows.ts';
+import { useFilterIndex } from '#platform/data/use-filter-index.ts';
+
+import type { DirectoryItem } from './directory-row.tsx';
+
+export const DIRECTORY_VIEWS = ['people', 'companies', 'teams'] as const;
+export const PEOPLE_SCOPES = ['everyone', 'colleagues', 'outsideContacts'] as const;
+
+export interface DirectoryFilter {
+  readonly view: (typeof DIRECTORY_VIEWS)[number];
+  readonly scope: (typeof PEOPLE_SCOPES)[number];
+  readonly query: string;
+}
+
+function moveFavouritesFirst(items: DirectoryItem[], favouriteIds: ReadonlySet<string>): DirectoryItem[] {
+  const favourites: DirectoryItem[] = [];
+  const others: DirectoryItem[] = [];
+  for (const item of items) (favouriteIds.has(item.id) ? favourites : others).push(item);
+  return favourites.concat(others);
+}
+
+/** The rows that match `filter`: favourites first, and otherwise by name. */
+export function useDirectory(
+  { view, scope, query }: DirectoryFilter,
+  favouriteIds: ReadonlySet<string>,
+): LoadState & { items: DirectoryItem[] } {
+  const contacts = useFilterIndex(contactKind);
+  const users = useFilterIndex(userKind);
+  const companies = useFilterIndex(companyKind);
+  const teams = useFilterIndex(teamKind);
+
+  const peopleEntries = useMemo(
+    () =>
+      mergeSortedEntries<FilterEntry<DirectoryItem>>(
+        scope === 'colleagues' ? [] : contacts.entries,
+        scope === 'outsideContacts' ? [] : users.entries.filter((entry) => !entry.row.isDisabled),
+      ),
+    [scope, contacts.entries, users.entries],
+  );
+  const companyNamesById = useMemo(
+    () => new Map<string | null, string>(companies.entries.map(({ row, sortKey }) => [row.id, sortKey])),
+    [companies.entries],
+  );
+
+  const people = { ...(scope === 'colleagues' ? users : contacts), entries: peopleEntries };
+  const { entries, isLoaded, isComplete } = { people, companies, teams }[view];
+
+  const items = useMemo(() => {
+    const matches = filterEntries<DirectoryItem>(entries, query, (item) => {
+      if ('companyId' in item) return companyNamesById.get(item.companyId);
+      return 'roleIds' in item ? [item.phoneExtension, item.businessNumber].join(' ') : undefined;
+    });
+    return moveFavouritesFirst(matches, favouriteIds);
+  }, [entries, query, companyNamesById, favouriteIds]);
+
+  return { items, isLoaded, isComplete };
+}
