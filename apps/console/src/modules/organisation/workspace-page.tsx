@@ -1,9 +1,9 @@
 import { updateWorkspace } from '@atrium/domain/organisation/commands';
+import { COUNTRY_CODES } from '@atrium/domain/organisation/countries';
 import { type Workspace, workspaceKind } from '@atrium/domain/organisation/rows';
 import { Button, type ComboboxItem, Select, Stack, TextInput } from '@mantine/core';
 import { schemaResolver, useForm } from '@mantine/form';
 import { notifications } from '@mantine/notifications';
-import { getCountries } from 'libphonenumber-js';
 import type { ReactNode } from 'react';
 
 import { useAllRows, useCommand } from '#platform/api.ts';
@@ -19,7 +19,7 @@ function listNamedOptions(type: 'region' | 'currency', codes: readonly string[])
     .sort((left, right) => left.label.localeCompare(right.label));
 }
 
-const COUNTRY_OPTIONS = listNamedOptions('region', getCountries());
+const COUNTRY_OPTIONS = listNamedOptions('region', COUNTRY_CODES);
 const CURRENCY_OPTIONS = listNamedOptions('currency', Intl.supportedValuesOf('currency'));
 const TIME_ZONES = ['UTC', ...Intl.supportedValuesOf('timeZone')];
 
