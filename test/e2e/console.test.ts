@@ -1,5 +1,10 @@
-import { expectAccessible, getButton, getField, signIn } from './support/actions.ts';
-import { submitNewPerson } from './support/console.ts';
+import { customFieldKind } from '@atrium/domain/organisation/custom-fields';
+import { teamCommands } from '@atrium/domain/organisation/team-commands';
+import { taskCommands } from '@atrium/domain/tasks/commands';
+import { taskKind } from '@atrium/domain/tasks/rows';
+
+import { expectAccessible, getButton, getField, getNavigation, signIn } from './support/actions.ts';
+import { chooseAction, chooseOption, saveDialog, submitNewPerson } from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('a taken e-mail address is reported at its field', async ({ page, workspace }) => {
@@ -11,16 +16,93 @@ test('a taken e-mail address is reported at its field', async ({ page, workspace
   await expect(getField(page, 'Name')).toHaveValue('Second Maya');
 });
 
-test('a person is disabled after a question @both', async ({ page, workspace }) => {
+test('a person is edited, and found by their new extension', async ({ page, workspace }) => {
+  await signIn(page, workspace.administrator, '/admin');
+
+  await chooseAction(page, 'Maya Okafor', 'Edit');
+  await getField(page, 'Title').fill('Head of Sales');
+  await getField(page, 'Extension').fill('987654');
+  await saveDialog(page);
+  await page.getByRole('searchbox').fill('987654');
+
+  await expect(page.getByRole('row', { name: 'Jonas Lind' })).toBeHidden();
+  await expect(page.getByRole('row', { name: 'Maya Okafor' })).toContainText('Head of Sales');
+});
+
+test('a person is disabled and a colleague gets their tasks @both', async ({ page, workspace }) => {
+  await workspace.jonas.createRow(taskCommands.create, { title: 'Order scanners' });
   await signIn(page, workspace.administrator, '/admin');
   const row = page.getByRole('row', { name: 'Jonas Lind' });
   await expect(row).toBeVisible();
   await expectAccessible(page);
 
-  await getButton(row, 'Disable').click();
+  await chooseAction(page, 'Jonas Lind', 'Disable');
+  await chooseOption(page, 'Hand over to', 'Maya');
   await getButton(page.getByRole('dialog'), 'Disable').click();
 
   await expect(row).toContainText('Disabled');
+  await expect.poll(() => workspace.maya.listRows(taskKind)).toMatchObject([{ title: 'Order scanners' }]);
+});
+
+test('a level in the role grid reaches an open app', async ({ page, workspace, openBrowser }) => {
+  const tasksLink = getNavigation(await openBrowser(workspace.maya)).getByRole('link', { name: 'Tasks' });
+  await expect(tasksLink).toBeVisible();
+  await signIn(page, workspace.administrator, '/admin/roles');
+
+  await page.getByLabel('Tasks for Member').selectOption('None');
+
+  await expect(tasksLink).toBeHidden();
+  await expectAccessible(page);
+});
+
+test('a team is created, and members join and leave', async ({ page, workspace }) => {
+  await signIn(page, workspace.administrator, '/admin/teams');
+  await getButton(page, 'Add team').click();
+  await getField(page, 'Name').fill('Sales');
+  await saveDialog(page);
+
+  await chooseOption(page, 'Add a member', 'Maya');
+  await chooseOption(page, 'Add a member', 'Jonas');
+  await expect(page.getByRole('row', { name: 'Jonas Lind' })).toBeVisible();
+  await getButton(page.getByRole('row', { name: 'Maya Okafor' }), 'Remove').click();
+  await getButton(page.getByRole('dialog'), 'Remove').click();
+  await page.getByRole('link', { name: 'All teams' }).click();
+
+  await expect(page.getByRole('row', { name: 'Sales' })).toContainText('1 person');
+});
+
+test('renaming an option of a custom field keeps its stored value', async ({ page, workspace }) => {
+  await signIn(page, workspace.administrator, '/admin/custom-fields/company');
+  await getButton(page, 'Add field').click();
+  await getField(page, 'Label').fill('Sales region');
+  await page.getByLabel('Type').selectOption('Select');
+  await getButton(page, 'Add option').click();
+  await getField(page, 'Option 1').fill('North');
+  await saveDialog(page);
+
+  await chooseAction(page, 'Sales region', 'Edit');
+  await getField(page, 'Option 1').fill('Nordics');
+  await saveDialog(page);
+
+  await expect(page.getByRole('row', { name: 'Sales region' })).toContainText('Nordics');
+  expect(await workspace.maya.listRows(customFieldKind)).toMatchObject([
+    { entity: 'company', key: 'sales_region', options: ['North'] },
+  ]);
+});
+
+test('a change of the workspace shows in the filtered audit log', async ({ page, workspace }) => {
+  await workspace.administrator.createRow(teamCommands.create, { name: 'Sales' });
+  await signIn(page, workspace.administrator, '/admin/workspace');
+  await chooseOption(page, 'Currency', '(EUR)');
+  await getButton(page.getByRole('region', { name: 'General' }), 'Save').click();
+  await expect(page.getByText('The workspace is saved.')).toBeVisible();
+
+  await page.getByRole('link', { name: 'Audit log' }).click();
+  await expect(page.getByRole('row', { name: 'Added a team' })).toBeVisible();
+  await page.getByLabel('Action', { exact: true }).selectOption('Changed the workspace');
+
+  await expect(page.getByRole('row', { name: 'Added a team' })).toBeHidden();
+  await expect(page.getByRole('row', { name: 'Noor Haddad' })).toContainText('currency: EUR');
 });
 
 test('the session survives a reload', async ({ page, workspace }) => {

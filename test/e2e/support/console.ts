@@ -15,3 +15,18 @@ export async function addPerson(page, person) {
   await submitNewPerson(page, person);
   await expect(page.getByRole('dialog')).toBeHidden();
 }
+
+export async function chooseAction(page, itemName, action) {
+  await getButton(page, `Actions for ${itemName}`).click();
+  await page.getByRole('menuitem', { name: action, exact: true }).click();
+}
+
+export async function chooseOption(page, label, searchText) {
+  await page.getByRole('combobox', { name: label }).fill(searchText);
+  await page.getByRole('option', { name: searchText }).click();
+}
+
+export async function saveDialog(page) {
+  await getButton(page.getByRole('dialog'), 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
