@@ -1,6 +1,7 @@
 import { createConversation } from '@atrium/domain/chat/conversation-commands';
 import { sendMessage } from '@atrium/domain/chat/message-commands';
-import { messageKind } from '@atrium/domain/chat/rows';
+import { conversationKind, messageKind, readMarkerKind, threadMarkerKind } from '@atrium/domain/chat/rows';
+import { getUnreadState } from '@atrium/domain/chat/unread';
 import { createId } from '@atrium/domain/engine/ids';
 
 export function createGroup(creator, otherMembers, title = 'Rollout') {
@@ -11,12 +12,18 @@ export function createGroup(creator, otherMembers, title = 'Rollout') {
   });
 }
 
-export function postMessage(person, conversationId, body) {
-  return person.createRow(sendMessage, { conversationId, body });
+export function postMessage(person, conversationId, body, fields = {}) {
+  return person.createRow(sendMessage, { conversationId, body, ...fields });
 }
 
 export function dispatchMessage(device, conversationId, body) {
   return device.dispatch(sendMessage, { id: createId(), conversationId, body });
+}
+
+export async function fetchUnreadState(person, conversationId) {
+  const [marker] = await person.listRows(readMarkerKind, { conversationId });
+  const threadMarkers = await person.listRows(threadMarkerKind, { conversationId });
+  return getUnreadState(await person.getRow(conversationKind, conversationId), marker, threadMarkers);
 }
 
 /** Oldest first, as the server stores them. */

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { addMember, removeMember } from '@atrium/domain/chat/conversation-commands';
-import { markRead } from '@atrium/domain/chat/message-commands';
+import { markRead } from '@atrium/domain/chat/read-commands';
 import { createId } from '@atrium/domain/engine/ids';
 import { ProblemError } from '@atrium/domain/engine/problem';
 import { setModuleEnabled } from '@atrium/domain/organisation/commands';

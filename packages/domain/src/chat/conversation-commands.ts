@@ -4,9 +4,19 @@ import { type CommandContext, defineCommand } from '../engine/command.ts';
 import { deriveId, isDerivedId } from '../engine/ids.ts';
 import { createFieldError, ProblemError } from '../engine/problem.ts';
 import { requireEditable, requireReadable, uncheckedId } from '../engine/references.ts';
-import type { RowReader } from '../engine/row-reader.ts';
-import { deleteRow, insertRow, updateRow, type Write } from '../engine/writes.ts';
+import { defineRequest } from '../engine/request.ts';
+import { insertRow, updateRow, type Write } from '../engine/writes.ts';
 import { userKind } from '../organisation/rows.ts';
+import {
+  getGroup,
+  MAX_MEMBER_COUNT,
+  planGroupUpdate,
+  planListing,
+  planMemberAddition,
+  planMemberRemoval,
+  planMembership,
+  PREVIEW_MEMBER_COUNT,
+} from './membership.ts';
 import {
   CHAT,
   type Conversation,
@@ -14,33 +24,14 @@ import {
   conversationTitleField,
   conversationTypeField,
   getMemberId,
-  memberKind,
+  notificationLevelField,
+  openGroupKind,
   readMarkerKind,
 } from './rows.ts';
-
-const MAX_MEMBER_COUNT = 10_000;
-const PREVIEW_MEMBER_COUNT = 4;
 
 /** Devices use it as the conversation's id, so two people who both start offline create the same row. */
 export function getPairId(userIds: readonly string[]): string {
   return deriveId('direct', ...[...new Set(userIds)].sort());
-}
-
-function insertMember(conversation: Conversation, userId: string, now: string): Write[] {
-  const membership = { id: getMemberId(conversation.id, userId), conversationId: conversation.id, userId };
-
-  return [
-    insertRow(memberKind, { ...membership, joinedAt: now }),
-    insertRow(readMarkerKind, { ...membership, sequence: conversation.lastSequence }),
-  ];
-}
-
-function getGroup(rows: RowReader, id: string): Conversation {
-  const conversation = rows.get(conversationKind, id);
-  if (conversation.type === 'direct') {
-    throw new ProblemError('conflict', 'The members of a direct conversation cannot change.');
-  }
-  return conversation;
 }
 
 const creationInput = z.strictObject({
@@ -48,6 +39,7 @@ const creationInput = z.strictObject({
   type: conversationTypeField,
   memberIds: z.array(requireReadable(userKind)).max(MAX_MEMBER_COUNT - 1),
   title: conversationTitleField.nullish(),
+  isOpen: z.boolean().default(false),
 });
 
 function applyCreation({
@@ -77,14 +69,18 @@ function applyCreation({
     pairId,
     previewMemberIds: memberIds.slice(0, PREVIEW_MEMBER_COUNT),
     memberCount: memberIds.length,
+    isOpen: input.isOpen && !pairId,
+    isArchived: false,
     lastSequence: 0,
+    mentionAllSequence: 0,
     lastMessageAt: now,
     lastAuthorId: null,
     lastMessagePreview: '',
   };
   return [
     insertRow(conversationKind, conversation),
-    ...memberIds.flatMap((userId) => insertMember(conversation, userId, now)),
+    ...planListing(conversation),
+    ...memberIds.flatMap((userId) => planMembership(conversation, userId, now)),
   ];
 }
 
@@ -106,48 +102,62 @@ export const addMember = defineCommand({
   summary: 'Adds a person to a group. They can read its history.',
   module: CHAT,
   input: membershipInput,
-  apply: ({ input, rows, now }) => {
-    const group = getGroup(rows, input.id);
-    if (rows.find(memberKind, getMemberId(group.id, input.userId))) return [];
-    if (group.memberCount >= MAX_MEMBER_COUNT) {
-      throw new ProblemError('conflict', `A group can have at most ${MAX_MEMBER_COUNT} members.`);
-    }
-
-    return [
-      updateRow(conversationKind, group.id, {
-        memberCount: group.memberCount + 1,
-        previewMemberIds: [...group.previewMemberIds, input.userId].slice(0, PREVIEW_MEMBER_COUNT),
-      }),
-      ...insertMember(group, input.userId, now),
-    ];
-  },
+  apply: ({ input, rows, now }) => planMemberAddition(rows, input.id, input.userId, now),
 });
-
-function listPreviewMembersWithout(rows: RowReader, group: Conversation, userId: string): string[] {
-  if (!group.previewMemberIds.includes(userId)) return group.previewMemberIds;
-
-  const memberIds = rows.list(memberKind, { conversationId: group.id }).map((member) => member.userId);
-  const candidateIds = new Set([...group.previewMemberIds, ...memberIds]);
-  candidateIds.delete(userId);
-  return [...candidateIds].slice(0, PREVIEW_MEMBER_COUNT);
-}
 
 export const removeMember = defineCommand({
   name: 'conversation.removeMember',
   summary: 'Removes a person from a group, and the group from their devices.',
   module: CHAT,
   input: membershipInput,
+  apply: ({ input, rows }) => planMemberRemoval(rows, input.id, input.userId),
+});
+
+export const leaveConversation = defineCommand({
+  name: 'conversation.leave',
+  summary: 'Removes the caller from a group.',
+  module: CHAT,
+  level: 'read',
+  input: z.strictObject({ id: requireReadable(conversationKind) }),
+  apply: ({ input, rows, viewer }) => planMemberRemoval(rows, input.id, viewer.userId),
+});
+
+export const updateConversation = defineCommand({
+  name: 'conversation.update',
+  summary: 'Renames a group, opens it to the workspace or closes it, and archives or restores it.',
+  module: CHAT,
+  input: z.strictObject({
+    id: requireEditable(conversationKind),
+    title: conversationTitleField.nullish(),
+    isOpen: z.boolean().optional(),
+    isArchived: z.boolean().optional(),
+  }),
   apply: ({ input, rows }) => {
     const group = getGroup(rows, input.id);
-    const member = rows.find(memberKind, getMemberId(group.id, input.userId));
-    if (!member) return [];
+    const { title = group.title, isOpen = group.isOpen, isArchived = group.isArchived } = input;
 
-    return [
-      updateRow(conversationKind, group.id, {
-        memberCount: group.memberCount - 1,
-        previewMemberIds: listPreviewMembersWithout(rows, group, input.userId),
-      }),
-      deleteRow(memberKind, member.id),
-    ];
+    return planGroupUpdate(group, { title: title || null, isOpen, isArchived });
   },
+});
+
+export const setNotificationLevel = defineCommand({
+  name: 'conversation.setNotificationLevel',
+  summary: 'Chooses whether the caller is notified of all messages, of mentions only, or of none.',
+  module: CHAT,
+  level: 'read',
+  input: z.strictObject({ id: requireReadable(conversationKind), notificationLevel: notificationLevelField }),
+  getBatchKey: (input) => input.id,
+  apply: ({ input: { id, notificationLevel }, viewer }) => [
+    updateRow(readMarkerKind, getMemberId(id, viewer.userId), { notificationLevel }),
+  ],
+});
+
+/** A request, because the device does not hold the conversation before it has joined. */
+export const joinConversation = defineRequest({
+  name: 'conversation.join',
+  summary: 'Adds the caller to an open group.',
+  module: CHAT,
+  level: 'read',
+  input: z.strictObject({ id: requireReadable(openGroupKind) }),
+  output: z.object({}),
 });

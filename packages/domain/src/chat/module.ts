@@ -1,10 +1,51 @@
 import type { DomainModule } from '../engine/registry.ts';
-import { addMember, createConversation, removeMember } from './conversation-commands.ts';
-import { markRead, sendMessage } from './message-commands.ts';
-import { CHAT, conversationKind, memberKind, messageKind, readMarkerKind } from './rows.ts';
+import {
+  addMember,
+  createConversation,
+  leaveConversation,
+  removeMember,
+  setNotificationLevel,
+  updateConversation,
+} from './conversation-commands.ts';
+import { typingSignal } from './events.ts';
+import { deleteMessage, editMessage, sendMessage, setPinned, setReaction } from './message-commands.ts';
+import { markRead, markUnread } from './read-commands.ts';
+import {
+  CHAT,
+  conversationKind,
+  memberKind,
+  messageKind,
+  openGroupKind,
+  reactionKind,
+  readMarkerKind,
+  threadMarkerKind,
+} from './rows.ts';
 
 export const chatDomain: DomainModule = {
   name: CHAT,
-  kinds: [conversationKind, memberKind, readMarkerKind, messageKind],
-  commands: [createConversation, addMember, removeMember, sendMessage, markRead],
+  kinds: [
+    conversationKind,
+    openGroupKind,
+    memberKind,
+    readMarkerKind,
+    threadMarkerKind,
+    messageKind,
+    reactionKind,
+  ],
+  commands: [
+    createConversation,
+    updateConversation,
+    addMember,
+    removeMember,
+    leaveConversation,
+    setNotificationLevel,
+    markRead,
+    markUnread,
+    sendMessage,
+    editMessage,
+    deleteMessage,
+    setPinned,
+    setReaction,
+  ],
+  signals: [typingSignal],
 };

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { getUserKey, restrictToUsers } from '../engine/access.ts';
-import { createRequiredTextField, createTextField, idField, timestampField } from '../engine/fields.ts';
+import { attachmentsField } from '../attachments/attachment.ts';
+import { getUserKey, restrictToUsers, WORKSPACE_KEY } from '../engine/access.ts';
+import { createTextField, idField, timestampField } from '../engine/fields.ts';
 import { deriveId } from '../engine/ids.ts';
 import { defineKind, type RowOf } from '../engine/kind.ts';
 
@@ -9,7 +10,13 @@ export const CHAT = 'chat';
 
 export const conversationTypeField = z.enum(['direct', 'group']);
 export const conversationTitleField = createTextField(200);
-export const messageBodyField = createRequiredTextField(40_000, 'Write a message.');
+export const messageBodyField = createTextField(40_000);
+export const notificationLevelField = z.enum(['all', 'mentions', 'none']);
+
+/** Leaves out U+FE0F, which some keyboards add to an emoji and others do not. */
+export function getEmojiKey(emoji: string): string {
+  return emoji.replaceAll('\uFE0F', '');
+}
 
 export function getConversationKey(conversationId: string): string {
   return `conversation:${conversationId}`;
@@ -18,6 +25,10 @@ export function getConversationKey(conversationId: string): string {
 /** The id of a user's member row in a conversation, and of their read marker. */
 export function getMemberId(conversationId: string, userId: string): string {
   return deriveId('member', conversationId, userId);
+}
+
+export function getThreadMarkerId(parentId: string, userId: string): string {
+  return deriveId('threadMarker', parentId, userId);
 }
 
 export const conversationKind = defineKind({
@@ -33,14 +44,30 @@ export const conversationKind = defineKind({
     /** The first few members, enough to name a conversation that has no title. */
     previewMemberIds: z.array(idField),
     memberCount: z.int(),
-    /** The `sequence` of the newest message. Unread counts are its distance from a read marker. */
+    /** Anyone in the workspace can find the group and join it. */
+    isOpen: z.boolean(),
+    /** An archived group can be read, and takes no writes. */
+    isArchived: z.boolean(),
+    /** The `sequence` of the newest message outside threads. Unread counts are its distance from a read marker. */
     lastSequence: z.int(),
+    /** The `sequence` of the newest message with @all, kept here so that it costs no write per member. */
+    mentionAllSequence: z.int(),
     lastMessageAt: timestampField,
     lastAuthorId: idField.nullable(),
+    /** Empty when the newest message was deleted. */
     lastMessagePreview: z.string(),
   }),
   getAccess: ({ id }) => ({ audience: [getConversationKey(id)], editors: [getConversationKey(id)] }),
   getSearchText: ({ title }) => (title ? { title } : undefined),
+});
+
+/** What non-members see of an open group. It has the conversation's id. */
+export const openGroupKind = defineKind({
+  name: 'openGroup',
+  collection: 'openGroups',
+  module: CHAT,
+  schema: z.object({ id: idField, title: conversationTitleField, memberCount: z.int() }),
+  getAccess: () => ({ audience: [WORKSPACE_KEY], editors: [] }),
 });
 
 const pagingByConversation = {
@@ -63,8 +90,36 @@ export const readMarkerKind = defineKind({
   name: 'readMarker',
   collection: 'readMarkers',
   module: CHAT,
-  schema: z.object({ id: idField, conversationId: idField, userId: idField, sequence: z.int() }),
+  schema: z.object({
+    id: idField,
+    conversationId: idField,
+    userId: idField,
+    sequence: z.int(),
+    /** The `sequence` of the newest message that mentions the user by name. */
+    mentionSequence: z.int(),
+    notificationLevel: notificationLevelField,
+  }),
   parent: { kind: memberKind.name, field: 'id' },
+  getAccess: (marker) => restrictToUsers(marker.userId),
+});
+
+/** Exists for each member who started a thread, replied in it or was mentioned in it. */
+export const threadMarkerKind = defineKind({
+  name: 'threadMarker',
+  collection: 'threadMarkers',
+  module: CHAT,
+  schema: z.object({
+    id: idField,
+    conversationId: idField,
+    parentId: idField,
+    userId: idField,
+    memberId: idField,
+    unreadCount: z.int(),
+    hasUnreadMention: z.boolean(),
+    lastReplyAt: timestampField,
+  }),
+  parent: { kind: memberKind.name, field: 'memberId' },
+  paging: { partitionBy: 'userId', orderBy: 'lastReplyAt', cacheLimit: 1000, dependsOnKey: () => false },
   getAccess: (marker) => restrictToUsers(marker.userId),
 });
 
@@ -75,11 +130,24 @@ export const messageKind = defineKind({
   schema: z.object({
     id: idField,
     conversationId: idField,
-    /** Counts from 1 within the conversation, in the order in which the server accepted the messages. */
+    /** For a reply, the message that started its thread. */
+    parentId: idField.nullable(),
+    /** Counts from 1 without gaps, in commit order: within the thread for a reply, otherwise within the conversation. */
     sequence: z.int(),
     authorId: idField,
     body: messageBodyField,
+    mentions: z.array(idField),
+    mentionsAll: z.boolean(),
+    attachments: attachmentsField,
+    isPinned: z.boolean(),
+    replyCount: z.int(),
+    /** The first few people who replied. */
+    replierIds: z.array(idField),
+    lastReplyAt: timestampField.nullable(),
     createdAt: timestampField,
+    editedAt: timestampField.nullable(),
+    /** A deleted message keeps its row, without content, so that its thread and the sequence stay whole. */
+    deletedAt: timestampField.nullable(),
   }),
   parent: { kind: conversationKind.name, field: 'conversationId' },
   paging: { ...pagingByConversation, orderBy: 'sequence', cacheLimit: 500 },
@@ -87,9 +155,37 @@ export const messageKind = defineKind({
     audience: getParentAccess().audience,
     editors: [getUserKey(message.authorId)],
   }),
-  getSearchText: (message) => ({ title: message.body }),
+  getAttachments: (message) => message.attachments,
+  getSearchText({ body, attachments, deletedAt }) {
+    if (deletedAt) return undefined;
+
+    const fileNames = attachments.map((attachment) => attachment.name).join(', ');
+    return body ? { title: body, body: fileNames } : { title: fileNames };
+  },
+});
+
+export const reactionKind = defineKind({
+  name: 'reaction',
+  collection: 'reactions',
+  module: CHAT,
+  schema: z.object({
+    id: idField,
+    conversationId: idField,
+    messageId: idField,
+    userId: idField,
+    emoji: z.string(),
+    createdAt: timestampField,
+  }),
+  parent: { kind: messageKind.name, field: 'messageId' },
+  paging: { ...pagingByConversation, orderBy: 'createdAt', cacheLimit: 10_000, loadsWithParent: true },
+  getAccess: (reaction, getParentAccess) => ({
+    audience: getParentAccess().audience,
+    editors: [getUserKey(reaction.userId)],
+  }),
 });
 
 export type Conversation = RowOf<typeof conversationKind>;
 export type ReadMarker = RowOf<typeof readMarkerKind>;
+export type ThreadMarker = RowOf<typeof threadMarkerKind>;
+export type Reaction = RowOf<typeof reactionKind>;
 export type Message = RowOf<typeof messageKind>;

@@ -32,7 +32,7 @@ export function buildTimeline({ userId, messages, outboxEntries }: TimelineInput
   const lastConfirmed = messages.findLast((message) => !entriesByMessageId.has(message.id));
   const failedMessages = outboxEntries
     .filter((entry) => entry.problem)
-    .map(({ input, createdAt }) => ({ id: input.id, body: input.body, authorId: userId, createdAt }));
+    .map(({ input, createdAt }) => ({ id: input.id, body: input.body ?? '', authorId: userId, createdAt }));
 
   function getStatus(message: ShownMessage): TimelineItem['status'] {
     const entry = entriesByMessageId.get(message.id);

@@ -1,4 +1,4 @@
-import { markRead } from '@atrium/domain/chat/message-commands';
+import { markRead } from '@atrium/domain/chat/read-commands';
 import { type Conversation, readMarkerKind } from '@atrium/domain/chat/rows';
 import { countUnreadMessages } from '@atrium/domain/chat/unread';
 import { useEffect } from 'react';

@@ -2,7 +2,10 @@ import { chatDomain } from '@atrium/domain/chat/module';
 
 import type { ServerModule } from '#platform/module';
 
+import { joinHandler } from './join.ts';
+
 export const chatModule: ServerModule = {
   domain: chatDomain,
   migrations: new URL('./migrations/', import.meta.url),
+  requests: [joinHandler],
 };

@@ -1,5 +1,6 @@
 import { removeMember } from '@atrium/domain/chat/conversation-commands';
-import { markRead, sendMessage } from '@atrium/domain/chat/message-commands';
+import { sendMessage } from '@atrium/domain/chat/message-commands';
+import { markRead } from '@atrium/domain/chat/read-commands';
 import { conversationKind, messageKind, readMarkerKind } from '@atrium/domain/chat/rows';
 import { countUnreadMessages } from '@atrium/domain/chat/unread';
 import { createId } from '@atrium/domain/engine/ids';
