@@ -10,12 +10,17 @@ import { t } from './translations.ts';
 
 const MAX_SHOWN_COUNT = 99;
 
-export function CountBadge({ count }: { count: number }): ReactNode {
+export function CountBadge({ count, isQuiet }: { count: number; isQuiet?: boolean }): ReactNode {
   const styles = useStyles();
   if (count === 0) return null;
 
   return (
-    <View accessible role="img" aria-label={t('unreadCount', { count })} style={styles.count}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('unreadCount', { count })}
+      style={[styles.count, isQuiet && styles.quiet]}
+    >
       <Text variant="micro" weight={600} color="onSolid" maxFontSizeMultiplier={1.3}>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT.toLocaleString()}+` : count.toLocaleString()}
       </Text>
@@ -46,6 +51,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.accent,
   },
+  quiet: { backgroundColor: colors.text3 },
   label: {
     paddingHorizontal: 6,
     paddingVertical: 2,

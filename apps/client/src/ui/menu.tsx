@@ -67,38 +67,49 @@ function getPopoverPosition(anchor: LayoutRectangle, viewport: { width: number; 
     : { width, left, bottom: viewport.height - anchor.y + 4, maxHeight: anchor.y - 2 * EDGE_GAP };
 }
 
-/** A sheet on phones, and a popover at its trigger on larger screens. */
-export function Menu({ label, items, renderTrigger }: MenuProps): ReactNode {
-  const { isPhone } = useTheme();
+interface MenuOverlayProps extends Pick<MenuProps, 'label' | 'items'> {
+  /** In window coordinates. Without it, the menu is a dialog. */
+  anchor?: LayoutRectangle;
+  /** Above the items of a dialog. */
+  header?: ReactNode;
+  onClose: () => void;
+}
+
+/** The open state of `Menu`, for a menu that must outlive its trigger. */
+export function MenuOverlay({ label, items, anchor, header, onClose }: MenuOverlayProps): ReactNode {
   const styles = useStyles();
   const viewport = useWindowDimensions();
+  const rows = items.map((item, index) => <MenuRow key={index} item={item} onClose={onClose} />);
+
+  return anchor ? (
+    <Overlay label={label} hasScrim={false} onClose={onClose}>
+      <ScrollView role="menu" style={[styles.popover, getPopoverPosition(anchor, viewport)]}>
+        {rows}
+      </ScrollView>
+    </Overlay>
+  ) : (
+    <Dialog title={label} layout="rows" onClose={onClose}>
+      {header}
+      <View role="menu">{rows}</View>
+    </Dialog>
+  );
+}
+
+/** A sheet on phones, and a popover at its trigger on larger screens. */
+export function Menu({ renderTrigger, ...props }: MenuProps): ReactNode {
+  const { isPhone } = useTheme();
   const [trigger, setTrigger] = useState<View | null>(null);
-  const [placement, setPlacement] = useState<LayoutRectangle | 'sheet'>();
-  const closeMenu = (): void => setPlacement(undefined);
+  const [placement, setPlacement] = useState<Pick<MenuOverlayProps, 'anchor'>>();
 
   function openMenu(): void {
-    if (isPhone) setPlacement('sheet');
-    else trigger?.measureInWindow((x, y, width, height) => setPlacement({ x, y, width, height }));
+    if (isPhone) setPlacement({});
+    else trigger?.measureInWindow((x, y, width, height) => setPlacement({ anchor: { x, y, width, height } }));
   }
-
-  const rows =
-    placement && items.map((item, index) => <MenuRow key={index} item={item} onClose={closeMenu} />);
 
   return (
     <>
       {renderTrigger({ ref: setTrigger, onPress: openMenu })}
-      {placement === 'sheet' && (
-        <Dialog title={label} layout="rows" onClose={closeMenu}>
-          <View role="menu">{rows}</View>
-        </Dialog>
-      )}
-      {typeof placement === 'object' && (
-        <Overlay label={label} hasScrim={false} onClose={closeMenu}>
-          <ScrollView role="menu" style={[styles.popover, getPopoverPosition(placement, viewport)]}>
-            {rows}
-          </ScrollView>
-        </Overlay>
-      )}
+      {placement && <MenuOverlay {...props} {...placement} onClose={() => setPlacement(undefined)} />}
     </>
   );
 }

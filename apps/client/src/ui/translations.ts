@@ -6,6 +6,7 @@ export const t = defineTranslations('ui', {
   clear: 'Clear {{label}}',
   close: 'Close',
   hidePassword: 'Hide password',
+  linkFailed: 'No app on this device can open the link.',
   loading: 'Loading',
   none: 'None',
   send: 'Send',

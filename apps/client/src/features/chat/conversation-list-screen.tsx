@@ -1,51 +1,117 @@
 import { CHAT } from '@atrium/domain/chat/rows';
 import { useGlobalSearchParams } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Globe from 'lucide-react-native/icons/globe';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SquarePen from 'lucide-react-native/icons/square-pen';
+import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
-import { Button, HeaderButton } from '#ui/button.tsx';
+import { Banner } from '#ui/banner.tsx';
+import { Button, HeaderButton, IconButton } from '#ui/button.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
 import { List } from '#ui/list.tsx';
+import { Menu, type MenuItem } from '#ui/menu.tsx';
 import { SegmentedControl } from '#ui/segmented-control.tsx';
 import { Column } from '#ui/stack.tsx';
 import { useTheme } from '#ui/theme.tsx';
+import { GUTTER } from '#ui/tokens.ts';
 
 import { ConversationRow } from './conversation-row.tsx';
 import { NewConversationDialog } from './new-conversation-dialog.tsx';
+import { OpenGroupsDialog } from './open-groups-dialog.tsx';
 import { t } from './translations.ts';
-import { useConversations } from './use-conversations.ts';
+import { type ConversationSummary, useConversations } from './use-conversations.ts';
+import { useStartConversation } from './use-start-conversation.ts';
 
-const FILTERS = ['all', 'unread'] as const;
-const FILTER_OPTIONS = FILTERS.map((value) => ({ value, label: t(value) }));
+type Filter = 'all' | 'unread' | 'mentions' | 'archived';
+
+const FILTER_OPTIONS = (['all', 'unread', 'mentions'] as const).map((value) => ({ value, label: t(value) }));
+
+/** The selected conversation stays in the list after it has been read. */
+function matchesFilter(
+  { conversation, unreadCount, hasMention }: ConversationSummary,
+  filter: Filter,
+  isSelected: boolean,
+): boolean {
+  if (conversation.isArchived || filter === 'archived')
+    return conversation.isArchived && filter === 'archived';
+  return isSelected || { all: true, unread: unreadCount > 0, mentions: hasMention }[filter];
+}
+
+function EmptyList({ filter, action }: { filter: Filter; action: ReactNode }): ReactNode {
+  if (filter === 'all')
+    return (
+      <EmptyState icon={MessageCircle} title={t('emptyTitle')} message={t('emptyMessage')} action={action} />
+    );
+  if (filter === 'archived')
+    return <EmptyState icon={Archive} title={t('noArchivedTitle')} message={t('noArchivedMessage')} />;
+
+  return (
+    <EmptyState
+      icon={CheckCheck}
+      title={t('noUnreadTitle')}
+      message={t(filter === 'unread' ? 'noUnreadMessage' : 'noMentionsMessage')}
+    />
+  );
+}
 
 export function ConversationListScreen(): ReactNode {
   const { isPhone } = useTheme();
   const { conversationId } = useGlobalSearchParams<{ conversationId?: string }>();
   const selectedId = isPhone ? undefined : conversationId;
   const canCreate = useHasLevel(CHAT, 'write');
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-  const [isCreating, setIsCreating] = useState(false);
+  const startConversation = useStartConversation();
+  const [filter, setFilter] = useState<Filter>('all');
+  const [dialog, setDialog] = useState<'conversation' | 'group' | 'openGroups'>();
   const { summaries, ...result } = useConversations();
 
-  // The open conversation stays in the list after it has been read.
-  const shownSummaries = summaries.filter(
-    ({ id, unreadCount }) => filter === 'all' || unreadCount > 0 || id === selectedId,
+  const shownSummaries = summaries.filter((summary) =>
+    matchesFilter(summary, filter, summary.id === selectedId),
   );
-  const newButtonProps = { icon: SquarePen, onPress: (): void => setIsCreating(true) };
+  const closeDialog = (): void => setDialog(undefined);
+  const newButtonProps = { icon: SquarePen, onPress: (): void => setDialog('conversation') };
+  const creationItems: MenuItem[] = [
+    { label: t('newGroup'), icon: Users, onSelect: () => setDialog('group') },
+    { label: t('notesToSelf'), icon: NotebookPen, onSelect: () => void startConversation([]) },
+  ];
+  const menuItems: MenuItem[] = [
+    ...(canCreate ? creationItems : []),
+    { label: t('openGroups'), icon: Globe, onSelect: () => setDialog('openGroups') },
+    { label: t('archived'), icon: Archive, onSelect: () => setFilter('archived') },
+  ];
 
   return (
     <Screen
       title={t('chat')}
       isLarge
-      actions={canCreate && <HeaderButton {...newButtonProps} label={t('new')} />}
+      actions={
+        <>
+          <Menu
+            label={t('listOptions')}
+            items={menuItems}
+            renderTrigger={(trigger) => <IconButton {...trigger} icon={Ellipsis} label={t('listOptions')} />}
+          />
+          {canCreate && <HeaderButton {...newButtonProps} label={t('new')} />}
+        </>
+      }
     >
-      {!isPhone && summaries.length > 0 && (
-        <Column padding={8}>
+      {filter === 'archived' && (
+        <Banner
+          tone="accent"
+          icon={Archive}
+          title={t('archived')}
+          action={<Button variant="link" label={t('showAll')} onPress={() => setFilter('all')} />}
+        />
+      )}
+      {filter !== 'archived' && summaries.length > 0 && (
+        <Column style={{ paddingVertical: 8, paddingHorizontal: isPhone ? GUTTER : 8 }}>
           <SegmentedControl
             label={t('filter')}
             options={FILTER_OPTIONS}
@@ -54,29 +120,17 @@ export function ConversationListScreen(): ReactNode {
           />
         </Column>
       )}
-      {shownSummaries.length > 0 && (
+      {shownSummaries.length > 0 ? (
         <List
           data={shownSummaries}
           extraData={selectedId}
           estimatedItemSize={isPhone ? 71 : 55}
-          renderItem={({ item }) => (
-            <ConversationRow
-              conversation={item.conversation}
-              unreadCount={item.unreadCount}
-              isSelected={item.id === selectedId}
-            />
-          )}
+          renderItem={({ item }) => <ConversationRow {...item} isSelected={item.id === selectedId} />}
         />
-      )}
-      {shownSummaries.length === 0 && summaries.length > 0 && (
-        <EmptyState icon={CheckCheck} title={t('noUnreadTitle')} message={t('noUnreadMessage')} />
-      )}
-      {summaries.length === 0 && (
+      ) : (
         <EmptyResult result={result}>
-          <EmptyState
-            icon={MessageCircle}
-            title={t('emptyTitle')}
-            message={t('emptyMessage')}
+          <EmptyList
+            filter={filter}
             action={
               canCreate && (
                 <Button {...newButtonProps} variant="primary" isLarge label={t('newConversation')} />
@@ -85,7 +139,10 @@ export function ConversationListScreen(): ReactNode {
           />
         </EmptyResult>
       )}
-      {isCreating && <NewConversationDialog onClose={() => setIsCreating(false)} />}
+      {(dialog === 'conversation' || dialog === 'group') && (
+        <NewConversationDialog isAlwaysGroup={dialog === 'group'} onClose={closeDialog} />
+      )}
+      {dialog === 'openGroups' && <OpenGroupsDialog onClose={closeDialog} />}
     </Screen>
   );
 }

@@ -1,85 +1,117 @@
-import { type Conversation, conversationKind } from '@atrium/domain/chat/rows';
-import type { LegendListRef } from '@legendapp/list/react-native';
+import {
+  type Conversation,
+  conversationKind,
+  type ReadMarker,
+  readMarkerKind,
+} from '@atrium/domain/chat/rows';
+import { countUnreadMessages } from '@atrium/domain/chat/unread';
 import { useLocalSearchParams } from 'expo-router';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import type { ReactNode } from 'react';
 
-import { useRow } from '#platform/data/rows.ts';
+import { useRow, useRows } from '#platform/data/rows.ts';
+import { useUserId } from '#platform/data/viewer.ts';
+import { getPresenceLabel } from '#platform/presence/presence-labels.ts';
+import { usePresence } from '#platform/presence/use-presence.ts';
+import { useShownRow } from '#platform/presence/use-shown-row.ts';
 import { Screen } from '#platform/shell/screen.tsx';
-import { EmptyResult, MissingRow } from '#platform/shell/unavailable.tsx';
-import { EmptyState } from '#ui/empty-state.tsx';
-import { KeyboardAvoidingArea } from '#ui/keyboard.ts';
-import { List } from '#ui/list.tsx';
+import { MissingRow } from '#platform/shell/unavailable.tsx';
+import { Column } from '#ui/stack.tsx';
+import { useTheme } from '#ui/theme.tsx';
 
-import { MessageComposer } from './message-composer.tsx';
-import { MessageRow } from './message-row.tsx';
+import { ConversationMenu } from './conversation-menu.tsx';
+import { FloatingButton } from './floating-button.tsx';
+import { type ConversationParameters, useOpenThread } from './hrefs.ts';
+import { ThreadPane } from './thread-pane.tsx';
+import { TimelineView } from './timeline-view.tsx';
 import { t } from './translations.ts';
 import { useConversationTitle } from './use-conversation-title.ts';
-import { useMarkRead } from './use-mark-read.ts';
-import { useTimeline } from './use-timeline.ts';
+import { useUnreadThreads } from './use-conversations.ts';
 
-function ConversationView({ conversation }: { conversation: Conversation }): ReactNode {
+function useSubtitle({ type, memberCount, previewMemberIds, isOpen }: Conversation): string | undefined {
+  const userId = useUserId();
+  const presence = usePresence(type === 'direct' ? previewMemberIds.find((id) => id !== userId) : undefined);
+  if (type === 'direct') return memberCount === 1 ? t('onlyYouHint') : presence && getPresenceLabel(presence);
+
+  const members = t('memberCount', { count: memberCount });
+  return isOpen ? t('openSubtitle', { members }) : members;
+}
+
+/** Leads to unread replies, whose thread may have started far up in the history. */
+function UnreadThreadsButton(): ReactNode {
+  const { conversationId, thread } = useLocalSearchParams<ConversationParameters>();
+  const openThread = useOpenThread(conversationId);
+  const threads = useUnreadThreads().filter(
+    (marker) => marker.conversationId === conversationId && marker.parentId !== thread,
+  );
+  const [newestThread] = threads;
+
+  return (
+    newestThread && (
+      <FloatingButton
+        edge="top"
+        icon={MessagesSquare}
+        label={t('unreadThreads', { count: threads.length })}
+        onPress={() => openThread(newestThread.parentId)}
+      />
+    )
+  );
+}
+
+function ConversationView({
+  conversation,
+  marker,
+}: {
+  conversation: Conversation;
+  marker: ReadMarker;
+}): ReactNode {
+  const { isPhone } = useTheme();
   const title = useConversationTitle(conversation);
-  const listRef = useRef<LegendListRef>(null);
-  const { items, loadOlder, ...result } = useTimeline(conversation.id);
-  useMarkRead(conversation, items.length > 0);
+  const subtitle = useSubtitle(conversation);
+  useShownRow(conversationKind, conversation.id);
 
   return (
     <Screen
       title={title}
-      subtitle={
-        conversation.type === 'group' ? t('memberCount', { count: conversation.memberCount }) : undefined
-      }
+      subtitle={subtitle}
       parentHref="/chat"
+      actions={<ConversationMenu conversation={conversation} marker={marker} />}
     >
-      <KeyboardAvoidingArea style={styles.fill}>
-        <View role="log" aria-label={t('messages')} style={styles.fill}>
-          {items.length > 0 && result.isLoaded ? (
-            <List
-              ref={listRef}
-              data={items}
-              estimatedItemSize={48}
-              alignItemsAtEnd
-              initialScrollAtEnd
-              maintainScrollAtEnd
-              maintainVisibleContentPosition
-              keyboardDismissMode="interactive"
-              contentContainerStyle={styles.messages}
-              renderItem={({ item }) => <MessageRow {...item} />}
-              onStartReached={loadOlder}
-            />
-          ) : (
-            <EmptyResult
-              result={{ ...result, isComplete: result.isComplete || conversation.lastSequence === 0 }}
-            >
-              <EmptyState icon={MessageCircle} title={t('noMessages')} message={t('noMessagesHint')} />
-            </EmptyResult>
-          )}
-        </View>
-        <MessageComposer
-          conversationId={conversation.id}
-          title={title}
-          onSent={() => void listRef.current?.scrollToEnd({ animated: false })}
+      <Column isFlexible>
+        <TimelineView
+          conversation={conversation}
+          parentId={null}
+          lastSequence={conversation.lastSequence}
+          unreadCount={countUnreadMessages(conversation, marker)}
+          placeholder={isPhone ? t('message') : t('messageTo', { title })}
         />
-      </KeyboardAvoidingArea>
+        <UnreadThreadsButton />
+      </Column>
     </Screen>
   );
 }
 
 export function ConversationScreen(): ReactNode {
-  const { conversationId } = useLocalSearchParams<{ conversationId: string }>();
-  const { row: conversation, ...result } = useRow(conversationKind, conversationId);
-  if (conversation) return <ConversationView key={conversation.id} conversation={conversation} />;
+  const { isPhone } = useTheme();
+  const { conversationId, thread } = useLocalSearchParams<ConversationParameters>();
+  const { row: conversation, ...conversationResult } = useRow(conversationKind, conversationId);
+  const markerResult = useRows(readMarkerKind, { where: { conversationId } });
+  const [marker] = markerResult.rows;
+
+  if (!conversation || !marker) {
+    return (
+      <Screen title={t('chat')} parentHref="/chat">
+        <MissingRow result={conversation ? markerResult : conversationResult} />
+      </Screen>
+    );
+  }
 
   return (
-    <Screen title={t('chat')} parentHref="/chat">
-      <MissingRow result={result} />
-    </Screen>
+    <>
+      {!(isPhone && thread) && (
+        <ConversationView key={conversation.id} conversation={conversation} marker={marker} />
+      )}
+      {thread ? <ThreadPane key={thread} conversation={conversation} parentId={thread} /> : null}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  messages: { paddingVertical: 12 },
-});

@@ -5,6 +5,8 @@ import Users from 'lucide-react-native/icons/users';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 
+import { ChatButton } from './chat-button.tsx';
+import { getMessageHref } from './hrefs.ts';
 import { prefetchRecentMessages } from './prefetch-messages.ts';
 import { t } from './translations.ts';
 import { UnreadBadge } from './unread-badge.tsx';
@@ -21,6 +23,7 @@ export const chatFeature: Feature = {
     isFullScreen: (pathname) => pathname !== '/chat',
   },
   start: prefetchRecentMessages,
+  slots: { 'contact.actions': ChatButton },
   links: [
     defineLink({
       kind: conversationKind,
@@ -32,7 +35,7 @@ export const chatFeature: Feature = {
       kind: messageKind,
       label: t('messages'),
       icon: MessageCircle,
-      getHref: ({ conversationId }) => `/chat/${conversationId}`,
+      getHref: getMessageHref,
     }),
   ],
 };

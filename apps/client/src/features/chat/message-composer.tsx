@@ -1,44 +1,95 @@
-import { sendMessage } from '@atrium/domain/chat/message-commands';
-import { conversationKind } from '@atrium/domain/chat/rows';
-import { createId } from '@atrium/domain/engine/ids';
-import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import type { Message } from '@atrium/domain/chat/rows';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Smile from 'lucide-react-native/icons/smile';
+import { type ReactNode, useEffect, useState } from 'react';
+import { type TextInput, View } from 'react-native';
 
-import { useDispatch, useDraftText } from '#platform/data/client.ts';
-import { useCanEdit } from '#platform/data/viewer.ts';
 import { Banner } from '#ui/banner.tsx';
+import { Button, IconButton } from '#ui/button.tsx';
 import { Composer } from '#ui/composer/composer.tsx';
 import { useTheme } from '#ui/theme.tsx';
 
+import { EmojiDialog } from './emoji-dialog.tsx';
+import { MentionSuggestions } from './mention-suggestions.tsx';
+import type { TimelineScope } from './timeline.ts';
 import { t } from './translations.ts';
+import { useCaret } from './use-caret.ts';
+import { useMentions } from './use-mentions.ts';
+import { useEditDraft, useMessageDraft } from './use-message-draft.ts';
 
 interface MessageComposerProps {
-  conversationId: string;
-  title: string;
+  scope: TimelineScope;
+  placeholder: string;
+  findLastOwnMessage: () => Message | undefined;
   onSent: () => void;
 }
 
-export function MessageComposer({ conversationId, title, onSent }: MessageComposerProps): ReactNode {
+export function MessageComposer({
+  scope,
+  placeholder,
+  findLastOwnMessage,
+  onSent,
+}: MessageComposerProps): ReactNode {
   const { layout, isPhone } = useTheme();
-  const dispatch = useDispatch();
-  const [body, setBody] = useDraftText(`chat/${conversationId}`);
-  if (!useCanEdit(conversationKind, conversationId))
-    return <Banner tone="accent" icon={Lock} title={t('readOnly')} />;
+  const [input, setInput] = useState<TextInput | null>(null);
+  const [isPickingEmoji, setIsPickingEmoji] = useState(false);
+  const [editDraft, setEditDraft] = useEditDraft(scope);
+  const { text, setText, submitDraft } = useMessageDraft(scope, onSent);
+  const caret = useCaret(text, setText, () => input?.focus());
+  const { handleKey, resolveMentions, ...completion } = useMentions(scope.conversationId, text, caret);
 
-  async function sendDraft(): Promise<void> {
-    if (!(await dispatch(sendMessage, { id: createId(), conversationId, body }))) return;
-    setBody('');
-    onSent();
+  const editedId = editDraft?.id;
+  const shouldFocus = !isPickingEmoji && (layout === 'desktop' || editedId !== undefined);
+  useEffect(() => {
+    if (shouldFocus) input?.focus();
+  }, [input, shouldFocus, editedId]);
+
+  function handleShortcut(key: string): boolean {
+    if (handleKey(key)) return true;
+
+    const message = key === 'ArrowUp' && text === '' ? findLastOwnMessage() : undefined;
+    if (message) setEditDraft({ id: message.id, body: message.body });
+    else if (key === 'Escape' && editDraft) setEditDraft(null);
+    else return false;
+    return true;
   }
 
   return (
-    <Composer
-      label={t('message')}
-      placeholder={isPhone ? t('message') : t('messageTo', { title })}
-      autoFocus={layout === 'desktop'}
-      value={body}
-      onChangeText={setBody}
-      onSend={() => void sendDraft()}
-    />
+    <View>
+      <MentionSuggestions {...completion} isInThread={scope.parentId !== null} />
+      <Composer
+        {...caret.inputProps}
+        ref={setInput}
+        label={t(scope.parentId ? 'reply' : 'message')}
+        placeholder={placeholder}
+        value={text}
+        header={
+          editDraft && (
+            <Banner
+              tone="accent"
+              icon={Pencil}
+              title={t('editing')}
+              action={<Button variant="link" label={t('cancel')} onPress={() => setEditDraft(null)} />}
+            />
+          )
+        }
+        textTools={
+          <>
+            <IconButton icon={Smile} label={t('emoji')} onPress={() => setIsPickingEmoji(true)} />
+            {!isPhone && (
+              <IconButton
+                icon={AtSign}
+                label={t('mentionSomeone')}
+                onPress={() => caret.insertText(/\S$/.test(caret.textBefore) ? ' @' : '@')}
+              />
+            )}
+          </>
+        }
+        onShortcut={handleShortcut}
+        onSend={() => void submitDraft(resolveMentions())}
+      />
+      {isPickingEmoji && <EmojiDialog onSelect={caret.insertText} onClose={() => setIsPickingEmoji(false)} />}
+    </View>
   );
 }

@@ -1,61 +1,114 @@
+import type { Message } from '@atrium/domain/chat/rows';
+import { isMentioned } from '@atrium/domain/chat/unread';
+import Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
+import { useUserId } from '#platform/data/viewer.ts';
 import { useUserName } from '#platform/people/directory.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
+import { Badge } from '#ui/badge.tsx';
 import { Divider } from '#ui/divider.tsx';
 import { formatDay, formatTime } from '#ui/format.ts';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
-import { createStyleHook } from '#ui/theme.tsx';
+import { createStyleHook, useTheme } from '#ui/theme.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
+import { useMessageActions } from './message-actions.ts';
+import { MessageBody } from './message-body.tsx';
 import { MessageStatus } from './message-status.tsx';
+import { MessageToolbar, useIsHoveredOrFocused } from './message-toolbar.tsx';
+import { ReactionBar } from './reactions.tsx';
+import { ThreadSummary } from './thread-summary.tsx';
 import type { TimelineItem } from './timeline.ts';
+import { t } from './translations.ts';
 
 const AVATAR_SIZE = 36;
 
-export const MessageRow = memo(function MessageRow({
-  message,
-  status,
-  entryId,
-  startsDay,
-  startsRun,
-}: TimelineItem): ReactNode {
+function MessageHeading({ message }: { message: Message }): ReactNode {
   const styles = useStyles();
-  const authorName = useUserName(message.authorId);
+
+  return (
+    <Row gap={8}>
+      <Text weight={600} numberOfLines={1} style={styles.author}>
+        {useUserName(message.authorId)}
+      </Text>
+      <Text variant="caption" color="text3">
+        {formatTime(message.createdAt)}
+      </Text>
+      {message.isPinned && <Badge icon={Pin} label={t('pinned')} />}
+    </Row>
+  );
+}
+
+interface MessageRowProps extends TimelineItem {
+  isFirstUnread?: boolean;
+  /** A link led to this message. */
+  isLinked?: boolean;
+}
+
+export const MessageRow = memo(function MessageRow({
+  isFirstUnread,
+  isLinked,
+  ...item
+}: MessageRowProps): ReactNode {
+  const { message, reactions, status, entryId, startsDay, startsRun } = item;
+  const styles = useStyles();
+  const { isInThread, showOverlay } = useMessageActions();
+  const isTinted = isMentioned(message, useUserId());
+  const [isActive, activityProps] = useIsHoveredOrFocused();
+  const usesLongPress = useTheme().isPhone || Platform.OS !== 'web';
+  const hasActions = status !== 'failed';
+  const hasHeading = startsRun || isFirstUnread || message.isPinned;
 
   return (
     <View>
       {startsDay && <Divider label={formatDay(message.createdAt)} />}
-      <Row role="article" gap={10} align="flex-start" style={[styles.row, startsRun && styles.firstOfRun]}>
-        <View style={styles.gutter}>
-          {startsRun && <UserAvatar userId={message.authorId} size={AVATAR_SIZE} />}
-        </View>
-        <Column isFlexible gap={2}>
-          {startsRun && (
-            <Row gap={8} align="baseline">
-              <Text weight={600} numberOfLines={1} style={styles.author}>
-                {authorName}
-              </Text>
-              <Text variant="caption" color="text3">
-                {formatTime(message.createdAt)}
-              </Text>
-            </Row>
-          )}
-          <Text selectable color={entryId === undefined ? 'text' : 'text2'}>
-            {message.body}
-          </Text>
-          <MessageStatus status={status} entryId={entryId} />
-        </Column>
-      </Row>
+      {isFirstUnread && <Divider label={t('new')} isAccented />}
+      <View role="article" {...(usesLongPress ? {} : activityProps)}>
+        <Pressable
+          accessible={false}
+          style={({ pressed }) => [
+            styles.row,
+            hasHeading && styles.withHeading,
+            (isActive || pressed) && styles.active,
+            isTinted && styles.mentioned,
+            isLinked && styles.linked,
+          ]}
+          onLongPress={usesLongPress && hasActions ? () => showOverlay({ type: 'menu', item }) : undefined}
+        >
+          <View style={styles.gutter}>
+            {hasHeading && <UserAvatar userId={message.authorId} size={AVATAR_SIZE} />}
+          </View>
+          <Column isFlexible gap={2}>
+            {hasHeading && <MessageHeading message={message} />}
+            <MessageBody message={message} isUnsent={entryId !== undefined} isSelectable={!usesLongPress} />
+            {reactions && <ReactionBar item={item} />}
+            {message.replyCount > 0 && !isInThread && <ThreadSummary message={message} />}
+            <MessageStatus status={status} entryId={entryId} />
+          </Column>
+        </Pressable>
+        {isActive && hasActions && <MessageToolbar item={item} />}
+      </View>
     </View>
   );
 });
 
-const useStyles = createStyleHook(({ isPhone }) => ({
-  row: { paddingHorizontal: isPhone ? GUTTER : 20, paddingVertical: 1 },
-  firstOfRun: { paddingTop: 10 },
+const useStyles = createStyleHook(({ colors, isPhone }) => ({
+  row: {
+    flexDirection: 'row',
+    gap: 10,
+    paddingHorizontal: isPhone ? GUTTER : 20,
+    paddingVertical: 4,
+    cursor: 'auto',
+    outlineOffset: -2,
+    userSelect: isPhone ? 'none' : 'auto',
+  },
+  withHeading: { paddingTop: 8 },
+  active: { backgroundColor: colors.panel },
+  mentioned: { backgroundColor: colors.accentSoft },
+  linked: { backgroundColor: colors.warningSoft },
   gutter: { width: AVATAR_SIZE },
   author: { flexShrink: 1 },
 }));

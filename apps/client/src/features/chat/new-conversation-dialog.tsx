@@ -1,4 +1,3 @@
-import { conversationTitleField } from '@atrium/domain/chat/rows';
 import { type ReactNode, useState } from 'react';
 
 import { useUserId } from '#platform/data/viewer.ts';
@@ -6,27 +5,28 @@ import { PeopleList } from '#platform/people/people-list.tsx';
 import { Button } from '#ui/button.tsx';
 import { Dialog } from '#ui/dialog.tsx';
 import { Column } from '#ui/stack.tsx';
-import { TextField } from '#ui/text-field.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
+import { GroupFields, isNameMissing } from './group-fields.tsx';
 import { t } from './translations.ts';
+import { useSelection } from './use-selection.ts';
 import { useStartConversation } from './use-start-conversation.ts';
 
-export function NewConversationDialog({ onClose }: { onClose: () => void }): ReactNode {
+export function NewConversationDialog({
+  isAlwaysGroup,
+  onClose,
+}: {
+  isAlwaysGroup: boolean;
+  onClose: () => void;
+}): ReactNode {
   const userId = useUserId();
   const startConversation = useStartConversation();
-  const [memberIds, setMemberIds] = useState<string[]>([]);
-  const [title, setTitle] = useState('');
-  const isGroup = memberIds.length > 1;
-
-  function toggleMember(memberId: string): void {
-    setMemberIds((ids) =>
-      ids.includes(memberId) ? ids.filter((id) => id !== memberId) : [...ids, memberId],
-    );
-  }
+  const [memberIds, toggleMember] = useSelection();
+  const [settings, setSettings] = useState({ title: '', isOpen: false });
+  const isGroup = isAlwaysGroup || memberIds.length > 1;
 
   async function submitChoice(): Promise<void> {
-    if (await startConversation(memberIds, title)) onClose();
+    if (await startConversation(memberIds, isGroup ? settings : undefined)) onClose();
   }
 
   return (
@@ -39,20 +39,15 @@ export function NewConversationDialog({ onClose }: { onClose: () => void }): Rea
           variant="primary"
           isLarge
           label={isGroup ? t('startGroup', { count: memberIds.length + 1 }) : t('startDirect')}
-          isDisabled={memberIds.length === 0}
+          isDisabled={isGroup ? isNameMissing(settings) : memberIds.length === 0}
           onPress={() => void submitChoice()}
         />
       }
     >
       <PeopleList selectedIds={memberIds} excludedIds={[userId]} onToggle={toggleMember} />
       {isGroup && (
-        <Column padding={GUTTER}>
-          <TextField
-            label={t('groupName')}
-            maxLength={conversationTitleField.maxLength ?? undefined}
-            value={title}
-            onChangeText={setTitle}
-          />
+        <Column gap={12} padding={GUTTER}>
+          <GroupFields value={settings} onChange={setSettings} />
         </Column>
       )}
     </Dialog>

@@ -10,7 +10,7 @@ export function prefetchRecentMessages(client: SyncClient): () => void {
 
   return conversations.subscribe(() => {
     for (const { id } of conversations.getResult().rows.slice(0, RECENT_CONVERSATION_COUNT)) {
-      client.prefetchPage(messageKind, { where: { conversationId: id } }, DEFAULT_PAGE_SIZE);
+      client.prefetchPage(messageKind, { where: { conversationId: id, parentId: null } }, DEFAULT_PAGE_SIZE);
     }
   });
 }

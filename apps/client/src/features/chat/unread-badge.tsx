@@ -6,5 +6,5 @@ import { useConversations } from './use-conversations.ts';
 
 export function UnreadBadge(): ReactNode {
   const { summaries } = useConversations();
-  return <CountBadge count={summaries.reduce((total, summary) => total + summary.unreadCount, 0)} />;
+  return <CountBadge count={summaries.reduce((total, summary) => total + summary.badgeCount, 0)} />;
 }

@@ -10,7 +10,7 @@ export function useConversationTitle({ type, title, previewMemberIds, memberCoun
   const otherNames = useUserNames(previewMemberIds.filter((id) => id !== userId));
 
   if (title) return title;
-  if (otherNames.length === 0) return t('onlyYou');
+  if (otherNames.length === 0) return t(type === 'direct' ? 'notesToSelf' : 'onlyYou');
   if (type === 'direct') return otherNames.join();
 
   const names = otherNames.map(getFirstName).join(', ');

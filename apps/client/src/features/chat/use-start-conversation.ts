@@ -7,19 +7,21 @@ import { useDispatch } from '#platform/data/client.ts';
 import { useRows } from '#platform/data/rows.ts';
 import { useUserId } from '#platform/data/viewer.ts';
 
-type StartConversation = (memberIds: string[], title?: string) => Promise<boolean>;
+import type { GroupSettings } from './group-fields.tsx';
 
-/** One person opens the direct conversation with them, and several make a new group. Resolves to whether it opened. */
+type StartConversation = (memberIds: string[], group?: GroupSettings) => Promise<boolean>;
+
+/** Without `group`, it opens the direct conversation with one person, or with oneself. Resolves to whether it opened. */
 export function useStartConversation(): StartConversation {
   const dispatch = useDispatch();
   const userId = useUserId();
   const { rows: directConversations } = useRows(conversationKind, { where: { type: 'direct' } });
 
-  return async (memberIds, title) => {
-    const type = memberIds.length > 1 ? 'group' : 'direct';
+  return async (memberIds, group) => {
+    const type = group ? 'group' : 'direct';
     const id = type === 'group' ? createId() : getPairId([userId, ...memberIds]);
     const existing = directConversations.find((conversation) => conversation.pairId === id);
-    if (!existing && !(await dispatch(createConversation, { id, type, memberIds, title }))) return false;
+    if (!existing && !(await dispatch(createConversation, { id, type, memberIds, ...group }))) return false;
 
     router.navigate(`/chat/${existing?.id ?? id}`);
     return true;

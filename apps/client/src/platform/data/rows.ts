@@ -6,6 +6,9 @@ import { useClient } from './client.ts';
 
 export type LoadState = Pick<QueryResult<Row>, 'isLoaded' | 'isComplete'>;
 
+/** Options for `useRows` that match and fetch nothing, for a query that is not needed yet. */
+export const NO_ROWS = { where: { id: null } };
+
 /** The one way for screens to read rows. It answers at once, and renders again as rows load or change. */
 export function useRows<TRow extends Row>(
   kind: RowKind<TRow>,

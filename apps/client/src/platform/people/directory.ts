@@ -13,16 +13,17 @@ export function useUser(userId: string | null | undefined): User | undefined {
   return useRow(userKind, userId).row;
 }
 
-/** The shell keeps the directory loaded, so names are there on the first render. */
-export function useUserNames(userIds: readonly string[]): string[] {
+/** The shell keeps the directory loaded, so the users are there on the first render. */
+export function useUsers(userIds: readonly string[]): (User | undefined)[] {
   return useClientState(
     useShallow(({ replica }) =>
-      userIds.map(
-        (id) =>
-          (replica.store.findRecord(userKind.name, id)?.row as User | undefined)?.name ?? t('unknownPerson'),
-      ),
+      userIds.map((id) => replica.store.findRecord(userKind.name, id)?.row as User | undefined),
     ),
   );
+}
+
+export function useUserNames(userIds: readonly string[]): string[] {
+  return useUsers(userIds).map((user) => user?.name ?? t('unknownPerson'));
 }
 
 export function useUserName(userId: string): string {

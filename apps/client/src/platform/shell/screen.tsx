@@ -21,6 +21,8 @@ export function returnTo(href: string): void {
 interface ScreenProps extends Omit<HeaderProps, 'onBack'> {
   /** Where Back leads on phones. */
   parentHref?: string;
+  /** In place of `parentHref`, for a pane that has no route of its own. */
+  onLeave?: () => void;
   /** Docks beside the main view on desktops and floats over it on tablets, with a Close button. */
   isDetailPane?: boolean;
   children: ReactNode;
@@ -29,6 +31,7 @@ interface ScreenProps extends Omit<HeaderProps, 'onBack'> {
 /** A header and its content: a whole screen on phones, and one pane on larger screens. */
 export function Screen({
   parentHref,
+  onLeave,
   isDetailPane,
   actions,
   children,
@@ -36,7 +39,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { isPhone, layout } = useTheme();
   const styles = useStyles();
-  const leaveScreen = parentHref === undefined ? undefined : (): void => returnTo(parentHref);
+  const leaveScreen = parentHref === undefined ? onLeave : (): void => returnTo(parentHref);
 
   return (
     <Column

@@ -1,22 +1,27 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { IconButton } from '../button.tsx';
 import { Column, Row } from '../stack.tsx';
-import type { TextInputProps } from '../text-input.tsx';
 import { createStyleHook, useTheme } from '../theme.tsx';
 import { GUTTER, RADIUS } from '../tokens.ts';
 import { t } from '../translations.ts';
 import { GrowingInput } from './growing-input';
+import type { GrowingInputProps } from './types.ts';
 
-interface ComposerProps extends TextInputProps {
+interface ComposerProps extends Omit<GrowingInputProps, 'onSubmit'> {
   label: string;
   value: string;
   /** Defaults to whether there is text. */
   canSend?: boolean;
+  /** Above the text, as an attachment tray is. */
+  header?: ReactNode;
   /** Buttons such as Attach. */
   tools?: ReactNode;
+  /** Buttons that insert text. Phones show them inside the field. */
+  textTools?: ReactNode;
+  /** On phones it stands in for Send while there is nothing to send. */
+  recorder?: ReactNode;
   onSend: () => void;
 }
 
@@ -24,7 +29,10 @@ export function Composer({
   label,
   value,
   canSend = value.trim() !== '',
+  header,
   tools,
+  textTools,
+  recorder,
   onSend,
   ...inputProps
 }: ComposerProps): ReactNode {
@@ -50,19 +58,30 @@ export function Composer({
 
   if (isPhone) {
     return (
-      <Row gap={8} align="flex-end" style={styles.bar}>
-        {tools}
-        <View style={styles.pill}>{input}</View>
-        {sendButton}
-      </Row>
+      <Column style={styles.panel}>
+        {header}
+        <Row gap={4} padding={8} align="flex-end">
+          {tools}
+          <Row isFlexible align="flex-end" style={styles.pill}>
+            <Column isFlexible>{input}</Column>
+            {textTools}
+          </Row>
+          {(!canSend && recorder) || sendButton}
+        </Row>
+      </Column>
     );
   }
 
   return (
     <Column style={[styles.box, isFocused && styles.focused]}>
+      {header}
       {input}
       <Row padding={6}>
-        <Row isFlexible>{tools}</Row>
+        <Row isFlexible>
+          {tools}
+          {textTools}
+          {recorder}
+        </Row>
         {sendButton}
       </Row>
     </Column>
@@ -70,11 +89,12 @@ export function Composer({
 }
 
 const useStyles = createStyleHook(({ colors, isPhone }) => ({
-  bar: { paddingHorizontal: 12, paddingVertical: 8, borderTopWidth: 1, borderColor: colors.line },
-  pill: { flex: 1, minWidth: 0, borderRadius: RADIUS.card, backgroundColor: colors.fill },
+  panel: { borderTopWidth: 1, borderColor: colors.line },
+  pill: { borderRadius: RADIUS.card, backgroundColor: colors.fill },
   box: {
     marginHorizontal: GUTTER,
     marginBottom: GUTTER,
+    overflow: 'hidden',
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.control,

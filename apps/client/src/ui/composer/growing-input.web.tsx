@@ -7,17 +7,17 @@ import type { GrowingInputProps } from './types.ts';
 const CONTENT_SIZED = { fieldSizing: 'content' } as TextStyle;
 
 /** Enter submits where there is a physical keyboard. Shift+Enter, and Enter that confirms an input method's text, do not. */
-export function GrowingInput({ onSubmit, onKeyPress, style, ...props }: GrowingInputProps): ReactNode {
+export function GrowingInput({ onSubmit, onShortcut, style, ...props }: GrowingInputProps): ReactNode {
   function handleKeyPress(event: TextInputKeyPressEvent): void {
-    onKeyPress?.(event);
-
     const { key, shiftKey, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
-    const isSubmitKey =
-      key === 'Enter' && !shiftKey && !isComposing && !matchMedia('(pointer: coarse)').matches;
-    if (!isSubmitKey || event.isDefaultPrevented()) return;
+    if (shiftKey || isComposing) return;
 
-    event.preventDefault();
-    onSubmit();
+    if (onShortcut?.(key)) {
+      event.preventDefault();
+    } else if (key === 'Enter' && !matchMedia('(pointer: coarse)').matches) {
+      event.preventDefault();
+      onSubmit();
+    }
   }
 
   return <TextInput {...props} multiline style={[CONTENT_SIZED, style]} onKeyPress={handleKeyPress} />;

@@ -1,0 +1,94 @@
+import { setPinned } from '@atrium/domain/chat/message-commands';
+import { messageKind } from '@atrium/domain/chat/rows';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Link from 'lucide-react-native/icons/link';
+import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Pin from 'lucide-react-native/icons/pin';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+
+import { useClient, useDispatch } from '#platform/data/client.ts';
+import { useUserId } from '#platform/data/viewer.ts';
+import { type MenuItem, MenuOverlay } from '#ui/menu.tsx';
+import { Row } from '#ui/stack.tsx';
+import { showToast } from '#ui/toast.tsx';
+
+import { useOpenThread } from './hrefs.ts';
+import { type MessageOverlay, useMessageActions } from './message-actions.ts';
+import { QuickReactions } from './reactions.tsx';
+import type { TimelineScope } from './timeline.ts';
+import { t } from './translations.ts';
+import { useEditDraft } from './use-message-draft.ts';
+
+async function copyText(text: string): Promise<void> {
+  showToast({ message: t((await setStringAsync(text)) ? 'copied' : 'copyFailed') });
+}
+
+interface MessageMenuProps extends MessageOverlay {
+  scope: TimelineScope;
+  onMarkUnread: (sequence: number) => void;
+}
+
+export function MessageMenu({ item, anchor, scope, onMarkUnread }: MessageMenuProps): ReactNode {
+  const { id, body, sequence, parentId, authorId, isPinned, deletedAt } = item.message;
+  const { canWrite, isInThread, showOverlay } = useMessageActions();
+  const { serverUrl } = useClient().api;
+  const dispatch = useDispatch();
+  const openThread = useOpenThread(scope.conversationId);
+  const [, setEditDraft] = useEditDraft(scope);
+  const canChange = canWrite && !deletedAt;
+  const canEdit = useUserId() === authorId && canChange;
+
+  const items: (MenuItem | false)[] = [
+    canWrite &&
+      !isInThread && { label: t('replyInThread'), icon: MessageSquareText, onSelect: () => openThread(id) },
+    canEdit && { label: t('edit'), icon: Pencil, onSelect: () => setEditDraft({ id, body }) },
+    body !== '' && { label: t('copyText'), icon: Copy, onSelect: () => void copyText(body) },
+    {
+      label: t('copyLink'),
+      icon: Link,
+      onSelect: () => void copyText(`${serverUrl}/link/${messageKind.name}/${id}`),
+    },
+    parentId === scope.parentId && {
+      label: t('markUnread'),
+      icon: MessageSquareDot,
+      onSelect: () => onMarkUnread(sequence),
+    },
+    canChange && {
+      label: t(isPinned ? 'unpin' : 'pin'),
+      icon: Pin,
+      onSelect: () => void dispatch(setPinned, { id, isPinned: !isPinned }),
+    },
+    item.reactions !== undefined && {
+      label: t('showReactions'),
+      icon: Users,
+      onSelect: () => showOverlay({ type: 'reactions', item }),
+    },
+    canEdit && {
+      label: t('delete'),
+      icon: Trash,
+      isDestructive: true,
+      onSelect: () => showOverlay({ type: 'delete', item }),
+    },
+  ];
+
+  return (
+    <MenuOverlay
+      label={t('messageOptions')}
+      anchor={anchor}
+      header={
+        canChange && (
+          <Row padding={8} justify="space-around">
+            <QuickReactions item={item} isLarge />
+          </Row>
+        )
+      }
+      items={items.filter((menuItem) => menuItem !== false)}
+      onClose={() => showOverlay(undefined)}
+    />
+  );
+}
