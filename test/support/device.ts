@@ -6,6 +6,7 @@ import { getPosition } from '@atrium/sync/store/state';
 import { singleTabGroup } from '@atrium/sync/tabs';
 
 import { createSqliteStorage } from '../../apps/client/adapters/sqlite-storage.ts';
+import { createTestFileStore } from './file-store.ts';
 import { createTestNetwork } from './network.ts';
 import { openMemoryDatabase } from './sqlite.ts';
 import { waitUntil } from './wait.ts';
@@ -30,6 +31,7 @@ export async function openTestDevice(
     tabs,
     account: { userId: person.id, workspaceId: person.workspaceId },
     storage: storage ?? (await createTestStorage()),
+    files: createTestFileStore(),
     api: new ApiClient(server.url, person.tokenStore),
     openSocket: network.openSocket,
     getCurrentTime: server.clock.getCurrentTime,

@@ -5,6 +5,9 @@ import { Storage } from 'expo-sqlite/kv-store';
 
 import type { Ports } from '#ports/ports.ts';
 
+import { phoneAudio } from './phone-audio.ts';
+import { openPhoneFileStore } from './phone-file-store.ts';
+import { phoneFiles } from './phone-files.ts';
 import { watchPhoneNetwork } from './phone-network.ts';
 import { secureTokenStore } from './secure-token-store.ts';
 import { createSqliteStorage } from './sqlite-storage.ts';
@@ -22,6 +25,9 @@ export function createProductionPorts(): Ports {
     },
     openStorage: async (name) =>
       createSqliteStorage(await openDatabaseAsync(name), () => deleteDatabaseAsync(name)),
+    openFileStore: openPhoneFileStore,
+    userFiles: phoneFiles,
+    audio: phoneAudio,
     openTabGroup: () => singleTabGroup,
     openSocket: openWebSocket,
     onNetworkChange: watchPhoneNetwork,

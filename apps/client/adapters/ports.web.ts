@@ -1,6 +1,9 @@
 import type { Ports } from '#ports/ports.ts';
 
+import { browserAudio } from './browser-audio.ts';
+import { browserFiles } from './browser-files.ts';
 import { openBrowserTabGroup } from './browser-tabs.ts';
+import { openIndexedDbFileStore } from './indexeddb-file-store.ts';
 import { openIndexedDbStorage } from './indexeddb-storage.ts';
 import { registerServiceWorker } from './service-worker.ts';
 import { openWebSocket } from './web-socket.ts';
@@ -14,6 +17,9 @@ export function createProductionPorts(): Ports {
     credentials: 'app',
     preferences: localStorage,
     openStorage: openIndexedDbStorage,
+    openFileStore: openIndexedDbFileStore,
+    userFiles: browserFiles,
+    audio: browserAudio,
     openTabGroup: openBrowserTabGroup,
     openSocket: openWebSocket,
     onNetworkChange(listener) {

@@ -3,6 +3,7 @@ import { contactsFeature } from '#features/contacts/manifest.ts';
 import { crmFeature } from '#features/crm/manifest.ts';
 import { notificationsFeature } from '#features/notifications/manifest.ts';
 import { presenceFeature } from '#features/presence/manifest.ts';
+import { profilePhotoFeature } from '#features/profile-photo/manifest.ts';
 import { settingsFeature } from '#features/settings/manifest.ts';
 import { tasksFeature } from '#features/tasks/manifest.ts';
 import type { Feature } from '#platform/feature.ts';
@@ -13,6 +14,7 @@ export const features: readonly Feature[] = [
   tasksFeature,
   contactsFeature,
   crmFeature,
+  profilePhotoFeature,
   presenceFeature,
   notificationsFeature,
   settingsFeature,

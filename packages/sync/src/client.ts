@@ -1,4 +1,11 @@
+import {
+  assertAttachmentSize,
+  type Attachment,
+  buildAttachment,
+  type FileMetadata,
+} from '@atrium/domain/attachments/attachment';
 import type { Command } from '@atrium/domain/engine/command';
+import { createId } from '@atrium/domain/engine/ids';
 import type { Row, RowKind } from '@atrium/domain/engine/kind';
 import { MAX_INPUT_BYTES } from '@atrium/domain/engine/limits';
 import { type Problem, ProblemError } from '@atrium/domain/engine/problem';
@@ -11,6 +18,8 @@ import type { ApiClient } from './api/api-client.ts';
 import { Coordinator, type CoordinatorOptions } from './coordinator.ts';
 import type { SyncStatus } from './status.ts';
 import { getCoverageKey } from './store/coverage.ts';
+import { planEnqueue } from './store/entry-uploads.ts';
+import type { FileStore } from './store/file-store.ts';
 import { LiveQuery, type LiveQueryOptions } from './store/live-query.ts';
 import { createEntry } from './store/outbox.ts';
 import { tryEntry } from './store/replay.ts';
@@ -27,12 +36,14 @@ export interface SyncClientOptions extends CoordinatorOptions {
 /** One signed-in account on one device or tab. No method waits for the network. */
 export class SyncClient {
   readonly api: ApiClient;
+  readonly files: FileStore;
   readonly replica: Replica;
   private readonly coordinator: Coordinator;
   private lastDispatch: Promise<unknown> = Promise.resolve();
 
   private constructor(private readonly options: SyncClientOptions) {
     this.api = options.api;
+    this.files = options.files;
     this.replica = new Replica(options.registry, options.account, options.storage);
     this.coordinator = new Coordinator(this.replica, options);
   }
@@ -95,13 +106,41 @@ export class SyncClient {
     const failedEntry = outbox[entryId];
     if (!failedEntry?.problem) return;
 
-    const entry = createEntry(outbox, failedEntry.name, failedEntry.input, this.getTimestamp());
+    const { name, input, uploads, rowIds } = failedEntry;
+    const entry = { ...createEntry(outbox, name, input, this.getTimestamp()), uploads, rowIds };
     this.replica.commit({ patch: { outbox: { [entryId]: null, [entry.id]: entry } } });
   }
 
   discardEntry(entryId: string): void {
     if (this.replica.state.outbox[entryId]?.problem)
       this.replica.commit({ patch: { outbox: { [entryId]: null } } });
+  }
+
+  /**
+   * Keeps the temporary file at `uri` on the device, until `releaseFile` or until
+   * a dispatched command that holds the returned attachment has left the outbox.
+   */
+  async stageFile(uri: string, metadata: FileMetadata): Promise<Attachment> {
+    assertAttachmentSize(metadata.size, metadata.name);
+
+    const attachment = buildAttachment(this.replica.viewer.workspaceId, createId(), metadata);
+    await this.files.saveFile(attachment.id, uri).catch(() => {
+      throw new ProblemError(
+        'storage_full',
+        `Can't read ${metadata.name}, or this device has no space for it.`,
+      );
+    });
+    this.replica.commit({ patch: { files: { [attachment.id]: 'draft' } } });
+    return attachment;
+  }
+
+  releaseFile(attachmentId: string): void {
+    this.replica.commit({ patch: { files: { [attachmentId]: 'released' } } });
+  }
+
+  /** Parks the command that waits for this upload as failed. */
+  cancelUpload(attachmentId: string): void {
+    this.coordinator.runOnLeader({ type: 'cancelUpload', attachmentId });
   }
 
   /** Stores JSON that stays on the device, such as a draft. `null` deletes it. */
@@ -151,7 +190,10 @@ export class SyncClient {
 
   async close(mode: 'keep' | 'destroy'): Promise<void> {
     this.coordinator.stop();
-    await this.replica.storage.close(mode).finally(() => this.options.tabs.close());
+    await Promise.all([
+      this.replica.storage.close(mode).finally(() => this.options.tabs.close()),
+      mode === 'destroy' ? this.files.destroy() : undefined,
+    ]);
   }
 
   private async enqueueCommand(name: string, input: unknown): Promise<void> {
@@ -167,7 +209,9 @@ export class SyncClient {
 
       if (missingScopes.length === 0) {
         if ('error' in trial) throw trial.error;
-        return replica.commit({ patch: { outbox: { [entry.id]: entry } } });
+
+        const command = replica.registry.getCommand(name);
+        return replica.commit({ patch: planEnqueue(replica.state, command, entry, trial.changes) });
       }
       await Promise.all(missingScopes.map((scope) => replica.loadScope(scope)));
     }

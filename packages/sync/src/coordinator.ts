@@ -5,12 +5,14 @@ import type { ApiClient } from './api/api-client.ts';
 import type { SocketFactory } from './leader/connection.ts';
 import { Leader, type LeaderTask } from './leader/leader.ts';
 import type { ConnectionStatus, SyncStatus } from './status.ts';
+import type { FileStore } from './store/file-store.ts';
 import type { Replica } from './store/replica.ts';
 import { getPosition, type Update } from './store/state.ts';
 import type { TabGroup, TabMessage } from './tabs.ts';
 
 export interface CoordinatorOptions {
   readonly api: ApiClient;
+  readonly files: FileStore;
   readonly openSocket: SocketFactory;
   readonly tabs: TabGroup;
 }

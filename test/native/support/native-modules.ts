@@ -12,6 +12,13 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('react-native-blob-util', () => jest.requireActual('./blob-util.ts'));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-audio', () => ({}));
+jest.mock('expo-image', () => ({
+  Image: Object.assign(() => null, { clearDiskCache: async () => true, clearMemoryCache: async () => true }),
+}));
+
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

@@ -1,7 +1,11 @@
 import type { Credentials } from '@atrium/sync/api/api-client';
 import type { SocketFactory } from '@atrium/sync/leader/connection';
+import type { FileStore } from '@atrium/sync/store/file-store';
 import type { DeviceStorage } from '@atrium/sync/store/storage';
 import type { TabGroup } from '@atrium/sync/tabs';
+
+import type { Audio } from './audio.ts';
+import type { UserFiles } from './user-files.ts';
 
 /** Small values that belong to the device and not to an account. Reads are synchronous, for the first frame. */
 export interface Preferences {
@@ -19,6 +23,9 @@ export interface Ports {
   readonly credentials: Credentials;
   readonly preferences: Preferences;
   readonly openStorage: (name: string) => Promise<DeviceStorage>;
+  readonly openFileStore: (name: string) => FileStore;
+  readonly userFiles: UserFiles;
+  readonly audio: Audio;
   readonly openTabGroup: (name: string) => TabGroup;
   readonly openSocket: SocketFactory;
   /** Reports moments at which an open socket may be dead, or a new one may succeed. */

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Glyph, Icon } from './icon.tsx';
+import { Picture, type PictureSource } from './picture.ts';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.tsx';
 import { RADIUS } from './tokens.ts';
@@ -28,11 +29,13 @@ interface AvatarProps {
   id: string;
   name: string;
   size?: number;
+  /** Covers the initials once it has loaded. */
+  photo?: PictureSource | undefined;
   /** Drawn over the avatar, as a presence mark is. */
   children?: ReactNode;
 }
 
-export function Avatar({ id, name, size, children }: AvatarProps): ReactNode {
+export function Avatar({ id, name, size, photo, children }: AvatarProps): ReactNode {
   const { colors } = useTheme();
   const defaultSize = useDefaultSize();
   const diameter = size ?? defaultSize;
@@ -50,6 +53,11 @@ export function Avatar({ id, name, size, children }: AvatarProps): ReactNode {
       <Text aria-hidden weight={600} allowFontScaling={false} style={{ fontSize, lineHeight: fontSize + 4 }}>
         {getInitials(name, diameter < 28 ? 1 : 2)}
       </Text>
+      {photo && (
+        <View style={[StyleSheet.absoluteFill, styles.photo]}>
+          <Picture source={photo} fit="cover" />
+        </View>
+      )}
       {children}
     </View>
   );
@@ -84,4 +92,5 @@ export function IconTile({
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
+  photo: { borderRadius: RADIUS.full, overflow: 'hidden' },
 });

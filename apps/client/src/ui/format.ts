@@ -57,3 +57,17 @@ export function formatDay(timestamp: string): string {
 export const compareText: (left: string, right: string) => number = new Intl.Collator(undefined, {
   numeric: true,
 }).compare;
+
+const FILE_SIZE_UNITS = ['B', 'KB', 'MB', 'GB'];
+
+export function formatFileSize(byteCount: number): string {
+  const exponent = Math.min(Math.floor(Math.log2(byteCount || 1) / 10), FILE_SIZE_UNITS.length - 1);
+  const value = byteCount / 1024 ** exponent;
+
+  return `${value.toLocaleString(undefined, { maximumFractionDigits: value < 10 ? 1 : 0 })} ${FILE_SIZE_UNITS[exponent]}`;
+}
+
+/** Minutes and seconds, such as 0:42. */
+export function formatDuration(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
+}

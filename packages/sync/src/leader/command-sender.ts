@@ -1,9 +1,9 @@
 import { MAX_COMMANDS_IN_FLIGHT } from '@atrium/domain/engine/limits';
 import type { ClientMessage } from '@atrium/domain/engine/protocol';
 
-import { listPendingEntries } from '../store/outbox.ts';
+import { listSendableEntries } from '../store/entry-uploads.ts';
 import type { Replica } from '../store/replica.ts';
-import { getPosition } from '../store/state.ts';
+import { getPosition, type OutboxEntry } from '../store/state.ts';
 
 const MAX_FAILED_SEND_COUNT = 3;
 const RESEND_DELAY_MS = 500;
@@ -20,13 +20,14 @@ export class CommandSender {
   constructor(
     private readonly replica: Replica,
     private readonly sendMessage: (message: ClientMessage) => void,
+    private readonly isUploaded: (attachmentId: string) => boolean,
   ) {}
 
   /** Call it whenever the outbox may have changed. */
   sendPending(): void {
     if (this.isStopped || this.isStoring || this.resendTimer !== undefined) return;
 
-    const entries = listPendingEntries(this.replica.state.outbox).slice(0, MAX_COMMANDS_IN_FLIGHT);
+    const entries = this.listNextEntries();
     for (const { number, name, input, failedSendCount = 0 } of entries) {
       if (number === undefined || number > this.storedNumber) return void this.storeNumbers();
       if (number <= this.sentNumber) continue;
@@ -61,9 +62,13 @@ export class CommandSender {
     clearTimeout(this.resendTimer);
   }
 
+  private listNextEntries(): OutboxEntry[] {
+    return listSendableEntries(this.replica.state.outbox, this.isUploaded).slice(0, MAX_COMMANDS_IN_FLIGHT);
+  }
+
   private async storeNumbers(): Promise<void> {
     const { state } = this.replica;
-    const entries = listPendingEntries(state.outbox).slice(0, MAX_COMMANDS_IN_FLIGHT);
+    const entries = this.listNextEntries();
     const lastNumber = Math.max(
       getPosition(state).acknowledgedNumber,
       ...entries.map((entry) => entry.number ?? 0),

@@ -4,6 +4,7 @@ import type { ClientMessage, Frame, ServerMessage, SignalMessage } from '@atrium
 import type { ApiClient } from '../api/api-client.ts';
 import type { ConnectionStatus } from '../status.ts';
 import { dropCoverage, isOneOffQuery } from '../store/coverage.ts';
+import type { FileStore } from '../store/file-store.ts';
 import type { PageDemand } from '../store/live-query.ts';
 import type { Replica } from '../store/replica.ts';
 import { getPosition } from '../store/state.ts';
@@ -12,16 +13,19 @@ import { Connection, type SocketFactory } from './connection.ts';
 import { planFrameUpdate } from './frame-update.ts';
 import { Pager } from './pager.ts';
 import { planTrimUpdate } from './trim-update.ts';
+import { Uploader } from './uploader.ts';
 
 /** What any tab can ask of the one that leads. */
 export type LeaderTask =
   | { readonly type: 'fetchPage' | 'prefetchPage'; readonly demand: PageDemand }
   | { readonly type: 'sendSignal'; readonly name: string; readonly payload: unknown }
+  | { readonly type: 'cancelUpload'; readonly attachmentId: string }
   | { readonly type: 'reconnect' };
 
 interface LeaderOptions {
   readonly replica: Replica;
   readonly api: ApiClient;
+  readonly files: FileStore;
   readonly openSocket: SocketFactory;
   readonly onStatus: (status: ConnectionStatus) => void;
   readonly onSignal: (message: SignalMessage) => void;
@@ -31,12 +35,13 @@ interface LeaderOptions {
 export class Leader {
   private readonly connection: Connection;
   private readonly pager: Pager;
+  private readonly uploader: Uploader;
   private readonly unsubscribers: readonly (() => void)[];
   /** Exists from a connection's first frame to its end. */
   private sender: CommandSender | undefined;
 
   constructor(private readonly options: LeaderOptions) {
-    const { replica, api, openSocket } = options;
+    const { replica, api, files, openSocket, onStatus } = options;
     const deviceId = replica.state.device.id ?? createId();
     const coverage = dropCoverage(
       replica.state,
@@ -45,6 +50,13 @@ export class Leader {
     replica.commit({ patch: { device: { id: deviceId }, coverage } });
 
     this.pager = new Pager(replica);
+    this.uploader = new Uploader({
+      replica,
+      api,
+      files,
+      onProgress: (uploadPercentages) => onStatus({ connection: 'online', uploadPercentages }),
+      onUploaded: () => this.sender?.sendPending(),
+    });
     this.connection = new Connection({
       api,
       openSocket,
@@ -59,6 +71,7 @@ export class Leader {
 
     this.unsubscribers = [
       replica.events.on('change', () => this.sender?.sendPending()),
+      replica.events.on('change', () => this.uploader.handleStateChange()),
       replica.events.on('scopeLoaded', (scope, records) => {
         const update = planTrimUpdate(replica.registry, replica.state, scope, records);
         if (update) replica.commit(update);
@@ -73,6 +86,8 @@ export class Leader {
         return this.pager.addDemand(task.demand);
       case 'prefetchPage':
         return this.pager.addPrefetch(task.demand);
+      case 'cancelUpload':
+        return this.uploader.cancelUpload(task.attachmentId);
       case 'reconnect':
         return this.connection.reconnect();
       case 'sendSignal':
@@ -86,6 +101,7 @@ export class Leader {
     this.connection.stop();
     this.sender?.stop();
     this.pager.stop();
+    this.uploader.stop();
   }
 
   private handleMessage(message: ServerMessage): void {
@@ -104,9 +120,10 @@ export class Leader {
     if (this.sender) return this.pager.sendRequests();
 
     const sendMessage = (message: ClientMessage): void => this.connection.sendMessage(message);
-    this.sender = new CommandSender(replica, sendMessage);
+    this.sender = new CommandSender(replica, sendMessage, this.uploader.isUploaded);
     this.sender.sendPending();
     this.pager.start(sendMessage);
+    this.uploader.start();
     onStatus({ connection: 'online', connectionId: createId() });
   }
 
@@ -114,6 +131,7 @@ export class Leader {
     this.sender?.stop();
     this.sender = undefined;
     this.pager.stop();
+    this.uploader.stop();
     this.options.onStatus(status);
   }
 }

@@ -19,6 +19,12 @@ export interface Coverage {
   readonly next: PageCursor | null;
 }
 
+/** A local file, by the id of its attachment. */
+export interface Upload {
+  readonly id: string;
+  readonly size: number;
+}
+
 export interface OutboxEntry<TInput = unknown> {
   readonly id: string;
   readonly name: string;
@@ -29,6 +35,10 @@ export interface OutboxEntry<TInput = unknown> {
   /** Assigned when the command is first sent. */
   readonly number?: number | undefined;
   readonly failedSendCount?: number;
+  /** The command is sent only once these are complete. */
+  readonly uploads?: readonly Upload[];
+  /** The rows that the command names or writes. It overtakes a waiting command only if they share none. */
+  readonly rowIds?: readonly string[];
   /** Why the command was refused. The entry stays, with what the user typed, until they retry or discard it. */
   readonly problem?: Problem;
 }
@@ -38,6 +48,8 @@ export interface DeviceState {
   readonly device: { readonly id?: string; readonly position?: FeedPosition; readonly access?: ViewerAccess };
   readonly coverage: Readonly<Record<string, Coverage>>;
   readonly outbox: Readonly<Record<string, OutboxEntry>>;
+  /** The contents of the file store. A released file is deleted once no outbox entry uploads it. */
+  readonly files: Readonly<Record<string, 'draft' | 'released'>>;
   /** Drafts and other values that never leave the device. */
   readonly values: Readonly<Record<string, unknown>>;
 }
@@ -69,7 +81,7 @@ export interface StateEntry {
   readonly value: unknown;
 }
 
-export const EMPTY_STATE: DeviceState = { device: {}, coverage: {}, outbox: {}, values: {} };
+export const EMPTY_STATE: DeviceState = { device: {}, coverage: {}, outbox: {}, files: {}, values: {} };
 
 export function getPosition(state: DeviceState): FeedPosition {
   return state.device.position ?? { cursor: null, acknowledgedNumber: 0, revision: 0 };

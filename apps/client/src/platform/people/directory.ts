@@ -1,3 +1,4 @@
+import type { Attachment } from '@atrium/domain/attachments/attachment';
 import { type User, userKind, type Workspace, workspaceKind } from '@atrium/domain/organisation/rows';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -28,6 +29,10 @@ export function useUserNames(userIds: readonly string[]): string[] {
 
 export function useUserName(userId: string): string {
   return useUserNames([userId]).join();
+}
+
+export function useUserPhoto(userId: string): Attachment | undefined {
+  return useUsers([userId])[0]?.avatar ?? undefined;
 }
 
 export function getFirstName(name: string): string {

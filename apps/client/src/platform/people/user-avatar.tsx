@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Avatar } from '#ui/avatar.tsx';
 
+import { useAttachmentSource } from '../attachments/use-attachment-source.ts';
 import { PresenceMark } from '../presence/presence-mark.tsx';
-import { useUserName } from './directory.ts';
+import { useUserName, useUserPhoto } from './directory.ts';
 
 interface UserAvatarProps {
   userId: string;
@@ -12,8 +13,10 @@ interface UserAvatarProps {
 }
 
 export function UserAvatar({ userId, size, showPresence }: UserAvatarProps): ReactNode {
+  const photo = useAttachmentSource(useUserPhoto(userId), 'small');
+
   return (
-    <Avatar id={userId} name={useUserName(userId)} size={size}>
+    <Avatar id={userId} name={useUserName(userId)} size={size} photo={photo}>
       {showPresence && <PresenceMark userId={userId} />}
     </Avatar>
   );

@@ -84,6 +84,7 @@ export class SessionManager {
       account,
       api,
       storage: await ports.openStorage(name),
+      files: ports.openFileStore(`${name}-files`),
       tabs: ports.openTabGroup(name),
       openSocket: ports.openSocket,
       getCurrentTime: () => new Date(),

@@ -1,3 +1,4 @@
+import { attachmentSchema } from '@atrium/domain/attachments/attachment';
 import { translateMessage } from '@atrium/domain/engine/i18n';
 import { isUuid } from '@atrium/domain/engine/ids';
 import type { OutboxEntry } from '@atrium/sync/store/state';
@@ -13,8 +14,11 @@ import { Text } from '#ui/text.tsx';
 import { useClient } from '../data/client.ts';
 import { t } from '../translations.ts';
 
-/** Every string of a command's input that is not an id. */
+/** Every string of a command's input that is not an id, and of an attachment only its name. */
 function listTypedTexts(input: unknown): string[] {
+  const { data: attachment } = attachmentSchema.safeParse(input);
+  if (attachment) return [attachment.name];
+
   if (typeof input === 'object' && input !== null) return Object.values(input).flatMap(listTypedTexts);
   return typeof input === 'string' && input !== '' && !isUuid(input) ? [input] : [];
 }

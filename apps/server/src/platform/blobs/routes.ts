@@ -1,5 +1,8 @@
+import type { IncomingMessage } from 'node:http';
+
 import { attachmentSchema } from '@atrium/domain/attachments/attachment';
 import { thumbnailSizeField } from '@atrium/domain/attachments/requests';
+import { ProblemError } from '@atrium/domain/engine/problem';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -30,6 +33,17 @@ const downloadSchema = {
   }),
 };
 
+/** After a failed write the connection stays open and is drained, so that the error reaches the client. */
+async function* readBody(request: IncomingMessage): AsyncIterable<Uint8Array> {
+  try {
+    yield* request.iterator({ destroyOnReturn: false });
+  } catch {
+    throw new ProblemError('invalid_input', 'The connection closed before the part was complete.');
+  } finally {
+    request.resume();
+  }
+}
+
 /** A Fastify plugin, so that its unparsed bodies affect no other route. */
 export async function registerBlobRoutes(app: FastifyInstance, platform: Platform): Promise<void> {
   const rateLimit = createLocalRateLimit(USER_QUOTA);
@@ -49,9 +63,8 @@ export async function registerBlobRoutes(app: FastifyInstance, platform: Platfor
       await storePart(platform, await authenticateUrl(query.token, 'upload'), {
         index: query.part,
         contentLength: Number(headers['content-length']),
-        // After a failed write the connection stays open and is drained, so that the error reaches the client.
-        source: raw.iterator({ destroyOnReturn: false }),
-      }).finally(() => raw.resume());
+        source: readBody(raw),
+      });
 
       return reply.status(204).send();
     });

@@ -1,0 +1,34 @@
+import ImageGlyph from 'lucide-react-native/icons/image';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '#ui/button.tsx';
+import { Menu } from '#ui/menu.tsx';
+import { useTheme } from '#ui/theme.tsx';
+
+import { t } from './translations.ts';
+import type { AttachmentDraft } from './use-attachment-draft.ts';
+
+/** The file and photo pickers: two buttons, or on phones one that opens a menu. */
+export function AttachButtons({ draft }: { draft: AttachmentDraft }): ReactNode {
+  const { isPhone } = useTheme();
+  const items = [
+    { label: t('attachFile'), icon: Paperclip, onSelect: draft.pickFiles },
+    { label: t('attachPhoto'), icon: ImageGlyph, onSelect: draft.pickPhotos },
+  ];
+
+  if (!isPhone) {
+    return items.map(({ label, icon, onSelect }) => (
+      <IconButton key={label} icon={icon} label={label} onPress={onSelect} />
+    ));
+  }
+
+  return (
+    <Menu
+      label={t('attach')}
+      items={items}
+      renderTrigger={(trigger) => <IconButton {...trigger} icon={Plus} label={t('attach')} />}
+    />
+  );
+}

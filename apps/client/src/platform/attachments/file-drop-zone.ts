@@ -1,0 +1,1 @@
+export { FileDropZone } from './drop-zone/zone';

@@ -1,0 +1,14 @@
+import type { Attachment, FileMetadata } from '@atrium/domain/attachments/attachment';
+
+/** A picked or recorded file. `uri` is a `file:` URI on phones and a `blob:` URL in browsers. */
+export interface TemporaryFile extends FileMetadata {
+  readonly uri: string;
+}
+
+/** The user's own files and photos. A dismissed picker resolves to an empty list. */
+export interface UserFiles {
+  pickFiles(): Promise<TemporaryFile[]>;
+  pickPhotos(options: { readonly isMultiple: boolean }): Promise<TemporaryFile[]>;
+  /** Hands the file at `url` to the user. Resolves to `saved` if the system showed nothing of it. */
+  downloadFile(url: string, attachment: Attachment): Promise<'saved' | 'shown'>;
+}

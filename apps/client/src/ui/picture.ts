@@ -1,0 +1,2 @@
+export { Picture } from './picture/picture';
+export type { PictureSource } from './picture/types.ts';
