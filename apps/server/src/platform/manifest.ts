@@ -4,6 +4,7 @@ import { blobsModule } from './blobs/manifest.ts';
 import { pruneIdempotencyKeys } from './commands/idempotency.ts';
 import { connectionsModule } from './connections/manifest.ts';
 import { pruneLog } from './feed/change-log.ts';
+import { importsModule } from './imports/manifest.ts';
 import type { ServerModule } from './module.ts';
 import { notifyModule } from './notify/manifest.ts';
 import { organisationModule } from './organisation/manifest.ts';
@@ -29,6 +30,7 @@ export const platformModules: readonly ServerModule[] = [
   engineModule,
   organisationModule,
   auditModule,
+  importsModule,
   connectionsModule,
   authModule,
   blobsModule,

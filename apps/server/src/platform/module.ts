@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import type { RequestHandler } from './commands/requests.ts';
 import type { CommandStep } from './commands/steps.ts';
 import type { ConnectionHandler } from './connections/handler.ts';
+import type { Importer } from './imports/importer.ts';
 import type { Job } from './jobs/job.ts';
 import type { Platform } from './platform.ts';
 
@@ -17,6 +18,7 @@ export interface ServerModule {
   readonly steps?: readonly CommandStep[];
   readonly requests?: readonly RequestHandler[];
   readonly jobs?: readonly Job[];
+  readonly importers?: readonly Importer[];
   /** The external services that an administrator configures for this module. */
   readonly connections?: readonly ConnectionHandler[];
   /** For what commands and requests cannot express, such as streamed bodies. */

@@ -10,12 +10,12 @@ import { auditCommand } from '../audit/operations.ts';
 import { type CallerLookup, loadCallers } from '../auth/callers.ts';
 import type { Platform } from '../platform.ts';
 import type { StagedTransaction } from '../rows/transaction.ts';
-import type { Call, Outcome } from './call.ts';
+import type { Call, Outcome, ParsedCommand } from './call.ts';
 import { lockDevices } from './devices.ts';
 import { claimIdempotencyKey } from './idempotency.ts';
 import type { CommandStep } from './steps.ts';
 
-interface BatchContext {
+export interface BatchContext {
   readonly platform: Platform;
   readonly steps: readonly CommandStep[];
   readonly transaction: StagedTransaction;
@@ -53,6 +53,18 @@ function loadReferencedRows({ cache }: StagedTransaction, calls: readonly Call[]
   return cache.loadMissing();
 }
 
+/** Does the server's own work after a command's `apply`. Throws if the transaction must be rolled back. */
+export async function completeCommand(
+  { platform, steps, transaction }: BatchContext,
+  { command, input }: ParsedCommand,
+  viewer: Viewer,
+): Promise<void> {
+  for (const step of steps) {
+    if (step.command === command) await step.run({ platform, transaction, viewer, input });
+  }
+  if (command.level === 'admin') await auditCommand(transaction, { operation: command, input, viewer });
+}
+
 async function runCall(
   context: BatchContext,
   { action, idempotencyKey }: Call,
@@ -60,7 +72,7 @@ async function runCall(
 ): Promise<Outcome> {
   if (action instanceof ProblemError) return { status: 'refused', error: action };
 
-  const { platform, steps, transaction } = context;
+  const { transaction } = context;
   const { command, input } = action;
   if (idempotencyKey !== undefined) {
     const isFirstUse = await claimIdempotencyKey(transaction, viewer.userId, idempotencyKey, [
@@ -78,10 +90,7 @@ async function runCall(
     throw error;
   }
 
-  for (const step of steps) {
-    if (step.command === command) await step.run({ platform, transaction, viewer, input });
-  }
-  if (command.level === 'admin') await auditCommand(transaction, { operation: command, input, viewer });
+  await completeCommand(context, action, viewer);
   return { status: 'applied' };
 }
 

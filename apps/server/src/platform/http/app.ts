@@ -19,6 +19,7 @@ import type { z } from 'zod';
 
 import { type Identity, verifyAccessToken } from '../auth/tokens.ts';
 import { createGateway, type Gateway } from '../commands/gateway.ts';
+import { registerImportRoutes } from '../imports/routes.ts';
 import type { ServerModule } from '../module.ts';
 import type { Platform } from '../platform.ts';
 import { registerSocketRoute } from '../socket/route.ts';
@@ -107,6 +108,7 @@ export async function createHttpApp(
   });
   registerCommandRoutes(app, gateway);
   registerRowRoutes(app, platform);
+  await registerImportRoutes(app, platform, modules);
   for (const module of modules) await module.registerRoutes?.(app, platform);
 
   return app;

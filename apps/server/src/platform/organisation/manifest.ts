@@ -9,11 +9,13 @@ import { handleRequest } from '../commands/requests.ts';
 import { extendCommand } from '../commands/steps.ts';
 import type { ServerModule } from '../module.ts';
 import { assertKnownRegion } from './region.ts';
+import { userImporter } from './user-importer.ts';
 import { createUserHandler } from './users.ts';
 
 export const organisationModule: ServerModule = {
   domain: organisationDomain,
   migrations: new URL('./migrations/', import.meta.url),
+  importers: [userImporter],
   requests: [
     createUserHandler,
     handleRequest(endUserSessions, async ({ input, runTransaction }) => {

@@ -1,0 +1,8 @@
+import { serveParser } from '#platform/imports/parsing/subprocess';
+import { describeGrid, parseGrid, type TableRequest } from '#platform/imports/parsing/table';
+
+import { isVCardFile, parseVCards } from './vcard.ts';
+
+serveParser(async (request: TableRequest) =>
+  describeGrid(isVCardFile(request.file) ? parseVCards(request.file) : await parseGrid(request)),
+);
