@@ -72,6 +72,9 @@ export const importReportSchema = z.object({
   notes: z.array(z.string()),
 });
 
+/** `path` is relative to the server's address. */
+export const exportLinkSchema = z.object({ path: z.string(), fileName: z.string() });
+
 const importProgressSchema = z.object({
   processedCount: z.int(),
   rowCount: z.int(),
@@ -98,3 +101,4 @@ export type ImportPreview = z.infer<typeof importPreviewSchema>;
 export type RowRemark = z.infer<typeof rowRemarkSchema>;
 export type ImportReport = z.infer<typeof importReportSchema>;
 export type ImportProgress = z.infer<typeof importProgressSchema>;
+export type ExportLink = z.infer<typeof exportLinkSchema>;

@@ -5,6 +5,7 @@ import type { Link, RowKind } from '@atrium/domain/engine/kind';
 import type { RowReader } from '@atrium/domain/engine/row-reader';
 import type { ImportOptions, ImportPreview } from '@atrium/domain/imports/protocol';
 
+import { readAsCaller } from '../auth/callers.ts';
 import type { Identity } from '../auth/tokens.ts';
 import { type BatchContext, completeCommand } from '../commands/batch.ts';
 import type { Platform } from '../platform.ts';
@@ -54,6 +55,12 @@ export interface Importer {
   parseFile(caller: ImportCaller, file: Uint8Array): Promise<ParsedFile>;
   /** Serves `/exports/<collection>`, with the rows that the caller may read. */
   readonly exportCsv?: (caller: ImportCaller) => Promise<string>;
+}
+
+export function loadImportCaller(platform: Platform, identity: Identity): Promise<ImportCaller> {
+  return readAsCaller(platform, identity, (_connection, viewer) =>
+    Promise.resolve({ platform, identity, viewer }),
+  );
 }
 
 /** Validates `input` now, so that an invalid entry costs no rollback. */

@@ -7,6 +7,7 @@ import { MAX_IMPORT_BYTES } from '@atrium/domain/imports/limits';
 import { getImportProgress } from '@atrium/domain/imports/protocol';
 import { getBuiltInRoleId } from '@atrium/domain/organisation/roles';
 import { userKind } from '@atrium/domain/organisation/rows';
+import { requestExportLink } from '@atrium/sync/api/export-link';
 import { exportFile, importFile, joinLines } from '@atrium/test/imports';
 import { startTestServer } from '@atrium/test/server';
 import { expectRefusal } from '@atrium/test/verify-command';
@@ -142,4 +143,21 @@ test('the run of a stopped process does not block later imports', async () => {
   server.clock.advance({ seconds: 180 });
 
   expect(await importFile(administrator, userKind, PEOPLE_CSV)).toMatchObject({ created: 1 });
+});
+
+test('an export link works without a header until it expires', async () => {
+  const { url } = await requestExportLink(administrator.api, userKind);
+  expect(await (await fetch(url)).text()).toContain('Maya Okafor');
+
+  server.clock.advance({ minutes: 2 });
+
+  expect((await fetch(url)).status).toBe(401);
+});
+
+test('an export link ends with its session', async () => {
+  const { url } = await requestExportLink(administrator.api, userKind);
+
+  await administrator.api.signOut();
+
+  expect((await fetch(url)).status).toBe(401);
 });

@@ -1,9 +1,7 @@
-import { assertLevel } from '@atrium/domain/engine/access';
 import { ProblemError, problemSchema } from '@atrium/domain/engine/problem';
 import { API_PATH } from '@atrium/domain/engine/protocol';
 import { createFileTooLargeError, MAX_IMPORT_BYTES } from '@atrium/domain/imports/limits';
 import {
-  EXPORTS_PATH,
   importOptionsSchema,
   importPreviewSchema,
   importReportSchema,
@@ -12,19 +10,13 @@ import {
 import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
-import { readAsCaller } from '../auth/callers.ts';
 import type { CommandStep } from '../commands/steps.ts';
 import { sendError, sendProblem } from '../http/problems.ts';
 import type { ServerModule } from '../module.ts';
 import type { Platform } from '../platform.ts';
-import type { ImportCaller, Importer } from './importer.ts';
+import { registerExportRoutes } from './export-routes.ts';
+import { type Importer, loadImportCaller } from './importer.ts';
 import { authorizeImport, runImport } from './run-import.ts';
-
-function loadImportCaller(platform: Platform, { identity }: FastifyRequest): Promise<ImportCaller> {
-  return readAsCaller(platform, identity, (_connection, viewer) =>
-    Promise.resolve({ platform, identity, viewer }),
-  );
-}
 
 function getFile({ body, headers }: FastifyRequest): Uint8Array {
   if (headers['content-type']?.startsWith('multipart/')) {
@@ -46,7 +38,7 @@ function registerFileRoutes(
   // Runs before the body is read, so that a caller without the right cannot make the server hold a file.
   const authorize = async (request: FastifyRequest): Promise<void> => {
     await app.authenticate(request);
-    authorizeImport(importer, (await loadImportCaller(platform, request)).viewer);
+    authorizeImport(importer, (await loadImportCaller(platform, request.identity)).viewer);
   };
 
   const importSchema = {
@@ -59,7 +51,7 @@ function registerFileRoutes(
   app
     .withTypeProvider<ZodTypeProvider>()
     .post(path, { onRequest: authorize, schema: importSchema }, async (request) => {
-      const caller = await loadImportCaller(platform, request);
+      const caller = await loadImportCaller(platform, request.identity);
       return runImport({ ...caller, importer, steps }, getFile(request), request.query);
     });
 
@@ -70,34 +62,12 @@ function registerFileRoutes(
     response: { 200: importPreviewSchema, default: problemSchema },
   };
   app.post(`${path}/preview`, { onRequest: authorize, schema: previewSchema }, async (request) => {
-    const { preview } = await importer.parseFile(await loadImportCaller(platform, request), getFile(request));
+    const { preview } = await importer.parseFile(
+      await loadImportCaller(platform, request.identity),
+      getFile(request),
+    );
     return preview;
   });
-}
-
-function registerExportRoute(app: FastifyInstance, platform: Platform, { kind, exportCsv }: Importer): void {
-  if (!exportCsv) return;
-
-  const schema = {
-    operationId: `${kind.name}.export`,
-    summary: `Returns the ${kind.collection} that the caller may read, as CSV.`,
-    tags: [kind.module],
-  };
-  app.get(
-    `${API_PATH}${EXPORTS_PATH}/${kind.collection}`,
-    { onRequest: app.authenticate, schema },
-    async (request, reply) => {
-      const caller = await loadImportCaller(platform, request);
-      assertLevel(caller.viewer, kind.module, 'read');
-      const csv = await exportCsv(caller);
-
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', `attachment; filename="${kind.collection}.csv"`)
-        .header('cache-control', 'no-store')
-        .send(csv);
-    },
-  );
 }
 
 export async function registerImportRoutes(
@@ -123,7 +93,7 @@ export async function registerImportRoutes(
 
     for (const importer of modules.flatMap((module) => module.importers ?? [])) {
       registerFileRoutes(plugin, platform, importer, steps);
-      registerExportRoute(plugin, platform, importer);
+      registerExportRoutes(plugin, platform, importer);
     }
     done();
   });

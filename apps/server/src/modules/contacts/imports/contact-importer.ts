@@ -2,6 +2,7 @@ import { companyCommands, contactCommands } from '@atrium/domain/contacts/comman
 import { getLookupKey } from '@atrium/domain/contacts/lookup-keys';
 import { companyKind, contactKind, listAddresses } from '@atrium/domain/contacts/rows';
 import { ProblemError } from '@atrium/domain/engine/problem';
+import { teamKind } from '@atrium/domain/organisation/teams';
 
 import { planCommand } from '#platform/imports/importer';
 import { foldName } from '#platform/imports/parsing/text';
@@ -29,6 +30,7 @@ export const contactImporter = defineTableImporter({
       reference: { kind: companyKind, createCommand: companyCommands.create },
     },
     { key: 'jobTitle', label: 'Job title', aliases: JOB_TITLE_ALIASES },
+    { key: 'teamId', label: 'Responsible team', reference: { kind: teamKind } },
     ...PARTY_FIELDS,
   ],
 
@@ -45,6 +47,7 @@ export const contactImporter = defineTableImporter({
       name,
       companyId: cells.getReference('companyId'),
       jobTitle: cells.getText('jobTitle'),
+      teamId: cells.getReference('teamId'),
     };
   },
 

@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { MAX_IMPORT_ROW_COUNT } from '@atrium/domain/imports/limits';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
@@ -73,7 +75,7 @@ test.each([
 });
 
 test('a workbook that declares a gigabyte is refused before it is unpacked', async () => {
-  const archive = Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(100) }));
+  const archive = Buffer.from(zipSync({ 'xl/workbook.xml': randomBytes(2 ** 21) }));
   const uncompressedSizeOffset = archive.lastIndexOf('PK\x01\x02') + 24;
   archive.writeUInt32LE(2 ** 30, uncompressedSizeOffset);
 

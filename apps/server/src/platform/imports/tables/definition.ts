@@ -2,6 +2,7 @@ import type { AccessLevel } from '@atrium/domain/engine/access';
 import type { Command } from '@atrium/domain/engine/command';
 import type { Row, RowKind } from '@atrium/domain/engine/kind';
 import type { ProblemError } from '@atrium/domain/engine/problem';
+import type { RowReader } from '@atrium/domain/engine/row-reader';
 import type { ImportField } from '@atrium/domain/imports/protocol';
 import type { CustomFieldEntity } from '@atrium/domain/organisation/custom-fields';
 import type { z } from 'zod';
@@ -45,7 +46,7 @@ export interface TableDefinition<TRow extends Row, TValues extends Partial<TRow>
   isDifferent?(row: TRow, values: NoInfer<TValues>): boolean;
   /** For values that add to the stored ones instead of replacing them. */
   mergeValues?(row: TRow, values: NoInfer<TValues>, directory: Directory): Partial<TRow>;
-  planCreate(input: Partial<TRow> & Row, directory: Directory): ImportAction[];
+  planCreate(input: Partial<TRow> & Row, directory: Directory, rows: RowReader): ImportAction[];
   /** `changes` holds the id and the fields that differ. */
   planUpdate(changes: Partial<TRow> & Row): ImportAction[];
   /** Export columns besides those of `fields`. */

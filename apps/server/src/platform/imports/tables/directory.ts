@@ -1,4 +1,4 @@
-import { hasLevel } from '@atrium/domain/engine/access';
+import { hasLevel, type Viewer } from '@atrium/domain/engine/access';
 import { getRecordKey } from '@atrium/domain/engine/change-set';
 import { getOrCreate } from '@atrium/domain/engine/collections';
 import type { Row, RowKind } from '@atrium/domain/engine/kind';
@@ -45,7 +45,10 @@ export class Directory {
   private readonly rowsById = new Map<string, NamedRow>();
   private readonly idsByName = new Map<string, string[]>();
 
-  constructor(readonly workspace: Workspace) {}
+  constructor(
+    readonly workspace: Workspace,
+    readonly viewer: Viewer,
+  ) {}
 
   /** A row with an e-mail address can also be named by that. */
   addRow(kind: RowKind, row: NamedRow): void {
@@ -81,7 +84,7 @@ export async function loadDirectory(
   const [workspace] = await listReadableRows(caller, workspaceKind);
   if (!workspace) throw new Error(`Workspace ${caller.viewer.workspaceId} has no row`);
 
-  const directory = new Directory(workspace);
+  const directory = new Directory(workspace, caller.viewer);
   for (const kind of kinds) {
     for await (const row of iterateReadableRows(caller, kind)) directory.addRow(kind, row);
   }

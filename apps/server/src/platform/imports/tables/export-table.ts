@@ -16,26 +16,26 @@ import { type CustomTableField, loadCustomFields, loadReferencedRows } from './t
 const BYTE_ORDER_MARK = '\uFEFF';
 const ROWS_PER_TURN = 200;
 
-function formatValue(value: unknown): string {
+function formatValue(value: unknown, type: TableField['type']): string {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (typeof value !== 'number') return typeof value === 'string' ? value : '';
 
+  const text = typeof value === 'string' || typeof value === 'number' ? String(value) : '';
   // A fourth decimal keeps 1.234 from looking like a number with a thousands separator.
-  return isAmbiguous(listNumberReadings(String(value))) ? `${value}0` : String(value);
+  return type === 'number' && isAmbiguous(listNumberReadings(text)) ? `${text}0` : text;
 }
 
-function toFieldColumn({ key, label, reference }: TableField, directory: Directory): ExportColumn<Row> {
-  if (!reference) return { heading: label, getCell: (row) => formatValue(row[key]) };
+function toFieldColumn({ key, label, type, reference }: TableField, directory: Directory): ExportColumn<Row> {
+  if (!reference) return { heading: label, getCell: (row) => formatValue(row[key], type) };
 
   const getName = (id: unknown): string => directory.getUniqueName(reference.kind, id);
   return { heading: label, getCell: (row) => [row[key]].flat().map(getName).join('; ') };
 }
 
-function toCustomColumn({ label, customField }: CustomTableField): ExportColumn<Row> {
+function toCustomColumn({ label, type, customField }: CustomTableField): ExportColumn<Row> {
   return {
     heading: label,
     getCell(row) {
-      const text = formatValue(findOwnValue(row.custom as CustomValues, customField.key));
+      const text = formatValue(findOwnValue(row.custom as CustomValues, customField.key), type);
       return customField.type === 'select' ? getOptionLabel(customField, text) : text;
     },
   };

@@ -88,7 +88,10 @@ export class TableEntry<TRow extends Row, TValues extends Partial<TRow>> impleme
     const { definition, directory } = this.context;
     const input = { ...this.values, ...this.mergeCustomValues(), id };
 
-    const actions = [...this.planReferencedRows(rows, input), ...definition.planCreate(input, directory)];
+    const actions = [
+      ...this.planReferencedRows(rows, input),
+      ...definition.planCreate(input, directory, rows),
+    ];
     return { outcome: 'created', actions, warnings: this.warnings };
   }
 
