@@ -30,7 +30,9 @@ async function createOwnerMembership(scenario) {
 
 async function createSharedMessage(scenario) {
   const group = await createSharedGroup(scenario);
-  const id = await postMessage(scenario.owner, group.id, scenario.secret);
+  const id = await postMessage(scenario.owner, group.id, scenario.secret, {
+    attachments: scenario.attachment ? [scenario.attachment] : [],
+  });
   return {
     ...group,
     id,

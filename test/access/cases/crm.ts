@@ -64,9 +64,13 @@ export const cases = [
   {
     kind: ticketCommentKind,
     audience: 'workspace',
-    async create({ owner, secret }) {
+    async create({ owner, secret, attachment }) {
       const ticketId = await owner.createRow(ticketCommands.create, { subject: 'Scanner is offline' });
-      const id = await owner.createRow(ticketCommentCommands.create, { ticketId, body: secret });
+      const id = await owner.createRow(ticketCommentCommands.create, {
+        ticketId,
+        body: secret,
+        attachments: [attachment],
+      });
       return { id, edit: (person) => person.sendCommand(ticketCommentCommands.delete, { id }) };
     },
   },
