@@ -9,6 +9,7 @@ import { runProgram, stopOnSignal } from '@atrium/server/process';
 import { createServer } from '@atrium/server/server';
 
 import { DEVELOPMENT_ADMINISTRATOR, DEVELOPMENT_COLLEAGUES, DEVELOPMENT_DOMAIN } from './accounts.ts';
+import { configureMailer } from './mailer.ts';
 import { createDevelopmentPorts } from './ports.ts';
 import { loadDevelopmentSecrets } from './secrets.ts';
 
@@ -27,6 +28,7 @@ async function createFirstWorkspace(platform: Platform): Promise<void> {
     for (const colleague of DEVELOPMENT_COLLEAGUES)
       await insertUser(transaction, { id: createId(), ...colleague }, passwordHash);
   });
+  await configureMailer(platform, workspaceId);
 }
 
 await runProgram(async () => {

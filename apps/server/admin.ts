@@ -3,6 +3,7 @@ import { text } from 'node:stream/consumers';
 import promptForPassword from '@inquirer/password';
 import { Command } from 'commander';
 
+import { resetPasswordAsOperator, resetTwoStepAsOperator } from '#platform/auth/operator-resets';
 import { openPlatform } from '#platform/open-platform';
 import { createWorkspace } from '#platform/organisation/workspaces';
 import type { Platform } from '#platform/platform';
@@ -12,10 +13,13 @@ import { createProductionPorts } from './adapters/ports.ts';
 import { serverModules } from './src/modules.ts';
 import { runProgram } from './src/process.ts';
 
-interface WorkspaceOptions {
+interface AccountOptions {
   readonly domain: string;
-  readonly name: string;
   readonly email: string;
+}
+
+interface WorkspaceOptions extends AccountOptions {
+  readonly name: string;
   readonly administratorName?: string;
 }
 
@@ -47,6 +51,33 @@ program
       console.log(
         `Created ${options.domain}. Sign in at ${platform.settings.publicUrl}/admin as ${options.email}.`,
       );
+    }),
+  );
+
+function addAccountCommand(name: string): Command {
+  return program
+    .command(name)
+    .requiredOption('--domain <domain>', "the workspace's domain")
+    .requiredOption('--email <email>', "the account's e-mail address");
+}
+
+addAccountCommand('reset-password')
+  .description(
+    "Replace an account's password with one from a prompt or standard input, and revoke its sessions.",
+  )
+  .action(({ domain, email }: AccountOptions) =>
+    runWithPlatform(async (platform) => {
+      await resetPasswordAsOperator(platform, { workspace: domain, email }, await readPassword());
+      console.log(`Replaced the password of ${email}.`);
+    }),
+  );
+
+addAccountCommand('reset-two-step')
+  .description("Remove an account's authenticator key and recovery codes, and revoke its sessions.")
+  .action(({ domain, email }: AccountOptions) =>
+    runWithPlatform(async (platform) => {
+      await resetTwoStepAsOperator(platform, { workspace: domain, email });
+      console.log(`Removed two-step sign-in from ${email}.`);
     }),
   );
 

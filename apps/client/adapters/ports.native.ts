@@ -1,7 +1,9 @@
 import './hermes-globals.ts';
 import { singleTabGroup } from '@atrium/sync/tabs';
+import Constants from 'expo-constants';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { Storage } from 'expo-sqlite/kv-store';
+import { Appearance } from 'react-native';
 
 import type { Ports } from '#ports/ports.ts';
 
@@ -18,11 +20,14 @@ export function createProductionPorts(): Ports {
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL as string | undefined,
     canChooseServer: true,
     credentials: secureTokenStore,
+    deviceName: Constants.deviceName,
     preferences: {
       getItem: (key) => Storage.getItemSync(key),
       setItem: (key, value) => Storage.setItemSync(key, value),
       removeItem: (key) => void Storage.removeItemSync(key),
     },
+    applyTheme: (preference) =>
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
     openStorage: async (name) =>
       createSqliteStorage(await openDatabaseAsync(name), () => deleteDatabaseAsync(name)),
     openFileStore: openPhoneFileStore,

@@ -16,6 +16,9 @@ export function createProductionPorts(): Ports {
     canChooseServer: false,
     credentials: 'app',
     preferences: localStorage,
+    applyTheme(preference) {
+      document.documentElement.style.colorScheme = preference === 'system' ? '' : preference;
+    },
     openStorage: openIndexedDbStorage,
     openFileStore: openIndexedDbFileStore,
     userFiles: browserFiles,

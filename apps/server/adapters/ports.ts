@@ -4,10 +4,12 @@ import type { Settings } from '#platform/settings';
 import type { Ports } from '#ports/ports';
 
 import { createDiskBlobStore } from './disk-blob-store.ts';
+import { smtpMailer } from './smtp-mailer.ts';
 
 export function createProductionPorts(settings: Settings): Ports {
   return {
     getCurrentTime: () => new Date(),
     blobStore: createDiskBlobStore(join(settings.dataDirectory, 'blobs')),
+    mailer: smtpMailer,
   };
 }

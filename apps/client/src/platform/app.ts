@@ -1,17 +1,19 @@
 import { createRegistry } from '@atrium/domain/engine/registry';
 import { organisationDomain } from '@atrium/domain/organisation/module';
 import { createContext, use } from 'react';
-import { useStore } from 'zustand';
+import { type StoreApi, useStore } from 'zustand';
 
-import type { Ports } from '#ports/ports.ts';
+import type { Ports, ThemePreference } from '#ports/ports.ts';
 
 import type { Feature } from './feature.ts';
 import { SessionManager, type SessionState } from './session/session-manager.ts';
+import { createThemeStore } from './theme-preference.ts';
 
 interface AppServices {
   readonly ports: Ports;
   readonly features: readonly Feature[];
   readonly sessions: SessionManager;
+  readonly themeStore: StoreApi<ThemePreference>;
 }
 
 export const AppContext = createContext<AppServices | undefined>(undefined);
@@ -24,7 +26,7 @@ export function createAppServices(ports: Ports, features: readonly Feature[]): A
   const sessions = new SessionManager(ports, registry, features);
   void sessions.restoreSession();
 
-  return { ports, features, sessions };
+  return { ports, features, sessions, themeStore: createThemeStore(ports) };
 }
 
 export function useAppServices(): AppServices {
@@ -35,4 +37,8 @@ export function useAppServices(): AppServices {
 
 export function useSessionState(): SessionState {
   return useStore(useAppServices().sessions.store);
+}
+
+export function useThemePreference(): ThemePreference {
+  return useStore(useAppServices().themeStore);
 }

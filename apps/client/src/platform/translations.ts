@@ -1,18 +1,7 @@
 import { defineTranslations } from '@atrium/domain/engine/i18n';
 
 export const t = defineTranslations('platform', {
-  signInTitle: 'Sign in to Atrium',
-  signInSubtitle: 'Use the account your organisation gave you.',
-  signInHelp: 'Trouble signing in?\nAsk your workspace administrator.',
-  signIn: 'Sign in',
-  signInUnreachable: "Can't reach sign-in, retry",
   signedOut: 'You have signed out.',
-  checkCredentials: 'Check both, and the workspace, and try again.',
-  workspace: 'Workspace',
-  workspaceExample: 'company.example',
-  workspaceRequired: 'Enter your workspace, such as company.example.',
-  email: 'E-mail',
-  password: 'Password',
 
   navigation: 'Main',
   more: 'More',

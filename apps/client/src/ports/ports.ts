@@ -14,6 +14,8 @@ export interface Preferences {
   removeItem(key: string): void;
 }
 
+export type ThemePreference = 'system' | 'light' | 'dark';
+
 /** The app's interfaces to the device. An entry point supplies the adapters. */
 export interface Ports {
   /** The page's origin in a browser. On a phone, the server named in the build, if any. */
@@ -21,7 +23,11 @@ export interface Ports {
   /** A browser talks only to the server that it came from. */
   readonly canChooseServer: boolean;
   readonly credentials: Credentials;
+  /** For the list of signed-in devices. The server names a browser by its User-Agent header. */
+  readonly deviceName?: string;
   readonly preferences: Preferences;
+  /** Colours what the platform draws itself, such as keyboards, pickers and scroll bars. */
+  readonly applyTheme: (preference: ThemePreference) => void;
   readonly openStorage: (name: string) => Promise<DeviceStorage>;
   readonly openFileStore: (name: string) => FileStore;
   readonly userFiles: UserFiles;

@@ -5,6 +5,7 @@ import { pruneIdempotencyKeys } from './commands/idempotency.ts';
 import { connectionsModule } from './connections/manifest.ts';
 import { pruneLog } from './feed/change-log.ts';
 import { importsModule } from './imports/manifest.ts';
+import { mailerModule } from './mailer/manifest.ts';
 import type { ServerModule } from './module.ts';
 import { notifyModule } from './notify/manifest.ts';
 import { organisationModule } from './organisation/manifest.ts';
@@ -34,6 +35,7 @@ export const platformModules: readonly ServerModule[] = [
   connectionsModule,
   authModule,
   blobsModule,
+  mailerModule,
   searchModule,
   presenceModule,
   notifyModule,

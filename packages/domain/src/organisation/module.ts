@@ -3,6 +3,7 @@ import type { DomainModule } from '../engine/registry.ts';
 import { disableUser, enableUser, setModuleEnabled, updateUser, updateWorkspace } from './commands.ts';
 import { customFieldCommands } from './custom-field-commands.ts';
 import { customFieldKind } from './custom-fields.ts';
+import { updateProfile } from './profile-commands.ts';
 import { roleCommands } from './role-commands.ts';
 import { ORGANISATION, roleKind, userKind, workspaceKind } from './rows.ts';
 import { teamCommands } from './team-commands.ts';
@@ -20,6 +21,7 @@ export const organisationDomain: DomainModule = {
     updateUser,
     disableUser,
     enableUser,
+    updateProfile,
     updateWorkspace,
     setModuleEnabled,
   ],

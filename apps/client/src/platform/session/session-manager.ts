@@ -1,7 +1,8 @@
 import { type Problem, ProblemError, toProblem } from '@atrium/domain/engine/problem';
 import type { Registry } from '@atrium/domain/engine/registry';
 import type { SignInInput } from '@atrium/domain/organisation/sessions';
-import { ApiClient } from '@atrium/sync/api/api-client';
+import { ApiClient, type SessionUser } from '@atrium/sync/api/api-client';
+import { resolveSignInStep, type SignInStep } from '@atrium/sync/api/sign-in-steps';
 import { SyncClient } from '@atrium/sync/client';
 import { createStore } from 'zustand';
 
@@ -48,22 +49,31 @@ export class SessionManager {
     );
   }
 
-  async signIn(input: SignInInput): Promise<void> {
+  /** Opens the session, or returns the step that the sign-in still needs. */
+  async signIn(input: SignInInput): Promise<SignInStep | undefined> {
     await this.cleanup;
     const { serverUrl, domain } = parseWorkspaceAddress(input.workspace, this.ports);
     const api = new ApiClient(serverUrl, this.ports.credentials);
-    const { id: userId, workspaceId, email } = await api.signIn({ ...input, workspace: domain });
+    const request = { ...input, workspace: domain, deviceName: this.ports.deviceName };
+
+    let user: SessionUser;
+    try {
+      user = await api.signIn(request);
+    } catch (error) {
+      return resolveSignInStep(serverUrl, request, error);
+    }
 
     const account: Account = {
       serverUrl,
       workspace: input.workspace.trim(),
-      email,
-      userId,
-      workspaceId,
+      email: user.email,
+      userId: user.id,
+      workspaceId: user.workspaceId,
       status: 'active',
     };
     writeAccount(this.ports.preferences, account);
     await this.openSession(account, api);
+    return undefined;
   }
 
   /** Clears the device at once, in every tab. Offline, the server is told later. */

@@ -1,113 +1,124 @@
-import { translateMessage } from '@atrium/domain/engine/i18n';
-import { type Problem, toProblem } from '@atrium/domain/engine/problem';
-import { signInSchema } from '@atrium/domain/organisation/sessions';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { Problem } from '@atrium/domain/engine/problem';
+import type { SignInInput } from '@atrium/domain/organisation/sessions';
+import type { SignInStep } from '@atrium/sync/api/sign-in-steps';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
-import { Banner } from '#ui/banner.tsx';
 import { Button } from '#ui/button.tsx';
-import { FormTextField } from '#ui/form-text-field.tsx';
 
 import { useAppServices, useSessionState } from '../app.ts';
-import { t } from '../translations.ts';
-import { readAccount } from './account.ts';
+import { type Account, readAccount } from './account.ts';
 import { EntryLayout } from './entry-layout.tsx';
+import { PasswordForm } from './password-form.tsx';
+import { PasswordResetForm } from './password-reset-form.tsx';
+import type { SessionState } from './session-manager.ts';
+import { NewPasswordForm, TwoStepCodeForm, TwoStepSetupForm } from './step-forms.tsx';
+import { t } from './translations.ts';
 
-// The field also takes a server's address, which `parseWorkspaceAddress` reduces to a domain.
-const formSchema = signInSchema.extend({ workspace: z.string().trim().min(1, t('workspaceRequired')) });
+/** An invitation or password reset link has `workspace` and `email`, and its code as the fragment. */
+type SignInParameters = { next?: string; workspace?: string; email?: string; '#'?: string };
 
-const PLAIN_TEXT_INPUT = { autoCapitalize: 'none', autoCorrect: false, submitBehavior: 'submit' } as const;
-
-function ProblemBanner({ problem }: { problem: Problem }): ReactNode {
-  const isSessionEnd = problem.code === 'session_expired' || problem.code === 'session_revoked';
-
-  return (
-    <Banner
-      isInset
-      tone={isSessionEnd ? 'accent' : 'danger'}
-      icon={CircleAlert}
-      title={
-        problem.code === 'unavailable'
-          ? t('signInUnreachable')
-          : translateMessage(problem.errors?.[0]?.detail ?? problem.detail)
-      }
-      message={problem.code === 'invalid_credentials' ? t('checkCredentials') : undefined}
-    />
-  );
+interface FlowState {
+  /** What the earlier steps collected. */
+  readonly input: SignInInput;
+  readonly step: SignInStep | { readonly name: 'password' | 'passwordReset' };
 }
 
-function SignInForm({ endProblem }: { endProblem: Problem | undefined }): ReactNode {
+function createFlowState(
+  { workspace, email, '#': linkCode }: SignInParameters,
+  account: Account | undefined,
+): FlowState {
+  if (workspace && email && linkCode)
+    return { input: { workspace, email, linkCode }, step: { name: 'newPassword' } };
+
+  const lastEmail = account?.status === 'expired' ? account.email : '';
+  return {
+    input: { workspace: workspace ?? account?.workspace ?? '', email: email ?? lastEmail },
+    step: { name: 'password' },
+  };
+}
+
+function SignInFlow({
+  parameters,
+  endProblem,
+}: {
+  parameters: SignInParameters;
+  endProblem: Problem | undefined;
+}): ReactNode {
   const { sessions, ports } = useAppServices();
-  const [problem, setProblem] = useState(endProblem);
-  const [account] = useState(() => readAccount(ports.preferences));
-  const { control, handleSubmit, setFocus, formState } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: {
-      workspace: account?.workspace ?? '',
-      email: account?.status === 'expired' ? account.email : '',
-      password: '',
-    },
-  });
-
-  const submitForm = handleSubmit(async (values) => {
-    setProblem(undefined);
-    await sessions.signIn(values).catch((error: unknown) => setProblem(toProblem(error)));
-  });
-
-  return (
-    <EntryLayout title={t('signInTitle')} subtitle={t('signInSubtitle')} footnote={t('signInHelp')}>
-      <FormTextField
-        {...PLAIN_TEXT_INPUT}
-        control={control}
-        name="workspace"
-        label={t('workspace')}
-        placeholder={t('workspaceExample')}
-        inputMode="url"
-        autoComplete="off"
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('email')}
-      />
-      <FormTextField
-        {...PLAIN_TEXT_INPUT}
-        control={control}
-        name="email"
-        label={t('email')}
-        inputMode="email"
-        autoComplete="username"
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <FormTextField
-        {...PLAIN_TEXT_INPUT}
-        control={control}
-        name="password"
-        label={t('password')}
-        secureTextEntry
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={() => void submitForm()}
-      />
-      {problem && <ProblemBanner problem={problem} />}
-      <Button
-        variant="primary"
-        isLarge
-        label={t('signIn')}
-        isBusy={formState.isSubmitting}
-        onPress={() => void submitForm()}
-      />
-    </EntryLayout>
+  const [{ input, step }, setState] = useState(() =>
+    createFlowState(parameters, readAccount(ports.preferences)),
   );
+  const accountName = { workspace: input.workspace, email: input.email };
+
+  async function submitStep(values: Partial<SignInInput>): Promise<void> {
+    const nextInput = { ...input, ...values };
+    const nextStep = await sessions.signIn(nextInput);
+    if (nextStep) setState({ input: nextInput, step: nextStep });
+  }
+
+  function restartFlow(): void {
+    setState({ input: accountName, step: { name: 'password' } });
+  }
+
+  switch (step.name) {
+    case 'password':
+      return (
+        <PasswordForm
+          accountName={accountName}
+          endProblem={endProblem}
+          onSubmit={submitStep}
+          onForgotPassword={(typedName) => setState({ input: typedName, step: { name: 'passwordReset' } })}
+        />
+      );
+    case 'passwordReset':
+      return <PasswordResetForm accountName={accountName} onBack={restartFlow} />;
+    case 'newPassword':
+      return <NewPasswordForm email={input.email} onSubmit={submitStep} onBack={restartFlow} />;
+    case 'twoStepCode':
+      return <TwoStepCodeForm onSubmit={submitStep} onBack={restartFlow} />;
+    case 'twoStepSetup':
+      return <TwoStepSetupForm setup={step.setup} onSubmit={submitStep} onBack={restartFlow} />;
+  }
+}
+
+function SignInGate({
+  session,
+  parameters,
+}: {
+  session: SessionState;
+  parameters: SignInParameters;
+}): ReactNode {
+  const { next = '', email, '#': linkCode } = parameters;
+  const [wasSignedIn] = useState(session.phase === 'signedIn');
+
+  if (session.phase === 'signedOut')
+    return <SignInFlow parameters={parameters} endProblem={session.endProblem} />;
+
+  if (wasSignedIn && email && linkCode) {
+    return (
+      <EntryLayout title={t('signedInTitle')} subtitle={t('signedInSubtitle', { email })}>
+        <Button
+          variant="primary"
+          isLarge
+          label={t('openSettings')}
+          onPress={() => router.replace('/settings')}
+        />
+      </EntryLayout>
+    );
+  }
+
+  // Only a path within the app, so that a crafted link cannot lead to another site.
+  return <Redirect href={/^\/\w/.test(next) ? next : '/'} />;
 }
 
 export function SignInScreen(): ReactNode {
   const session = useSessionState();
-  const { next = '' } = useLocalSearchParams<{ next?: string }>();
+  const parameters = useLocalSearchParams<SignInParameters>();
 
-  // Only a path within the app, so that a crafted link cannot lead to another site.
-  if (session.phase === 'signedIn') return <Redirect href={/^\/\w/.test(next) ? next : '/'} />;
-  return session.phase === 'signedOut' && <SignInForm endProblem={session.endProblem} />;
+  return (
+    session.phase !== 'starting' && (
+      <SignInGate key={parameters['#']} session={session} parameters={parameters} />
+    )
+  );
 }

@@ -19,10 +19,13 @@ import { ThemeProvider } from '#ui/theme.tsx';
 import { ToastHost } from '#ui/toast.tsx';
 import { COLORS } from '#ui/tokens.ts';
 
+import { useThemePreference } from '../app.ts';
 import { t } from '../translations.ts';
 
 function ThemedRoot({ children }: { children: ReactNode }): ReactNode {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const preference = useThemePreference();
+  const scheme = preference === 'system' ? systemScheme : preference;
   const { surface } = COLORS[scheme];
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;

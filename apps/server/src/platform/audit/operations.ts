@@ -7,8 +7,8 @@ import { pickBy } from 'es-toolkit';
 import type { StagedTransaction } from '../rows/transaction.ts';
 import { recordAudit } from './record-audit.ts';
 
-/** A request may hold secrets, so only its ids and names are recorded. */
-const AUDITED_REQUEST_FIELD = /^(id|name|email|\w+Ids?)$/;
+/** A request may hold secrets, so only its ids, names and flags are recorded. */
+const AUDITED_REQUEST_FIELD = /^(id|name|email|\w+Ids?|is[A-Z]\w+)$/;
 
 type AuditedInput = Record<string, unknown> & { id?: string };
 

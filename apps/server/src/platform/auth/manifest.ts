@@ -1,9 +1,19 @@
+import { disableUser } from '@atrium/domain/organisation/commands';
+
+import { extendCommand } from '../commands/steps.ts';
 import type { ServerModule } from '../module.ts';
+import { accountHandlers } from './account-handlers.ts';
+import { adminHandlers } from './admin-handlers.ts';
+import { deleteLinkCodes } from './link-codes.ts';
+import { sendInvitationJob, sendPasswordResetJob } from './link-mail.ts';
 import { registerSessionRoutes } from './routes.ts';
 import { pruneSessions } from './sessions.ts';
 
 export const authModule: ServerModule = {
   migrations: new URL('./migrations/', import.meta.url),
+  requests: [...accountHandlers, ...adminHandlers],
+  steps: [extendCommand(disableUser, ({ transaction, input }) => deleteLinkCodes(transaction, [input.id]))],
+  jobs: [sendInvitationJob, sendPasswordResetJob],
   registerRoutes: registerSessionRoutes,
   runMaintenance: ({ database, ports }, workspaceId) =>
     database.writeTables(workspaceId, (connection) =>

@@ -1,4 +1,5 @@
 import {
+  accountNameSchema,
   type SessionCookie,
   type SessionReference,
   sessionReferenceSchema,
@@ -6,14 +7,17 @@ import {
   type SessionTokens,
   sessionTokensSchema,
   signInSchema,
+  twoStepSetupSchema,
 } from '@atrium/domain/organisation/sessions';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import type { Platform } from '../platform.ts';
+import { enqueuePasswordReset } from './link-mail.ts';
+import { getSessionOrigin } from './session-origin.ts';
 import { endSession, refreshSession } from './sessions.ts';
-import { createSignIn } from './sign-in.ts';
+import { signIn, startRequiredSetup } from './sign-in.ts';
 
 /** The longest lifetime that browsers accept. The session's own expiry is what counts. */
 const COOKIE_MAX_AGE_SECONDS = 400 * 86_400;
@@ -30,7 +34,6 @@ function getRefreshToken(request: FastifyRequest, { refreshToken, cookie }: Sess
 
 export function registerSessionRoutes(app: FastifyInstance, platform: Platform): void {
   const routes = app.withTypeProvider<ZodTypeProvider>();
-  const signIn = createSignIn(platform);
   const cookieOptions = {
     path: SESSIONS_PATH,
     httpOnly: true,
@@ -63,7 +66,39 @@ export function registerSessionRoutes(app: FastifyInstance, platform: Platform):
         response: { 200: sessionTokensSchema },
       },
     },
-    async ({ body, ip }, reply) => moveTokenToCookie(reply, body.cookie, await signIn(body, ip)),
+    async (request, reply) => {
+      const tokens = await signIn(platform, request.body, getSessionOrigin(request));
+      return moveTokenToCookie(reply, request.body.cookie, tokens);
+    },
+  );
+
+  routes.post(
+    `${SESSIONS_PATH}/two-step-setup`,
+    {
+      schema: {
+        ...DOCUMENTATION,
+        summary: 'Answers `two_step_setup_required` with a key and recovery codes.',
+        body: signInSchema,
+        response: { 200: twoStepSetupSchema },
+      },
+    },
+    (request) => startRequiredSetup(platform, request.body, getSessionOrigin(request)),
+  );
+
+  routes.post(
+    `${SESSIONS_PATH}/password-reset`,
+    {
+      schema: {
+        ...DOCUMENTATION,
+        summary: 'Mails a link to choose a new password. The reply is the same for an unknown account.',
+        body: accountNameSchema,
+        response: { 200: z.object({}) },
+      },
+    },
+    async ({ body, ip }) => {
+      await enqueuePasswordReset(platform, body, ip);
+      return {};
+    },
   );
 
   routes.post(

@@ -4,12 +4,15 @@ import { createId } from '@atrium/domain/engine/ids';
 import { raiseEvent } from '@atrium/domain/engine/writes';
 import { type User, userKind } from '@atrium/domain/organisation/rows';
 import type { SessionTokens } from '@atrium/domain/organisation/sessions';
+import type { UpdateQueryBuilder } from 'kysely';
 
 import { type Connection, queryBuilder } from '../db/connection.ts';
+import type { Tables } from '../db/tables.ts';
 import type { Platform } from '../platform.ts';
 import type { Transaction } from '../rows/transaction.ts';
 import { addDays, addSeconds } from '../time.ts';
 import { createDisabledError, createExpiredError, loadCaller } from './callers.ts';
+import type { SessionOrigin } from './session-origin.ts';
 import { ACCESS_TOKEN_LIFETIME_SECONDS, type Identity, type RefreshClaims } from './tokens.ts';
 
 declare module '../db/tables.ts' {
@@ -18,12 +21,19 @@ declare module '../db/tables.ts' {
       id: string;
       userId: string;
       generation: number;
+      deviceName: string | null;
+      clientAddress: string | null;
       createdAt: string;
       rotatedAt: string;
       expiresAt: string;
       revokedAt: string | null;
     };
   }
+}
+
+interface EndedSession {
+  readonly id: string;
+  readonly userId: string;
 }
 
 const SESSION_IDLE_DAYS = 30;
@@ -34,7 +44,7 @@ const ROTATION_GRACE_SECONDS = 60;
 /** A revoked session's row tells its device to clear itself, however late the device comes back. */
 const SESSION_RETENTION_DAYS = 365;
 
-function runSessionTransaction<TResult>(
+export function runSessionTransaction<TResult>(
   platform: Platform,
   { workspaceId, userId }: Pick<Identity, 'workspaceId' | 'userId'>,
   work: (transaction: Transaction) => Promise<TResult>,
@@ -44,11 +54,13 @@ function runSessionTransaction<TResult>(
 
 async function announceEndedSessions(
   transaction: Transaction,
-  userId: string,
-  sessionIds: readonly string[],
+  sessions: readonly EndedSession[],
 ): Promise<void> {
-  await transaction.write(sessionIds.map((sessionId) => raiseEvent(sessionEnded, { sessionId, userId })));
-  transaction.markAccessChanged(getUserKey(userId));
+  await transaction.write(
+    sessions.map(({ id, userId }) => raiseEvent(sessionEnded, { sessionId: id, userId })),
+  );
+  for (const userId of new Set(sessions.map((session) => session.userId)))
+    transaction.markAccessChanged(getUserKey(userId));
 }
 
 async function issueTokens(
@@ -64,21 +76,30 @@ async function issueTokens(
   };
 }
 
-/** The caller has already proved who the user is. */
+interface SessionOptions {
+  readonly origin?: SessionOrigin;
+  /** Runs first, in the session's transaction. Throwing refuses the session. */
+  readonly admitUser?: (transaction: Transaction) => Promise<void>;
+}
+
+/** The caller has already proved who the user is, or does so in `admitUser`. */
 export async function startSession(
   platform: Platform,
   workspaceId: string,
   userId: string,
+  { origin, admitUser }: SessionOptions = {},
 ): Promise<SessionTokens> {
   const identity = { workspaceId, userId, sessionId: createId() };
 
   const user = await runSessionTransaction(platform, identity, async (transaction) => {
+    await admitUser?.(transaction);
     const currentUser = await transaction.read((rows) => rows.get(userKind, userId));
     if (currentUser.isDisabled) throw createDisabledError();
 
     const { now } = transaction;
     await transaction.query(
       queryBuilder.insertInto('sessions').values({
+        ...origin,
         id: identity.sessionId,
         userId,
         generation: 0,
@@ -117,7 +138,7 @@ export async function refreshSession(platform: Platform, refreshToken: string): 
     const isWithinGrace = now < addSeconds(session.rotatedAt, ROTATION_GRACE_SECONDS);
     if (claims.generation < session.generation - (isWithinGrace ? 1 : 0)) {
       await transaction.query(updateSession.set({ expiresAt: now }));
-      await announceEndedSessions(transaction, claims.userId, [claims.sessionId]);
+      await announceEndedSessions(transaction, [{ id: claims.sessionId, userId: claims.userId }]);
       return undefined;
     }
 
@@ -140,27 +161,57 @@ export async function refreshSession(platform: Platform, refreshToken: string): 
   return issueTokens(platform, { ...claims, generation: result.generation }, result.user);
 }
 
+function buildRevocation(
+  userId: string,
+  now: string,
+): UpdateQueryBuilder<Tables, 'sessions', 'sessions', EndedSession> {
+  return queryBuilder
+    .updateTable('sessions')
+    .set({ revokedAt: now })
+    .where('userId', '=', userId)
+    .where('revokedAt', 'is', null)
+    .returning(['id', 'userId']);
+}
+
 /** Revokes one session of the user, or all of them. Their sockets close and their devices are cleared. */
 export async function revokeSessions(
   transaction: Transaction,
   userId: string,
   sessionId?: string,
 ): Promise<void> {
-  const revokeAll = queryBuilder
-    .updateTable('sessions')
-    .set({ revokedAt: transaction.now })
-    .where('userId', '=', userId)
-    .where('revokedAt', 'is', null)
-    .returning('id');
-
+  const revokeAll = buildRevocation(userId, transaction.now);
   const sessions = await transaction.query(
     sessionId === undefined ? revokeAll : revokeAll.where('id', '=', sessionId),
   );
-  await announceEndedSessions(
-    transaction,
-    userId,
-    sessions.map((session) => session.id),
+  await announceEndedSessions(transaction, sessions);
+}
+
+export async function revokeOtherSessions(
+  transaction: Transaction,
+  { userId, sessionId }: Identity,
+): Promise<void> {
+  const sessions = await transaction.query(
+    buildRevocation(userId, transaction.now).where('id', '!=', sessionId),
   );
+  await announceEndedSessions(transaction, sessions);
+}
+
+/** Their devices keep drafts and unsent changes for the next sign-in. */
+export async function expireSessionsWithoutTwoStep(transaction: Transaction): Promise<void> {
+  const sessions = await transaction.query(
+    queryBuilder
+      .updateTable('sessions')
+      .set({ expiresAt: transaction.now })
+      .where('revokedAt', 'is', null)
+      .where('expiresAt', '>', transaction.now)
+      .where(
+        'userId',
+        'not in',
+        queryBuilder.selectFrom('twoStepKeys').select('userId').where('state', '=', 'active'),
+      )
+      .returning(['id', 'userId']),
+  );
+  await announceEndedSessions(transaction, sessions);
 }
 
 export async function endSession(platform: Platform, refreshToken: string): Promise<void> {

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import type { Submission } from '#platform/data/online-form.ts';
+import { ProblemBanner } from '#platform/session/problem-banner.tsx';
+import { Button } from '#ui/button.tsx';
+import { Dialog } from '#ui/dialog.tsx';
+import { Text } from '#ui/text.tsx';
+
+import { t } from './translations.ts';
+
+interface OnlineFormDialogProps {
+  title: string;
+  hint?: string;
+  submitLabel: string;
+  form: Submission;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function OnlineFormDialog({
+  title,
+  hint,
+  submitLabel,
+  form,
+  onClose,
+  children,
+}: OnlineFormDialogProps): ReactNode {
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={t('cancel')} onPress={onClose} />
+          <Button
+            variant="primary"
+            label={submitLabel}
+            isBusy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      {hint ? <Text color="text2">{hint}</Text> : null}
+      {children}
+      {form.problem && <ProblemBanner problem={form.problem} />}
+    </Dialog>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '#ui/button.tsx';
+import { Column } from '#ui/stack.tsx';
+
+import type { Submission } from '../data/online-form.ts';
+import { ProblemBanner } from './problem-banner.tsx';
+import { t } from './translations.ts';
+
+interface EntryActionsProps {
+  form: Submission;
+  submitLabel: string;
+  /** Follows the problem's own sentence. */
+  problemHint?: string;
+  onBack?: () => void;
+  /** Secondary buttons. */
+  children?: ReactNode;
+}
+
+/** The end of a form in `EntryLayout`: its problem and its buttons. */
+export function EntryActions({
+  form: { problem, isSubmitting, submitForm },
+  submitLabel,
+  problemHint,
+  onBack,
+  children,
+}: EntryActionsProps): ReactNode {
+  return (
+    <>
+      {problem && (
+        <ProblemBanner
+          problem={problem.code === 'unavailable' ? { ...problem, detail: t('signInUnreachable') } : problem}
+          message={problemHint}
+        />
+      )}
+      <Column gap={8}>
+        <Button variant="primary" isLarge label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
+        {children}
+        {onBack && <Button variant="quiet" label={t('backToSignIn')} onPress={onBack} />}
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { AccountName } from '@atrium/domain/organisation/sessions';
+import { requestPasswordReset } from '@atrium/sync/api/sign-in-steps';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '#ui/button.tsx';
+import { FormTextField } from '#ui/form-text-field.tsx';
+
+import { useAppServices } from '../app.ts';
+import { useOnlineForm } from '../data/online-form.ts';
+import { EntryActions } from './entry-actions.tsx';
+import { EntryLayout } from './entry-layout.tsx';
+import { EMAIL_FIELD, WORKSPACE_FIELD } from './field-props.ts';
+import { accountFormSchema } from './form-schemas.ts';
+import { t } from './translations.ts';
+import { parseWorkspaceAddress } from './workspace-address.ts';
+
+export function PasswordResetForm({
+  accountName,
+  onBack,
+}: {
+  accountName: AccountName;
+  onBack: () => void;
+}): ReactNode {
+  const { ports } = useAppServices();
+  const [recipient, setRecipient] = useState<string>();
+  const form = useOnlineForm({
+    schema: accountFormSchema,
+    defaultValues: accountName,
+    async onSubmit({ workspace, email }) {
+      const { serverUrl, domain } = parseWorkspaceAddress(workspace, ports);
+      await requestPasswordReset(serverUrl, { workspace: domain, email });
+      setRecipient(email);
+    },
+  });
+
+  if (recipient) {
+    return (
+      <EntryLayout title={t('resetSentTitle')} subtitle={t('resetSentSubtitle', { email: recipient })}>
+        <Button isLarge label={t('backToSignIn')} onPress={onBack} />
+      </EntryLayout>
+    );
+  }
+
+  return (
+    <EntryLayout title={t('resetTitle')} subtitle={t('resetSubtitle')} footnote={t('signInHelp')}>
+      <FormTextField
+        {...WORKSPACE_FIELD}
+        control={form.control}
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormTextField {...EMAIL_FIELD} control={form.control} onSubmitEditing={form.submitForm} />
+      <EntryActions form={form} submitLabel={t('sendLink')} onBack={onBack} />
+    </EntryLayout>
+  );
+}

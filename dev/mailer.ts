@@ -1,0 +1,23 @@
+import { mailerConnection } from '@atrium/domain/auth/mailer-connection';
+import { writeConnection } from '@atrium/server/platform/connections/store';
+import type { Platform } from '@atrium/server/platform/platform';
+import type { Mailer } from '@atrium/server/ports/mailer';
+
+import { DEVELOPMENT_DOMAIN } from './accounts.ts';
+
+export const printingMailer: Mailer = {
+  async sendMail(_smtp, { to, subject, text }) {
+    console.log(`\nTo: ${to}\nSubject: ${subject}\n\n${text}\n`);
+  },
+};
+
+/** `printingMailer` ignores these settings, but a workspace without any sends no mail. */
+export async function configureMailer(platform: Platform, workspaceId: string): Promise<void> {
+  const settings = mailerConnection.settings.parse({
+    host: 'localhost',
+    senderAddress: `atrium@${DEVELOPMENT_DOMAIN}`,
+  });
+  await platform.database.writeTables(workspaceId, (transaction) =>
+    writeConnection(platform, transaction, mailerConnection, settings),
+  );
+}
