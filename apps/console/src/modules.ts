@@ -4,10 +4,12 @@ import { auditModule } from './modules/audit/manifest.ts';
 import { connectionsModule } from './modules/connections/manifest.ts';
 import { customFieldsModule } from './modules/custom-fields/manifest.ts';
 import { organisationModule } from './modules/organisation/manifest.ts';
+import { signInModule } from './modules/sign-in/manifest.ts';
 
 /** In the order of the navigation. */
 export const consoleModules: readonly ConsoleModule[] = [
   organisationModule,
+  signInModule,
   customFieldsModule,
   connectionsModule,
   auditModule,

@@ -12,7 +12,7 @@ import { showError } from './errors.ts';
 import logoUrl from './logo.svg';
 import { type ConsoleModule, type ConsolePage, ModulesContext } from './module.ts';
 import { QueryView } from './page.tsx';
-import { SignInPage } from './sign-in-page.tsx';
+import { SignInPage } from './sign-in/sign-in-page.tsx';
 import { t } from './translations.ts';
 
 function PageRoutes({ pages }: { pages: readonly ConsolePage[] }): ReactNode {

@@ -11,14 +11,18 @@ export function describeError(error: unknown): string {
   return translateMessage(toProblem(error).detail);
 }
 
-export function showError(error: unknown, form?: FormErrorTarget): void {
+/** Returns `false`, and shows nothing, if `error` is not about the fields of `form`. */
+export function showFieldErrors(error: unknown, form: FormErrorTarget): boolean {
   const fieldErrors = toProblem(error).errors ?? [];
+  if (fieldErrors.length === 0 || !fieldErrors.every(({ field }) => field in form.getValues())) return false;
 
-  if (form && fieldErrors.length > 0 && fieldErrors.every(({ field }) => field in form.getValues())) {
-    form.setErrors(
-      Object.fromEntries(fieldErrors.map(({ field, detail }) => [field, translateMessage(detail)])),
-    );
-  } else {
-    notifications.show({ color: 'red', message: describeError(error) });
-  }
+  form.setErrors(
+    Object.fromEntries(fieldErrors.map(({ field, detail }) => [field, translateMessage(detail)])),
+  );
+  return true;
+}
+
+export function showError(error: unknown, form?: FormErrorTarget): void {
+  if (form && showFieldErrors(error, form)) return;
+  notifications.show({ color: 'red', message: describeError(error) });
 }

@@ -8,7 +8,7 @@ import { ORGANISATION } from '../organisation/rows.ts';
 import {
   currentPasswordField,
   newPasswordField,
-  twoStepCodeField,
+  twoStepCodeSchema,
   twoStepSetupSchema,
 } from '../organisation/sessions.ts';
 
@@ -71,7 +71,7 @@ export const enableTwoStep = defineRequest({
   name: 'twoStep.enable',
   summary: 'Confirms the key of `twoStep.startSetup` with a code from the authenticator app.',
   module: ORGANISATION,
-  input: z.strictObject({ twoStepCode: twoStepCodeField }),
+  input: twoStepCodeSchema,
   output: z.object({}),
 });
 

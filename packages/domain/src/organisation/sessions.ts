@@ -18,7 +18,7 @@ export const newPasswordField = passwordField.min(
   `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
 );
 
-export const twoStepCodeField = createRequiredTextField(40, 'Enter the code.');
+const twoStepCodeField = createRequiredTextField(40, 'Enter the code.');
 
 /** Browsers keep the refresh token in an HttpOnly cookie. The app and the console have one each. */
 const cookieField = z.enum(['app', 'console']);
@@ -26,6 +26,8 @@ const cookieField = z.enum(['app', 'console']);
 export const accountNameSchema = z.strictObject({ workspace: domainField, email: emailField });
 
 export const passwordSignInSchema = accountNameSchema.extend({ password: currentPasswordField });
+export const newPasswordStepSchema = z.strictObject({ newPassword: newPasswordField });
+export const twoStepCodeSchema = z.strictObject({ twoStepCode: twoStepCodeField });
 
 /** The server keeps no state between steps: a refusal names what is missing, and the client repeats the input with it. */
 export const signInSchema = accountNameSchema

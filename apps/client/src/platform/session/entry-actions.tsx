@@ -1,3 +1,4 @@
+import { t } from '@atrium/domain/auth/translations';
 import type { ReactNode } from 'react';
 
 import { Button } from '#ui/button.tsx';
@@ -5,7 +6,6 @@ import { Column } from '#ui/stack.tsx';
 
 import type { Submission } from '../data/online-form.ts';
 import { ProblemBanner } from './problem-banner.tsx';
-import { t } from './translations.ts';
 
 interface EntryActionsProps {
   form: Submission;

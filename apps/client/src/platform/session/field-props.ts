@@ -1,7 +1,5 @@
-/** Labels, keyboards and autofill hints of the credential fields, for `FormTextField`. */
+import { t } from '@atrium/domain/auth/translations';
 import { MIN_PASSWORD_LENGTH } from '@atrium/domain/organisation/sessions';
-
-import { t } from './translations.ts';
 
 const PLAIN_TEXT = {
   autoCapitalize: 'none',

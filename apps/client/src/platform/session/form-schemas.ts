@@ -1,12 +1,6 @@
-import {
-  accountNameSchema,
-  currentPasswordField,
-  newPasswordField,
-  twoStepCodeField,
-} from '@atrium/domain/organisation/sessions';
+import { t } from '@atrium/domain/auth/translations';
+import { accountNameSchema, currentPasswordField } from '@atrium/domain/organisation/sessions';
 import { z } from 'zod';
-
-import { t } from './translations.ts';
 
 // The field also takes a server's address, which `parseWorkspaceAddress` reduces to a domain.
 export const accountFormSchema = accountNameSchema.extend({
@@ -14,5 +8,3 @@ export const accountFormSchema = accountNameSchema.extend({
 });
 
 export const passwordFormSchema = accountFormSchema.extend({ password: currentPasswordField });
-export const newPasswordFormSchema = z.object({ newPassword: newPasswordField });
-export const twoStepFormSchema = z.object({ twoStepCode: twoStepCodeField });

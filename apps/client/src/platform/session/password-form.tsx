@@ -1,3 +1,4 @@
+import { t } from '@atrium/domain/auth/translations';
 import type { Problem } from '@atrium/domain/engine/problem';
 import type { AccountName, SignInInput } from '@atrium/domain/organisation/sessions';
 import type { ReactNode } from 'react';
@@ -10,7 +11,6 @@ import { EntryActions } from './entry-actions.tsx';
 import { EntryLayout } from './entry-layout.tsx';
 import { EMAIL_FIELD, PASSWORD_FIELD, WORKSPACE_FIELD } from './field-props.ts';
 import { passwordFormSchema } from './form-schemas.ts';
-import { t } from './translations.ts';
 
 interface PasswordFormProps {
   accountName: AccountName;

@@ -1,3 +1,4 @@
+import { t } from '@atrium/domain/auth/translations';
 import type { AccountName } from '@atrium/domain/organisation/sessions';
 import { requestPasswordReset } from '@atrium/sync/api/sign-in-steps';
 import { type ReactNode, useState } from 'react';
@@ -11,7 +12,6 @@ import { EntryActions } from './entry-actions.tsx';
 import { EntryLayout } from './entry-layout.tsx';
 import { EMAIL_FIELD, WORKSPACE_FIELD } from './field-props.ts';
 import { accountFormSchema } from './form-schemas.ts';
-import { t } from './translations.ts';
 import { parseWorkspaceAddress } from './workspace-address.ts';
 
 export function PasswordResetForm({

@@ -1,3 +1,4 @@
+import { t } from '@atrium/domain/auth/translations';
 import type { Problem } from '@atrium/domain/engine/problem';
 import type { SignInInput } from '@atrium/domain/organisation/sessions';
 import type { SignInStep } from '@atrium/sync/api/sign-in-steps';
@@ -13,7 +14,6 @@ import { PasswordForm } from './password-form.tsx';
 import { PasswordResetForm } from './password-reset-form.tsx';
 import type { SessionState } from './session-manager.ts';
 import { NewPasswordForm, TwoStepCodeForm, TwoStepSetupForm } from './step-forms.tsx';
-import { t } from './translations.ts';
 
 /** An invitation or password reset link has `workspace` and `email`, and its code as the fragment. */
 type SignInParameters = { next?: string; workspace?: string; email?: string; '#'?: string };

@@ -1,5 +1,10 @@
-/** One form for each `SignInStep`. */
-import type { SignInInput, TwoStepSetup } from '@atrium/domain/organisation/sessions';
+import { t } from '@atrium/domain/auth/translations';
+import {
+  newPasswordStepSchema,
+  type SignInInput,
+  twoStepCodeSchema,
+  type TwoStepSetup,
+} from '@atrium/domain/organisation/sessions';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '#ui/button.tsx';
@@ -9,8 +14,6 @@ import { useOnlineForm } from '../data/online-form.ts';
 import { EntryActions } from './entry-actions.tsx';
 import { EntryLayout } from './entry-layout.tsx';
 import { NEW_PASSWORD_FIELD, RECOVERY_CODE_FIELD, TWO_STEP_CODE_FIELD } from './field-props.ts';
-import { newPasswordFormSchema, twoStepFormSchema } from './form-schemas.ts';
-import { t } from './translations.ts';
 import { TwoStepInstructions } from './two-step-instructions.tsx';
 
 interface StepFormProps {
@@ -19,7 +22,7 @@ interface StepFormProps {
 }
 
 export function NewPasswordForm({ email, onSubmit, onBack }: StepFormProps & { email: string }): ReactNode {
-  const form = useOnlineForm({ schema: newPasswordFormSchema, defaultValues: { newPassword: '' }, onSubmit });
+  const form = useOnlineForm({ schema: newPasswordStepSchema, defaultValues: { newPassword: '' }, onSubmit });
 
   return (
     <EntryLayout
@@ -40,7 +43,7 @@ export function NewPasswordForm({ email, onSubmit, onBack }: StepFormProps & { e
 
 export function TwoStepCodeForm({ onSubmit, onBack }: StepFormProps): ReactNode {
   const [isRecovering, setIsRecovering] = useState(false);
-  const form = useOnlineForm({ schema: twoStepFormSchema, defaultValues: { twoStepCode: '' }, onSubmit });
+  const form = useOnlineForm({ schema: twoStepCodeSchema, defaultValues: { twoStepCode: '' }, onSubmit });
   const fieldProps = isRecovering ? RECOVERY_CODE_FIELD : TWO_STEP_CODE_FIELD;
 
   function toggleRecovery(): void {
@@ -77,7 +80,7 @@ export function TwoStepSetupForm({
   onSubmit,
   onBack,
 }: StepFormProps & { setup: TwoStepSetup }): ReactNode {
-  const form = useOnlineForm({ schema: twoStepFormSchema, defaultValues: { twoStepCode: '' }, onSubmit });
+  const form = useOnlineForm({ schema: twoStepCodeSchema, defaultValues: { twoStepCode: '' }, onSubmit });
 
   return (
     <EntryLayout title={t('setupTitle')} subtitle={t('setupSubtitle')}>

@@ -1,3 +1,4 @@
+import { t } from '@atrium/domain/auth/translations';
 import type { TwoStepSetup } from '@atrium/domain/organisation/sessions';
 import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
@@ -10,8 +11,6 @@ import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
 import { RADIUS } from '#ui/tokens.ts';
-
-import { t } from './translations.ts';
 
 function CopyButton({ label, text }: { label: string; text: string }): ReactNode {
   const [isCopied, setIsCopied] = useState(false);

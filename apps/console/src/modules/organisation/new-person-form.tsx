@@ -1,7 +1,7 @@
 import { createId } from '@atrium/domain/engine/ids';
 import { createUser } from '@atrium/domain/organisation/requests';
 import { getBuiltInRoleId } from '@atrium/domain/organisation/roles';
-import { Button, PasswordInput, Stack } from '@mantine/core';
+import { Button, Checkbox, PasswordInput, Stack } from '@mantine/core';
 import { schemaResolver, useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 
@@ -21,7 +21,8 @@ export function NewPersonForm({ onCreated }: { onCreated: () => void }): ReactNo
       phoneExtension: null,
       businessNumber: null,
       roleIds: workspaceId ? [getBuiltInRoleId(workspaceId, 'member')] : [],
-      password: '',
+      password: undefined as string | undefined,
+      mustChangePassword: false,
     },
     validate: schemaResolver(createUser.input, { sync: true }),
   });
@@ -33,8 +34,16 @@ export function NewPersonForm({ onCreated }: { onCreated: () => void }): ReactNo
         <PersonFields form={form} />
         <PasswordInput
           label={t('firstPassword')}
+          description={t('firstPasswordHint')}
           autoComplete="new-password"
           {...form.getInputProps('password')}
+          value={form.values.password ?? ''}
+          onChange={(event) => form.setFieldValue('password', event.target.value || undefined)}
+        />
+        <Checkbox
+          label={t('mustChangePassword')}
+          disabled={!form.values.password}
+          {...form.getInputProps('mustChangePassword', { type: 'checkbox' })}
         />
         <Button type="submit" loading={creation.isPending}>
           {t('createAccount')}

@@ -17,6 +17,8 @@ export const t = defineTranslations('organisation', {
   name: 'Name',
   email: 'E-mail',
   firstPassword: 'First password',
+  firstPasswordHint: 'Leave it empty to invite them by a link afterwards.',
+  mustChangePassword: 'Require a change at the first sign-in',
   status: 'Status',
   active: 'Active',
   disabled: 'Disabled',

@@ -1,5 +1,6 @@
-import { defineTranslations } from '@atrium/domain/engine/i18n';
+import { defineTranslations } from '../engine/i18n.ts';
 
+/** The text of the sign-in steps, which the app and the console share. */
 export const t = defineTranslations('signIn', {
   signInTitle: 'Sign in to Atrium',
   signInSubtitle: 'Use the account your organisation gave you.',
@@ -38,6 +39,7 @@ export const t = defineTranslations('signIn', {
     'Lost your phone and your recovery codes?\nYour workspace administrator can reset two-step sign-in.',
   code: '6-digit code',
   recoveryCode: 'Recovery code',
+  recoveryCodeAlsoWorks: 'A recovery code works here too.',
   useRecoveryCode: 'Use a recovery code',
   useAuthenticator: 'Use the authenticator app',
 

@@ -1,0 +1,68 @@
+import { defineTranslations } from '@atrium/domain/engine/i18n';
+
+export const t = defineTranslations('signInAdministration', {
+  invite: 'Invite',
+  invitePeople: 'Invite people',
+  invitePerson: 'Invite {{name}}',
+  passwordLink: 'Send a password link',
+  passwordLinkTitle: 'Password link for {{name}}',
+  inviteHint:
+    'A link fills in Sign-in and lets the person choose a password. It works once, for 7 days, and replaces their earlier links.',
+  everyoneHasJoined: 'Everyone has a password. To invite someone new, add them without a first password.',
+  noMailer: 'To send links by e-mail, set up Invitation mail under Connections.',
+  selectAll: 'Select all',
+  name: 'Name',
+  status: 'Status',
+  noOpenLink: 'No open link',
+  linkOpen: 'Link open until {{time}}',
+  mailFailed: 'Not sent. {{reason}}',
+  sendMail_one: 'Send e-mail',
+  sendMail_other: 'Send {{count}} e-mails',
+  createLinks_one: 'Create link to copy',
+  createLinks_other: 'Create {{count}} links to copy',
+  mailQueued_one: 'The e-mail is on its way.',
+  mailQueued_other: '{{count}} e-mails are on their way.',
+  links_one: 'Link',
+  links_other: 'Links',
+  linksHint: 'Whoever opens a link can choose the password, so pass it on in private. It is not shown again.',
+  copy: 'Copy',
+
+  setPassword: 'Set password',
+  setPasswordTitle: 'Set a password for {{name}}',
+  setPasswordHint: 'They are signed out everywhere, and their devices are cleared.',
+  newPassword: 'New password',
+  mustChangePassword: 'Require a change at the next sign-in',
+  passwordSet: 'The password of {{name}} was set.',
+
+  resetTwoStep: 'Reset two-step sign-in',
+  resetTwoStepTitle: 'Reset two-step sign-in for {{name}}?',
+  resetTwoStepMessage:
+    'Their authenticator app and recovery codes stop working, and they are signed out everywhere. Make sure that it is really them who asked.',
+  reset: 'Reset',
+  twoStepWasReset: 'Two-step sign-in was reset for {{name}}.',
+
+  twoStep: 'Two-step sign-in',
+  twoStepDescription: 'A code from an authenticator app, on top of the password.',
+  requireTwoStep: 'Require it for everyone',
+  twoStepAdoption: 'Set up by {{enabledCount}} of {{userCount}} people.',
+  requireTitle: 'Require two-step sign-in?',
+  requireMessage:
+    'Everyone who has not set it up, you included, must sign in again now and do so. Their drafts are kept.',
+  require: 'Require',
+
+  mailer: 'Invitation mail',
+  mailerDescription:
+    'The SMTP server that sends invitations and password links. Test sends a message to you.',
+  host: 'SMTP host',
+  hostExample: 'smtp.company.example',
+  port: 'Port',
+  encryption: 'Encryption',
+  starttls: 'STARTTLS (usually port 587)',
+  tls: 'TLS (usually port 465)',
+  none: 'None (trusted networks only)',
+  username: 'User name',
+  usernameHint: 'Leave it empty if the server needs no login.',
+  password: 'Password',
+  senderAddress: 'Sender address',
+  senderExample: 'atrium@company.example',
+});
