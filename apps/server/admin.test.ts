@@ -15,5 +15,7 @@ test('a locked-out administrator signs in after both resets', { timeout: 120_000
     await runCommand`npm run admin -- ${command} --domain ${domain} --email ${administrator.email}`;
   }
 
-  expect((await postSession(server, administrator, { password: NEW_PASSWORD })).user.id).toBe(administrator.id);
+  expect((await postSession(server, administrator, { password: NEW_PASSWORD })).user.id).toBe(
+    administrator.id,
+  );
 });

@@ -8,6 +8,7 @@ import { createDevelopmentPorts } from '../../dev/ports.ts';
 import { ensureDatabase } from '../../dev/postgres.ts';
 import { createTestClock } from './clock.ts';
 import { createTestEnvironment, getTestRun } from './settings.ts';
+import { createRecordingMailer } from './sign-in.ts';
 import { createTestWorkspace } from './workspace.ts';
 
 export function createTestDatabase({ isMigrated = true } = {}) {
@@ -38,7 +39,12 @@ export async function openTestServer({ databaseUrl, ports, environment, ...optio
   const server = await createServer({
     ...options,
     settings,
-    ports: { ...createDevelopmentPorts(settings), getCurrentTime: clock.getCurrentTime, ...ports },
+    ports: {
+      ...createDevelopmentPorts(settings),
+      getCurrentTime: clock.getCurrentTime,
+      mailer: createRecordingMailer(),
+      ...ports,
+    },
   });
 
   return {

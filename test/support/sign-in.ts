@@ -15,18 +15,30 @@ export const getAccountName = ({ email }) => ({ workspace: email.split('@')[1], 
 export const findLink = (mail) => /http\S+/.exec(mail.text)[0];
 
 export function postSession(server, person, fields = {}, path = '') {
-  return fetchJson(`${server.url}${SESSIONS_PATH}${path}`, { body: { ...getAccountName(person), password: PASSWORD, ...fields } });
+  return fetchJson(`${server.url}${SESSIONS_PATH}${path}`, {
+    body: { ...getAccountName(person), password: PASSWORD, ...fields },
+  });
 }
 
 /** Signs in with what `url` holds, and `NEW_PASSWORD`. */
 export function redeemLink(server, url, fields = {}) {
   const { searchParams, hash } = new URL(url);
-  const body = { ...Object.fromEntries(searchParams), linkCode: hash.slice(1), newPassword: NEW_PASSWORD, ...fields };
+  const body = {
+    ...Object.fromEntries(searchParams),
+    linkCode: hash.slice(1),
+    newPassword: NEW_PASSWORD,
+    ...fields,
+  };
   return fetchJson(`${server.url}${SESSIONS_PATH}`, { body });
 }
 
 export function createAccount({ administrator, domain }, name, fields = {}) {
-  return administrator.sendRequest(createUser, { id: createId(), name, email: `${name.split(' ')[0].toLowerCase()}@${domain}`, ...fields });
+  return administrator.sendRequest(createUser, {
+    id: createId(),
+    name,
+    email: `${name.split(' ')[0].toLowerCase()}@${domain}`,
+    ...fields,
+  });
 }
 
 export function connectMailer({ administrator, domain }, settings = {}) {

@@ -20,7 +20,8 @@ async function startSmtpServer(options = {}) {
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
     closeTimeout: 1,
-    onAuth: ({ username, password }, _session, callback) => callback(password === SMTP_PASSWORD ? null : new Error('Invalid login'), { user: username }),
+    onAuth: ({ username, password }, _session, callback) =>
+      callback(password === SMTP_PASSWORD ? null : new Error('Invalid login'), { user: username }),
     onData(stream, { envelope }, callback) {
       const recipients = envelope.rcptTo.map((recipient) => recipient.address);
       void text(stream).then((source) => {
@@ -36,7 +37,14 @@ async function startSmtpServer(options = {}) {
   const stopServer = () => new Promise((resolve) => smtpServer.close(resolve));
   onTestFinished(stopServer);
 
-  const settings = { host: '127.0.0.1', port: smtpServer.server.address().port, security: 'none', username: 'atrium', password: SMTP_PASSWORD, senderAddress: 'atrium@larkspur.example' };
+  const settings = {
+    host: '127.0.0.1',
+    port: smtpServer.server.address().port,
+    security: 'none',
+    username: 'atrium',
+    password: SMTP_PASSWORD,
+    senderAddress: 'atrium@larkspur.example',
+  };
   return { messages, settings, stopServer };
 }
 
@@ -45,7 +53,12 @@ test('delivers a message', async () => {
 
   await smtpMailer.sendMail(settings, MAIL);
 
-  expect(messages).toEqual([{ recipients: [MAIL.to], source: expect.stringMatching(/From: Larkspur <atrium@larkspur.example>.*Hello Maya/s) }]);
+  expect(messages).toEqual([
+    {
+      recipients: [MAIL.to],
+      source: expect.stringMatching(/From: Larkspur <atrium@larkspur.example>.*Hello Maya/s),
+    },
+  ]);
 });
 
 test('a line break in a name or subject adds no header', async () => {
@@ -60,10 +73,27 @@ test('a line break in a name or subject adds no header', async () => {
 test.each([
   { fault: 'a wrong password', change: { password: 'wrong' }, expected: /refused the user name or password/ },
   { fault: 'a missing login', change: { username: '' }, expected: /authentication required/i },
-  { fault: 'a server without STARTTLS', change: { security: 'starttls' }, expected: /did not accept STARTTLS/ },
-  { fault: 'TLS on a plain port', change: { security: 'tls' }, expected: /Check the port and the encryption/ },
-  { fault: 'an untrusted certificate', change: { security: 'starttls' }, options: { disabledCommands: [] }, expected: /certificate/ },
-  { fault: 'a refused sender', options: { onMailFrom: refuseAddress }, expected: /refused the sender address/ },
+  {
+    fault: 'a server without STARTTLS',
+    change: { security: 'starttls' },
+    expected: /did not accept STARTTLS/,
+  },
+  {
+    fault: 'TLS on a plain port',
+    change: { security: 'tls' },
+    expected: /Check the port and the encryption/,
+  },
+  {
+    fault: 'an untrusted certificate',
+    change: { security: 'starttls' },
+    options: { disabledCommands: [] },
+    expected: /certificate/,
+  },
+  {
+    fault: 'a refused sender',
+    options: { onMailFrom: refuseAddress },
+    expected: /refused the sender address/,
+  },
   { fault: 'a refused recipient', options: { onRcptTo: refuseAddress }, expected: /refused the recipient/ },
 ])('explains $fault', async ({ change, options, expected }) => {
   const { settings } = await startSmtpServer(options);
@@ -75,7 +105,9 @@ test('explains a server that is down', async () => {
   const { settings, stopServer } = await startSmtpServer();
   await stopServer();
 
-  await expect(smtpMailer.sendMail(settings, MAIL)).rejects.toThrow(`Can't connect to 127.0.0.1 on port ${settings.port}`);
+  await expect(smtpMailer.sendMail(settings, MAIL)).rejects.toThrow(
+    `Can't connect to 127.0.0.1 on port ${settings.port}`,
+  );
 });
 
 test('the connection test sends a message to the administrator', async () => {

@@ -1,6 +1,7 @@
 import { t } from '@atrium/domain/auth/translations';
 import type { Problem } from '@atrium/domain/engine/problem';
 import type { AccountName, SignInInput } from '@atrium/domain/organisation/sessions';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '#ui/button.tsx';
@@ -17,15 +18,9 @@ interface PasswordFormProps {
   /** Why the last session ended. It shows until the form is submitted. */
   endProblem: Problem | undefined;
   onSubmit: (input: SignInInput) => Promise<void>;
-  onForgotPassword: (accountName: AccountName) => void;
 }
 
-export function PasswordForm({
-  accountName,
-  endProblem,
-  onSubmit,
-  onForgotPassword,
-}: PasswordFormProps): ReactNode {
+export function PasswordForm({ accountName, endProblem, onSubmit }: PasswordFormProps): ReactNode {
   const form = useOnlineForm({
     schema: passwordFormSchema,
     defaultValues: { ...accountName, password: '' },
@@ -52,7 +47,12 @@ export function PasswordForm({
         <Button
           variant="link"
           label={t('forgotPassword')}
-          onPress={() => onForgotPassword({ workspace: getValues('workspace'), email: getValues('email') })}
+          onPress={() =>
+            router.push({
+              pathname: '/password-reset',
+              params: { workspace: getValues('workspace'), email: getValues('email') },
+            })
+          }
         />
       </EntryActions>
     </EntryLayout>

@@ -11,7 +11,6 @@ import { useAppServices, useSessionState } from '../app.ts';
 import { type Account, readAccount } from './account.ts';
 import { EntryLayout } from './entry-layout.tsx';
 import { PasswordForm } from './password-form.tsx';
-import { PasswordResetForm } from './password-reset-form.tsx';
 import type { SessionState } from './session-manager.ts';
 import { NewPasswordForm, TwoStepCodeForm, TwoStepSetupForm } from './step-forms.tsx';
 
@@ -21,7 +20,7 @@ type SignInParameters = { next?: string; workspace?: string; email?: string; '#'
 interface FlowState {
   /** What the earlier steps collected. */
   readonly input: SignInInput;
-  readonly step: SignInStep | { readonly name: 'password' | 'passwordReset' };
+  readonly step: SignInStep | { readonly name: 'password' };
 }
 
 function createFlowState(
@@ -63,16 +62,7 @@ function SignInFlow({
 
   switch (step.name) {
     case 'password':
-      return (
-        <PasswordForm
-          accountName={accountName}
-          endProblem={endProblem}
-          onSubmit={submitStep}
-          onForgotPassword={(typedName) => setState({ input: typedName, step: { name: 'passwordReset' } })}
-        />
-      );
-    case 'passwordReset':
-      return <PasswordResetForm accountName={accountName} onBack={restartFlow} />;
+      return <PasswordForm accountName={accountName} endProblem={endProblem} onSubmit={submitStep} />;
     case 'newPassword':
       return <NewPasswordForm email={input.email} onSubmit={submitStep} onBack={restartFlow} />;
     case 'twoStepCode':

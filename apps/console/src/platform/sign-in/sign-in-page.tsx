@@ -135,7 +135,7 @@ export function SignInPage(): ReactNode {
         ) : (
           <>
             <PasswordStep input={input} onSubmit={submitStep} />
-            <Anchor href="/sign-in?step=passwordReset" size="sm" ta="center">
+            <Anchor href="/password-reset" size="sm" ta="center">
               {t('forgotPassword')}
             </Anchor>
           </>

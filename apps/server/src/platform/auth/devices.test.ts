@@ -13,7 +13,11 @@ import { getSessionOrigin } from './session-origin.ts';
 import { refreshSession } from './sessions.ts';
 
 const events = [];
-const listener = defineListener('test.recordSessionEnd', sessionEnded, async (_context, payloads) => void events.push(...payloads));
+const listener = defineListener(
+  'test.recordSessionEnd',
+  sessionEnded,
+  async (_context, payloads) => void events.push(...payloads),
+);
 const server = await startTestServer({ modules: [...serverModules, { jobs: [listener] }] });
 let maya, jonas, administrator, sessionId;
 
@@ -39,7 +43,9 @@ test("lists the caller's own sessions, the current one first", async () => {
 });
 
 test('names a browser by its User-Agent header', () => {
-  const headers = { 'user-agent': 'Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:140.0) Gecko/20100101 Firefox/140.0' };
+  const headers = {
+    'user-agent': 'Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:140.0) Gecko/20100101 Firefox/140.0',
+  };
 
   expect(getSessionOrigin({ headers, body: {} }).deviceName).toBe('Firefox, Windows');
 });

@@ -1,9 +1,16 @@
 import { inviteUsers, listSignInStates } from '@atrium/domain/auth/admin-requests';
+import { updateRow } from '@atrium/domain/engine/writes';
 import { disableUser, enableUser } from '@atrium/domain/organisation/commands';
 import { userKind } from '@atrium/domain/organisation/rows';
-import { updateRow } from '@atrium/domain/engine/writes';
 import { startTestServer } from '@atrium/test/server';
-import { connectMailer, createAccount, findLink, NEW_PASSWORD, postSession, redeemLink } from '@atrium/test/sign-in';
+import {
+  connectMailer,
+  createAccount,
+  findLink,
+  NEW_PASSWORD,
+  postSession,
+  redeemLink,
+} from '@atrium/test/sign-in';
 import { expectRefusal } from '@atrium/test/verify-command';
 import { waitUntil } from '@atrium/test/wait';
 import { beforeEach, expect, test, vi } from 'vitest';
@@ -48,7 +55,10 @@ test('a link sets the password', async () => {
 });
 
 test('a link gives no session without a new password', async () => {
-  await expectRefusal(redeemLink(server, await createLink(), { newPassword: undefined }), 'password_change_required');
+  await expectRefusal(
+    redeemLink(server, await createLink(), { newPassword: undefined }),
+    'password_change_required',
+  );
 });
 
 test('a link works once, even when it is used twice at the same time', async () => {
@@ -74,7 +84,10 @@ test('a new invitation voids the earlier link', async () => {
 });
 
 test("a link does not open a colleague's account", async () => {
-  await expectRefusal(redeemLink(server, await createLink(), { email: workspace.maya.email }), 'invalid_credentials');
+  await expectRefusal(
+    redeemLink(server, await createLink(), { email: workspace.maya.email }),
+    'invalid_credentials',
+  );
 });
 
 test('a link does not open the same address in another workspace', async () => {
@@ -82,14 +95,19 @@ test('a link does not open the same address in another workspace', async () => {
   const namesake = await createAccount(otherWorkspace, 'Tomas Berg', { email: tomas.email });
   await invitePeople([namesake], 'reply', otherWorkspace.administrator);
 
-  await expectRefusal(redeemLink(server, await createLink(), { workspace: otherWorkspace.domain }), 'invalid_credentials');
+  await expectRefusal(
+    redeemLink(server, await createLink(), { workspace: otherWorkspace.domain }),
+    'invalid_credentials',
+  );
 });
 
 test('correcting the address voids the link that went to the old one', async () => {
   const link = await createLink();
   const email = `tomas.berg@${workspace.domain}`;
 
-  await workspace.runTransaction('organisation', (transaction) => transaction.write([updateRow(userKind, tomas.id, { email })]));
+  await workspace.runTransaction('organisation', (transaction) =>
+    transaction.write([updateRow(userKind, tomas.id, { email })]),
+  );
 
   await expectRefusal(redeemLink(server, link, { email }), 'invalid_credentials');
 });

@@ -5,7 +5,14 @@ import { userKind } from '@atrium/domain/organisation/rows';
 import { waitForJobs } from '@atrium/test/jobs';
 import { startTestServer } from '@atrium/test/server';
 import { PASSWORD } from '@atrium/test/settings';
-import { connectMailer, createAccount, findLink, NEW_PASSWORD, postSession, redeemLink } from '@atrium/test/sign-in';
+import {
+  connectMailer,
+  createAccount,
+  findLink,
+  NEW_PASSWORD,
+  postSession,
+  redeemLink,
+} from '@atrium/test/sign-in';
 import { expectRefusal } from '@atrium/test/verify-command';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -31,7 +38,10 @@ describe('a first password', () => {
   });
 
   test('gives no session when a change is required', async () => {
-    await expectRefusal(postSession(server, await createTomas({ mustChangePassword: true })), 'password_change_required');
+    await expectRefusal(
+      postSession(server, await createTomas({ mustChangePassword: true })),
+      'password_change_required',
+    );
   });
 
   test('cannot be chosen as the new one', async () => {
@@ -50,7 +60,8 @@ describe('a first password', () => {
 });
 
 describe('changing the password', () => {
-  const submitChange = (password = PASSWORD) => maya.sendRequest(changePassword, { password, newPassword: NEW_PASSWORD });
+  const submitChange = (password = PASSWORD) =>
+    maya.sendRequest(changePassword, { password, newPassword: NEW_PASSWORD });
 
   test('voids the old one', async () => {
     await submitChange();
@@ -68,7 +79,8 @@ describe('changing the password', () => {
   });
 
   test('is blocked after ten wrong current passwords', async () => {
-    for (let count = 0; count < 10; count += 1) await expectRefusal(submitChange('wrong'), 'invalid_credentials');
+    for (let count = 0; count < 10; count += 1)
+      await expectRefusal(submitChange('wrong'), 'invalid_credentials');
 
     await expectRefusal(submitChange(), 'rate_limited');
   });
@@ -141,7 +153,11 @@ test("an administrator's new password revokes the person's sessions", async () =
 });
 
 test("an administrator's new password can require a change", async () => {
-  await administrator.sendRequest(setUserPassword, { id: maya.id, password: NEW_PASSWORD, mustChangePassword: true });
+  await administrator.sendRequest(setUserPassword, {
+    id: maya.id,
+    password: NEW_PASSWORD,
+    mustChangePassword: true,
+  });
 
   await expectRefusal(postSession(server, maya, { password: NEW_PASSWORD }), 'password_change_required');
 });

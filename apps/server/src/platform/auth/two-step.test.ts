@@ -1,4 +1,9 @@
-import { disableTwoStep, enableTwoStep, getTwoStepStatus, startTwoStepSetup } from '@atrium/domain/auth/account-requests';
+import {
+  disableTwoStep,
+  enableTwoStep,
+  getTwoStepStatus,
+  startTwoStepSetup,
+} from '@atrium/domain/auth/account-requests';
 import { inviteUsers, resetUserTwoStep, setTwoStepRequired } from '@atrium/domain/auth/admin-requests';
 import { startTestServer } from '@atrium/test/server';
 import { PASSWORD } from '@atrium/test/settings';
@@ -58,7 +63,8 @@ test('a recovery code works once', async () => {
 });
 
 test('ten wrong codes block the right one', async () => {
-  for (let count = 0; count < 10; count += 1) await expectRefusal(signInWithCode('12345'), 'invalid_credentials');
+  for (let count = 0; count < 10; count += 1)
+    await expectRefusal(signInWithCode('12345'), 'invalid_credentials');
 
   await expectRefusal(signInWithCode(generateNextCode(server, setup.key)), 'rate_limited');
 });
@@ -83,7 +89,10 @@ test('an unconfirmed key does not sign in', async () => {
 test('a recovery code does not confirm a key', async () => {
   const { recoveryCodes } = await jonas.sendRequest(startTwoStepSetup, { password: PASSWORD });
 
-  await expectRefusal(jonas.sendRequest(enableTwoStep, { twoStepCode: recoveryCodes[0] }), 'invalid_credentials');
+  await expectRefusal(
+    jonas.sendRequest(enableTwoStep, { twoStepCode: recoveryCodes[0] }),
+    'invalid_credentials',
+  );
 });
 
 test('a new key voids the old recovery codes', async () => {
@@ -111,7 +120,11 @@ describe('when the workspace requires it', () => {
 
   test('only the sessions of people without it expire', async () => {
     await expectRefusal(jonas.sendRequest(getTwoStepStatus, {}), 'session_expired');
-    expect(await maya.sendRequest(getTwoStepStatus, {})).toEqual({ isEnabled: true, isRequired: true, recoveryCodeCount: 10 });
+    expect(await maya.sendRequest(getTwoStepStatus, {})).toEqual({
+      isEnabled: true,
+      isRequired: true,
+      recoveryCodeCount: 10,
+    });
   });
 
   test('a person without it gets no session', async () => {

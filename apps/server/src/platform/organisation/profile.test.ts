@@ -12,7 +12,10 @@ test('a member changes only the profile fields that they name', async () => {
 
   await verifyCommand(server, { sender: maya, reader: jonas }, updateProfile, { name: 'Maya Lind' });
 
-  expect(await jonas.getRow(userKind, maya.id)).toMatchObject({ name: 'Maya Lind', title: 'Account manager' });
+  expect(await jonas.getRow(userKind, maya.id)).toMatchObject({
+    name: 'Maya Lind',
+    title: 'Account manager',
+  });
 });
 
 test.each(['id', 'email', 'roleIds'])('a member cannot set %s in their profile', async (field) => {

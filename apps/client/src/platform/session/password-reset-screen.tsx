@@ -1,6 +1,7 @@
 import { t } from '@atrium/domain/auth/translations';
 import type { AccountName } from '@atrium/domain/organisation/sessions';
 import { requestPasswordReset } from '@atrium/sync/api/sign-in-steps';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '#ui/button.tsx';
@@ -14,18 +15,13 @@ import { EMAIL_FIELD, WORKSPACE_FIELD } from './field-props.ts';
 import { accountFormSchema } from './form-schemas.ts';
 import { parseWorkspaceAddress } from './workspace-address.ts';
 
-export function PasswordResetForm({
-  accountName,
-  onBack,
-}: {
-  accountName: AccountName;
-  onBack: () => void;
-}): ReactNode {
+export function PasswordResetScreen(): ReactNode {
+  const parameters = useLocalSearchParams<Partial<AccountName>>();
   const { ports } = useAppServices();
   const [recipient, setRecipient] = useState<string>();
   const form = useOnlineForm({
     schema: accountFormSchema,
-    defaultValues: accountName,
+    defaultValues: { workspace: parameters.workspace ?? '', email: parameters.email ?? '' },
     async onSubmit({ workspace, email }) {
       const { serverUrl, domain } = parseWorkspaceAddress(workspace, ports);
       await requestPasswordReset(serverUrl, { workspace: domain, email });
@@ -33,10 +29,14 @@ export function PasswordResetForm({
     },
   });
 
+  function returnToSignIn(): void {
+    router.replace({ pathname: '/sign-in', params: form.getValues() });
+  }
+
   if (recipient) {
     return (
       <EntryLayout title={t('resetSentTitle')} subtitle={t('resetSentSubtitle', { email: recipient })}>
-        <Button isLarge label={t('backToSignIn')} onPress={onBack} />
+        <Button isLarge label={t('backToSignIn')} onPress={returnToSignIn} />
       </EntryLayout>
     );
   }
@@ -49,7 +49,7 @@ export function PasswordResetForm({
         onSubmitEditing={() => form.setFocus('email')}
       />
       <FormTextField {...EMAIL_FIELD} control={form.control} onSubmitEditing={form.submitForm} />
-      <EntryActions form={form} submitLabel={t('sendLink')} onBack={onBack} />
+      <EntryActions form={form} submitLabel={t('sendLink')} onBack={returnToSignIn} />
     </EntryLayout>
   );
 }
