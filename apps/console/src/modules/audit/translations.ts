@@ -50,4 +50,5 @@ export const translateAction = defineTranslations<string>('auditActions', {
   'connection.save': 'Saved a connection',
   'connection.delete': 'Removed a connection',
   'task.handOver': 'Handed over tasks',
+  'crm.handOver': 'Handed over deals and tickets',
 });

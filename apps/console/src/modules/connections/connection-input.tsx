@@ -1,5 +1,5 @@
 import type { ConnectionSettings } from '@atrium/domain/organisation/connections';
-import { NativeSelect, NumberInput, PasswordInput, Switch, TextInput } from '@mantine/core';
+import { CloseButton, NativeSelect, NumberInput, PasswordInput, Switch, TextInput } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import type { ReactNode } from 'react';
 
@@ -24,6 +24,9 @@ export function ConnectionInput({ form, field, isSecret }: ConnectionInputProps)
     const storedSecretProps = form.values[name] === undefined && {
       value: '',
       placeholder: t('secretIsStored'),
+      rightSection: (
+        <CloseButton aria-label={t('clearSecret')} onClick={() => form.setFieldValue(name, '')} />
+      ),
     };
     return <PasswordInput {...props} {...storedSecretProps} autoComplete="new-password" />;
   }

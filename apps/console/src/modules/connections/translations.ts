@@ -12,6 +12,7 @@ export const t = defineTranslations('connections', {
   testFailed: 'Test failed',
   testedAt: 'Tested {{time}}',
   secretIsStored: 'Stored. Type to replace it.',
+  clearSecret: 'Clear the stored value',
   save: 'Save',
   test: 'Test',
   remove: 'Remove',

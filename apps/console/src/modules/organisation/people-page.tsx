@@ -1,11 +1,12 @@
-import { type Role, roleKind, type User } from '@atrium/domain/organisation/rows';
+import { type Role, roleKind, type User, userKind } from '@atrium/domain/organisation/rows';
 import { matchesFilterText } from '@atrium/domain/search/fold';
 import { Anchor, Badge, Group, NativeSelect, Text, TextInput } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
 import { Search } from 'lucide-react';
 import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 
 import { ActionMenu } from '#platform/action-menu.tsx';
-import { useAllRows } from '#platform/api.ts';
+import { api, useAllRows } from '#platform/api.ts';
 import { PagedTable, type TableColumn } from '#platform/data-table.tsx';
 import { AddButton } from '#platform/form-dialog.tsx';
 import { Page, QueryView } from '#platform/page.tsx';
@@ -22,6 +23,8 @@ interface PeopleFilter {
   roleId: string;
   status: string;
 }
+
+const NO_FILTER: PeopleFilter = { text: '', roleId: '', status: '' };
 
 function getStatus(user: User): 'active' | 'disabled' {
   return user.isDisabled ? 'disabled' : 'active';
@@ -104,8 +107,15 @@ const PeopleTable = memo(
 
 export default function PeoplePage(): ReactNode {
   const roles = useAllRows(roleKind).data ?? [];
-  const [filter, setFilter] = useState<PeopleFilter>({ text: '', roleId: '', status: '' });
+  const [filter, setFilter] = useState(NO_FILTER);
   const deferredFilter = useDeferredValue(filter);
+  const firstPage = useQuery({
+    queryKey: [userKind.name, 'firstPage'],
+    queryFn: async () => (await api.fetchPage(userKind, { sort: 'name' })).items,
+  });
+  const allPeople = usePeople();
+  // The first page shows while the whole directory, which the filters need, is still loading.
+  const query = allPeople.isPending && filter === NO_FILTER ? firstPage : allPeople;
 
   return (
     <Page
@@ -152,7 +162,7 @@ export default function PeoplePage(): ReactNode {
           onChange={(event) => setFilter({ ...filter, status: event.target.value })}
         />
       </Group>
-      <QueryView query={usePeople()}>
+      <QueryView query={query}>
         {(people) => <PeopleTable people={people} filter={deferredFilter} />}
       </QueryView>
     </Page>

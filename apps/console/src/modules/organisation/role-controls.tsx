@@ -42,12 +42,12 @@ export function LevelSelect({ role, module }: { role: Role; module: string }): R
 
 export function ConsoleAccessSwitch({ role }: { role: Role }): ReactNode {
   const [level, setLevel] = useRoleLevel(role, ORGANISATION);
+  if (isBuiltInRole(role)) return t(level === 'admin' ? 'hasAccess' : 'hasNoAccess');
 
   return (
     <Switch
       aria-label={t('levelOf', { module: t('console'), role: role.name })}
       checked={level === 'admin'}
-      disabled={isBuiltInRole(role)}
       onChange={(event) => setLevel(event.target.checked ? 'admin' : 'write')}
     />
   );

@@ -30,8 +30,7 @@ function ModuleHeading({ scope, children }: { scope: 'row' | 'col'; children: st
       fw={500}
       pos="sticky"
       left={0}
-      bg="var(--mantine-color-body)"
-      style={{ zIndex: 2 }}
+      style={{ zIndex: 2, background: 'padding-box var(--mantine-color-body)' }}
     >
       {children}
     </Table.Th>

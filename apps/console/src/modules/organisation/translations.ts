@@ -54,6 +54,8 @@ export const t = defineTranslations('organisation', {
   renameRole: 'Rename role',
   deleteRoleMessage: 'A role can be deleted only when no one has it.',
   console: 'Console',
+  hasAccess: 'Full access',
+  hasNoAccess: 'No access',
   levelOf: '{{module}} for {{role}}',
   'level.none': 'None',
   'level.read': 'Read',

@@ -1,0 +1,27 @@
+import { contactKind } from '@atrium/domain/contacts/rows';
+import { createId } from '@atrium/domain/engine/ids';
+import { customFieldCommands } from '@atrium/domain/organisation/custom-field-commands';
+import { waitFor } from '@testing-library/react-native';
+
+import { createWorkspace, pressControl, signIn, typeText } from './support/app.tsx';
+
+test('a custom number is entered with a decimal comma', async () => {
+  const { maya, signInByRest } = await createWorkspace();
+  const administrator = await signInByRest('admin');
+  await administrator.api.sendCommand(customFieldCommands.create, {
+    id: createId(),
+    entity: 'contact',
+    key: 'discount',
+    label: 'Discount',
+    type: 'number',
+  });
+  await signIn(maya, '/contacts/new');
+
+  await typeText('Name', 'Dana Whitfield');
+  await typeText('Discount', '12,5');
+  await pressControl('Create contact');
+
+  await waitFor(async () =>
+    expect(await maya.api.fetchAllRows(contactKind)).toMatchObject([{ custom: { discount: 12.5 } }]),
+  );
+});
