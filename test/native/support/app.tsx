@@ -50,7 +50,7 @@ export async function createWorkspace() {
       ...(await api.signIn({ workspace: domain, email: `${name}@${domain}`, password: PASSWORD })),
     };
   }
-  return { domain, maya: await signInByRest('maya'), jonas: await signInByRest('jonas') };
+  return { domain, signInByRest, maya: await signInByRest('maya'), jonas: await signInByRest('jonas') };
 }
 
 export async function typeText(label, text) {

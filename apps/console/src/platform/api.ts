@@ -62,6 +62,18 @@ export function useAllRows<TRow extends Row>(
   return useQuery({ queryKey: [kind.name, parameters], queryFn: () => api.fetchAllRows(kind, parameters) });
 }
 
+function sortByName<TRow extends { name: string }>(rows: TRow[]): TRow[] {
+  const collator = new Intl.Collator(undefined, { numeric: true });
+  return rows.toSorted((left, right) => collator.compare(left.name, right.name));
+}
+
+/** In alphabetical order. The API sorts by code point, which puts "Émile" after "Zoe". */
+export function useRowsByName<TRow extends Row & { name: string }>(
+  kind: RowKind<TRow>,
+): UseQueryResult<TRow[]> {
+  return useQuery({ queryKey: [kind.name, {}], queryFn: () => api.fetchAllRows(kind), select: sortByName });
+}
+
 /** For a request that only reads. */
 export function useRequestResult<TInput extends z.ZodType, TOutput extends z.ZodType>(
   request: OnlineRequest<TInput, TOutput>,

@@ -4,7 +4,7 @@ import { type OptionsFilter, Select, type SelectProps } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { useAllRows } from './api.ts';
+import { useRowsByName } from './api.ts';
 import { t } from './translations.ts';
 
 const MAX_VISIBLE_OPTION_COUNT = 50;
@@ -16,7 +16,7 @@ const filterOptions: OptionsFilter = ({ options, search }) =>
 
 /** Everyone in the workspace, by name. All pages share one cached result. */
 export function usePeople(): UseQueryResult<User[]> {
-  return useAllRows(userKind, { sort: 'name' });
+  return useRowsByName(userKind);
 }
 
 export function PersonSelect({

@@ -6,7 +6,7 @@ import { Search } from 'lucide-react';
 import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 
 import { ActionMenu } from '#platform/action-menu.tsx';
-import { api, useAllRows } from '#platform/api.ts';
+import { api, useRowsByName } from '#platform/api.ts';
 import { PagedTable, type TableColumn } from '#platform/data-table.tsx';
 import { AddButton } from '#platform/form-dialog.tsx';
 import { Page, QueryView } from '#platform/page.tsx';
@@ -87,7 +87,7 @@ function listColumns(roles: readonly Role[]): TableColumn<User>[] {
 /** Memoised, so that the search field updates before the table does. */
 const PeopleTable = memo(
   ({ people, filter }: { people: readonly User[]; filter: PeopleFilter }): ReactNode => {
-    const roles = useAllRows(roleKind).data ?? [];
+    const roles = useRowsByName(roleKind).data ?? [];
 
     return (
       <PagedTable
@@ -106,7 +106,7 @@ const PeopleTable = memo(
 );
 
 export default function PeoplePage(): ReactNode {
-  const roles = useAllRows(roleKind).data ?? [];
+  const roles = useRowsByName(roleKind).data ?? [];
   const [filter, setFilter] = useState(NO_FILTER);
   const deferredFilter = useDeferredValue(filter);
   const firstPage = useQuery({

@@ -3,7 +3,7 @@ import { MultiSelect, SimpleGrid, TextInput, type TextInputProps } from '@mantin
 import type { GetInputPropsReturnType } from '@mantine/form';
 import type { ReactNode } from 'react';
 
-import { useAllRows } from '#platform/api.ts';
+import { useRowsByName } from '#platform/api.ts';
 
 import { t } from './translations.ts';
 
@@ -30,7 +30,7 @@ export function PersonFields({
 }: {
   form: { getInputProps: (field: PersonField) => GetInputPropsReturnType };
 }): ReactNode {
-  const roles = useAllRows(roleKind).data ?? [];
+  const roles = useRowsByName(roleKind).data ?? [];
 
   return (
     <>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Link, useNavigate, useParams } from 'react-router';
 
 import { ActionMenu } from '#platform/action-menu.tsx';
-import { useAllRows, useCommand } from '#platform/api.ts';
+import { useAllRows, useCommand, useRowsByName } from '#platform/api.ts';
 import { askForConfirmation } from '#platform/confirm.tsx';
 import { PagedTable, type TableColumn } from '#platform/data-table.tsx';
 import { AddButton, openFormDialog } from '#platform/form-dialog.tsx';
@@ -64,7 +64,7 @@ function listColumns(members: readonly TeamMember[] | undefined): TableColumn<Te
 export default function TeamsPage(): ReactNode {
   const navigate = useNavigate();
   const selectedTeamId = useParams()['*'];
-  const teams = useAllRows(teamKind, { sort: 'name' });
+  const teams = useRowsByName(teamKind);
   const members = useAllRows(teamMemberKind);
 
   const selectedTeam = teams.data?.find((team) => team.id === selectedTeamId);

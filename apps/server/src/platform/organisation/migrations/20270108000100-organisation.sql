@@ -31,6 +31,7 @@ create table users (
   unique (workspace_id, phone_extension),
   unique (workspace_id, business_number)
 );
+create index on users (workspace_id, name collate "C", id);
 
 create table teams (
   like whole_row including all,
