@@ -3,11 +3,13 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
+import { build } from 'esbuild';
 import { execa } from 'execa';
 import { generateSW } from 'workbox-build';
 
 const APP_DIRECTORY = 'apps/client/dist';
 const CONSOLE_DIRECTORY = 'apps/console/dist';
+const PUSH_SCRIPT = 'sw-push.js';
 const COMPRESSIBLE_FILE = /\.(js|css|html|svg|ttf|json)$/;
 
 const runTool = execa({
@@ -16,16 +18,24 @@ const runTool = execa({
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 });
 
-/** Caches the whole app on first use, so that every screen opens offline. */
+/** Caches the whole app on first use, so that every screen opens offline, and shows Web Push messages. */
 async function addServiceWorker(): Promise<void> {
   const indexPath = join(APP_DIRECTORY, 'index.html');
   const html = await readFile(indexPath, 'utf8');
   await writeFile(indexPath, html.replace('</head>', '<link rel="serviceworker" href="/sw.js" /></head>'));
 
+  await build({
+    entryPoints: ['apps/client/service-worker/push.ts'],
+    outfile: join(APP_DIRECTORY, PUSH_SCRIPT),
+    bundle: true,
+    minify: true,
+  });
+
   const { warnings } = await generateSW({
     globDirectory: APP_DIRECTORY,
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json'],
+    globIgnores: ['metadata.json', PUSH_SCRIPT],
+    importScripts: [PUSH_SCRIPT],
     swDest: join(APP_DIRECTORY, 'sw.js'),
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(api|admin|healthz)\b/],

@@ -3,11 +3,13 @@ import type { Settings } from '@atrium/server/platform/settings';
 import type { Ports } from '@atrium/server/ports/ports';
 
 import { printingMailer } from './mailer.ts';
+import { createPushOutbox } from './push-outbox.ts';
 
 /** The production adapters, with a stand-in for each outside service. Tests use the same ones. */
 export function createDevelopmentPorts(settings: Settings): Ports {
   return {
     ...createProductionPorts(settings),
     mailer: printingMailer,
+    push: createPushOutbox(),
   };
 }

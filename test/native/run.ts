@@ -2,6 +2,7 @@ import { serverModules } from '@atrium/server/modules';
 import { runProgram } from '@atrium/server/process';
 import { execa } from 'execa';
 
+import { createPushOutbox } from '../../dev/push-outbox.ts';
 import setUpTemplateDatabase from '../support/global-setup.ts';
 import { openTestServer } from '../support/open-server.ts';
 
@@ -50,7 +51,10 @@ await runProgram(async () => {
         domain: (await server.createWorkspace()).domain,
       })),
   };
-  const server = await openTestServer({ modules: [...serverModules, testRoutes] });
+  const server = await openTestServer({
+    modules: [...serverModules, testRoutes],
+    ports: { push: createPushOutbox({ isExpoEnabled: true, vapidPublicKey: null }) },
+  });
 
   // Expo's own fetch is a native module. Without it, Node's stays in place.
   const env = { EXPO_PUBLIC_SERVER_URL: server.url, EXPO_PUBLIC_USE_RN_FETCH: '1' };

@@ -4,7 +4,7 @@ import { createId } from '@atrium/domain/engine/ids';
 import { PROTOCOL_VERSION, SOCKET_PATH } from '@atrium/domain/engine/protocol';
 import { WebSocket } from 'ws';
 
-import { waitUntil } from './device.ts';
+import { waitUntil } from './wait.ts';
 
 /** A socket without the sync client, for tests of the protocol itself. */
 export async function openRawSocket(server) {

@@ -11,6 +11,7 @@ import { phoneAudio } from './phone-audio.ts';
 import { openPhoneFileStore } from './phone-file-store.ts';
 import { phoneFiles } from './phone-files.ts';
 import { watchPhoneNetwork } from './phone-network.ts';
+import { phoneNotifications } from './phone-notifications.ts';
 import { secureTokenStore } from './secure-token-store.ts';
 import { createSqliteStorage } from './sqlite-storage.ts';
 import { openWebSocket } from './web-socket.ts';
@@ -28,6 +29,7 @@ export function createProductionPorts(): Ports {
     },
     applyTheme: (preference) =>
       Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
+    notifications: phoneNotifications,
     openStorage: async (name) =>
       createSqliteStorage(await openDatabaseAsync(name), () => deleteDatabaseAsync(name)),
     openFileStore: openPhoneFileStore,

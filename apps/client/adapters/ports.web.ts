@@ -2,6 +2,7 @@ import type { Ports } from '#ports/ports.ts';
 
 import { browserAudio } from './browser-audio.ts';
 import { browserFiles } from './browser-files.ts';
+import { browserNotifications } from './browser-notifications.ts';
 import { openBrowserTabGroup } from './browser-tabs.ts';
 import { openIndexedDbFileStore } from './indexeddb-file-store.ts';
 import { openIndexedDbStorage } from './indexeddb-storage.ts';
@@ -19,6 +20,7 @@ export function createProductionPorts(): Ports {
     applyTheme(preference) {
       document.documentElement.style.colorScheme = preference === 'system' ? '' : preference;
     },
+    notifications: browserNotifications,
     openStorage: openIndexedDbStorage,
     openFileStore: openIndexedDbFileStore,
     userFiles: browserFiles,

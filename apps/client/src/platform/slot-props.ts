@@ -12,6 +12,8 @@ export interface SlotProps {
   /** Before a screen's own actions, in headers on phones. */
   'header.actions': NoProps;
   'topBar.center': NoProps;
+  /** Beside the person's own avatar, in the top bar and in More. */
+  'account.status': NoProps;
   /** Under every module, as the call bar is. */
   'shell.footer': NoProps;
   /** Mounted once while signed in, over everything. */

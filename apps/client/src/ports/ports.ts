@@ -5,6 +5,7 @@ import type { DeviceStorage } from '@atrium/sync/store/storage';
 import type { TabGroup } from '@atrium/sync/tabs';
 
 import type { Audio } from './audio.ts';
+import type { Notifications } from './notifications.ts';
 import type { UserFiles } from './user-files.ts';
 
 /** Small values that belong to the device and not to an account. Reads are synchronous, for the first frame. */
@@ -28,6 +29,7 @@ export interface Ports {
   readonly preferences: Preferences;
   /** Colours what the platform draws itself, such as keyboards, pickers and scroll bars. */
   readonly applyTheme: (preference: ThemePreference) => void;
+  readonly notifications: Notifications;
   readonly openStorage: (name: string) => Promise<DeviceStorage>;
   readonly openFileStore: (name: string) => FileStore;
   readonly userFiles: UserFiles;

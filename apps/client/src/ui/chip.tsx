@@ -12,7 +12,7 @@ import { t } from './translations.ts';
 
 const HIT_SLOP = 6;
 
-interface ChipProps extends Pick<TouchableProps, 'ref' | 'onPress'> {
+interface ChipProps extends Pick<TouchableProps, 'ref' | 'onPress' | 'aria-label'> {
   label: string;
   icon?: Glyph;
   /** Pass it once the chip differs from its default. */

@@ -13,6 +13,7 @@ const environmentSchema = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),
   DATA_DIR: z.string().min(1).default('data'),
   TRUSTED_PROXIES: z.string().default('loopback'),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -26,6 +27,8 @@ export interface Settings {
   readonly dataDirectory: string;
   /** Comma-separated addresses and ranges whose `X-Forwarded-For` header is believed. */
   readonly trustedProxies: string;
+  /** Needed only if the app's Expo project has enhanced push security switched on. */
+  readonly expoAccessToken: string | undefined;
   readonly logLevel: string;
 }
 
@@ -48,6 +51,7 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     publicUrl: new URL(values.PUBLIC_URL ?? `http://localhost:${values.PORT}`).origin,
     dataDirectory: values.DATA_DIR,
     trustedProxies: values.TRUSTED_PROXIES,
+    expoAccessToken: values.EXPO_ACCESS_TOKEN,
     logLevel: values.LOG_LEVEL,
   };
 }

@@ -1,9 +1,11 @@
 import type { BlobStore } from './blob-store.ts';
 import type { Mailer } from './mailer.ts';
+import type { Push } from './push.ts';
 
 /** The server's interfaces to the outside. An entry point supplies the adapters. */
 export interface Ports {
   readonly getCurrentTime: () => Date;
   readonly blobStore: BlobStore;
   readonly mailer: Mailer;
+  readonly push: Push;
 }

@@ -18,3 +18,8 @@ export type Alert = z.infer<typeof alertSchema>;
 export function formatTopic({ kind, id }: Link): string {
   return `${kind}/${id}`;
 }
+
+export function parseTopic(topic: string): Link {
+  const [kind = '', id = ''] = topic.split('/');
+  return { kind, id };
+}

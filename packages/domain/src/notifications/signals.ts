@@ -10,3 +10,9 @@ export const alertSignal = defineSignal({
   /** `system` is for a device that is in the background and has no push token. */
   payload: z.object({ alert: alertSchema, display: z.enum(['app', 'system']) }),
 });
+
+export const dismissalSignal = defineSignal({
+  name: 'notification.dismissal',
+  module: NOTIFICATIONS,
+  payload: z.object({ topics: z.array(z.string()), badgeCount: z.int() }),
+});

@@ -1,5 +1,4 @@
 import type { Alert } from '@atrium/domain/notifications/alert';
-import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
@@ -16,12 +15,16 @@ import { GUTTER, OVERLAY_SHADOW, PANE_WIDTH, RADIUS } from '#ui/tokens.ts';
 import { Touchable } from '#ui/touchable.tsx';
 
 import { hideAlerts, useAlerts } from './alert-store.ts';
+import { usePermissionStore } from './permission.ts';
 import { t } from './translations.ts';
+import { TurnOnButton } from './turn-on-button.tsx';
+import { useOpenAlert } from './use-open-alert.ts';
 
 const VISIBLE_MS = 8000;
 
 function AlertCard({ alert }: { alert: Alert }): ReactNode {
   const styles = useStyles();
+  const openAlert = useOpenAlert();
   const target = useAppServices()
     .features.flatMap((feature) => feature.links ?? [])
     .find((candidate) => candidate.kind.name === alert.link.kind);
@@ -32,14 +35,9 @@ function AlertCard({ alert }: { alert: Alert }): ReactNode {
     return () => clearTimeout(timer);
   }, [alert]);
 
-  function openAlert(): void {
-    hideAlerts([alert.topic]);
-    router.navigate(`/link/${alert.link.kind}/${alert.link.id}`);
-  }
-
   return (
     <Row style={styles.card}>
-      <Touchable role="link" style={styles.content} onPress={openAlert}>
+      <Touchable role="link" style={styles.content} onPress={() => openAlert(alert)}>
         <IconTile glyph={target?.icon ?? Bell} size={36} />
         <Column isFlexible>
           <Text variant="label" weight={600} numberOfLines={1}>
@@ -55,11 +53,18 @@ function AlertCard({ alert }: { alert: Alert }): ReactNode {
   );
 }
 
+/** Shows alerts inside the app, and opens those that were tapped outside it. */
 export function AlertStack(): ReactNode {
   const { isPhone } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { alerts } = useAlerts();
+  const { notifications } = useAppServices().ports;
+  const openAlert = useOpenAlert();
+  const canOfferPermission =
+    usePermissionStore().permission === 'undetermined' && notifications.requiresGesture;
+
+  useEffect(() => notifications.onAlertOpened(openAlert), [notifications, openAlert]);
 
   return (
     <View
@@ -71,6 +76,14 @@ export function AlertStack(): ReactNode {
       {(isPhone ? alerts.slice(0, 1) : alerts).map((alert) => (
         <AlertCard key={alert.topic} alert={alert} />
       ))}
+      {alerts.length > 0 && canOfferPermission && !isPhone && (
+        <Row style={styles.card}>
+          <Text variant="label" color="text2" style={styles.offer}>
+            {t('backgroundOffer')}
+          </Text>
+          <TurnOnButton />
+        </Row>
+      )}
     </View>
   );
 }
@@ -91,6 +104,7 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
     backgroundColor: colors.raised,
     boxShadow: OVERLAY_SHADOW,
   },
+  offer: { flex: 1, paddingStart: 8 },
   content: {
     flex: 1,
     flexDirection: 'row',

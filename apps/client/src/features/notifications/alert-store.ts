@@ -25,7 +25,7 @@ function showAlert(alert: Alert): void {
   useAlerts.setState(({ alerts }) => ({ alerts: [alert, ...alerts].slice(0, MAX_ALERT_COUNT) }));
 }
 
-export function receiveAlerts(client: SyncClient): () => void {
+export function startInAppAlerts(client: SyncClient): () => void {
   const unsubscribers = [
     client.onSignal(alertSignal, ({ alert }) => showAlert(alert)),
     useShownItems.subscribe(({ topics }) => hideAlerts(topics)),

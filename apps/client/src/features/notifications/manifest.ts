@@ -3,13 +3,20 @@ import { lazy } from 'react';
 
 import type { Feature } from '#platform/feature.ts';
 
-import { receiveAlerts } from './alert-store.ts';
+import { startInAppAlerts } from './alert-store.ts';
+import { startSystemNotifications } from './system-notifications.ts';
 
 export const notificationsFeature: Feature = {
   module: notificationsDomain.name,
   domain: notificationsDomain,
-  start: receiveAlerts,
+  start(client, ports) {
+    const stops = [startInAppAlerts(client), startSystemNotifications(client, ports)];
+    return () => stops.forEach((stop) => stop());
+  },
   slots: {
     'shell.overlay': lazy(async () => ({ default: (await import('./alert-stack.tsx')).AlertStack })),
+    'settings.section': lazy(async () => ({
+      default: (await import('./settings-section.tsx')).NotificationSection,
+    })),
   },
 };

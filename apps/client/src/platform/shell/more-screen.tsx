@@ -15,6 +15,7 @@ import { useDestinations, useUserId } from '../data/viewer.ts';
 import type { Destination } from '../feature.ts';
 import { useUserName, useWorkspace } from '../people/directory.ts';
 import { UserAvatar } from '../people/user-avatar.tsx';
+import { Slot } from '../slot.tsx';
 import { t } from '../translations.ts';
 import { Screen } from './screen.tsx';
 
@@ -55,7 +56,7 @@ export function MoreScreen(): ReactNode {
     <Screen title={t('more')} isLarge>
       <ScrollView>
         <Row gap={12} padding={GUTTER}>
-          <UserAvatar userId={userId} size={56} />
+          <UserAvatar userId={userId} size={56} showPresence />
           <Column isFlexible>
             <Text variant="heading" numberOfLines={1}>
               {name}
@@ -64,6 +65,7 @@ export function MoreScreen(): ReactNode {
               {workspace?.name}
             </Text>
           </Column>
+          <Slot name="account.status" />
         </Row>
         <DestinationGroup placement="more" />
         <DestinationGroup placement="footer" />

@@ -32,12 +32,13 @@ export function TopBar(): ReactNode {
       </Row>
       <Slot name="topBar.center" />
       <Row isFlexible justify="flex-end">
+        <Slot name="account.status" />
         <Touchable
           aria-label={t('yourAccount')}
           style={styles.account}
           onPress={() => router.navigate('/settings')}
         >
-          <UserAvatar userId={userId} size={32} />
+          <UserAvatar userId={userId} size={32} showPresence />
         </Touchable>
       </Row>
     </Row>

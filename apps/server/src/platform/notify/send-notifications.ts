@@ -2,7 +2,7 @@ import type { Link } from '@atrium/domain/engine/kind';
 import { truncateText } from '@atrium/domain/engine/text';
 import { type Alert, formatTopic } from '@atrium/domain/notifications/alert';
 import { type Recipient, shouldAlert } from '@atrium/domain/notifications/decision';
-import { notificationSettingKind } from '@atrium/domain/notifications/rows';
+import { NOTIFICATIONS, notificationSettingKind } from '@atrium/domain/notifications/rows';
 import { alertSignal } from '@atrium/domain/notifications/signals';
 
 import type { WorkspaceConnection } from '../db/database.ts';
@@ -11,11 +11,13 @@ import type { Platform } from '../platform.ts';
 import { selectDoNotDisturbUserIds } from '../presence/queries.ts';
 import { selectRecordsByField } from '../rows/select.ts';
 import { loadLinkAccess } from './access.ts';
+import { enqueuePushes } from './push-jobs.ts';
+import { markTopicsUnread } from './unread-topics.ts';
 import { selectUserRoutes, type UserRoutes } from './user-routes.ts';
 
-/** At six bytes per code unit, the most that JSON needs, an alert stays within every push service's limit. */
-const MAX_TITLE_LENGTH = 100;
-const MAX_TEXT_LENGTH = 300;
+/** An Expo message holds both twice, at up to six bytes per code unit, and must stay within 4,096 bytes. */
+const MAX_TITLE_LENGTH = 80;
+const MAX_TEXT_LENGTH = 200;
 
 export interface Notification {
   /** The row that a tap opens. Only its current readers are alerted, and its module's toggle applies. */
@@ -85,6 +87,30 @@ async function planDeliveries(
   });
 }
 
+/** Records the alerts that go to a device's tray, and enqueues those that need a push service. */
+async function storeSystemAlerts(
+  { platform, workspaceId }: JobContext,
+  deliveries: readonly Delivery[],
+  now: string,
+): Promise<void> {
+  const unreadTopics = deliveries.flatMap(({ alert, routes }) =>
+    routes
+      .filter((user) => user.pushTargets.length + user.backgroundSocketIds.length > 0)
+      .map(({ userId }) => ({ userId, topic: alert.topic })),
+  );
+  if (unreadTopics.length === 0) return;
+
+  const pushes = deliveries.flatMap(({ alert, routes }) =>
+    routes
+      .flatMap((user) => user.pushTargets)
+      .map((target) => ({ target, content: { type: 'alert' as const, alert } })),
+  );
+  await platform.runTransaction({ workspaceId, module: NOTIFICATIONS }, async (transaction) => {
+    await markTopicsUnread(transaction, unreadTopics, now);
+    enqueuePushes(transaction, pushes);
+  });
+}
+
 /** Alerts those recipients who may read the link and want to be told. The query count does not grow with the batch. */
 export async function sendNotifications(
   { platform, workspaceId }: JobContext,
@@ -97,6 +123,7 @@ export async function sendNotifications(
     planDeliveries(platform, connection, notifications, now),
   );
 
+  await storeSystemAlerts({ platform, workspaceId }, deliveries, now);
   await platform.activity.sendSignals(
     alertSignal,
     deliveries.flatMap(({ alert, routes }) => [

@@ -1,38 +1,68 @@
-import { getOrCreate } from '@atrium/domain/engine/collections';
+import { groupBy, uniq } from 'es-toolkit';
 
 import type { Connection } from '../db/connection.ts';
-import { selectLiveLeases } from '../presence/queries.ts';
+import { selectLiveLeases, type TabLease } from '../presence/queries.ts';
+import { type PushTarget, selectPushTargets } from './push-tokens.ts';
 
-/** How a user's sessions can be reached now. Each session has one route. */
+/** How a user can be reached now. An alert takes one route per session: the first that the session has. */
 export interface UserRoutes {
-  readonly foregroundSocketIds: Set<string>;
-  readonly backgroundSocketIds: Set<string>;
-  readonly shownTopics: string[];
+  readonly userId: string;
+  /** The first route. */
+  readonly foregroundSocketIds: readonly string[];
+  /** The second route. */
+  readonly pushTargets: readonly PushTarget[];
+  /** The third route. */
+  readonly backgroundSocketIds: readonly string[];
+  readonly allSocketIds: readonly string[];
+  readonly shownTopics: readonly string[];
 }
 
-/** Leaves out the users who cannot be reached. */
+function listSocketIds(leases: readonly TabLease[]): string[] {
+  return uniq(leases.map((lease) => lease.socketId));
+}
+
+function excludeSessions<TRoute extends { readonly sessionId: string }>(
+  routes: readonly TRoute[],
+  preferredRoutes: readonly { readonly sessionId: string }[],
+): TRoute[] {
+  return routes.filter((route) => !preferredRoutes.some(({ sessionId }) => sessionId === route.sessionId));
+}
+
+function buildRoutes(
+  userId: string,
+  leases: readonly TabLease[] = [],
+  targets: readonly PushTarget[] = [],
+): UserRoutes {
+  const foregroundLeases = leases.filter((lease) => lease.isForeground);
+  const pushTargets = excludeSessions(targets, foregroundLeases);
+
+  return {
+    userId,
+    foregroundSocketIds: listSocketIds(foregroundLeases),
+    pushTargets,
+    backgroundSocketIds: listSocketIds(excludeSessions(leases, [...foregroundLeases, ...pushTargets])),
+    allSocketIds: listSocketIds(leases),
+    shownTopics: foregroundLeases.flatMap((lease) => lease.shownTopics),
+  };
+}
+
+/** By user id. Leaves out the users who cannot be reached. */
 export async function selectUserRoutes(
   connection: Connection,
   userIds: readonly string[],
   now: string,
 ): Promise<Map<string, UserRoutes>> {
-  const leases = await selectLiveLeases(connection, userIds, now);
-  const routesByUser = new Map<string, UserRoutes>();
-  const getRoutes = (userId: string): UserRoutes =>
-    getOrCreate(routesByUser, userId, () => ({
-      foregroundSocketIds: new Set<string>(),
-      backgroundSocketIds: new Set<string>(),
-      shownTopics: [],
-    }));
+  const [leases, targets] = await Promise.all([
+    selectLiveLeases(connection, userIds, now),
+    selectPushTargets(connection, userIds, now),
+  ]);
+  const leasesByUser = groupBy(leases, (lease) => lease.userId);
+  const targetsByUser = groupBy(targets, (target) => target.userId);
 
-  const routedSessionIds = new Set<string>();
-  for (const { userId, sessionId, socketId, shownTopics } of leases.filter((lease) => lease.isForeground)) {
-    getRoutes(userId).foregroundSocketIds.add(socketId);
-    getRoutes(userId).shownTopics.push(...shownTopics);
-    routedSessionIds.add(sessionId);
-  }
-  for (const { userId, sessionId, socketId } of leases) {
-    if (!routedSessionIds.has(sessionId)) getRoutes(userId).backgroundSocketIds.add(socketId);
-  }
-  return routesByUser;
+  return new Map(
+    uniq([...leases, ...targets].map(({ userId }) => userId)).map((userId) => [
+      userId,
+      buildRoutes(userId, leasesByUser[userId], targetsByUser[userId]),
+    ]),
+  );
 }

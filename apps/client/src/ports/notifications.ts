@@ -1,0 +1,23 @@
+import type { Alert } from '@atrium/domain/notifications/alert';
+import type { PushConfiguration, PushToken } from '@atrium/domain/notifications/push';
+
+/** Browsers support notifications only on HTTPS origins and on localhost. */
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
+
+/** The notifications that the system shows outside the app, and the count on the app's icon. */
+export interface Notifications {
+  /** Browsers show their prompt only in response to a click. */
+  readonly requiresGesture: boolean;
+  /** Absent in browsers, whose settings a page cannot open. */
+  readonly openSystemSettings?: () => Promise<void>;
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** Resolves to `undefined` if this device cannot use any of the configured services. */
+  getPushToken(configuration: PushConfiguration): Promise<PushToken | undefined>;
+  /** Stops pushes on the device's side, for a sign-out that has not reached the server. */
+  deletePushToken(): Promise<void>;
+  showAlert(alert: Alert): Promise<void>;
+  dismissAlerts(shouldDismiss: (topic: string) => boolean, badgeCount: number): Promise<void>;
+  /** Also reports the tap that launched the app. */
+  onAlertOpened(handleAlert: (alert: Alert) => void): () => void;
+}
