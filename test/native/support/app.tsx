@@ -18,7 +18,7 @@ let services;
 
 export async function quitApp() {
   cleanup();
-  await services.sessions.store.getState().client?.close('keep');
+  await services?.sessions.store.getState().client?.close('keep');
 }
 
 beforeEach(() => {
