@@ -2,7 +2,7 @@ import { createConversation } from '@atrium/domain/chat/conversation-commands';
 import { sendMessage } from '@atrium/domain/chat/message-commands';
 import { messageKind } from '@atrium/domain/chat/rows';
 import { createId } from '@atrium/domain/engine/ids';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createWorkspace, findInList, pressControl, signIn, typeText } from './support/app.tsx';
 
@@ -34,4 +34,28 @@ test('an incoming message shows in the conversation list', async () => {
   await jonas.api.sendCommand(sendMessage, { id: createId(), conversationId, body: 'Are you there?' });
 
   expect(await findInList(() => screen.getByText('Are you there?'))).toBeOnTheScreen();
+});
+
+test('a long press leads to a reply in a thread', async () => {
+  const { maya, jonas } = await createWorkspace();
+  const [conversationId, parentId] = [createId(), createId()];
+  await jonas.api.sendCommand(createConversation, {
+    id: conversationId,
+    type: 'group',
+    memberIds: [maya.id],
+  });
+  await jonas.api.sendCommand(sendMessage, { id: parentId, conversationId, body: 'When do we start?' });
+  await signIn(maya);
+  await pressControl(/When do we start/, 'link');
+
+  fireEvent(await findInList(() => screen.getByText('When do we start?')), 'longPress');
+  await pressControl('Reply in thread', 'menuitem');
+  await typeText('Reply', 'Monday, @jo');
+  await pressControl(/Jonas Lind/, 'menuitem');
+  await pressControl('Send');
+
+  expect(await findInList(() => screen.getByText('Sent'))).toBeOnTheScreen();
+  expect(await jonas.api.fetchAllRows(messageKind, { parentId })).toMatchObject([
+    { body: 'Monday, @Jonas', mentions: [jonas.id] },
+  ]);
 });

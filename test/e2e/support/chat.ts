@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getButton, getField } from './actions.ts';
+import { getButton, getField, isPhone } from './actions.ts';
 
 export const getMessages = (page) => page.getByRole('log').getByRole('article');
 export const getMessage = (page, text) => getMessages(page).filter({ hasText: text });
@@ -23,4 +23,23 @@ export async function sendFromComposer(page, text) {
 export async function pickPeople(page, names) {
   await getButton(page, 'New').click();
   for (const name of names) await page.getByRole('checkbox', { name }).click();
+}
+
+/** By long press on phones, and from the hover toolbar elsewhere. */
+export async function selectMessageAction(page, text, action) {
+  const message = getMessage(page, text);
+  await message.hover();
+  if (isPhone(page)) {
+    await page.mouse.down();
+    await expect(page.getByRole('menu')).toBeVisible();
+    await page.mouse.up();
+  } else {
+    await getButton(message, 'Message options').click();
+  }
+  await page.getByRole('menuitem', { name: action, exact: true }).click();
+}
+
+export async function selectMenuItem(page, menuName, name) {
+  await getButton(page, menuName).click();
+  await page.getByRole('menuitem', { name, exact: true }).click();
 }

@@ -13,7 +13,10 @@ export const FONT_FILES = {
   Inter700: Inter_700Bold,
 };
 
+/** Not `system-ui`, which on Linux can be a font with black-and-white emoji. */
+const WEB_FALLBACKS = '-apple-system, "Segoe UI", Roboto, Arial, "Noto Color Emoji", sans-serif';
+
 /** Android selects a weight only by family name. Browsers show the fallback until the file arrives. */
 export function getFontFamily(weight: FontWeight): string {
-  return Platform.OS === 'web' ? `Inter${weight}, system-ui, sans-serif` : `Inter${weight}`;
+  return Platform.OS === 'web' ? `Inter${weight}, ${WEB_FALLBACKS}` : `Inter${weight}`;
 }

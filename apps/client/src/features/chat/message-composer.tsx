@@ -5,6 +5,10 @@ import Smile from 'lucide-react-native/icons/smile';
 import { type ReactNode, useEffect, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
+import { AttachButtons } from '#platform/attachments/attach-buttons.tsx';
+import { AttachmentTray } from '#platform/attachments/attachment-tray.tsx';
+import type { AttachmentDraft } from '#platform/attachments/use-attachment-draft.ts';
+import { VoiceRecordButton } from '#platform/attachments/voice-record-button.tsx';
 import { Banner } from '#ui/banner.tsx';
 import { Button, IconButton } from '#ui/button.tsx';
 import { Composer } from '#ui/composer/composer.tsx';
@@ -20,6 +24,7 @@ import { useEditDraft, useMessageDraft } from './use-message-draft.ts';
 
 interface MessageComposerProps {
   scope: TimelineScope;
+  attachmentDraft: AttachmentDraft;
   placeholder: string;
   findLastOwnMessage: () => Message | undefined;
   onSent: () => void;
@@ -27,6 +32,7 @@ interface MessageComposerProps {
 
 export function MessageComposer({
   scope,
+  attachmentDraft,
   placeholder,
   findLastOwnMessage,
   onSent,
@@ -35,7 +41,11 @@ export function MessageComposer({
   const [input, setInput] = useState<TextInput | null>(null);
   const [isPickingEmoji, setIsPickingEmoji] = useState(false);
   const [editDraft, setEditDraft] = useEditDraft(scope);
-  const { text, setText, submitDraft } = useMessageDraft(scope, onSent);
+  const { text, setText, canSubmit, submitDraft, sendVoiceClip } = useMessageDraft(
+    scope,
+    attachmentDraft,
+    onSent,
+  );
   const caret = useCaret(text, setText, () => input?.focus());
   const { handleKey, resolveMentions, ...completion } = useMentions(scope.conversationId, text, caret);
 
@@ -65,15 +75,20 @@ export function MessageComposer({
         placeholder={placeholder}
         value={text}
         header={
-          editDraft && (
+          editDraft ? (
             <Banner
               tone="accent"
               icon={Pencil}
               title={t('editing')}
               action={<Button variant="link" label={t('cancel')} onPress={() => setEditDraft(null)} />}
             />
+          ) : (
+            <AttachmentTray draft={attachmentDraft} />
           )
         }
+        canSend={canSubmit}
+        tools={!editDraft && <AttachButtons draft={attachmentDraft} />}
+        recorder={sendVoiceClip && <VoiceRecordButton onRecorded={sendVoiceClip} />}
         textTools={
           <>
             <IconButton icon={Smile} label={t('emoji')} onPress={() => setIsPickingEmoji(true)} />

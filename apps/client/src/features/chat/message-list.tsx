@@ -40,10 +40,6 @@ interface MessageListProps {
   onMoveToEnd: () => void;
 }
 
-function isScreenAwayFromEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
-  return contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
-}
-
 export function MessageList({
   ref,
   scope,
@@ -73,6 +69,23 @@ export function MessageList({
   function showLatest(): void {
     if (hasNewer) onMoveToEnd();
     else void listRef.current?.scrollToEnd({ animated: false });
+  }
+
+  function handleEndReached(): void {
+    if (hasNewer) loadNewer();
+    else setHasReachedEnd(true);
+  }
+
+  // LegendList reports one edge per gesture, so it misses the start after a fling from the end.
+  function handleScroll({
+    contentOffset,
+    contentSize,
+    layoutMeasurement: { height },
+  }: NativeScrollEvent): void {
+    const distanceFromEnd = contentSize.height - contentOffset.y - height;
+    setIsFarFromEnd(distanceFromEnd > height);
+    if (contentOffset.y < height) loadOlder();
+    if (distanceFromEnd < height) handleEndReached();
   }
 
   useImperativeHandle(ref, () => ({
@@ -115,9 +128,9 @@ export function MessageList({
                 isLinked={anchor.isLinked && item.message.sequence === anchor.sequence}
               />
             )}
-            onScroll={(event) => setIsFarFromEnd(isScreenAwayFromEnd(event.nativeEvent))}
+            onScroll={(event) => handleScroll(event.nativeEvent)}
             onStartReached={loadOlder}
-            onEndReached={() => (hasNewer ? loadNewer() : setHasReachedEnd(true))}
+            onEndReached={handleEndReached}
           />
         ) : (
           <ScrollView contentContainerStyle={[styles.content, styles.grown]}>

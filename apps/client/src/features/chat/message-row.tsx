@@ -4,6 +4,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import { memo, type ReactNode } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 
+import { AttachmentList } from '#platform/attachments/attachment-list.tsx';
 import { useUserId } from '#platform/data/viewer.ts';
 import { useUserName } from '#platform/people/directory.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
@@ -61,6 +62,8 @@ export const MessageRow = memo(function MessageRow({
   const usesLongPress = useTheme().isPhone || Platform.OS !== 'web';
   const hasActions = status !== 'failed';
   const hasHeading = startsRun || isFirstUnread || message.isPinned;
+  const handleLongPress =
+    usesLongPress && hasActions ? (): void => showOverlay({ type: 'menu', item }) : undefined;
 
   return (
     <View>
@@ -76,7 +79,7 @@ export const MessageRow = memo(function MessageRow({
             isTinted && styles.mentioned,
             isLinked && styles.linked,
           ]}
-          onLongPress={usesLongPress && hasActions ? () => showOverlay({ type: 'menu', item }) : undefined}
+          onLongPress={handleLongPress}
         >
           <View style={styles.gutter}>
             {hasHeading && <UserAvatar userId={message.authorId} size={AVATAR_SIZE} />}
@@ -84,6 +87,7 @@ export const MessageRow = memo(function MessageRow({
           <Column isFlexible gap={2}>
             {hasHeading && <MessageHeading message={message} />}
             <MessageBody message={message} isUnsent={entryId !== undefined} isSelectable={!usesLongPress} />
+            <AttachmentList attachments={message.attachments} onLongPress={handleLongPress} />
             {reactions && <ReactionBar item={item} />}
             {message.replyCount > 0 && !isInThread && <ThreadSummary message={message} />}
             <MessageStatus status={status} entryId={entryId} />

@@ -5,6 +5,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FileDropZone } from '#platform/attachments/file-drop-zone.ts';
+import { useAttachmentDraft } from '#platform/attachments/use-attachment-draft.ts';
 import { useDispatch } from '#platform/data/client.ts';
 import { useCanEdit } from '#platform/data/viewer.ts';
 import { Banner } from '#ui/banner.tsx';
@@ -13,6 +15,7 @@ import { KeyboardAvoidingArea } from '#ui/keyboard.ts';
 
 import { MessageComposer } from './message-composer.tsx';
 import { MessageList, type MessageListHandle } from './message-list.tsx';
+import { getScopeKey } from './timeline.ts';
 import { t } from './translations.ts';
 import { TypingIndicator } from './typing.tsx';
 import { useAnchor } from './use-anchor.ts';
@@ -64,32 +67,36 @@ export function TimelineView({
   const scope = useMemo(() => ({ conversationId: conversation.id, parentId }), [conversation.id, parentId]);
   const canEdit = useCanEdit(conversationKind, conversation.id);
   const canWrite = canEdit && !conversation.isArchived;
+  const attachmentDraft = useAttachmentDraft(getScopeKey(scope));
   const listRef = useRef<MessageListHandle>(null);
   const [anchor, moveToEnd] = useAnchor(parentId ? 'reply' : 'message', getFirstUnreadSequence(position));
 
   return (
     <KeyboardAvoidingArea style={styles.fill}>
-      <MessageList
-        key={anchor.key}
-        ref={listRef}
-        scope={scope}
-        position={position}
-        anchor={anchor}
-        canWrite={canWrite}
-        header={header}
-        onMoveToEnd={moveToEnd}
-      />
-      <TypingIndicator scope={scope} />
-      {canWrite ? (
-        <MessageComposer
+      <FileDropZone style={styles.fill} onFiles={canWrite ? attachmentDraft.addFiles : undefined}>
+        <MessageList
+          key={anchor.key}
+          ref={listRef}
           scope={scope}
-          placeholder={placeholder}
-          findLastOwnMessage={() => listRef.current?.findLastOwnMessage()}
-          onSent={() => listRef.current?.showLatest()}
+          position={position}
+          anchor={anchor}
+          canWrite={canWrite}
+          header={header}
+          onMoveToEnd={moveToEnd}
         />
-      ) : (
-        <ReadOnlyBanner conversation={conversation} canRestore={canEdit} />
-      )}
+        <TypingIndicator scope={scope} />
+        {canWrite ? (
+          <MessageComposer
+            scope={scope}
+            attachmentDraft={attachmentDraft}
+            placeholder={placeholder}
+            findLastOwnMessage={() => listRef.current?.findLastOwnMessage()}
+            onSent={() => listRef.current?.showLatest()}
+          />
+        ) : (
+          <ReadOnlyBanner conversation={conversation} canRestore={canEdit} />
+        )}
+      </FileDropZone>
     </KeyboardAvoidingArea>
   );
 }

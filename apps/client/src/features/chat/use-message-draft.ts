@@ -1,7 +1,9 @@
+import type { Attachment } from '@atrium/domain/attachments/attachment';
 import { editMessage, sendMessage } from '@atrium/domain/chat/message-commands';
 import type { Message } from '@atrium/domain/chat/rows';
 import { createId } from '@atrium/domain/engine/ids';
 
+import type { AttachmentDraft } from '#platform/attachments/use-attachment-draft.ts';
 import { DRAFT_PREFIX, useDispatch, useDraftText, useLocalValue } from '#platform/data/client.ts';
 
 import { getScopeKey, type TimelineScope } from './timeline.ts';
@@ -11,8 +13,11 @@ type EditDraft = Pick<Message, 'id' | 'body'>;
 
 interface MessageDraft {
   readonly text: string;
+  readonly canSubmit: boolean;
   readonly setText: (text: string) => void;
   readonly submitDraft: (mentions: string[] | undefined) => Promise<void>;
+  /** Sends the clip by itself, and leaves the draft as it is. Absent during an edit. */
+  readonly sendVoiceClip?: (clip: Attachment) => Promise<boolean>;
 }
 
 /** The message that is being edited. It is kept apart from the draft of the next message. */
@@ -23,7 +28,11 @@ export function useEditDraft(
 }
 
 /** Submitting clears the draft at once, so that a second Enter cannot repeat it, and restores it on a refusal. */
-export function useMessageDraft(scope: TimelineScope, onSent: () => void): MessageDraft {
+export function useMessageDraft(
+  scope: TimelineScope,
+  attachmentDraft: AttachmentDraft,
+  onSent: () => void,
+): MessageDraft {
   const dispatch = useDispatch();
   const reportTyping = useReportTyping(scope);
   const [body, setBody] = useDraftText(getScopeKey(scope));
@@ -32,6 +41,8 @@ export function useMessageDraft(scope: TimelineScope, onSent: () => void): Messa
   if (editDraft) {
     return {
       text: editDraft.body,
+      // The text of a message with attachments may be removed, and the command refuses it for others.
+      canSubmit: true,
       setText: (text) => setEditDraft({ ...editDraft, body: text }),
       async submitDraft(mentions) {
         setEditDraft(null);
@@ -45,13 +56,25 @@ export function useMessageDraft(scope: TimelineScope, onSent: () => void): Messa
     reportTyping(text !== '');
   }
 
+  async function dispatchMessage(
+    content: Partial<Pick<Message, 'body' | 'mentions' | 'attachments'>>,
+  ): Promise<boolean> {
+    const isQueued = await dispatch(sendMessage, { id: createId(), ...scope, ...content });
+    if (isQueued) onSent();
+    return isQueued;
+  }
+
   return {
     text: body,
+    canSubmit: !attachmentDraft.isAdding && (body.trim() !== '' || attachmentDraft.attachments.length > 0),
+    sendVoiceClip: (clip) => dispatchMessage({ attachments: [clip] }),
     setText,
     async submitDraft(mentions) {
       setText('');
-      if (await dispatch(sendMessage, { id: createId(), ...scope, body, mentions })) onSent();
-      else setBody(body);
+      const isQueued = await attachmentDraft.submitAttachments((attachments) =>
+        dispatchMessage({ body, mentions, attachments }),
+      );
+      if (!isQueued) setBody(body);
     },
   };
 }

@@ -77,11 +77,10 @@ export function Composer({
       {header}
       {input}
       <Row padding={6}>
-        <Row isFlexible>
-          {tools}
-          {textTools}
-          {recorder}
-        </Row>
+        {tools}
+        {textTools}
+        {recorder}
+        <Column isFlexible />
         {sendButton}
       </Row>
     </Column>

@@ -1,10 +1,16 @@
 import { removeMember } from '@atrium/domain/chat/conversation-commands';
-import { sendMessage } from '@atrium/domain/chat/message-commands';
-import { markRead } from '@atrium/domain/chat/read-commands';
+import { deleteMessage, editMessage, sendMessage, setPinned } from '@atrium/domain/chat/message-commands';
+import { markRead, markUnread } from '@atrium/domain/chat/read-commands';
 import { conversationKind, messageKind, readMarkerKind } from '@atrium/domain/chat/rows';
-import { countUnreadMessages } from '@atrium/domain/chat/unread';
 import { createId } from '@atrium/domain/engine/ids';
-import { createGroup, dispatchMessage, fetchMessageBodies, postMessage } from '@atrium/test/chat';
+import { uploadAttachment } from '@atrium/test/attachments';
+import {
+  createGroup,
+  dispatchMessage,
+  fetchMessageBodies,
+  fetchUnreadState,
+  postMessage,
+} from '@atrium/test/chat';
 import { startTestServer } from '@atrium/test/server';
 import { expectRefusal, verifyCommand } from '@atrium/test/verify-command';
 import { beforeEach, expect, test } from 'vitest';
@@ -13,8 +19,7 @@ const server = await startTestServer();
 let maya, jonas, priya, people, conversationId;
 
 async function fetchUnreadCount(person) {
-  const [marker] = await person.listRows(readMarkerKind);
-  return countUnreadMessages(await person.getRow(conversationKind, conversationId), marker);
+  return (await fetchUnreadState(person, conversationId)).unreadCount;
 }
 
 beforeEach(async () => {
@@ -102,4 +107,78 @@ test("reusing the id of someone else's message changes nothing", async () => {
   );
 
   expect(await fetchMessageBodies(maya, conversationId)).toEqual(['Original']);
+});
+
+test('conversation.markUnread makes a message and those after it unread', async () => {
+  for (const body of ['First', 'Second', 'Third']) await postMessage(maya, conversationId, body);
+
+  await verifyCommand(server, people, markUnread, { id: conversationId, sequence: 2 });
+
+  expect(await fetchUnreadCount(maya)).toBe(2);
+});
+
+test('a message without text or attachments is refused', async () => {
+  await expectRefusal(postMessage(maya, conversationId, ' \n'), 'invalid_input');
+});
+
+test('a message with only an attachment is previewed by its file name', async () => {
+  const attachments = [await uploadAttachment(maya, { name: 'layout.txt' })];
+
+  await maya.createRow(sendMessage, { conversationId, attachments });
+
+  expect(await jonas.getRow(conversationKind, conversationId)).toMatchObject({
+    lastMessagePreview: 'layout.txt',
+  });
+});
+
+test('message.edit replaces the text, the mentions and the preview', async () => {
+  const id = await postMessage(maya, conversationId, '@all Monday');
+
+  const rows = await verifyCommand(server, people, editMessage, { id, body: '@Jonas **Tuesday**' });
+
+  expect(rows.message).toMatchObject([
+    { mentions: [jonas.id], mentionsAll: false, editedAt: expect.any(String) },
+  ]);
+  expect(rows.conversation).toMatchObject([{ lastMessagePreview: '@Jonas Tuesday' }]);
+});
+
+test('editing an earlier message keeps the preview of the newest', async () => {
+  const id = await postMessage(maya, conversationId, 'First');
+  await postMessage(maya, conversationId, 'Second');
+
+  await maya.sendCommand(editMessage, { id, body: 'Changed' });
+
+  expect(await maya.getRow(conversationKind, conversationId)).toMatchObject({ lastMessagePreview: 'Second' });
+});
+
+test('message.delete erases the content and keeps the row', async () => {
+  const id = await postMessage(maya, conversationId, '@Jonas oops', {
+    attachments: [await uploadAttachment(maya)],
+  });
+
+  const { message } = await verifyCommand(server, people, deleteMessage, { id });
+
+  expect(message).toMatchObject([{ body: '', mentions: [], attachments: [], deletedAt: expect.any(String) }]);
+});
+
+test('a deleted message cannot be edited back', async () => {
+  const id = await postMessage(maya, conversationId, 'Oops');
+  await maya.sendCommand(deleteMessage, { id });
+
+  await expectRefusal(maya.sendCommand(editMessage, { id, body: 'Back' }), 'conflict');
+});
+
+test("a member cannot edit or delete another's message", async () => {
+  const id = await postMessage(maya, conversationId, 'Mine');
+
+  await expectRefusal(jonas.sendCommand(editMessage, { id, body: 'Forged' }), 'no_access');
+  await expectRefusal(jonas.sendCommand(deleteMessage, { id }), 'no_access');
+});
+
+test("message.setPinned pins anyone's message for every member", async () => {
+  const id = await postMessage(jonas, conversationId, 'Door code');
+
+  await verifyCommand(server, people, setPinned, { id, isPinned: true });
+
+  expect(await jonas.listRows(messageKind, { conversationId, isPinned: 'true' })).toMatchObject([{ id }]);
 });
