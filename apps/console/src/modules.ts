@@ -2,6 +2,7 @@ import type { ConsoleModule } from '#platform/module.ts';
 
 import { auditModule } from './modules/audit/manifest.ts';
 import { connectionsModule } from './modules/connections/manifest.ts';
+import { crmModule } from './modules/crm/manifest.ts';
 import { customFieldsModule } from './modules/custom-fields/manifest.ts';
 import { organisationModule } from './modules/organisation/manifest.ts';
 import { signInModule } from './modules/sign-in/manifest.ts';
@@ -11,6 +12,7 @@ export const consoleModules: readonly ConsoleModule[] = [
   organisationModule,
   signInModule,
   customFieldsModule,
+  crmModule,
   connectionsModule,
   auditModule,
 ];

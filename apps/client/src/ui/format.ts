@@ -32,13 +32,18 @@ function getYearOption(timestamp: string): 'numeric' | undefined {
   return new Date(timestamp).getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
 }
 
+/** The day and month, with the year unless it is the current one. */
+export function formatShortDate(timestamp: string): string {
+  return formatDate(timestamp, { day: 'numeric', month: 'short', year: getYearOption(timestamp) });
+}
+
 /** For list rows: the time today, the weekday within a week, and the date after that. */
 export function formatRecentTime(timestamp: string): string {
   const ageInDays = countDaysBetween(timestamp);
   if (ageInDays === 0) return formatTime(timestamp);
   if (ageInDays > 0 && ageInDays < DAYS_PER_WEEK) return formatDate(timestamp, { weekday: 'short' });
 
-  return formatDate(timestamp, { day: 'numeric', month: 'short', year: getYearOption(timestamp) });
+  return formatShortDate(timestamp);
 }
 
 export function formatDay(timestamp: string): string {

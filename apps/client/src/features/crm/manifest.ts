@@ -1,5 +1,45 @@
 import { crmDomain } from '@atrium/domain/crm/module';
+import { opportunityKind } from '@atrium/domain/crm/rows';
+import { ticketCommentKind, ticketKind } from '@atrium/domain/crm/ticket-rows';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { lazy } from 'react';
 
-import type { Feature } from '#platform/feature.ts';
+import { defineLink, type Feature } from '#platform/feature.ts';
 
-export const crmFeature: Feature = { module: crmDomain.name, domain: crmDomain };
+import { OpenCount } from './open-count.tsx';
+import { t } from './translations.ts';
+
+export const crmFeature: Feature = {
+  module: crmDomain.name,
+  domain: crmDomain,
+  destination: {
+    label: t('crm'),
+    icon: Handshake,
+    href: '/crm',
+    placement: 'more',
+    Summary: OpenCount,
+    isFullScreen: (pathname) => pathname !== '/crm' && pathname !== '/crm/tickets',
+  },
+  links: [
+    defineLink({
+      kind: opportunityKind,
+      label: t('opportunities'),
+      icon: Handshake,
+      getHref: ({ id }) => `/crm/${id}`,
+    }),
+    defineLink({
+      kind: ticketKind,
+      label: t('tickets'),
+      icon: Ticket,
+      getHref: ({ id }) => `/crm/tickets/${id}`,
+    }),
+    defineLink({
+      kind: ticketCommentKind,
+      label: t('ticketComments'),
+      icon: Ticket,
+      getHref: ({ ticketId }) => `/crm/tickets/${ticketId}`,
+    }),
+  ],
+  slots: { 'contact.summary': lazy(() => import('./contact-summary.tsx')) },
+};

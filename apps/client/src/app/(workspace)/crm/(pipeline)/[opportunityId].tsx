@@ -1,0 +1,1 @@
+export { OpportunityScreen as default } from '#features/crm/opportunity/opportunity-screen.tsx';

@@ -1,0 +1,25 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+
+import { IconButton } from '#ui/button.tsx';
+import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
+
+interface DeleteButtonProps {
+  label: string;
+  title: string;
+  message: string;
+  onConfirm: () => void;
+}
+
+export function DeleteButton({ label, ...dialogProps }: DeleteButtonProps): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <IconButton icon={Trash} label={label} onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmDialog {...dialogProps} confirmLabel={label} onClose={() => setIsConfirming(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { channelField } from '@atrium/domain/contacts/events';
+import { contactLogCommands } from '@atrium/domain/crm/last-contact';
+import { contactLogFields } from '@atrium/domain/crm/rows';
+import { createId } from '@atrium/domain/engine/ids';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useDispatch } from '#platform/data/client.ts';
+import { useDraftForm } from '#platform/data/draft-form.ts';
+import { Button } from '#ui/button.tsx';
+import { DateTimeField } from '#ui/date-time-field.ts';
+import { Dialog } from '#ui/dialog.tsx';
+import { FormTextField } from '#ui/form-text-field.tsx';
+import { SegmentedControl } from '#ui/segmented-control.tsx';
+
+import { t } from './translations.ts';
+
+const MS_PER_MINUTE = 60_000;
+
+/** `YYYY-MM-DD` in the device's time zone. */
+function getToday(): string {
+  const now = new Date();
+  return new Date(now.getTime() - now.getTimezoneOffset() * MS_PER_MINUTE).toISOString().slice(0, 10);
+}
+
+/** The current time for today, and noon for an earlier date. */
+function toContactTime(date: string): string {
+  return (date === getToday() ? new Date() : new Date(`${date}T12:00`)).toISOString();
+}
+
+const formSchema = z.object({
+  ...contactLogFields,
+  date: z.iso.date(t('futureDate')).refine((date) => date <= getToday(), t('futureDate')),
+});
+
+export function LogContactDialog({
+  opportunityId,
+  onClose,
+}: {
+  opportunityId: string;
+  onClose: () => void;
+}): ReactNode {
+  const dispatch = useDispatch();
+  const { control, saveForm } = useDraftForm({
+    draftKey: `contactLog/${opportunityId}`,
+    schema: formSchema,
+    values: { channel: 'call', note: '', date: getToday() },
+    onSave: ({ date, ...values }) =>
+      dispatch(contactLogCommands.create, {
+        ...values,
+        id: createId(),
+        opportunityId,
+        at: toContactTime(date),
+      }),
+    onSaved: onClose,
+  });
+  const channel = useController({ control, name: 'channel' }).field;
+  const { field: dateField, fieldState: dateState } = useController({ control, name: 'date' });
+
+  return (
+    <Dialog
+      title={t('logContact')}
+      footer={<Button variant="primary" label={t('logContact')} onPress={saveForm} />}
+      onClose={onClose}
+    >
+      <SegmentedControl
+        label={t('channel')}
+        options={channelField.options.map((value) => ({ value, label: t(value) }))}
+        value={channel.value}
+        onChange={channel.onChange}
+      />
+      <DateTimeField
+        label={t('date')}
+        mode="date"
+        value={dateField.value}
+        error={dateState.error?.message}
+        onChange={dateField.onChange}
+      />
+      <FormTextField control={control} name="note" label={t('note')} multiline />
+    </Dialog>
+  );
+}

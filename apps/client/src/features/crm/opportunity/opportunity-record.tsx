@@ -1,0 +1,138 @@
+import { companyKind } from '@atrium/domain/contacts/rows';
+import type { Opportunity } from '@atrium/domain/crm/rows';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useRow } from '#platform/data/rows.ts';
+import { useUserName } from '#platform/people/directory.ts';
+import { UserAvatar } from '#platform/people/user-avatar.tsx';
+import { Badge } from '#ui/badge.tsx';
+import { formatTime } from '#ui/format.ts';
+import { PropertyRow, Section } from '#ui/section.tsx';
+import { Column, Row } from '#ui/stack.tsx';
+import { Text } from '#ui/text.tsx';
+import { createStyleHook, useTheme } from '#ui/theme.tsx';
+import { GUTTER } from '#ui/tokens.ts';
+
+import { useFormatAmount } from '../amounts.ts';
+import { ContactActions } from '../contact-actions.tsx';
+import { CustomFieldSection } from '../custom-field-section.tsx';
+import { RecordLink } from '../record-link.tsx';
+import { ChangeStageButton } from './change-stage-button.tsx';
+import { ContactLogSection } from './contact-log-section.tsx';
+import { ContactsSection } from './contacts-section.tsx';
+import { formatFullDate, formatPastDate } from './dates.ts';
+import { StageHistory } from './stage-history.tsx';
+import { StageProgress } from './stage-progress.tsx';
+import { t } from './translations.ts';
+
+/** Phones show the amount and the close date here, and larger screens among the properties. */
+function Heading({ opportunity }: { opportunity: Opportunity }): ReactNode {
+  const { isPhone } = useTheme();
+  const formatAmount = useFormatAmount();
+  const { row: company } = useRow(companyKind, opportunity.companyId);
+
+  return (
+    <Row gap={12} align="flex-start">
+      <Column isFlexible gap={2}>
+        <Text variant={isPhone ? 'title' : 'display'} role="heading" aria-level={2} selectable>
+          {opportunity.title}
+        </Text>
+        <Row gap={8}>
+          {company && <RecordLink href={`/link/${companyKind.name}/${company.id}`} title={company.name} />}
+          {opportunity.isPrivate && <Badge icon={Lock} label={t('private')} />}
+        </Row>
+      </Column>
+      {isPhone && (
+        <Column gap={3} align="flex-end">
+          <Text variant="title">{formatAmount(opportunity.amount)}</Text>
+          {opportunity.closeDate && (
+            <Text variant="label" color="text3">
+              {t('closesOn', { date: formatFullDate(`${opportunity.closeDate}T12:00`) })}
+            </Text>
+          )}
+        </Column>
+      )}
+    </Row>
+  );
+}
+
+function Properties({ opportunity }: { opportunity: Opportunity }): ReactNode {
+  const { amount, closeDate, lastContactAt, lastContactChannel, ownerId, isPrivate } = opportunity;
+  const { isPhone } = useTheme();
+  const formatAmount = useFormatAmount();
+  const ownerName = useUserName(ownerId);
+
+  return (
+    <Section>
+      {!isPhone && (
+        <>
+          <PropertyRow label={t('amount')}>{formatAmount(amount)}</PropertyRow>
+          <PropertyRow label={t('closeDate')}>
+            {closeDate ? formatFullDate(`${closeDate}T12:00`) : t('notSet')}
+          </PropertyRow>
+        </>
+      )}
+      <PropertyRow label={t('lastContact')}>
+        {lastContactAt && lastContactChannel
+          ? `${formatPastDate(lastContactAt, formatTime)} · ${t(lastContactChannel)}`
+          : t('noContactYet')}
+      </PropertyRow>
+      <PropertyRow label={t('owner')}>
+        <Row gap={6}>
+          <UserAvatar userId={ownerId} size={20} />
+          <Text variant="label" weight={500} style={{ flexShrink: 1 }}>
+            {ownerName}
+          </Text>
+        </Row>
+      </PropertyRow>
+      <PropertyRow label={t('visibleTo')}>{t(isPrivate ? 'ownerAndAdmins' : 'everyone')}</PropertyRow>
+    </Section>
+  );
+}
+
+export function OpportunityRecord({
+  opportunity,
+  canEdit,
+}: {
+  opportunity: Opportunity;
+  canEdit: boolean;
+}): ReactNode {
+  const { isPhone } = useTheme();
+  const styles = useStyles();
+
+  return (
+    <>
+      <ScrollView role="region" aria-label={t('opportunity')} tabIndex={0}>
+        <Section>
+          <Heading opportunity={opportunity} />
+          <StageProgress opportunity={opportunity} />
+          {canEdit && !isPhone && <ChangeStageButton opportunity={opportunity} />}
+          <ContactActions contactId={opportunity.contactIds[0]} companyId={opportunity.companyId} />
+        </Section>
+        <Properties opportunity={opportunity} />
+        <StageHistory entries={opportunity.stageHistory} />
+        <CustomFieldSection entity="opportunity" values={opportunity.custom} />
+        {opportunity.description !== '' && (
+          <Section title={t('description')}>
+            <Text variant="label" selectable>
+              {opportunity.description}
+            </Text>
+          </Section>
+        )}
+        <ContactsSection opportunity={opportunity} canEdit={canEdit} />
+        <ContactLogSection opportunityId={opportunity.id} canEdit={canEdit} />
+      </ScrollView>
+      {canEdit && isPhone && (
+        <View style={styles.footer}>
+          <ChangeStageButton opportunity={opportunity} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  footer: { paddingHorizontal: GUTTER, paddingVertical: 8, borderTopWidth: 1, borderColor: colors.line },
+}));

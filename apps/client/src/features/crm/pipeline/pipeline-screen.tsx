@@ -1,0 +1,88 @@
+import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
+import type { PipelineView } from '@atrium/domain/crm/pipeline-view';
+import { CRM, opportunityKind } from '@atrium/domain/crm/rows';
+import { router, useGlobalSearchParams } from 'expo-router';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import { useDispatch, useLocalValue } from '#platform/data/client.ts';
+import { useRows } from '#platform/data/rows.ts';
+import { useHasLevel } from '#platform/data/viewer.ts';
+import { Screen } from '#platform/shell/screen.tsx';
+import { EmptyResult } from '#platform/shell/unavailable.tsx';
+import { Board } from '#ui/board/board.tsx';
+import type { CardMove } from '#ui/board/types.ts';
+import { Button, HeaderButton } from '#ui/button.tsx';
+import { EmptyState } from '#ui/empty-state.tsx';
+import { useTheme } from '#ui/theme.tsx';
+
+import { Toolbar } from '../toolbar.tsx';
+import { OpportunityCard } from './opportunity-card.tsx';
+import { t } from './translations.ts';
+import { usePipeline } from './use-pipeline.ts';
+import { ViewChips } from './view-chips.tsx';
+
+const DEFAULT_VIEW: PipelineView = {};
+
+const NEW_OPPORTUNITY_BUTTON = {
+  variant: 'primary',
+  icon: Plus,
+  label: t('newOpportunity'),
+  onPress: (): void => router.navigate('/crm/new'),
+} as const;
+
+export function PipelineScreen(): ReactNode {
+  const { opportunityId } = useGlobalSearchParams<{ opportunityId?: string }>();
+  const { isPhone } = useTheme();
+  const dispatch = useDispatch();
+  const canWrite = useHasLevel(CRM, 'write');
+  const [view = DEFAULT_VIEW, setView] = useLocalValue<PipelineView>('crm/pipelineView');
+  const result = useRows(opportunityKind);
+  const { columns, openSummary } = usePipeline(result.rows, view);
+  const hasOpportunities = result.rows.length > 0;
+
+  function moveCard({ columnId, ...placement }: CardMove): void {
+    void dispatch(opportunityCommands.move, { ...placement, stage: columnId });
+  }
+
+  function addCard(stage: string): void {
+    router.navigate({ pathname: '/crm/new', params: { stage } });
+  }
+
+  return (
+    <Screen
+      title={t('pipeline')}
+      subtitle={hasOpportunities ? openSummary : undefined}
+      isLarge
+      parentHref="/more"
+      actions={canWrite && <HeaderButton {...NEW_OPPORTUNITY_BUTTON} />}
+    >
+      <Toolbar currentHref="/crm" isInline={!isPhone}>
+        {hasOpportunities && (
+          <ViewChips view={view} onChange={(changes) => setView({ ...view, ...changes })} />
+        )}
+      </Toolbar>
+      {hasOpportunities ? (
+        <Board
+          columns={columns}
+          renderCard={(opportunity) => <OpportunityCard opportunity={opportunity} />}
+          selectedId={opportunityId}
+          isSorted={(view.sort ?? 'manual') !== 'manual'}
+          onOpen={({ id }) => router.navigate(`/crm/${id}`)}
+          onMove={canWrite ? moveCard : undefined}
+          onAdd={canWrite ? addCard : undefined}
+        />
+      ) : (
+        <EmptyResult result={result}>
+          <EmptyState
+            icon={Handshake}
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+            action={canWrite && <Button {...NEW_OPPORTUNITY_BUTTON} isLarge />}
+          />
+        </EmptyResult>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { type Ticket, ticketKind } from '@atrium/domain/crm/ticket-rows';
+import Lock from 'lucide-react-native/icons/lock';
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useShownRow } from '#platform/presence/use-shown-row.ts';
+import { Banner } from '#ui/banner.tsx';
+import { KeyboardAvoidingArea } from '#ui/keyboard.ts';
+import { Section } from '#ui/section.tsx';
+import { Row } from '#ui/stack.tsx';
+import { Text } from '#ui/text.tsx';
+import { createStyleHook, useTheme } from '#ui/theme.tsx';
+import { PANE_WIDTH } from '#ui/tokens.ts';
+
+import { CommentComposer } from './comment-composer.tsx';
+import { CommentList } from './comment-list.tsx';
+import { TicketProperties } from './ticket-properties.tsx';
+import { t } from './translations.ts';
+
+/** The properties have a pane of their own on desktops, and come before the comments elsewhere. */
+export function TicketRecord({ ticket, canEdit }: { ticket: Ticket; canEdit: boolean }): ReactNode {
+  const isDesktop = useTheme().layout === 'desktop';
+  const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useShownRow(ticketKind, ticket.id);
+  const properties = <TicketProperties ticket={ticket} canEdit={canEdit} />;
+
+  function scrollToNewComment(): void {
+    // The comment has its layout one frame after it is queued.
+    requestAnimationFrame(() => scrollViewRef.current?.scrollToEnd());
+  }
+
+  return (
+    <Row isFlexible align="stretch">
+      <KeyboardAvoidingArea style={styles.conversation}>
+        <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+          <Section>
+            <Text variant="title" role="heading" aria-level={2} selectable>
+              {ticket.subject}
+            </Text>
+            {ticket.description !== '' && <Text selectable>{ticket.description}</Text>}
+          </Section>
+          {!isDesktop && properties}
+          <CommentList ticketId={ticket.id} />
+        </ScrollView>
+        {canEdit ? (
+          <CommentComposer ticketId={ticket.id} onSent={scrollToNewComment} />
+        ) : (
+          <Banner tone="accent" icon={Lock} title={t('readOnly')} />
+        )}
+      </KeyboardAvoidingArea>
+      {isDesktop && (
+        <View style={styles.properties}>
+          <ScrollView>{properties}</ScrollView>
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  conversation: { flex: 1, minWidth: 0 },
+  properties: { width: PANE_WIDTH.detail, borderStartWidth: 1, borderColor: colors.line },
+}));

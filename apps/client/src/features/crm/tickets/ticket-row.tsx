@@ -1,0 +1,54 @@
+import type { Ticket } from '@atrium/domain/crm/ticket-rows';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { UserAvatar } from '#platform/people/user-avatar.tsx';
+import { formatRecentTime } from '#ui/format.ts';
+import { ListRow } from '#ui/list-row.tsx';
+import { Text } from '#ui/text.tsx';
+import { GUTTER } from '#ui/tokens.ts';
+
+import { t as translateStatus } from '../translations.ts';
+import type { StatusHeading } from './ticket-list.ts';
+import { t } from './translations.ts';
+import { useRequester } from './use-requester.ts';
+
+export function StatusHeadingRow({ heading }: { heading: StatusHeading }): ReactNode {
+  return (
+    <Text variant="label" weight={600} color="text2" role="heading" aria-level={2} style={styles.heading}>
+      {t('statusHeading', { status: translateStatus(heading.id), count: heading.ticketCount })}
+    </Text>
+  );
+}
+
+export function TicketRow({ ticket, isSelected }: { ticket: Ticket; isSelected: boolean }): ReactNode {
+  const { id, number, subject, priority, requesterId, assigneeId, updatedAt } = ticket;
+  const requester = useRequester(requesterId);
+
+  return (
+    <ListRow
+      role="link"
+      title={subject}
+      preview={[number !== null && `#${number}`, requester.name].filter(Boolean).join(' · ')}
+      time={formatRecentTime(updatedAt)}
+      badge={
+        <>
+          {(priority === 'high' || priority === 'urgent') && (
+            <Text variant="caption" weight={600} color={priority === 'urgent' ? 'danger' : 'warning'}>
+              {t(priority)}
+            </Text>
+          )}
+          {assigneeId && <UserAvatar userId={assigneeId} size={20} />}
+        </>
+      }
+      isSelected={isSelected}
+      hasDivider
+      onPress={() => router.navigate(`/crm/tickets/${id}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: GUTTER, paddingTop: 14, paddingBottom: 4 },
+});

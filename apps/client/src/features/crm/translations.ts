@@ -1,0 +1,25 @@
+import { defineTranslations } from '@atrium/domain/engine/i18n';
+
+export const t = defineTranslations('crm', {
+  crm: 'CRM',
+  views: 'CRM views',
+  pipeline: 'Pipeline',
+  opportunities: 'Opportunities',
+  tickets: 'Tickets',
+  ticketComments: 'Ticket comments',
+  openCount: '{{count, number}} open',
+  newOpportunity: 'New opportunity',
+  newTicket: 'New ticket',
+  noOpportunities: 'No opportunities yet',
+  noTickets: 'No tickets yet',
+  showMore: 'Show more',
+  private: 'Private',
+  customFields: 'Custom fields',
+  save: 'Save',
+  cancel: 'Cancel',
+  discard: 'Discard changes',
+  open: 'Open',
+  pending: 'Pending',
+  solved: 'Solved',
+  closed: 'Closed',
+});
