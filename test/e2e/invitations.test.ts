@@ -41,6 +41,20 @@ test('without an SMTP server, a person joins by a copied link', async ({ page, w
   await expect(getNavigation(inviteePage)).toBeVisible();
 });
 
+test('the SMTP server is tested under Connections', async ({
+  page,
+  workspace: { administrator, domain },
+}) => {
+  await signIn(page, administrator, '/admin/connections');
+  await page.getByRole('button', { name: 'Invitation mail' }).click();
+  await getField(page, 'SMTP host').fill('127.0.0.1');
+  await getField(page, 'Sender address').fill(`atrium@${domain}`);
+
+  await getButton(page, 'Test').click();
+
+  await expect(page.getByText(`accepted a test message to ${administrator.email}`)).toBeVisible();
+});
+
 test('several people are invited by e-mail', async ({ page, server, workspace }) => {
   await connectMailer(workspace);
   const people = [

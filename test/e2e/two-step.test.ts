@@ -57,7 +57,7 @@ test('a member sets it up at sign-in when it is required @phone', async ({ page,
 test('an administrator who requires it sets it up in the console', async ({ page, server, workspace }) => {
   await signIn(page, workspace.administrator, '/admin/workspace');
 
-  await page.getByText('Require it for everyone').click();
+  await page.getByRole('switch', { name: 'Require it for everyone' }).click();
   await getButton(page, 'Require').click();
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await submitSignIn(page, workspace.administrator);

@@ -22,12 +22,10 @@ async function startSmtpServer(options = {}) {
     closeTimeout: 1,
     onAuth: ({ username, password }, _session, callback) =>
       callback(password === SMTP_PASSWORD ? null : new Error('Invalid login'), { user: username }),
-    onData(stream, { envelope }, callback) {
+    async onData(stream, { envelope }, callback) {
       const recipients = envelope.rcptTo.map((recipient) => recipient.address);
-      void text(stream).then((source) => {
-        messages.push({ recipients, source });
-        callback();
-      });
+      messages.push({ recipients, source: await text(stream) });
+      callback();
     },
     ...options,
   });

@@ -103,7 +103,7 @@ const useStyles = createStyleHook(({ colors, isPhone, targetSize, fieldHeight, c
   label: { flexShrink: 1 },
   iconOnly: { paddingHorizontal: 0 },
   large: { minHeight: fieldHeight },
-  dimmed: { opacity: 0.85 },
+  dimmed: { opacity: 0.9 },
   disabled: { backgroundColor: colors.fill },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.line },

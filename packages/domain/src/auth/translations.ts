@@ -28,15 +28,14 @@ export const t = defineTranslations('signIn', {
   openSettings: 'Open Settings',
 
   newPasswordTitle: 'Choose your password',
-  newPasswordSubtitle: 'You will use it to sign in as {{email}}.',
+  newPasswordSubtitle: 'You will use it to sign in to {{workspace}} as {{email}}.',
   newPassword: 'New password',
   newPasswordHint: 'At least {{count}} characters.',
 
   codeTitle: 'Enter your code',
   codeSubtitle: 'Your authenticator app shows a 6-digit code for Atrium.',
   recoverySubtitle: 'Use one of the recovery codes that you saved. Each works once.',
-  codeHelp:
-    'Lost your phone and your recovery codes?\nYour workspace administrator can reset two-step sign-in.',
+  codeHelp: 'Lost your phone and your recovery codes?\nAsk your workspace administrator.',
   code: '6-digit code',
   recoveryCode: 'Recovery code',
   recoveryCodeAlsoWorks: 'A recovery code works here too.',

@@ -64,7 +64,7 @@ function SignInFlow({
     case 'password':
       return <PasswordForm accountName={accountName} endProblem={endProblem} onSubmit={submitStep} />;
     case 'newPassword':
-      return <NewPasswordForm email={input.email} onSubmit={submitStep} onBack={restartFlow} />;
+      return <NewPasswordForm accountName={accountName} onSubmit={submitStep} onBack={restartFlow} />;
     case 'twoStepCode':
       return <TwoStepCodeForm onSubmit={submitStep} onBack={restartFlow} />;
     case 'twoStepSetup':

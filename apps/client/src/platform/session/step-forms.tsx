@@ -1,5 +1,6 @@
 import { t } from '@atrium/domain/auth/translations';
 import {
+  type AccountName,
   newPasswordStepSchema,
   type SignInInput,
   twoStepCodeSchema,
@@ -21,13 +22,17 @@ interface StepFormProps {
   onBack: () => void;
 }
 
-export function NewPasswordForm({ email, onSubmit, onBack }: StepFormProps & { email: string }): ReactNode {
+export function NewPasswordForm({
+  accountName,
+  onSubmit,
+  onBack,
+}: StepFormProps & { accountName: AccountName }): ReactNode {
   const form = useOnlineForm({ schema: newPasswordStepSchema, defaultValues: { newPassword: '' }, onSubmit });
 
   return (
     <EntryLayout
       title={t('newPasswordTitle')}
-      subtitle={t('newPasswordSubtitle', { email })}
+      subtitle={t('newPasswordSubtitle', accountName)}
       footnote={t('signInHelp')}
     >
       <FormTextField

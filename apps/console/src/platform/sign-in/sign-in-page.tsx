@@ -61,7 +61,7 @@ function FurtherStep({ step, input, onSubmit }: StepProps & { step: SignInStep }
     return (
       <StepForm
         title={t('newPasswordTitle')}
-        subtitle={t('newPasswordSubtitle', { email: input.email })}
+        subtitle={t('newPasswordSubtitle', { workspace: input.workspace, email: input.email })}
         schema={newPasswordStepSchema}
         initialValues={{ newPassword: '' }}
         onSubmit={onSubmit}
