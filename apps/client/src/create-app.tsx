@@ -5,7 +5,8 @@ import { AppContext, createAppServices } from '#platform/app.ts';
 import type { Ports } from '#ports/ports.ts';
 
 import { features } from './features.ts';
-import { routeContext } from './routes';
+
+const routeContext = require.context('./app', true, /\.tsx$/);
 
 export function createApp(ports: Ports): ComponentType {
   const services = createAppServices(ports, features);

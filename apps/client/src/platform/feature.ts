@@ -33,7 +33,7 @@ export interface LinkTarget<TRow extends Row = Row> {
 
 export type SlotFills = { readonly [TName in SlotName]?: ComponentType<SlotProps[TName]> };
 
-/** The manifest of a feature. It is part of the first download, so it imports heavy components with `lazy`. */
+/** The manifest of a feature. It is part of the first download, so it takes its components from `createLazyComponents`. */
 export interface Feature {
   /** The feature shows only to people who may read this module. */
   readonly module: string;

@@ -1,1 +1,3 @@
-export { TaskScreen as default } from '#features/tasks/task-screen.tsx';
+import { getTasksComponent } from '#features/tasks/lazy.ts';
+
+export default getTasksComponent('TaskScreen');

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { TaskListScreen } from '#features/tasks/task-list-screen.tsx';
+import { getTasksComponent } from '#features/tasks/lazy.ts';
 import { ModuleLayout } from '#platform/shell/module-layout.tsx';
+
+const TaskListScreen = getTasksComponent('TaskListScreen');
 
 export default function TasksLayout(): ReactNode {
   return <ModuleLayout module="tasks" main={<TaskListScreen />} />;

@@ -1,0 +1,2 @@
+export { TaskListScreen } from './task-list-screen.tsx';
+export { TaskScreen } from './task-screen.tsx';
