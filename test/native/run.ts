@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   'p-limit',
   'yocto-queue',
   'nanoevents',
+  'otpauth',
 ];
 
 const JEST_CONFIG = {
