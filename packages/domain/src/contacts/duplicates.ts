@@ -28,10 +28,7 @@ function getCompanyKey(name: string): string {
 }
 
 /** Returns the groups of two or more items that are connected by shared keys, keeping the order of `items`. */
-function groupBySharedKeys<TItem>(
-  items: readonly TItem[],
-  listKeys: (item: TItem, index: number) => string[],
-): TItem[][] {
+function groupBySharedKeys<TItem>(items: readonly TItem[], listKeys: (item: TItem) => string[]): TItem[][] {
   const parentIndexes = items.map((_item, index) => index);
 
   /** Union-find with path halving. */
@@ -47,7 +44,7 @@ function groupBySharedKeys<TItem>(
 
   const firstIndexByKey = new Map<string, number>();
   for (const [index, item] of items.entries()) {
-    for (const key of listKeys(item, index)) {
+    for (const key of listKeys(item)) {
       const firstIndex = firstIndexByKey.get(key);
       if (firstIndex === undefined) firstIndexByKey.set(key, index);
       else parentIndexes[findRootIndex(index)] = findRootIndex(firstIndex);
@@ -64,25 +61,28 @@ function groupBySharedKeys<TItem>(
  * One without a company counts as being at its namesakes' company, if they have only one.
  */
 export function findDuplicateContacts(contacts: readonly Contact[]): Contact[][] {
-  const nameKeys = contacts.map((contact) => getPersonKey(contact.name));
-  const soleCompanyIdByName = new Map<string | undefined, string | null>();
+  const namesakesByKey = new Map<string, Contact[]>();
+  for (const contact of contacts)
+    getOrCreate(namesakesByKey, getPersonKey(contact.name), () => []).push(contact);
 
-  for (const [index, { companyId }] of contacts.entries()) {
-    if (companyId === null) continue;
+  const nameKeysByContact = new Map<Contact, string[]>();
+  for (const [nameKey, namesakes] of namesakesByKey) {
+    if (namesakes.length === 1) continue;
 
-    const earlierId = soleCompanyIdByName.get(nameKeys[index]);
-    soleCompanyIdByName.set(
-      nameKeys[index],
-      earlierId === undefined || earlierId === companyId ? companyId : null,
-    );
+    const companyIds = [...new Set(namesakes.flatMap((contact) => contact.companyId ?? []))];
+    const defaultCompanyId = companyIds.length === 1 ? companyIds[0] : 'none';
+    for (const contact of namesakes) {
+      const details = [contact.companyId ?? defaultCompanyId, ...contact.lookupKeys];
+      nameKeysByContact.set(
+        contact,
+        details.map((detail) => `${nameKey}\n${detail}`),
+      );
+    }
   }
 
-  return groupBySharedKeys(contacts, (contact, index) => {
-    const nameKey = nameKeys[index];
-    const companyId = contact.companyId ?? soleCompanyIdByName.get(nameKey) ?? 'none';
-    const addressKeys = contact.lookupKeys.map((key) => (isEmailAddress(key) ? key : `${nameKey}\n${key}`));
-    return [`${nameKey}\n${companyId}`, ...addressKeys];
-  });
+  return groupBySharedKeys(contacts, (contact) =>
+    contact.lookupKeys.filter(isEmailAddress).concat(nameKeysByContact.get(contact) ?? []),
+  );
 }
 
 /** Companies are likely duplicates if they share a name, ignoring its legal form, a website or an e-mail address. */

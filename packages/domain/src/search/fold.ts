@@ -16,9 +16,12 @@ const FOLDED_LETTER = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g')
 
 // Accents, and the optional vowel marks of Hebrew and Arabic. Marks that are letters in other scripts stay.
 const OPTIONAL_MARK = /[\u0300-\u036f\u0591-\u05bd\u064b-\u065f]/g;
+const NON_ASCII = /[\u0080-\uffff]/;
 
 /** Removes case and accents, so that "Zürich" and "zurich" compare equal. */
 export function foldText(text: string): string {
+  if (!NON_ASCII.test(text)) return text.toLowerCase();
+
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -56,11 +56,6 @@ function LinkRow({
       preview={preview || (hasColumns ? undefined : (email ?? phone ?? undefined))}
       trailing={
         <>
-          {isFavourite && (
-            <View role="img" aria-label={t('favourite')}>
-              <Icon glyph={FilledStar} size={16} color="accent" />
-            </View>
-          )}
           {hasColumns && (
             <>
               <Text variant="label" color="text2" numberOfLines={1} style={styles.email}>
@@ -71,6 +66,12 @@ function LinkRow({
               </Text>
             </>
           )}
+          {isFavourite && (
+            <View role="img" aria-label={t('favourite')}>
+              <Icon glyph={FilledStar} size={16} color="accent" />
+            </View>
+          )}
+          {hasColumns && !isFavourite && <View style={styles.starSpace} />}
         </>
       }
       onPress={() => router.navigate(href)}
@@ -146,4 +147,5 @@ export function DirectoryRow({ item, ...options }: RowOptions & { item: Director
 const styles = StyleSheet.create({
   email: { width: '34%' },
   phone: { width: '20%' },
+  starSpace: { width: 16 },
 });

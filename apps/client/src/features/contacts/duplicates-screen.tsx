@@ -2,7 +2,7 @@ import { findDuplicateCompanies, findDuplicateContacts } from '@atrium/domain/co
 import { MAX_DUPLICATE_COUNT } from '@atrium/domain/contacts/merge-commands';
 import { type Company, companyKind, type Contact, contactKind, CONTACTS } from '@atrium/domain/contacts/rows';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useLocalValue } from '#platform/data/client.ts';
@@ -50,7 +50,8 @@ function GroupSection({ group, onDismiss }: { group: DuplicateGroup; onDismiss: 
 }
 
 export function DuplicatesScreen(): ReactNode {
-  const { rows: contacts, ...result } = useRows(contactKind);
+  // Deferred, so that a merge is painted before all contacts are compared again.
+  const { rows: contacts, ...result } = useDeferredValue(useRows(contactKind));
   const { rows: companies } = useRows(companyKind);
   const [dismissedKeys = [], setDismissedKeys] = useLocalValue<string[]>('contacts/dismissedDuplicates');
 

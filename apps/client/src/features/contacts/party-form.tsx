@@ -8,7 +8,8 @@ import { CustomFieldInputs } from '#platform/custom-fields/custom-field-inputs.t
 import { Button } from '#ui/button.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
 import { FormScrollView } from '#ui/keyboard.ts';
-import { Column } from '#ui/stack.tsx';
+import { Column, Row } from '#ui/stack.tsx';
+import { createStyleHook } from '#ui/theme.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
 import { EntryListField } from './entry-list-field.tsx';
@@ -54,6 +55,7 @@ interface PartyFormLayoutProps extends Pick<PartyFormProps<Party>, 'party' | 'on
 
 /** Needs a `FormProvider` whose schema extends `partyFormSchema`. */
 export function PartyFormLayout({ entity, party, form, onClose, children }: PartyFormLayoutProps): ReactNode {
+  const styles = useStyles();
   const { control } = useFormContext<PartyFormValues>();
 
   function cancelEditing(): void {
@@ -62,42 +64,51 @@ export function PartyFormLayout({ entity, party, form, onClose, children }: Part
   }
 
   return (
-    <FormScrollView>
-      <Column gap={GUTTER} padding={GUTTER}>
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('name')}
-          autoFocus={!party}
-          autoCapitalize="words"
-          autoComplete="off"
-          onSubmitEditing={form.saveForm}
-        />
-        {children}
-        <EntryListField name="phones" partyId={party?.id} />
-        <EntryListField name="emails" partyId={party?.id} />
-        <EntryListField name="postalAddresses" partyId={party?.id} />
-        <Controller
-          control={control}
-          name="custom"
-          render={({ field }) => (
-            <CustomFieldInputs
-              entity={entity}
-              storedValues={party?.custom}
-              patch={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-        <FormTextField control={control} name="notes" label={t('notes')} multiline />
-        <Button
-          variant="primary"
-          isLarge
-          label={t(party ? 'save' : `${entity}Create`)}
-          onPress={form.saveForm}
-        />
+    <>
+      <FormScrollView>
+        <Column gap={GUTTER} padding={GUTTER}>
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('name')}
+            autoFocus={!party}
+            autoCapitalize="words"
+            autoComplete="off"
+            onSubmitEditing={form.saveForm}
+          />
+          {children}
+          <EntryListField name="phones" partyId={party?.id} />
+          <EntryListField name="emails" partyId={party?.id} />
+          <EntryListField name="postalAddresses" partyId={party?.id} />
+          <Controller
+            control={control}
+            name="custom"
+            render={({ field }) => (
+              <CustomFieldInputs
+                entity={entity}
+                storedValues={party?.custom}
+                patch={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+          <FormTextField control={control} name="notes" label={t('notes')} multiline />
+        </Column>
+      </FormScrollView>
+      <Row gap={8} justify="flex-end" style={styles.footer}>
         <Button variant="quiet" label={t(form.isDirty ? 'discard' : 'cancel')} onPress={cancelEditing} />
-      </Column>
-    </FormScrollView>
+        <Button variant="primary" label={t(party ? 'save' : `${entity}Create`)} onPress={form.saveForm} />
+      </Row>
+    </>
   );
 }
+
+const useStyles = createStyleHook(({ colors }) => ({
+  footer: {
+    flexWrap: 'wrap',
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+}));

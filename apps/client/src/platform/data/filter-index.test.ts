@@ -1,16 +1,24 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { filterEntries, updateFilterIndex } from './filter-index.ts';
+import { filterEntries, FilterIndex } from './filter-index.ts';
 
-const buildIndex = (rows, previous = []) => updateFilterIndex(previous, rows, (row) => row);
+function buildIndex(rows) {
+  const filterIndex = new FilterIndex(
+    (id) => rows.find((row) => row.id === id),
+    (row) => row,
+  );
+  filterIndex.invalidateRows(rows);
+  return filterIndex;
+}
+
 const index = buildIndex([
   { id: '1', title: 'Zoë Annen', body: '+49 30 1234-567' },
   { id: '2', title: 'joanna Brandt', body: '(202) 555-0142' },
   { id: '3', title: 'Émile Roux', body: 'emile@northwind.example' },
 ]);
 const listTitles = (query, getRelatedText) =>
-  filterEntries(index, query, getRelatedText).map((row) => row.title);
+  filterEntries(index.getEntries(), query, getRelatedText).map((row) => row.title);
 
 test('rows are sorted by title, ignoring case and accents', () => {
   expect(listTitles(' ')).toEqual(['Émile Roux', 'joanna Brandt', 'Zoë Annen']);
@@ -38,14 +46,21 @@ test('words can match the text of a related row', () => {
 });
 
 test('an updated index equals one built from scratch', () => {
-  const row = fc.record({ id: fc.uuid(), title: fc.string({ maxLength: 3 }) });
-  const rowSets = fc
-    .uniqueArray(row, { selector: ({ id }) => id })
-    .chain((rows) => fc.tuple(fc.subarray(rows), fc.subarray(rows)));
+  const row = fc.record({ id: fc.nat(15).map(String), title: fc.constantFrom('a', 'B', 'b', 'c') });
+  const rowSet = fc.uniqueArray(row, { selector: ({ id }) => id });
 
   fc.assert(
-    fc.property(rowSets, ([before, after]) => {
-      expect(buildIndex(after, buildIndex(before))).toEqual(buildIndex(after));
+    fc.property(rowSet, rowSet, rowSet, (before, deleted, upserted) => {
+      const rows = [...before];
+      const filterIndex = buildIndex(rows);
+      filterIndex.getEntries();
+
+      const touched = [...deleted, ...upserted];
+      const untouched = before.filter(({ id }) => !touched.some((other) => other.id === id));
+      rows.splice(0, rows.length, ...untouched, ...upserted);
+      filterIndex.invalidateRows(touched);
+
+      expect(filterIndex.getEntries()).toEqual(buildIndex(rows).getEntries());
     }),
     { seed: 1 },
   );

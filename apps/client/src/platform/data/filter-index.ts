@@ -21,37 +21,84 @@ function compareEntries(left: FilterEntry<Row>, right: FilterEntry<Row>): number
   return left.sortKey < right.sortKey ? -1 : 1;
 }
 
+/** The index of the first of `entries` that does not sort before `entry`. */
+function findLowerBound(entries: readonly FilterEntry<Row>[], entry: FilterEntry<Row>): number {
+  let low = 0;
+  let high = entries.length;
+
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (compareEntries(entries[middle] as FilterEntry<Row>, entry) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Searches `left` once for each entry of `right`, so pass the longer list first. */
 export function mergeSortedEntries<TEntry extends FilterEntry<Row>>(
   left: readonly TEntry[],
   right: readonly TEntry[],
 ): TEntry[] {
   const merged: TEntry[] = [];
-  let rightIndex = 0;
+  let leftIndex = 0;
 
-  for (const entry of left) {
-    for (let next = right[rightIndex]; next && compareEntries(next, entry) < 0; next = right[rightIndex]) {
-      merged.push(next);
-      rightIndex += 1;
+  for (const entry of right) {
+    for (const end = findLowerBound(left, entry); leftIndex < end; leftIndex += 1) {
+      merged.push(left[leftIndex] as TEntry);
     }
     merged.push(entry);
   }
-  return merged.concat(right.slice(rightIndex));
+  return merged.concat(left.slice(leftIndex));
 }
 
-/** Returns the entries of `rows`, sorted by title. Only rows that `previous` lacks are folded and sorted. */
-export function updateFilterIndex<TRow extends Row>(
-  previous: readonly FilterEntry<TRow>[],
-  rows: readonly TRow[],
-  getText: (row: TRow) => SearchText | undefined,
-): FilterEntry<TRow>[] {
-  const newRows = new Set(rows);
-  const keptEntries = previous.filter((entry) => newRows.delete(entry.row));
-  const newEntries = Array.from(newRows, (row) => {
-    const { title = '', body = '' } = getText(row) ?? {};
-    return { row, sortKey: foldText(title), filterText: toFilterText(`${title}\n${body}`) };
-  });
+/** Rows sorted by title. After a change, only the invalidated rows are folded and sorted again. */
+export class FilterIndex<TRow extends Row> {
+  private entries: readonly FilterEntry<TRow>[] = [];
+  private readonly entriesById = new Map<string, FilterEntry<TRow>>();
+  private readonly staleIds = new Set<string>();
 
-  return mergeSortedEntries(keptEntries, newEntries.sort(compareEntries));
+  constructor(
+    private readonly findRow: (id: string) => TRow | undefined,
+    private readonly getText: (row: TRow) => SearchText | undefined,
+  ) {}
+
+  /** `rows` were inserted, updated or deleted. */
+  invalidateRows(rows: readonly Row[]): void {
+    for (const { id } of rows) this.staleIds.add(id);
+  }
+
+  /** Keeps its identity until a row is invalidated. */
+  getEntries(): readonly FilterEntry<TRow>[] {
+    if (this.staleIds.size > 0) this.replaceStaleEntries();
+    return this.entries;
+  }
+
+  private replaceStaleEntries(): void {
+    const staleIndexes = new Set<number>();
+    const newEntries: FilterEntry<TRow>[] = [];
+
+    for (const id of this.staleIds) {
+      const staleEntry = this.entriesById.get(id);
+      if (staleEntry) staleIndexes.add(findLowerBound(this.entries, staleEntry));
+      this.entriesById.delete(id);
+
+      const row = this.findRow(id);
+      const text = row && this.getText(row);
+      if (!row || !text) continue;
+
+      const entry = {
+        row,
+        sortKey: foldText(text.title),
+        filterText: toFilterText(`${text.title}\n${text.body ?? ''}`),
+      };
+      this.entriesById.set(id, entry);
+      newEntries.push(entry);
+    }
+
+    const keptEntries = this.entries.filter((_entry, index) => !staleIndexes.has(index));
+    this.entries = mergeSortedEntries(keptEntries, newEntries.sort(compareEntries));
+    this.staleIds.clear();
+  }
 }
 
 /**

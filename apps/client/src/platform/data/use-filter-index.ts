@@ -1,34 +1,42 @@
+import { getOrCreate } from '@atrium/domain/engine/collections';
 import type { Row, RowKind } from '@atrium/domain/engine/kind';
-import type { SyncClient } from '@atrium/sync/client';
-import { useMemo } from 'react';
+import { createRowReader } from '@atrium/domain/engine/row-reader';
+import type { Replica } from '@atrium/sync/store/replica';
 
-import { useClient } from './client.ts';
-import { type FilterEntry, updateFilterIndex } from './filter-index.ts';
-import { type LoadState, useRows } from './rows.ts';
+import { useClientState } from './client.ts';
+import { type FilterEntry, FilterIndex } from './filter-index.ts';
+import { type LoadState, useRow } from './rows.ts';
 
-/** Outlives screens, so that a list or picker that opens again has nothing to fold or sort. */
-const indexesByClient = new WeakMap<SyncClient, Map<RowKind, FilterEntry<Row>[]>>();
+const NIL_ID = '00000000-0000-0000-0000-000000000000';
 
-function refreshIndex<TRow extends Row>(
-  client: SyncClient,
-  kind: RowKind<TRow>,
-  rows: readonly TRow[],
-): FilterEntry<TRow>[] {
-  const indexes = indexesByClient.get(client) ?? new Map<RowKind, FilterEntry<Row>[]>();
-  const previous = (indexes.get(kind) ?? []) as FilterEntry<TRow>[];
-  const entries = updateFilterIndex(previous, rows, (row) => kind.getSearchText?.(row));
+/** An index lives as long as its replica, so a list or picker that opens again has nothing to fold or sort. */
+const indexesByReplica = new WeakMap<Replica, Map<RowKind, FilterIndex<Row>>>();
 
-  indexesByClient.set(client, indexes.set(kind, entries));
-  return entries;
+function createLiveIndex(replica: Replica, kind: RowKind): FilterIndex<Row> {
+  const rows = createRowReader(replica.store);
+  const index = new FilterIndex(
+    (id) => rows.find(kind, id),
+    (row) => kind.getSearchText?.(row),
+  );
+
+  index.invalidateRows(replica.store.listRecords(kind.name, {}).map((record) => record.row));
+  replica.events.on('change', (touchedRows) => index.invalidateRows(touchedRows.get(kind.name) ?? []));
+  return index;
+}
+
+function getLiveIndex(replica: Replica, kind: RowKind): FilterIndex<Row> {
+  const indexes = indexesByReplica.get(replica) ?? new Map<RowKind, FilterIndex<Row>>();
+  indexesByReplica.set(replica, indexes);
+  return getOrCreate(indexes, kind, () => createLiveIndex(replica, kind));
 }
 
 /** All rows of a searchable kind that syncs whole, sorted by title and ready for `filterEntries`. */
 export function useFilterIndex<TRow extends Row>(
   kind: RowKind<TRow>,
 ): LoadState & { entries: readonly FilterEntry<TRow>[] } {
-  const client = useClient();
-  const { rows, isLoaded, isComplete } = useRows(kind);
-  const entries = useMemo(() => refreshIndex(client, kind, rows), [client, kind, rows]);
+  // A query for an id that no row has loads the kind and tracks its sync, without listing it on each change.
+  const { isLoaded, isComplete } = useRow(kind, NIL_ID);
+  const entries = useClientState(({ replica }) => getLiveIndex(replica, kind).getEntries());
 
-  return { entries, isLoaded, isComplete };
+  return { entries: entries as readonly FilterEntry<TRow>[], isLoaded, isComplete };
 }
