@@ -66,10 +66,10 @@ const callsWithoutIds = [
   [customFieldCommands.create, { ...newField, id: createId(), entity: 'company' }],
   [listAuditEntries, {}],
   [listAuditActions, {}],
-  [getConnection, { name: 'smtp' }],
-  [saveConnection, { name: 'smtp', settings: {} }],
-  [testConnection, { name: 'smtp' }],
-  [deleteConnection, { name: 'smtp' }],
+  [getConnection, { name: 'mailer' }],
+  [saveConnection, { name: 'mailer', settings: {} }],
+  [testConnection, { name: 'mailer' }],
+  [deleteConnection, { name: 'mailer' }],
 ].map(([{ name }, input]) => ({ name, input }));
 
 const sendCall = (person, { name, input }) =>

@@ -1,3 +1,4 @@
+import { saveConnection } from '@atrium/domain/organisation/connections';
 import { customFieldKind } from '@atrium/domain/organisation/custom-fields';
 import { teamCommands } from '@atrium/domain/organisation/team-commands';
 import { taskCommands } from '@atrium/domain/tasks/commands';
@@ -103,6 +104,27 @@ test('a change of the workspace shows in the filtered audit log', async ({ page,
 
   await expect(page.getByRole('row', { name: 'Added a team' })).toBeHidden();
   await expect(page.getByRole('row', { name: 'Noor Haddad' })).toContainText('currency: EUR');
+});
+
+test('a stored secret is not shown, and is asked for again for another host', async ({ page, workspace }) => {
+  const settings = {
+    host: 'smtp.larkspur.example',
+    senderAddress: 'atrium@larkspur.example',
+    password: 'the SMTP password',
+  };
+  await workspace.administrator.sendRequest(saveConnection, { name: 'mailer', settings });
+  await signIn(page, workspace.administrator, '/admin/connections');
+  const heading = page.getByRole('button', { name: 'sends invitations' });
+  await heading.click();
+  await expect(getField(page, 'Password')).toHaveValue('');
+
+  await getField(page, 'SMTP host').fill('other.larkspur.example');
+  await getButton(page, 'Test').click();
+  await expect(page.getByText('The address changed, so enter this again.')).toBeVisible();
+  await getField(page, 'Password').fill('another password');
+  await getButton(page, 'Save').click();
+
+  await expect(heading).toContainText('Working');
 });
 
 test('the session survives a reload', async ({ page, workspace }) => {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { defineCommand } from '../engine/command.ts';
 import { toPatchShape } from '../engine/crud.ts';
-import { createFieldError, ProblemError } from '../engine/problem.ts';
+import { createFieldError } from '../engine/problem.ts';
 import { requireEditable, requireReadable } from '../engine/references.ts';
 import { raiseEvent, updateRow } from '../engine/writes.ts';
 import { assertAdministratorRemains } from './administrators.ts';

@@ -26,13 +26,14 @@ function getDefaultValue({ definition }: ConsoleConnection, field: ConnectionFie
   return (schema && z.safeParse(schema, undefined).data) ?? emptyValue;
 }
 
-/** A stored secret gets no value. The request then omits it, and the server keeps it. */
+/** A stored secret is `undefined`. The request's JSON then omits it, and the server keeps it. */
 function toFormValues(connection: ConsoleConnection, view?: ConnectionView): ConnectionSettings {
-  return Object.fromEntries(
-    connection.fields
-      .filter((field) => !view?.storedSecretFields.includes(field.name))
-      .map((field) => [field.name, view?.settings?.[field.name] ?? getDefaultValue(connection, field)]),
-  );
+  const values: ConnectionSettings = {};
+  for (const field of connection.fields) {
+    values[field.name] = view?.settings?.[field.name] ?? getDefaultValue(connection, field);
+  }
+  for (const name of view?.storedSecretFields ?? []) values[name] = undefined;
+  return values;
 }
 
 function TestResult({ state }: { state: ConnectionState }): ReactNode {
