@@ -1,11 +1,11 @@
-import { type Attachment, MAX_ATTACHMENT_COUNT } from '@atrium/domain/attachments/attachment';
+import { MAX_ATTACHMENT_COUNT } from '@atrium/domain/attachments/attachment';
 import { ProblemError } from '@atrium/domain/engine/problem';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
-import type { TemporaryFile, UserFiles } from '#ports/user-files.ts';
+import type { DownloadedFile, TemporaryFile, UserFiles } from '#ports/user-files.ts';
 
 import { deletePath, getDownloadDirectory, readFileSize } from './phone-paths.ts';
 
@@ -40,7 +40,7 @@ async function downloadToCache(url: string, id: string, fileName: string): Promi
   throw new ProblemError('unavailable', "Can't download the file. Check your connection and try again.");
 }
 
-async function downloadFile(url: string, { id, name, mime }: Attachment): Promise<'saved' | 'shown'> {
+async function downloadFile(url: string, { id, name, mime }: DownloadedFile): Promise<'saved' | 'shown'> {
   const fileName = name.replaceAll(RESERVED_CHARACTERS, '_');
   const path = await downloadToCache(url, id, fileName);
 

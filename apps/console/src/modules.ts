@@ -4,12 +4,14 @@ import { auditModule } from './modules/audit/manifest.ts';
 import { connectionsModule } from './modules/connections/manifest.ts';
 import { crmModule } from './modules/crm/manifest.ts';
 import { customFieldsModule } from './modules/custom-fields/manifest.ts';
+import { importsModule } from './modules/imports/manifest.ts';
 import { organisationModule } from './modules/organisation/manifest.ts';
 import { signInModule } from './modules/sign-in/manifest.ts';
 
 /** In the order of the navigation. */
 export const consoleModules: readonly ConsoleModule[] = [
   organisationModule,
+  importsModule,
   signInModule,
   customFieldsModule,
   crmModule,

@@ -5,10 +5,12 @@ export interface TemporaryFile extends FileMetadata {
   readonly uri: string;
 }
 
+export type DownloadedFile = Pick<Attachment, 'id' | 'name' | 'mime'>;
+
 /** The user's own files and photos. A dismissed picker resolves to an empty list. */
 export interface UserFiles {
   pickFiles(): Promise<TemporaryFile[]>;
   pickPhotos(options: { readonly isMultiple: boolean }): Promise<TemporaryFile[]>;
   /** Hands the file at `url` to the user. Resolves to `saved` if the system showed nothing of it. */
-  downloadFile(url: string, attachment: Attachment): Promise<'saved' | 'shown'>;
+  downloadFile(url: string, file: DownloadedFile): Promise<'saved' | 'shown'>;
 }

@@ -1,7 +1,5 @@
 import { CONTACTS } from '@atrium/domain/contacts/rows';
 import { router, usePathname } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Merge from 'lucide-react-native/icons/merge';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
@@ -9,12 +7,12 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useHasLevel } from '#platform/data/viewer.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
-import { Button, HeaderButton, IconButton } from '#ui/button.tsx';
+import { Button, HeaderButton } from '#ui/button.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
 import { IncrementalList } from '#ui/incremental-list.tsx';
-import { Menu } from '#ui/menu.tsx';
 import { useTheme } from '#ui/theme.tsx';
 
+import { DirectoryMenu } from './directory-menu.tsx';
 import { DirectoryRow } from './directory-row.tsx';
 import { DirectoryToolbar } from './directory-toolbar.tsx';
 import { useFavouriteIds } from './favourites.tsx';
@@ -33,18 +31,6 @@ const VIEWS = {
   },
   teams: { icon: teamLink.icon, createButton: undefined },
 };
-
-function DirectoryMenu(): ReactNode {
-  return (
-    <Menu
-      label={t('contacts')}
-      items={[
-        { label: t('findDuplicates'), icon: Merge, onSelect: () => router.navigate('/contacts/duplicates') },
-      ]}
-      renderTrigger={(trigger) => <IconButton {...trigger} icon={Ellipsis} label={t('listActions')} />}
-    />
-  );
-}
 
 export function DirectoryScreen(): ReactNode {
   const hasColumns = useTheme().layout === 'desktop';
@@ -91,7 +77,7 @@ export function DirectoryScreen(): ReactNode {
       parentHref="/more"
       actions={
         <>
-          {canWrite && <DirectoryMenu />}
+          <DirectoryMenu view={view} canWrite={canWrite} />
           {createButton && <HeaderButton {...createButton} variant="primary" icon={Plus} />}
         </>
       }

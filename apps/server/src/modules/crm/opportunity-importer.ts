@@ -66,7 +66,7 @@ export const opportunityImporter = defineTableImporter({
     { key: 'currency', label: 'Currency', aliases: ['Currency code', 'Amount currency'] },
     { key: 'closeDate', label: 'Close date', aliases: ['Expected close date', 'Closing date'], type: 'date' },
     { key: 'isPrivate', label: 'Private', aliases: ['Is private'] },
-    { key: 'description', label: 'Description', aliases: ['Notes'] },
+    { key: 'description', label: 'Description', aliases: ['Notes'], isMultiline: true },
   ],
 
   readValues(cells, { workspace }) {

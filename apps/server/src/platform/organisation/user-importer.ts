@@ -30,6 +30,15 @@ function readRoleIds(cells: RowCells, directory: Directory): string[] | undefine
     .flatMap((name) => cells.getReference('roleIds', name) ?? []);
 }
 
+/** Programs that take the column for numbers write 201 as 201.0. */
+function readExtension(cells: RowCells): string | null | undefined {
+  const digits = cells
+    .getText('phoneExtension')
+    ?.normalize('NFKC')
+    .replace(/[.,]00?$/, '');
+  return cells.validate('phoneExtension', userFields.phoneExtension, digits);
+}
+
 /** The account has no password until its owner accepts an invitation. */
 function planNewUser(rawInput: object): ImportAction {
   const input = parseInput(createUser.input, rawInput);
@@ -65,7 +74,7 @@ export const userImporter = defineTableImporter({
       email,
       name: readPersonName(cells),
       title: cells.getText('title'),
-      phoneExtension: cells.validate('phoneExtension', userFields.phoneExtension),
+      phoneExtension: readExtension(cells),
       businessNumber: cells.validate('businessNumber', userFields.businessNumber),
       roleIds: readRoleIds(cells, directory),
     };

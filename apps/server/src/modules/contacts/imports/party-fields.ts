@@ -70,7 +70,12 @@ const REPEATABLE_FIELDS: readonly TableField[] = [
 /** The fields that contacts and companies share. */
 export const PARTY_FIELDS: readonly TableField[] = [
   ...REPEATABLE_FIELDS.map((field) => ({ ...field, isRepeatable: true })),
-  { key: 'notes', label: 'Notes', aliases: ['Note', 'Comments', 'Comment', 'Description', 'Notizen'] },
+  {
+    key: 'notes',
+    label: 'Notes',
+    aliases: ['Note', 'Comments', 'Comment', 'Description', 'Notizen'],
+    isMultiline: true,
+  },
 ];
 
 const ENTRY_COLUMNS = [

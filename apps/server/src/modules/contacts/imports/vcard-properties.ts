@@ -10,7 +10,7 @@ const USED_PROPERTY =
 const PARAMETER = /(?:"[^"]*"|[^";])+/g;
 /** Thunderbird and Google write these in plain text, where ical.js leaves them. */
 const REMAINING_ESCAPE = /\\(?=[;:])/g;
-const QUOTED_PRINTABLE_LINE = /^[^:\n]{0,200}QUOTED-PRINTABLE[^:\n]{0,200}:(?:.*=\n)+/gim;
+const QUOTED_PRINTABLE_LINE = /^[^:\n]{0,200}QUOTED-PRINTABLE[^:\n]{0,200}:(?:.*=[ \t]*\n)+/gim;
 
 /** The name, parameters, value type and value, as in RFC 7095. */
 type JCardProperty = [string, { type?: string | string[] }, string, string | (string | string[])[]];
@@ -44,7 +44,7 @@ function toModernLine(name: string, parameterText: string, value: string): strin
 /** Throws when a line of `card` is malformed. */
 export function parseProperties(card: string): VCardProperty[] {
   const lines = card
-    .replaceAll(QUOTED_PRINTABLE_LINE, (line) => line.replaceAll('=\n', ''))
+    .replaceAll(QUOTED_PRINTABLE_LINE, (line) => line.replaceAll(/=[ \t]*\n/g, ''))
     .replaceAll(/\n[ \t]/g, '')
     .split('\n');
 

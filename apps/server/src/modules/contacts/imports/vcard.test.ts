@@ -11,11 +11,14 @@ function readCard(content) {
   return Object.fromEntries(headings.map((heading, index) => [heading, rows[0].cells[index]]));
 }
 
-test('version 2.1 decodes quoted-printable text across a soft line break', () => {
-  const card = formatCard('2.1', 'FN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:M=C3=', '=BCller');
+test.each(['=', '=  '])(
+  'version 2.1 decodes quoted-printable text across the soft line break %j',
+  (lineEnd) => {
+    const card = formatCard('2.1', `FN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:M=C3${lineEnd}`, '=BCller');
 
-  expect(readCard(card).Name).toBe('Müller');
-});
+    expect(readCard(card).Name).toBe('Müller');
+  },
+);
 
 test('version 2.1 uses the declared charset', () => {
   const card = formatCard('2.1', 'FN;CHARSET=windows-1251:\xc8\xe2\xe0\xed');

@@ -9,6 +9,8 @@ const MONTH_NAMES = Array.from({ length: 12 }, (_, monthIndex) =>
   new Date(2000, monthIndex).toLocaleString('en', { month: 'long' }).toLowerCase(),
 );
 
+/** A date that has lost its format shows as the days since 30 December 1899. These are 1927 to 2091. */
+const SERIAL_DATE = /^[1-6]\d{4}$/;
 const TIME_SUFFIX = /(?:T|,? )\d{1,2}:\d\d.*$/;
 const NUMERIC_DATE = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d\d)$/;
 const UNAMBIGUOUS_DATES = [
@@ -37,6 +39,14 @@ function toIsoDate(year = '', month = '', day = ''): string | undefined {
   return date.getUTCMonth() === monthIndex ? date.toISOString().slice(0, 10) : undefined;
 }
 
+function parseUnambiguousDate(text: string): string | undefined {
+  if (SERIAL_DATE.test(text))
+    return new Date(Date.UTC(1899, 11, 30 + Number(text))).toISOString().slice(0, 10);
+
+  const parts = UNAMBIGUOUS_DATES.map((pattern) => pattern.exec(text)?.groups).find(Boolean);
+  return parts && toIsoDate(parts.year, parts.month, parts.day);
+}
+
 /** Returns `text` as YYYY-MM-DD for each order of day and month in which it is a date. */
 export function listDateReadings(text: string): Readings<(typeof DATE_ORDERS)[number]> {
   const dateText = text.normalize('NFKC').replace(TIME_SUFFIX, '');
@@ -44,7 +54,6 @@ export function listDateReadings(text: string): Readings<(typeof DATE_ORDERS)[nu
   const [, first, second, year] = NUMERIC_DATE.exec(dateText) ?? [];
   if (year) return { dayFirst: toIsoDate(year, second, first), monthFirst: toIsoDate(year, first, second) };
 
-  const parts = UNAMBIGUOUS_DATES.map((pattern) => pattern.exec(dateText)?.groups).find(Boolean);
-  const date = parts && toIsoDate(parts.year, parts.month, parts.day);
+  const date = parseUnambiguousDate(dateText);
   return { dayFirst: date, monthFirst: date };
 }

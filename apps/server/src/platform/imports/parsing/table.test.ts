@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { MAX_IMPORT_ROW_COUNT } from '@atrium/domain/imports/limits';
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
@@ -91,6 +91,24 @@ test("a workbook's dates and numbers are never ambiguous", async () => {
 
   expect(grid.rows[0].cells).toEqual(['Ada', 1.255, '2027-03-04']);
   expect(describeGrid(grid).columns.map((column) => column.ambiguities)).toEqual([{}, {}, {}]);
+});
+
+test("a formula's error is not read as an empty cell", async () => {
+  const entries = unzipSync(
+    await writeXlsxFile([
+      ['Name', 'Amount'],
+      ['Ada', 5],
+    ]).toBuffer(),
+  );
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  const xml = strFromU8(entries[sheetPath]).replace(
+    /<c r="B2".*?<\/c>/,
+    '<c r="B2" t="e"><v>#DIV/0!</v></c>',
+  );
+
+  expect(await readCells(zipSync({ ...entries, [sheetPath]: Buffer.from(xml) }))).toEqual([
+    ['Ada', '#DIV/0!'],
+  ]);
 });
 
 test('the sheet with the known headings is read, and named', async () => {

@@ -12,6 +12,7 @@ test.each([
   '2027-03-31',
   '2027/3/31',
   '20270331',
+  '46477',
   '2027-03-31T08:00:00Z',
   '31.03.2027',
   '31. 3. 2027',
@@ -25,12 +26,9 @@ test.each([
   expect(chooseReading(listDateReadings(text))).toBe('2027-03-31');
 });
 
-test.each(['2027-02-30', '31/31/2027', '0/3/2027', '31 Foo 2027', '46477', 'soon'])(
-  '%s is no date',
-  (text) => {
-    expect(listDateReadings(text)).toEqual({});
-  },
-);
+test.each(['2027-02-30', '31/31/2027', '0/3/2027', '31 Foo 2027', 'soon'])('%s is no date', (text) => {
+  expect(listDateReadings(text)).toEqual({});
+});
 
 test('03/04/2027 has two readings', () => {
   expect(listDateReadings('03/04/2027')).toEqual({ dayFirst: '2027-04-03', monthFirst: '2027-03-04' });

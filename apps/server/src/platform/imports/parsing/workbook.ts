@@ -1,11 +1,12 @@
 import { ProblemError } from '@atrium/domain/engine/problem';
-import { maxBy } from 'es-toolkit';
-import { unzipSync } from 'fflate';
+import { mapValues, maxBy } from 'es-toolkit';
+import { unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import { type Cell, findHeader, type Grid, toGrid } from './grid.ts';
 
 const MAX_UNPACKED_MEGABYTES = 250;
+const ERROR_CELL = /(<(?:\w+:)?c\s[^<>]*?)\bt="e"/g;
 
 interface Sheet {
   readonly name: string;
@@ -30,6 +31,17 @@ function assertUnpackedSize(file: Uint8Array): void {
   }
 }
 
+/** read-excel-file reads an error such as #DIV/0! as an empty cell, so those cells are retyped as text. */
+function exposeErrorCells(file: Uint8Array): Uint8Array {
+  const entries = unzipSync(file, { filter: ({ name }) => /\.(?:xml|rels)$/.test(name) });
+
+  const retypedEntries = mapValues(entries, (bytes) => {
+    const xml = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+    return xml.includes('t="e"') ? Buffer.from(xml.toString().replaceAll(ERROR_CELL, '$1t="str"')) : xml;
+  });
+  return zipSync(retypedEntries, { level: 0 });
+}
+
 function toCell(value: unknown): Cell {
   if (value instanceof Date) return value.toISOString().slice(0, 10);
   // Excel shows 15 digits. The rest is the rounding error of its formulas.
@@ -40,7 +52,7 @@ function toCell(value: unknown): Cell {
 async function readSheets(file: Uint8Array): Promise<Sheet[]> {
   try {
     assertUnpackedSize(file);
-    const sheets = await readXlsxFile(file);
+    const sheets = await readXlsxFile(exposeErrorCells(file));
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((cells) => cells.map(toCell)) }));
   } catch (error) {
     if (error instanceof ProblemError) throw error;

@@ -16,6 +16,8 @@ export interface TableField extends Partial<ImportField> {
   readonly label: string;
   /** Other headings, the most telling first. For a repeatable field, digits in a heading are ignored. */
   readonly aliases?: readonly string[];
+  /** Keeps the line breaks, tabs and no-break spaces that `getText` otherwise turns into spaces. */
+  readonly isMultiline?: boolean;
   /** The cell holds the name of a row of `kind`. With `createCommand`, an unknown name becomes a new row. */
   readonly reference?: { readonly kind: RowKind<NamedRow>; readonly createCommand?: Command };
 }

@@ -43,7 +43,8 @@ export class MappedRow implements RowCells {
   }
 
   getText(key: string): string | undefined {
-    return this.listCells(key)[0]?.text;
+    const text = this.listCells(key)[0]?.text;
+    return text && !this.getColumn(key).field.isMultiline ? text.replaceAll(/[\n\t\u00a0]+/g, ' ') : text;
   }
 
   getDate(key: string): string | undefined {
