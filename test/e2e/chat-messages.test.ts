@@ -2,7 +2,7 @@ import { messageKind } from '@atrium/domain/chat/rows';
 
 import { createGroup, fetchMessageBodies, postMessage } from '../support/chat.ts';
 import { expectAccessible, getButton, getField, isPhone, signIn } from './support/actions.ts';
-import { getMessage, selectMessageAction } from './support/chat.ts';
+import { getConversationRow, getMessage, selectMessageAction } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
 
 let maya, jonas, conversationId, messageId;
@@ -101,7 +101,7 @@ test('a message marked unread stays so while the conversation is open', async ({
 
   await postMessage(jonas, conversationId, '@Maya on Monday.');
 
-  const row = page.getByRole('link', { name: 'Rollout' });
+  const row = getConversationRow(page, 'Rollout');
   await expect(row.getByLabel('2 unread')).toBeVisible();
   await expect(row.getByLabel('You were mentioned')).toBeVisible();
   await expect(page.getByRole('log').getByText('New', { exact: true })).toBeVisible();

@@ -3,7 +3,13 @@ import { memberKind } from '@atrium/domain/chat/rows';
 
 import { createGroup, fetchMessageBodies, postMessage } from '../support/chat.ts';
 import { expectAccessible, getButton, getField, goOffline, signIn } from './support/actions.ts';
-import { getMessage, pickPeople, selectMenuItem, sendFromComposer } from './support/chat.ts';
+import {
+  getConversationRow,
+  getMessage,
+  pickPeople,
+  selectMenuItem,
+  sendFromComposer,
+} from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('a new group reaches its members live, with an unread count @both', async ({
@@ -19,7 +25,7 @@ test('a new group reaches its members live, with an unread count @both', async (
   await getButton(page, 'Create group of 3').click();
   await sendFromComposer(page, 'The crew is booked.');
 
-  const row = jonasPage.getByRole('link', { name: 'Depot rollout' });
+  const row = getConversationRow(jonasPage, 'Depot rollout');
   await expect(row).toContainText('Maya: The crew is booked.');
   await expect(row.getByLabel('1 unread')).toBeVisible();
   await expectAccessible(page);
@@ -56,7 +62,7 @@ test('a recent conversation can be read offline without having been opened @offl
   await isFetched;
   await goOffline(page);
 
-  await page.getByRole('link', { name: 'Rollout' }).click();
+  await getConversationRow(page, 'Rollout').click();
 
   await expect(getMessage(page, 'Fetched ahead')).toBeVisible();
 });
@@ -69,7 +75,7 @@ test('markup in a message stays text', async ({ page, workspace: { maya, jonas }
   await signIn(page, maya, `/chat/${conversationId}`);
 
   await expect(getMessage(page, markup)).toBeVisible();
-  await expect(page.getByRole('link', { name: 'Rollout' })).toContainText(markup);
+  await expect(getConversationRow(page, 'Rollout')).toContainText(markup);
 });
 
 test('a message that fails three times offers Retry @both', async ({ page, workspace: { maya, jonas } }) => {

@@ -5,6 +5,9 @@ import { getButton, getField, isPhone } from './actions.ts';
 export const getMessages = (page) => page.getByRole('log').getByRole('article');
 export const getMessage = (page, text) => getMessages(page).filter({ hasText: text });
 
+/** Anchored, because a notification is a link that names the conversation too. */
+export const getConversationRow = (page, title) => page.getByRole('link', { name: new RegExp(`^${title}`) });
+
 /** From top to bottom. The virtualised list positions its rows, so their order in the document can differ. */
 export function readMessageTexts(page) {
   return getMessages(page).evaluateAll((elements) =>

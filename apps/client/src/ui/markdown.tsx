@@ -20,7 +20,7 @@ export function Markdown({ isSelectable = true, ...props }: MarkdownProps): Reac
 
   return (
     <Suspense fallback={plainText}>
-      <FormattedText {...props} isSelectable={isSelectable} />
+      <FormattedText {...props} isSelectable={isSelectable} fallback={plainText} />
     </Suspense>
   );
 }

@@ -58,7 +58,8 @@ export function MessageList({
   );
   const items = useTimeline(scope, messages, position.lastSequence);
   const isShown = isReady && items.length > 0;
-  const { newLineSequence, markUnreadFrom } = useReadState(scope, position, isShown);
+  const isVisitingHistory = anchor.isLinked && hasNewer;
+  const { newLineSequence, markUnreadFrom } = useReadState(scope, position, isShown && !isVisitingHistory);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   // Following the end any earlier would skip each newer page as it loads.
   const [hasReachedEnd, setHasReachedEnd] = useState(!hasNewer);

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useRow } from '#platform/data/rows.ts';
+import { useRow, useRows } from '#platform/data/rows.ts';
 import { useShownRow } from '#platform/presence/use-shown-row.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
@@ -22,7 +22,12 @@ import { useUnreadReplyCount } from './use-conversations.ts';
 import { useReactionsByMessageId } from './use-timeline.ts';
 
 function ThreadHeader({ parent }: { parent: Message }): ReactNode {
-  const reactions = useReactionsByMessageId(parent.conversationId).get(parent.id);
+  const { conversationId, sequence } = parent;
+  const reactions = useReactionsByMessageId(conversationId).get(parent.id);
+  // An old parent can arrive by the feed, and earlier reactions come only with a page.
+  useRows(messageKind, {
+    where: { conversationId, parentId: null, sequence: { gte: sequence, lte: sequence } },
+  });
 
   return (
     <>

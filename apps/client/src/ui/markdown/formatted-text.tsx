@@ -18,7 +18,13 @@ function getLinkProps(url: string): object {
   return { onPress: () => Linking.openURL(url).catch(() => showToast({ message: t('linkFailed') })) };
 }
 
-export default function FormattedText({ text, color, isSelectable, renderText }: MarkdownProps): ReactNode {
+export default function FormattedText({
+  text,
+  color,
+  isSelectable,
+  renderText,
+  fallback,
+}: MarkdownProps & { fallback: ReactNode }): ReactNode {
   const styles = useStyles();
   const roots = useMemo(() => parseMarkdown(text), [text]);
 
@@ -74,7 +80,7 @@ export default function FormattedText({ text, color, isSelectable, renderText }:
     }
   }
 
-  return <Column gap={6}>{renderNodes(roots)}</Column>;
+  return roots ? <Column gap={6}>{renderNodes(roots)}</Column> : fallback;
 }
 
 const useStyles = createStyleHook(({ colors, getTextStyle }) => ({

@@ -29,3 +29,11 @@ test.each(['<b onclick="x">bold</b>', String.raw`\\server\share`, 'snake_case_na
     expect(listTokens(text, 'text').map((token) => token.content)).toEqual([text]);
   },
 );
+
+test.each([
+  ['deep emphasis', `${'*'.repeat(19_000)}a${'*'.repeat(19_000)}`],
+  ['deep quotes', `${'>'.repeat(39_000)} a`],
+  ['a huge list', '- a\n'.repeat(10_000)],
+])('%s is left unformatted', (_name, text) => {
+  expect(parseMarkdown(text)).toBeUndefined();
+});

@@ -2,8 +2,11 @@ import MarkdownIt, { type Token } from 'markdown-it';
 
 const ALLOWED_URL = /^(?:https?:\/\/|mailto:)/i;
 
+const MAX_NODE_COUNT = 5000;
+const MAX_DEPTH = 20;
+
 // No HTML and no images, so text can neither run script nor cause a request. Without `escape`, \\server\share survives.
-const parser = new MarkdownIt('zero', { linkify: true }).enable([
+const parser = new MarkdownIt('zero', { linkify: true, maxNesting: 2 * MAX_DEPTH }).enable([
   'autolink',
   'backticks',
   'blockquote',
@@ -47,6 +50,14 @@ function nestTokens(tokens: readonly Token[]): MarkdownNode[] {
   return roots;
 }
 
-export function parseMarkdown(text: string): MarkdownNode[] {
-  return nestTokens(parser.parse(text, {}));
+/** Infinite for a tree that is deeper than `MAX_DEPTH`. */
+function countNodes(nodes: readonly MarkdownNode[], depth = 0): number {
+  if (depth > MAX_DEPTH) return Infinity;
+  return nodes.reduce((count, node) => count + 1 + countNodes(node.children, depth + 1), 0);
+}
+
+/** Returns `undefined` for markup whose rendering would overflow the stack or stall its readers' screens. */
+export function parseMarkdown(text: string): MarkdownNode[] | undefined {
+  const roots = nestTokens(parser.parse(text, {}));
+  return countNodes(roots) <= MAX_NODE_COUNT ? roots : undefined;
 }

@@ -1,7 +1,7 @@
 import { removeMember } from '@atrium/domain/chat/conversation-commands';
 import { deleteMessage, editMessage, sendMessage, setPinned } from '@atrium/domain/chat/message-commands';
 import { markRead, markUnread } from '@atrium/domain/chat/read-commands';
-import { conversationKind, messageKind, readMarkerKind } from '@atrium/domain/chat/rows';
+import { conversationKind, messageKind } from '@atrium/domain/chat/rows';
 import { createId } from '@atrium/domain/engine/ids';
 import { uploadAttachment } from '@atrium/test/attachments';
 import {
