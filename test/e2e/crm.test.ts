@@ -1,4 +1,6 @@
+import { companyCommands } from '@atrium/domain/contacts/commands';
 import { opportunityKind } from '@atrium/domain/crm/rows';
+import { ticketCommands } from '@atrium/domain/crm/ticket-commands';
 import { ticketKind } from '@atrium/domain/crm/ticket-rows';
 import { setModuleEnabled } from '@atrium/domain/organisation/commands';
 
@@ -133,4 +135,36 @@ test('a ticket is opened, commented on and solved @both', async ({ page, workspa
     .poll(() => jonas.listRows(ticketKind))
     .toMatchObject([{ status: 'solved', assigneeId: jonas.id }]);
   await expectAccessible(page);
+});
+
+test("a file attached to a comment shows on a colleague's open ticket", async ({
+  page,
+  openBrowser,
+  workspace: { maya, jonas },
+}) => {
+  const path = `/crm/tickets/${await maya.createRow(ticketCommands.create, { subject: 'Scanner is offline' })}`;
+  const jonasPage = await openBrowser(jonas, path);
+  await signIn(page, maya, path);
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^Attach.*file/ }).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'scanner.log', mimeType: 'text/plain', buffer: Buffer.from('E42') });
+  await getButton(page, 'Send').click();
+
+  await expect(jonasPage.getByRole('log', { name: 'Comments' })).toContainText('scanner.log');
+});
+
+test("a company's page lists its opportunities, but not a colleague's private one", async ({
+  page,
+  workspace: { maya, jonas },
+}) => {
+  const companyId = await maya.createRow(companyCommands.create, { name: 'Northwind' });
+  await createOpportunity(jonas, { title: 'Renewal', companyId, isPrivate: true });
+  await createOpportunity(jonas, { title: 'Kiosks', companyId });
+
+  await signIn(page, maya, `/link/company/${companyId}`);
+
+  await expect(page.getByRole('link', { name: /Kiosks|Renewal/ })).toHaveText([/^Kiosks/]);
 });

@@ -32,12 +32,12 @@ export function DragOverlay<TCard extends Card>({
 
   return (
     <View aria-hidden style={styles.overlay}>
-      <Animated.View style={markerStyle} />
       <Animated.View style={[styles.card, { width, transform: cardPosition.getTranslateTransform() }]}>
         <CardFrame title={card.title} isRaised>
           {board.renderCard(card)}
         </CardFrame>
       </Animated.View>
+      <Animated.View style={markerStyle} />
     </View>
   );
 }

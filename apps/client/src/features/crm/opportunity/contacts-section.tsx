@@ -8,6 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { useDispatch } from '#platform/data/client.ts';
 import { useRow } from '#platform/data/rows.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
+import { getLinkHref } from '#platform/links/link-href.ts';
 import { RowPickerDialog } from '#platform/pickers/row-picker.tsx';
 import { Avatar } from '#ui/avatar.tsx';
 import { Button, IconButton } from '#ui/button.tsx';
@@ -35,7 +36,7 @@ function ContactRow({
       <Avatar id={contactId} name={name} size={32} />
       <Column isFlexible>
         <RecordLink
-          href={`/link/${contactKind.name}/${contactId}`}
+          href={getLinkHref({ kind: contactKind.name, id: contactId })}
           title={name}
           detail={jobTitle || (email ?? phone ?? '')}
         />

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useRow } from '#platform/data/rows.ts';
+import { getLinkHref } from '#platform/links/link-href.ts';
 import { useUserName } from '#platform/people/directory.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { Badge } from '#ui/badge.tsx';
@@ -40,7 +41,9 @@ function Heading({ opportunity }: { opportunity: Opportunity }): ReactNode {
           {opportunity.title}
         </Text>
         <Row gap={8}>
-          {company && <RecordLink href={`/link/${companyKind.name}/${company.id}`} title={company.name} />}
+          {company && (
+            <RecordLink href={getLinkHref({ kind: companyKind.name, id: company.id })} title={company.name} />
+          )}
           {opportunity.isPrivate && <Badge icon={Lock} label={t('private')} />}
         </Row>
       </Column>

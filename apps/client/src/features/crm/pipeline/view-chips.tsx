@@ -24,22 +24,15 @@ interface ViewProps {
   onChange: (changes: PipelineView) => void;
 }
 
-interface FilterChipProps extends Omit<ComponentProps<typeof Chip>, 'label'> {
+interface ViewChipProps extends Omit<ComponentProps<typeof Chip>, 'label'> {
   name: string;
-  /** `undefined` while the filter is off. */
+  /** `undefined` while the default applies. */
   value: string | undefined;
   defaultValue: string;
 }
 
 /** Phones have room for the name or the value only. */
-function FilterChip({
-  name,
-  value,
-  defaultValue,
-  icon,
-  onClear,
-  ...triggerProps
-}: FilterChipProps): ReactNode {
+function ViewChip({ name, value, defaultValue, icon, onClear, ...triggerProps }: ViewChipProps): ReactNode {
   const { isPhone } = useTheme();
 
   return (
@@ -63,7 +56,7 @@ function OwnerChip({ view: { ownerId }, onChange }: ViewProps): ReactNode {
 
   return (
     <>
-      <FilterChip
+      <ViewChip
         icon={User}
         name={t('owner')}
         value={owner?.name}
@@ -104,7 +97,7 @@ function StageChip({ view, onChange }: ViewProps): ReactNode {
         })),
       ]}
       renderTrigger={(trigger) => (
-        <FilterChip
+        <ViewChip
           {...trigger}
           icon={Columns}
           name={t('stage')}
@@ -130,7 +123,7 @@ function AmountChip({ view, onChange }: ViewProps): ReactNode {
 
   return (
     <>
-      <FilterChip
+      <ViewChip
         icon={Banknote}
         name={t('amount')}
         value={describeRange(minAmount && formatAmount(minAmount), maxAmount && formatAmount(maxAmount))}
@@ -144,8 +137,6 @@ function AmountChip({ view, onChange }: ViewProps): ReactNode {
 }
 
 function SortChip({ view: { sort = 'manual' }, onChange }: ViewProps): ReactNode {
-  const label = useTheme().isPhone ? t(sort) : t('chip', { name: t('sort'), value: t(sort) });
-
   return (
     <Menu
       label={t('sort')}
@@ -154,7 +145,16 @@ function SortChip({ view: { sort = 'manual' }, onChange }: ViewProps): ReactNode
         isChecked: option === sort,
         onSelect: () => onChange({ sort: option }),
       }))}
-      renderTrigger={(trigger) => <Chip {...trigger} icon={ArrowUpDown} label={label} />}
+      renderTrigger={(trigger) => (
+        <ViewChip
+          {...trigger}
+          icon={ArrowUpDown}
+          name={t('sort')}
+          value={sort === 'manual' ? undefined : t(sort)}
+          defaultValue={t('manual')}
+          onClear={() => onChange({ sort: 'manual' })}
+        />
+      )}
     />
   );
 }

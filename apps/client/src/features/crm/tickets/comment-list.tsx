@@ -2,6 +2,7 @@ import { ticketCommentCommands } from '@atrium/domain/crm/ticket-commands';
 import { type TicketComment, ticketCommentKind } from '@atrium/domain/crm/ticket-rows';
 import type { ReactNode } from 'react';
 
+import { AttachmentList } from '#platform/attachments/attachment-list.tsx';
 import { useDispatch } from '#platform/data/client.ts';
 import { useOutboxEntries } from '#platform/data/outbox.ts';
 import { useRows } from '#platform/data/rows.ts';
@@ -17,7 +18,7 @@ import { DeleteButton } from '../delete-button.tsx';
 import { t } from './translations.ts';
 
 function CommentRow({ comment, isPending }: { comment: TicketComment; isPending: boolean }): ReactNode {
-  const { id, authorId, at, body } = comment;
+  const { id, authorId, at, body, attachments } = comment;
   const dispatch = useDispatch();
   const authorName = useUserName(authorId);
   const canDelete = useCanEdit(ticketCommentKind, id);
@@ -35,6 +36,7 @@ function CommentRow({ comment, isPending }: { comment: TicketComment; isPending:
           </Text>
         </Row>
         {body !== '' && <Text selectable>{body}</Text>}
+        <AttachmentList attachments={attachments} />
       </Column>
       {canDelete && (
         <DeleteButton

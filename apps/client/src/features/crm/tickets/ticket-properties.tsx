@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';
 import { useRow } from '#platform/data/rows.ts';
+import { getLinkHref } from '#platform/links/link-href.ts';
 import { useUserName } from '#platform/people/directory.ts';
 import { formatShortDate } from '#ui/format.ts';
 import { PropertyRow, Section } from '#ui/section.tsx';
@@ -54,15 +55,18 @@ export function TicketProperties({ ticket, canEdit }: { ticket: Ticket; canEdit:
       </Section>
       <Section>
         <PropertyRow label={t('requester')}>
-          {isContact ? (
-            <RecordLink href={`/link/${contactKind.name}/${ticket.requesterId}`} title={requesterName} />
+          {isContact && ticket.requesterId ? (
+            <RecordLink
+              href={getLinkHref({ kind: contactKind.name, id: ticket.requesterId })}
+              title={requesterName}
+            />
           ) : (
             requesterName
           )}
         </PropertyRow>
         {company && (
           <PropertyRow label={t('company')}>
-            <RecordLink href={`/link/${companyKind.name}/${company.id}`} title={company.name} />
+            <RecordLink href={getLinkHref({ kind: companyKind.name, id: company.id })} title={company.name} />
           </PropertyRow>
         )}
         <PropertyRow label={t('opened')}>

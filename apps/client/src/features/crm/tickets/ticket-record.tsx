@@ -3,11 +3,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { FileDropZone } from '#platform/attachments/file-drop-zone.ts';
+import { useAttachmentDraft } from '#platform/attachments/use-attachment-draft.ts';
 import { useShownRow } from '#platform/presence/use-shown-row.ts';
 import { Banner } from '#ui/banner.tsx';
 import { KeyboardAvoidingArea } from '#ui/keyboard.ts';
 import { Section } from '#ui/section.tsx';
-import { Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook, useTheme } from '#ui/theme.tsx';
 import { PANE_WIDTH } from '#ui/tokens.ts';
@@ -22,6 +23,7 @@ export function TicketRecord({ ticket, canEdit }: { ticket: Ticket; canEdit: boo
   const isDesktop = useTheme().layout === 'desktop';
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
+  const draft = useAttachmentDraft(`ticket/${ticket.id}`);
   useShownRow(ticketKind, ticket.id);
   const properties = <TicketProperties ticket={ticket} canEdit={canEdit} />;
 
@@ -31,7 +33,7 @@ export function TicketRecord({ ticket, canEdit }: { ticket: Ticket; canEdit: boo
   }
 
   return (
-    <Row isFlexible align="stretch">
+    <FileDropZone style={styles.panes} onFiles={canEdit ? draft.addFiles : undefined}>
       <KeyboardAvoidingArea style={styles.conversation}>
         <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
           <Section>
@@ -44,7 +46,7 @@ export function TicketRecord({ ticket, canEdit }: { ticket: Ticket; canEdit: boo
           <CommentList ticketId={ticket.id} />
         </ScrollView>
         {canEdit ? (
-          <CommentComposer ticketId={ticket.id} onSent={scrollToNewComment} />
+          <CommentComposer ticketId={ticket.id} draft={draft} onSent={scrollToNewComment} />
         ) : (
           <Banner tone="accent" icon={Lock} title={t('readOnly')} />
         )}
@@ -54,11 +56,12 @@ export function TicketRecord({ ticket, canEdit }: { ticket: Ticket; canEdit: boo
           <ScrollView>{properties}</ScrollView>
         </View>
       )}
-    </Row>
+    </FileDropZone>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
   conversation: { flex: 1, minWidth: 0 },
   properties: { width: PANE_WIDTH.detail, borderStartWidth: 1, borderColor: colors.line },
 }));
