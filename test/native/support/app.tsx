@@ -1,6 +1,7 @@
 import { ApiClient } from '@atrium/sync/api/api-client';
 import { fetchJson } from '@atrium/sync/api/http';
 import { cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { once } from 'es-toolkit';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { Storage } from 'expo-sqlite/kv-store';
@@ -15,9 +16,23 @@ const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL;
 configure({ asyncUtilTimeout: 30_000 });
 
 let services;
+const featureStops = [];
+
+/** A phone ends the process, and with it the features' timers. Here `quitApp` has to stop them. */
+function trackFeature(feature) {
+  if (!feature.start) return feature;
+
+  function start(client, ports) {
+    const stopFeature = once(feature.start(client, ports));
+    featureStops.push(stopFeature);
+    return stopFeature;
+  }
+  return { ...feature, start };
+}
 
 export async function quitApp() {
   cleanup();
+  for (const stopFeature of featureStops.splice(0)) stopFeature();
   await services?.sessions.store.getState().client?.close('keep');
 }
 
@@ -31,7 +46,7 @@ afterEach(quitApp);
 
 /** Renders the whole app, with its real routes and phone adapters. */
 export function launchApp(location = '/') {
-  services = createAppServices(createProductionPorts(), features);
+  services = createAppServices(createProductionPorts(), features.map(trackFeature));
   render(
     <AppContext value={services}>
       <ExpoRoot context={getMockContext('apps/client/src/app')} location={location} />
