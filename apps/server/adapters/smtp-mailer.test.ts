@@ -1,4 +1,5 @@
 import { text } from 'node:stream/consumers';
+import { callbackify } from 'node:util';
 
 import { mailerConnection } from '@atrium/domain/auth/mailer-connection';
 import { testConnection } from '@atrium/domain/organisation/connections';
@@ -22,11 +23,10 @@ async function startSmtpServer(options = {}) {
     closeTimeout: 1,
     onAuth: ({ username, password }, _session, callback) =>
       callback(password === SMTP_PASSWORD ? null : new Error('Invalid login'), { user: username }),
-    async onData(stream, { envelope }, callback) {
+    onData: callbackify(async (stream, { envelope }) => {
       const recipients = envelope.rcptTo.map((recipient) => recipient.address);
       messages.push({ recipients, source: await text(stream) });
-      callback();
-    },
+    }),
     ...options,
   });
   // A client that aborts a TLS handshake raises an error on the server.

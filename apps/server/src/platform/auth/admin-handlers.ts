@@ -35,7 +35,8 @@ const inviteHandler = handleRequest(inviteUsers, async ({ platform, identity, in
   }
 
   return runTransaction(async (transaction) => {
-    const users = await transaction.read((rows) => userIds.map((id) => rows.get(userKind, id)));
+    // `get` would throw at the first row that is not loaded yet, and so load them one by one.
+    const users = await transaction.read((rows) => userIds.flatMap((id) => rows.find(userKind, id) ?? []));
     const disabledUser = users.find((user) => user.isDisabled);
     if (disabledUser) throw new ProblemError('conflict', `The account of ${disabledUser.name} is disabled.`);
 
