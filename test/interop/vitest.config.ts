@@ -1,0 +1,7 @@
+import { defineConfig } from 'vitest/config';
+
+import serverConfig from '../../vitest.config.ts';
+
+export default defineConfig({
+  test: { ...serverConfig.test, include: ['test/interop/**/*.contract.test.ts'], exclude: [] },
+});
