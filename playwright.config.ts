@@ -1,7 +1,7 @@
 import { loadEnvironmentFile } from '@atrium/server/process';
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './dev/chromium.ts';
+import { FAKE_MEDIA_FLAGS, findChromium } from './dev/chromium.ts';
 
 loadEnvironmentFile();
 
@@ -15,7 +15,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', ...FAKE_MEDIA_FLAGS] },
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

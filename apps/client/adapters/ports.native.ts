@@ -10,6 +10,7 @@ import type { Ports } from '#ports/ports.ts';
 import { phoneAudio } from './phone-audio.ts';
 import { openPhoneFileStore } from './phone-file-store.ts';
 import { phoneFiles } from './phone-files.ts';
+import { phoneMedia, phonePermissions } from './phone-media.ts';
 import { watchPhoneNetwork } from './phone-network.ts';
 import { phoneNotifications } from './phone-notifications.ts';
 import { secureTokenStore } from './secure-token-store.ts';
@@ -35,6 +36,8 @@ export function createProductionPorts(): Ports {
     openFileStore: openPhoneFileStore,
     userFiles: phoneFiles,
     audio: phoneAudio,
+    media: phoneMedia,
+    permissions: phonePermissions,
     openTabGroup: () => singleTabGroup,
     openSocket: openWebSocket,
     onNetworkChange: watchPhoneNetwork,

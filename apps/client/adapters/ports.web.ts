@@ -2,6 +2,7 @@ import type { Ports } from '#ports/ports.ts';
 
 import { browserAudio } from './browser-audio.ts';
 import { browserFiles } from './browser-files.ts';
+import { browserMedia, browserPermissions } from './browser-media.ts';
 import { browserNotifications } from './browser-notifications.ts';
 import { openBrowserTabGroup } from './browser-tabs.ts';
 import { openIndexedDbFileStore } from './indexeddb-file-store.ts';
@@ -25,6 +26,8 @@ export function createProductionPorts(): Ports {
     openFileStore: openIndexedDbFileStore,
     userFiles: browserFiles,
     audio: browserAudio,
+    media: browserMedia,
+    permissions: browserPermissions,
     openTabGroup: openBrowserTabGroup,
     openSocket: openWebSocket,
     onNetworkChange(listener) {

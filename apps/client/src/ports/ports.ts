@@ -5,7 +5,9 @@ import type { DeviceStorage } from '@atrium/sync/store/storage';
 import type { TabGroup } from '@atrium/sync/tabs';
 
 import type { Audio } from './audio.ts';
+import type { Media } from './media.ts';
 import type { Notifications } from './notifications.ts';
+import type { Permissions } from './permissions.ts';
 import type { UserFiles } from './user-files.ts';
 
 /** Small values that belong to the device and not to an account. Reads are synchronous, for the first frame. */
@@ -34,6 +36,8 @@ export interface Ports {
   readonly openFileStore: (name: string) => FileStore;
   readonly userFiles: UserFiles;
   readonly audio: Audio;
+  readonly media: Media;
+  readonly permissions: Permissions;
   readonly openTabGroup: (name: string) => TabGroup;
   readonly openSocket: SocketFactory;
   /** Reports moments at which an open socket may be dead, or a new one may succeed. */

@@ -20,6 +20,7 @@ import { ToastHost } from '#ui/toast.tsx';
 import { COLORS } from '#ui/tokens.ts';
 
 import { useThemePreference } from '../app.ts';
+import { MicrophonePrompt } from '../media/microphone-prompt.tsx';
 import { t } from '../translations.ts';
 
 function ThemedRoot({ children }: { children: ReactNode }): ReactNode {
@@ -51,6 +52,7 @@ export function RootLayout(): ReactNode {
     <KeyboardRoot>
       <ThemedRoot>
         <Slot />
+        <MicrophonePrompt />
         <ToastHost />
       </ThemedRoot>
     </KeyboardRoot>
