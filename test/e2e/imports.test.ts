@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { contactCommands } from '@atrium/domain/contacts/commands';
-import { contactKind } from '@atrium/domain/contacts/rows';
-import { customFieldCommands } from '@atrium/domain/organisation/custom-field-commands';
+import { opportunityKind } from '@atrium/domain/crm/rows';
 
 import { joinLines } from '../support/imports.ts';
 import { expectAccessible, getButton, signIn } from './support/actions.ts';
@@ -42,18 +41,16 @@ test('contacts are imported with a changed mapping, and a refused row is explain
 });
 
 test('a date that could be day or month first is asked about', async ({ page, workspace }) => {
-  const field = { entity: 'contact', key: 'birthday', label: 'Birthday', type: 'date' };
-  await workspace.administrator.createRow(customFieldCommands.create, field);
-  await signIn(page, workspace.maya, '/contacts');
-  await chooseMenuItem(page, 'List actions', 'Import contacts');
-  await chooseFile(page, 'Name,Birthday', 'Ada Lind,03/04/1990');
+  await signIn(page, workspace.maya, '/crm');
+  await chooseMenuItem(page, 'List actions', 'Import opportunities');
+  await chooseFile(page, 'Title,Close date', 'Fleet renewal,03/04/2027');
   await expect(getButton(page, 'Import 1 row')).toBeDisabled();
 
-  await chooseMenuItem(page, 'Which comes first in “03/04/1990”', 'The day');
+  await chooseMenuItem(page, 'Which comes first in “03/04/2027”', 'The day');
   await getButton(page, 'Import 1 row').click();
 
   await expect(page.getByLabel('Created: 1')).toBeVisible();
-  expect(await workspace.maya.listRows(contactKind)).toMatchObject([{ custom: { birthday: '1990-04-03' } }]);
+  expect(await workspace.maya.listRows(opportunityKind)).toMatchObject([{ closeDate: '2027-04-03' }]);
 });
 
 test('an unreadable file is explained, and another can be chosen', async ({ page, workspace }) => {

@@ -1,4 +1,4 @@
-import { defineTranslations, translateMessage } from '../engine/i18n.ts';
+import { defineTranslations } from '../engine/i18n.ts';
 import type { NotationQuestion } from './mapping.ts';
 import {
   DATE_ORDERS,
@@ -20,10 +20,10 @@ export const t = defineTranslations('imports', {
   mappingHint_one: '{{count, number}} row. Check what each column holds.',
   mappingHint_other: '{{count, number}} rows. Check what each column holds.',
   skipColumn: 'Do not import',
-  dateOrder: 'Which comes first in “{{value}}” ({{columnName}}, row {{row}})?',
+  dateOrder: 'Which comes first in “{{value}}”? See {{columnName}} in row {{row}}.',
   dayFirst: 'The day',
   monthFirst: 'The month',
-  decimalMark: 'Which is the decimal mark in “{{value}}” ({{columnName}}, row {{row}})?',
+  decimalMark: 'Which is the decimal mark in “{{value}}”? See {{columnName}} in row {{row}}.',
   point: 'A point, as in 1,234.50',
   comma: 'A comma, as in 1.234,50',
   startImport_one: 'Import {{count, number}} row',

@@ -45,10 +45,11 @@ test('an import cannot start without an identifying column', async () => {
 test('the report arrives although the response was lost', async () => {
   await flow.openFile(FILE);
   const fetchAuthorized = api.fetchAuthorized.bind(api);
-  vi.spyOn(api, 'fetchAuthorized').mockImplementationOnce(async (path, options) => {
-    await fetchAuthorized(path, options);
-    throw new ProblemError('unavailable', 'The connection was lost.');
-  });
+  api.fetchAuthorized = async (path, options) => {
+    const result = await fetchAuthorized(path, options);
+    if (options.file) throw new ProblemError('unavailable', 'The connection was lost.');
+    return result;
+  };
 
   await flow.startImport();
 

@@ -14,7 +14,7 @@ import type { EntryPlan, ImportCaller, ImportEntry, Importer } from './importer.
 import { startRun, updateRun } from './runs.ts';
 
 /** Other commands of the module wait for one chunk at most. */
-const CHUNK_SIZE = 100;
+const CHUNK_SIZE = 200;
 
 export interface ImportRequest extends ImportCaller {
   readonly importer: Importer;

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useDispatch, useLocalValue } from '#platform/data/client.ts';
 import { useRows } from '#platform/data/rows.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
+import { ImportExportMenu } from '#platform/imports/import-export-menu.tsx';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { Board } from '#ui/board/board.tsx';
@@ -56,7 +57,17 @@ export function PipelineScreen(): ReactNode {
       subtitle={hasOpportunities ? openSummary : undefined}
       isLarge
       parentHref="/more"
-      actions={canWrite && <HeaderButton {...NEW_OPPORTUNITY_BUTTON} />}
+      actions={
+        <>
+          <ImportExportMenu
+            kind={opportunityKind}
+            importLabel={t('importOpportunities')}
+            exportLabel={t('exportOpportunities')}
+            formatsHint={t('opportunityFormats')}
+          />
+          {canWrite && <HeaderButton {...NEW_OPPORTUNITY_BUTTON} />}
+        </>
+      }
     >
       <Toolbar currentHref="/crm" isInline={!isPhone}>
         {hasOpportunities && (

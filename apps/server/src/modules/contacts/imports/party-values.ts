@@ -12,7 +12,6 @@ import { describeCell } from '#platform/imports/tables/row-cells';
 
 /** Google joins the values that share a label with it. */
 const GOOGLE_SEPARATOR = /\s*:::\s*/;
-const EMAIL_IN_TEXT = /[^\s<>,;:"()]+@[^\s<>,;:"()]+/g;
 
 const LABEL_PATTERNS: readonly (readonly [EntryLabel, RegExp])[] = [
   ['fax', /fax/i],
@@ -46,10 +45,10 @@ function readLabel(cells: RowCells, labelKey: string, group: string): EntryLabel
   return findLabel([group, ...listGroupTexts(cells, labelKey, group)].join(' ')) ?? 'work';
 }
 
+/** Reads a list, and the form "Name <address>". Any other text stays whole, so that a typing error is reported. */
 function splitEmails(text: string): string[] {
-  // Without a list or a display name, a space is a typing error that must not be cut off silently.
-  const addresses = text.length < 5000 && /[<,;:]/.test(text) ? text.match(EMAIL_IN_TEXT) : null;
-  return addresses && (addresses.length > 1 || /[<:]|[,;]$/.test(text)) ? addresses : [text];
+  const addresses = text.split(/[\s<>,;:"()]+/).filter((word) => word.includes('@'));
+  return addresses.length > 1 || (addresses.length === 1 && /[<:]|[,;]$/.test(text)) ? addresses : [text];
 }
 
 function splitPhones(text: string): string[] {
