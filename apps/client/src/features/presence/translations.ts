@@ -3,8 +3,8 @@ import { defineTranslations } from '@atrium/domain/engine/i18n';
 export const t = defineTranslations('presence', {
   presence: 'Presence',
   currentPresence: 'Presence: {{presence}}',
-  available: 'Turns to Away after 10 minutes in the background',
+  available: 'Away after 10 minutes in the background',
   busy: 'Colleagues see that a reply may take a while',
   away: 'You appear away even while you use Atrium',
-  doNotDisturb: 'No alerts, except calls from favourite contacts',
+  doNotDisturb: 'No alerts, except calls from favourites',
 });
