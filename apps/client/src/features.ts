@@ -1,6 +1,7 @@
 import { chatFeature } from '#features/chat/manifest.ts';
 import { contactsFeature } from '#features/contacts/manifest.ts';
 import { crmFeature } from '#features/crm/manifest.ts';
+import { meetingsFeature } from '#features/meetings/manifest.ts';
 import { notificationsFeature } from '#features/notifications/manifest.ts';
 import { presenceFeature } from '#features/presence/manifest.ts';
 import { profilePhotoFeature } from '#features/profile-photo/manifest.ts';
@@ -11,6 +12,7 @@ import type { Feature } from '#platform/feature.ts';
 /** In the order of the navigation. */
 export const features: readonly Feature[] = [
   chatFeature,
+  meetingsFeature,
   tasksFeature,
   contactsFeature,
   crmFeature,

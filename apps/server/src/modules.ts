@@ -4,11 +4,13 @@ import type { ServerModule } from '#platform/module';
 import { chatModule } from './modules/chat/manifest.ts';
 import { contactsModule } from './modules/contacts/manifest.ts';
 import { crmModule } from './modules/crm/manifest.ts';
+import { meetingsModule } from './modules/meetings/manifest.ts';
 import { tasksModule } from './modules/tasks/manifest.ts';
 
 export const serverModules: readonly ServerModule[] = [
   ...platformModules,
   chatModule,
+  meetingsModule,
   tasksModule,
   contactsModule,
   crmModule,
