@@ -1,9 +1,14 @@
-import { companyKind, contactKind } from '@atrium/domain/contacts/rows';
+import { type Company, companyKind, contactKind } from '@atrium/domain/contacts/rows';
 import { userKind } from '@atrium/domain/organisation/rows';
 import { teamKind } from '@atrium/domain/organisation/teams';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
-import { filterEntries, type FilterEntry, mergeSortedEntries } from '#platform/data/filter-index.ts';
+import {
+  filterEntries,
+  type FilterEntry,
+  listQueryWords,
+  mergeSortedEntries,
+} from '#platform/data/filter-index.ts';
 import type { LoadState } from '#platform/data/rows.ts';
 import { useFilterIndex } from '#platform/data/use-filter-index.ts';
 
@@ -18,6 +23,29 @@ export interface DirectoryFilter {
   readonly query: string;
 }
 
+/** Also matches a contact by its company's name, and a colleague by number. */
+function filterItems(
+  entries: readonly FilterEntry<DirectoryItem>[],
+  query: string,
+  companyEntries: readonly FilterEntry<Company>[],
+): DirectoryItem[] {
+  const words = listQueryWords(query);
+  const matchingCompanies = companyEntries.filter(({ sortKey }) =>
+    words.some((word) => sortKey.includes(word)),
+  );
+  // Reading the fields of every row is the slowest part of a scan, so it is skipped when it cannot match.
+  if (matchingCompanies.length === 0 && !words.some((word) => /^\+?\d+$/.test(word)))
+    return filterEntries(entries, query);
+
+  const companyNamesById = new Map<string | null, string>(
+    matchingCompanies.map(({ row, sortKey }) => [row.id, sortKey]),
+  );
+  return filterEntries(entries, query, (item) => {
+    if ('companyId' in item) return companyNamesById.get(item.companyId);
+    return 'roleIds' in item ? [item.phoneExtension, item.businessNumber].join(' ') : undefined;
+  });
+}
+
 function moveFavouritesFirst(items: DirectoryItem[], favouriteIds: ReadonlySet<string>): DirectoryItem[] {
   const favourites: DirectoryItem[] = [];
   const others: DirectoryItem[] = [];
@@ -30,7 +58,8 @@ export function useDirectory(
   { view, scope, query }: DirectoryFilter,
   favouriteIds: ReadonlySet<string>,
 ): LoadState & { items: DirectoryItem[] } {
-  const contacts = useFilterIndex(contactKind);
+  // Deferred, so that an edit is painted before the list is filtered again.
+  const contacts = useDeferredValue(useFilterIndex(contactKind));
   const users = useFilterIndex(userKind);
   const companies = useFilterIndex(companyKind);
   const teams = useFilterIndex(teamKind);
@@ -43,21 +72,14 @@ export function useDirectory(
       ),
     [scope, contacts.entries, users.entries],
   );
-  const companyNamesById = useMemo(
-    () => new Map<string | null, string>(companies.entries.map(({ row, sortKey }) => [row.id, sortKey])),
-    [companies.entries],
-  );
 
   const people = { ...(scope === 'colleagues' ? users : contacts), entries: peopleEntries };
   const { entries, isLoaded, isComplete } = { people, companies, teams }[view];
 
-  const items = useMemo(() => {
-    const matches = filterEntries<DirectoryItem>(entries, query, (item) => {
-      if ('companyId' in item) return companyNamesById.get(item.companyId);
-      return 'roleIds' in item ? [item.phoneExtension, item.businessNumber].join(' ') : undefined;
-    });
-    return moveFavouritesFirst(matches, favouriteIds);
-  }, [entries, query, companyNamesById, favouriteIds]);
+  const items = useMemo(
+    () => moveFavouritesFirst(filterItems(entries, query, companies.entries), favouriteIds),
+    [entries, query, companies.entries, favouriteIds],
+  );
 
   return { items, isLoaded, isComplete };
 }

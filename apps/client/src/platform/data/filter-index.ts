@@ -101,6 +101,10 @@ export class FilterIndex<TRow extends Row> {
   }
 }
 
+export function listQueryWords(query: string): string[] {
+  return (toFilterText(query).match(/\S+/g) ?? []).map((word) => word.replace(DIALLING_PREFIX, ''));
+}
+
 /**
  * Lists the rows that hold every word of `query`, first those with a title word that starts with its first word.
  * `getRelatedText` adds folded text from another row, such as the name of a contact's company.
@@ -110,7 +114,7 @@ export function filterEntries<TRow>(
   query: string,
   getRelatedText?: (row: TRow) => string | undefined,
 ): TRow[] {
-  const words = (toFilterText(query).match(/\S+/g) ?? []).map((word) => word.replace(DIALLING_PREFIX, ''));
+  const words = listQueryWords(query);
   const [firstWord] = words;
   if (firstWord === undefined) return entries.map((entry) => entry.row);
 

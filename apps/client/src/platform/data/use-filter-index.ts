@@ -2,6 +2,7 @@ import { getOrCreate } from '@atrium/domain/engine/collections';
 import type { Row, RowKind } from '@atrium/domain/engine/kind';
 import { createRowReader } from '@atrium/domain/engine/row-reader';
 import type { Replica } from '@atrium/sync/store/replica';
+import { useMemo } from 'react';
 
 import { useClientState } from './client.ts';
 import { type FilterEntry, FilterIndex } from './filter-index.ts';
@@ -38,5 +39,8 @@ export function useFilterIndex<TRow extends Row>(
   const { isLoaded, isComplete } = useRow(kind, NIL_ID);
   const entries = useClientState(({ replica }) => getLiveIndex(replica, kind).getEntries());
 
-  return { entries: entries as readonly FilterEntry<TRow>[], isLoaded, isComplete };
+  return useMemo(
+    () => ({ entries: entries as readonly FilterEntry<TRow>[], isLoaded, isComplete }),
+    [entries, isLoaded, isComplete],
+  );
 }
