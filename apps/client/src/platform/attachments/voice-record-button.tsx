@@ -15,8 +15,13 @@ const MIN_CLIP_SECONDS = 0.5;
 const MAX_RELEASE_DISTANCE = 40;
 
 interface Point {
-  readonly pageX: number;
-  readonly pageY: number;
+  readonly x: number;
+  readonly y: number;
+}
+
+/** A key press has no position, and in browsers its release has no `nativeEvent` either. */
+function getPressPoint({ nativeEvent }: Partial<GestureResponderEvent>): Point {
+  return { x: nativeEvent?.pageX ?? 0, y: nativeEvent?.pageY ?? 0 };
 }
 
 interface VoiceRecordButtonProps {
@@ -41,14 +46,14 @@ export function VoiceRecordButton({ onRecorded }: VoiceRecordButtonProps): React
 
   const sendClip = (): void => void submitClip().catch(showError);
 
-  function handlePressIn({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-    setHoldOrigin({ pageX, pageY });
+  function handlePressIn(event: GestureResponderEvent): void {
+    setHoldOrigin(getPressPoint(event));
     void startRecording();
   }
 
-  function handlePressOut({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-    const hasSlidOff =
-      holdOrigin && Math.hypot(pageX - holdOrigin.pageX, pageY - holdOrigin.pageY) > MAX_RELEASE_DISTANCE;
+  function handlePressOut(event: GestureResponderEvent): void {
+    const { x, y } = getPressPoint(event);
+    const hasSlidOff = holdOrigin && Math.hypot(x - holdOrigin.x, y - holdOrigin.y) > MAX_RELEASE_DISTANCE;
 
     setHoldOrigin(undefined);
     if (canSend && !hasSlidOff) sendClip();
