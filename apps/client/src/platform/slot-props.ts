@@ -19,6 +19,8 @@ export interface SlotProps {
   /** Mounted once while signed in, over everything. */
   'shell.overlay': NoProps;
   'settings.section': NoProps;
+  /** Above the body of a mail with a `text/calendar` part. `messageId` is the id in the event's link. */
+  'mail.invitation': { messageId: string };
   /** A row of buttons. A fill is one `Button` with `flex: 1`, or nothing. Only a colleague has a `userId`. */
   'contact.actions': ContactAddresses & { userId?: string };
   /** `Section`s on a contact's page, and on a company's, where `contactId` is null. */
