@@ -55,7 +55,7 @@ function RecordSection({ title, emptyMessage, creation, records }: RecordSection
 }
 
 /** A contact's page shows their own tickets, and the opportunities that name them or their company. */
-export default function ContactSummary({ contactId, companyId }: SlotProps['contact.summary']): ReactNode {
+export function ContactSummary({ contactId, companyId }: SlotProps['contact.summary']): ReactNode {
   const formatAmount = useFormatAmount();
   const opportunities = useRows(opportunityKind, { orderBy: 'createdAt', direction: 'desc' }).rows.filter(
     (opportunity) =>

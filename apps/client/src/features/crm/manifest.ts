@@ -3,10 +3,10 @@ import { opportunityKind } from '@atrium/domain/crm/rows';
 import { ticketCommentKind, ticketKind } from '@atrium/domain/crm/ticket-rows';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Ticket from 'lucide-react-native/icons/ticket';
-import { lazy } from 'react';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 
+import { getCrmComponent } from './lazy.ts';
 import { OpenCount } from './open-count.tsx';
 import { t } from './translations.ts';
 
@@ -41,5 +41,5 @@ export const crmFeature: Feature = {
       getHref: ({ ticketId }) => `/crm/tickets/${ticketId}`,
     }),
   ],
-  slots: { 'contact.summary': lazy(() => import('./contact-summary.tsx')) },
+  slots: { 'contact.summary': getCrmComponent('ContactSummary') },
 };

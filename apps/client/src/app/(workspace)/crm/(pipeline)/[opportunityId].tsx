@@ -1,1 +1,3 @@
-export { OpportunityScreen as default } from '#features/crm/opportunity/opportunity-screen.tsx';
+import { getCrmComponent } from '#features/crm/lazy.ts';
+
+export default getCrmComponent('OpportunityScreen');

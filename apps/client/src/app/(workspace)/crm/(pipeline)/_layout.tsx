@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { PipelineScreen } from '#features/crm/pipeline/pipeline-screen.tsx';
+import { getCrmComponent } from '#features/crm/lazy.ts';
 import { ModuleLayout } from '#platform/shell/module-layout.tsx';
+
+const PipelineScreen = getCrmComponent('PipelineScreen');
 
 export default function PipelineLayout(): ReactNode {
   return <ModuleLayout module="crm" main={<PipelineScreen />} />;

@@ -1,1 +1,3 @@
-export { TicketScreen as default } from '#features/crm/tickets/ticket-screen.tsx';
+import { getCrmComponent } from '#features/crm/lazy.ts';
+
+export default getCrmComponent('TicketScreen');

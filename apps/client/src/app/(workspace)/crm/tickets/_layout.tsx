@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { TicketListScreen } from '#features/crm/tickets/ticket-list-screen.tsx';
+import { getCrmComponent } from '#features/crm/lazy.ts';
 import { ModuleLayout } from '#platform/shell/module-layout.tsx';
+
+const TicketListScreen = getCrmComponent('TicketListScreen');
 
 export default function TicketsLayout(): ReactNode {
   return <ModuleLayout module="crm" sidebar={<TicketListScreen />} />;

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { NoTicketSelected } from '#features/crm/tickets/no-ticket-selected.tsx';
+import { getCrmComponent } from '#features/crm/lazy.ts';
 import { ModuleIndex } from '#platform/shell/module-layout.tsx';
+
+const NoTicketSelected = getCrmComponent('NoTicketSelected');
 
 export default function TicketsIndex(): ReactNode {
   return <ModuleIndex placeholder={<NoTicketSelected />} />;
