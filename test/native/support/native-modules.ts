@@ -1,4 +1,5 @@
 /** Replaces what only a phone has. Everything above these modules, the app's adapters included, is the real code. */
+import 'react-native-gesture-handler/jestSetup';
 import { WebSocket } from 'ws';
 
 jest.mock('react-native-keyboard-controller', () =>
