@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactNode, Suspense } from 'react';
+import { type ComponentType, type ReactNode } from 'react';
 
 import { useAppServices } from './app.ts';
 import { useVisibleFeatures } from './data/viewer.ts';
@@ -15,12 +15,6 @@ export function Slot<TName extends SlotName>({
   return visibleFeatures.map((feature) => {
     const Fill = feature.slots?.[name] as ComponentType<object> | undefined;
 
-    return (
-      Fill && (
-        <Suspense key={features.indexOf(feature)}>
-          <Fill {...props} />
-        </Suspense>
-      )
-    );
+    return Fill && <Fill key={features.indexOf(feature)} {...props} />;
   });
 }

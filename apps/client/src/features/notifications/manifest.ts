@@ -1,9 +1,9 @@
 import { notificationsDomain } from '@atrium/domain/notifications/module';
-import { lazy } from 'react';
 
 import type { Feature } from '#platform/feature.ts';
 
 import { startInAppAlerts } from './alert-store.ts';
+import { getNotificationsComponent } from './lazy.ts';
 import { startSystemNotifications } from './system-notifications.ts';
 
 export const notificationsFeature: Feature = {
@@ -14,9 +14,7 @@ export const notificationsFeature: Feature = {
     return () => stops.forEach((stop) => stop());
   },
   slots: {
-    'shell.overlay': lazy(async () => ({ default: (await import('./alert-stack.tsx')).AlertStack })),
-    'settings.section': lazy(async () => ({
-      default: (await import('./settings-section.tsx')).NotificationSection,
-    })),
+    'shell.overlay': getNotificationsComponent('AlertStack'),
+    'settings.section': getNotificationsComponent('NotificationSection'),
   },
 };

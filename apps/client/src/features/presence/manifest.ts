@@ -1,8 +1,8 @@
 import { presenceDomain } from '@atrium/domain/presence/module';
-import { lazy } from 'react';
 
 import type { Feature } from '#platform/feature.ts';
 
+import { getPresenceComponent } from './lazy.ts';
 import { startActivityReports } from './report-activity.ts';
 
 export const presenceFeature: Feature = {
@@ -10,9 +10,7 @@ export const presenceFeature: Feature = {
   domain: presenceDomain,
   start: startActivityReports,
   slots: {
-    'account.status': lazy(async () => ({ default: (await import('./presence-menu.tsx')).PresenceMenu })),
-    'settings.section': lazy(async () => ({
-      default: (await import('./settings-section.tsx')).PresenceSection,
-    })),
+    'account.status': getPresenceComponent('PresenceMenu'),
+    'settings.section': getPresenceComponent('PresenceSection'),
   },
 };

@@ -1,11 +1,12 @@
 import { ORGANISATION } from '@atrium/domain/organisation/rows';
-import { lazy } from 'react';
 
 import type { Feature } from '#platform/feature.ts';
+
+import { getProfilePhotoComponent } from './lazy.ts';
 
 export const profilePhotoFeature: Feature = {
   module: ORGANISATION,
   slots: {
-    'settings.section': lazy(async () => ({ default: (await import('./photo-section.tsx')).PhotoSection })),
+    'settings.section': getProfilePhotoComponent('PhotoSection'),
   },
 };

@@ -1,1 +1,3 @@
-export { ConversationScreen as default } from '#features/chat/conversation-screen.tsx';
+import { getChatComponent } from '#features/chat/lazy.ts';
+
+export default getChatComponent('ConversationScreen');

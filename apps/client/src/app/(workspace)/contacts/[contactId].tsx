@@ -1,1 +1,3 @@
-export { ContactScreen as default } from '#features/contacts/contact-screen.tsx';
+import { getContactsComponent } from '#features/contacts/lazy.ts';
+
+export default getContactsComponent('ContactScreen');

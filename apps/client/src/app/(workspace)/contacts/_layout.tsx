@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { DirectoryScreen } from '#features/contacts/directory-screen.tsx';
+import { getContactsComponent } from '#features/contacts/lazy.ts';
 import { ModuleLayout } from '#platform/shell/module-layout.tsx';
+
+const DirectoryScreen = getContactsComponent('DirectoryScreen');
 
 export default function ContactsLayout(): ReactNode {
   return <ModuleLayout module="contacts" main={<DirectoryScreen />} />;

@@ -1,1 +1,3 @@
-export { DuplicatesScreen as default } from '#features/contacts/duplicates-screen.tsx';
+import { getContactsComponent } from '#features/contacts/lazy.ts';
+
+export default getContactsComponent('DuplicatesScreen');

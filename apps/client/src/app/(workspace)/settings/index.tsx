@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '#features/settings/settings-screen.tsx';
+import { getSettingsComponent } from '#features/settings/lazy.ts';
+
+export default getSettingsComponent('SettingsScreen');

@@ -1,1 +1,3 @@
-export { ColleagueScreen as default } from '#features/contacts/colleague-screen.tsx';
+import { getContactsComponent } from '#features/contacts/lazy.ts';
+
+export default getContactsComponent('ColleagueScreen');

@@ -1,1 +1,3 @@
-export { CompanyScreen as default } from '#features/contacts/company-screen.tsx';
+import { getContactsComponent } from '#features/contacts/lazy.ts';
+
+export default getContactsComponent('CompanyScreen');

@@ -1,1 +1,3 @@
-export { TeamScreen as default } from '#features/contacts/team-screen.tsx';
+import { getContactsComponent } from '#features/contacts/lazy.ts';
+
+export default getContactsComponent('TeamScreen');

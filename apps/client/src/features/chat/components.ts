@@ -1,0 +1,1 @@
+export { ConversationScreen } from './conversation-screen.tsx';

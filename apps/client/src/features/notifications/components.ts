@@ -1,0 +1,2 @@
+export { AlertStack } from './alert-stack.tsx';
+export { NotificationSection } from './settings-section.tsx';

@@ -1,0 +1,2 @@
+export { PresenceMenu } from './presence-menu.tsx';
+export { PresenceSection } from './settings-section.tsx';
