@@ -5,10 +5,12 @@ import { createId } from '@atrium/domain/engine/ids';
 import { ProblemError } from '@atrium/domain/engine/problem';
 import type { ImportOptions, ImportReport } from '@atrium/domain/imports/protocol';
 import { chunk } from 'es-toolkit';
+import { sql } from 'kysely';
 
 import { loadCaller } from '../auth/callers.ts';
 import type { CommandStep } from '../commands/steps.ts';
 import { findRefusal } from '../db/errors.ts';
+import { getTable } from '../rows/table.ts';
 import type { StagedTransaction } from '../rows/transaction.ts';
 import type { EntryPlan, ImportCaller, ImportEntry, Importer } from './importer.ts';
 import { startRun, updateRun } from './runs.ts';
@@ -115,6 +117,19 @@ function recordProgress(request: ImportRequest, runId: string, processedCount: n
   });
 }
 
+/** A plan that was cached for a small table scans all of it, and autovacuum notices the growth only after a minute. */
+async function analyzeTables(
+  { platform, importer }: ImportRequest,
+  entries: readonly ImportEntry[],
+): Promise<void> {
+  const links = entries.flatMap((entry) => entry.listLinks?.() ?? []);
+
+  for (const kindName of new Set([importer.kind.name, ...links.map((link) => link.kind)])) {
+    const table = sql.id(getTable(platform.registry.getKind(kindName)).name);
+    await platform.database.query(sql`analyze (skip_locked) ${table} (workspace_id, id, audience)`);
+  }
+}
+
 /** Commits chunk by chunk. After an interruption, the same file adds what is missing. */
 export async function runImport(
   request: ImportRequest,
@@ -130,10 +145,13 @@ export async function runImport(
     const report = { created: 0, updated: 0, unchanged: 0, refused: [], warnings: [], notes: [...notes] };
     let processedCount = 0;
 
-    for (const entriesOfChunk of chunk(entries, CHUNK_SIZE)) {
+    for (const [chunkIndex, entriesOfChunk] of chunk(entries, CHUNK_SIZE).entries()) {
       addResults(report, await commitEntries(request, entriesOfChunk));
       processedCount += entriesOfChunk.length;
       await recordProgress(request, runId, processedCount);
+
+      const hasDoubled = Number.isInteger(Math.log2(chunkIndex));
+      if (hasDoubled && report.created > CHUNK_SIZE) await analyzeTables(request, entriesOfChunk);
     }
     return report;
   }
