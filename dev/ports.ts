@@ -3,6 +3,7 @@ import type { Settings } from '@atrium/server/platform/settings';
 import type { Ports } from '@atrium/server/ports/ports';
 
 import { printingMailer } from './mailer.ts';
+import { createLocalMediaServer } from './media-server/media-server.ts';
 import { createPushOutbox } from './push-outbox.ts';
 
 /** The production adapters, with a stand-in for each outside service. Tests use the same ones. */
@@ -10,6 +11,7 @@ export function createDevelopmentPorts(settings: Settings): Ports {
   return {
     ...createProductionPorts(settings),
     mailer: printingMailer,
+    mediaServer: createLocalMediaServer(),
     push: createPushOutbox(),
   };
 }

@@ -10,6 +10,7 @@ import { createServer } from '@atrium/server/server';
 
 import { DEVELOPMENT_ADMINISTRATOR, DEVELOPMENT_COLLEAGUES, DEVELOPMENT_DOMAIN } from './accounts.ts';
 import { configureMailer } from './mailer.ts';
+import { configureMediaServer } from './media-server/media-server.ts';
 import { createDevelopmentPorts } from './ports.ts';
 import { loadDevelopmentSecrets } from './secrets.ts';
 
@@ -29,6 +30,7 @@ async function createFirstWorkspace(platform: Platform): Promise<void> {
       await insertUser(transaction, { id: createId(), ...colleague }, passwordHash);
   });
   await configureMailer(platform, workspaceId);
+  await configureMediaServer(platform, workspaceId);
 }
 
 await runProgram(async () => {

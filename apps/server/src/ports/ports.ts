@@ -1,5 +1,6 @@
 import type { BlobStore } from './blob-store.ts';
 import type { Mailer } from './mailer.ts';
+import type { MediaServer } from './media-server.ts';
 import type { Push } from './push.ts';
 
 /** The server's interfaces to the outside. An entry point supplies the adapters. */
@@ -7,5 +8,6 @@ export interface Ports {
   readonly getCurrentTime: () => Date;
   readonly blobStore: BlobStore;
   readonly mailer: Mailer;
+  readonly mediaServer: MediaServer;
   readonly push: Push;
 }

@@ -4,10 +4,21 @@ import type { ServerModule } from '#platform/module';
 
 import { assignCode } from './codes.ts';
 import { meetingListeners } from './listeners.ts';
+import { deleteOrphanedLiveFiles } from './live/files.ts';
+import { registerLiveRoutes } from './live/routes.ts';
+import { mediaServerHandler } from './media-settings.ts';
+import { registerRoomRoutes } from './room/routes.ts';
+import { roomJobs } from './room/store.ts';
 
 export const meetingsModule: ServerModule = {
   domain: meetingsDomain,
   migrations: new URL('./migrations/', import.meta.url),
   steps: [assignCode],
-  jobs: meetingListeners,
+  jobs: [...meetingListeners, ...roomJobs],
+  connections: [mediaServerHandler],
+  runMaintenance: deleteOrphanedLiveFiles,
+  registerRoutes(app, platform) {
+    registerRoomRoutes(app, platform);
+    registerLiveRoutes(app, platform);
+  },
 };
