@@ -19,6 +19,10 @@ export interface SlotProps {
   /** Mounted once while signed in, over everything. */
   'shell.overlay': NoProps;
   'settings.section': NoProps;
+  /** `IconButton`s in the header of a conversation that takes messages. */
+  'conversation.actions': { conversationId: string };
+  /** Under a message's text: a card for a link in `body`, or nothing. */
+  'message.cards': { body: string };
   /** Above the body of a mail with a `text/calendar` part. `messageId` is the id in the event's link. */
   'mail.invitation': { messageId: string };
   /** A row of buttons. A fill is one `Button` with `flex: 1`, or nothing. Only a colleague has a `userId`. */

@@ -16,6 +16,7 @@ import { usePresence } from '#platform/presence/use-presence.ts';
 import { useShownRow } from '#platform/presence/use-shown-row.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
+import { Slot } from '#platform/slot.tsx';
 import { Column } from '#ui/stack.tsx';
 import { useTheme } from '#ui/theme.tsx';
 
@@ -75,7 +76,12 @@ function ConversationView({
       title={title}
       subtitle={subtitle}
       parentHref="/chat"
-      actions={<ConversationMenu conversation={conversation} marker={marker} />}
+      actions={
+        <>
+          {!conversation.isArchived && <Slot name="conversation.actions" conversationId={conversation.id} />}
+          <ConversationMenu conversation={conversation} marker={marker} />
+        </>
+      }
     >
       <Column isFlexible>
         <TimelineView

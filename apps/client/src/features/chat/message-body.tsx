@@ -3,6 +3,7 @@ import type { Message } from '@atrium/domain/chat/rows';
 import { Fragment, type ReactNode } from 'react';
 
 import { useUsers } from '#platform/people/directory.ts';
+import { Slot } from '#platform/slot.tsx';
 import { Markdown } from '#ui/markdown.tsx';
 import { Text } from '#ui/text.tsx';
 
@@ -48,6 +49,7 @@ export function MessageBody({ message, isUnsent, isSelectable }: MessageBodyProp
           renderText={hasMentions ? (text) => <TextWithMentions text={text} userIds={mentions} /> : undefined}
         />
       )}
+      {body.includes('://') && <Slot name="message.cards" body={body} />}
       {editedAt !== null && (
         <Text variant="caption" color="text3">
           {t('edited')}
