@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
+import { getSharedStyle } from './theme.tsx';
+
 interface StackProps extends ViewProps {
   gap?: number;
   padding?: number;
@@ -10,17 +12,29 @@ interface StackProps extends ViewProps {
   isFlexible?: boolean;
 }
 
-const FLEXIBLE = { flex: 1, minWidth: 0 };
-
-export function Column({ gap, padding, align, justify, isFlexible, style, ...props }: StackProps): ReactNode {
-  return (
-    <View
-      {...props}
-      style={[{ gap, padding, alignItems: align, justifyContent: justify }, isFlexible && FLEXIBLE, style]}
-    />
+function renderStack(
+  flexDirection: 'column' | 'row',
+  { gap, padding, align, justify, isFlexible, style, ...props }: StackProps,
+): ReactNode {
+  const stackStyle = getSharedStyle(
+    `stack ${flexDirection} ${gap} ${padding} ${align} ${justify} ${isFlexible}`,
+    () => ({
+      flexDirection,
+      gap,
+      padding,
+      alignItems: align,
+      justifyContent: justify,
+      ...(isFlexible && { flex: 1, minWidth: 0 }),
+    }),
   );
+
+  return <View {...props} style={[stackStyle, style]} />;
 }
 
-export function Row({ align = 'center', style, ...props }: StackProps): ReactNode {
-  return <Column {...props} align={align} style={[{ flexDirection: 'row' }, style]} />;
+export function Column(props: StackProps): ReactNode {
+  return renderStack('column', props);
+}
+
+export function Row({ align = 'center', ...props }: StackProps): ReactNode {
+  return renderStack('row', { ...props, align });
 }

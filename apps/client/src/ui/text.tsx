@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useTheme } from './theme.tsx';
+import { getSharedStyle, useTheme } from './theme.tsx';
 import type { ColorName, FontWeight, TextVariant } from './tokens.ts';
 
 interface TextProps extends NativeTextProps {
@@ -11,6 +11,11 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', weight, color = 'text', style, ...props }: TextProps): ReactNode {
-  const { colors, getTextStyle } = useTheme();
-  return <NativeText {...props} style={[getTextStyle(variant, weight), { color: colors[color] }, style]} />;
+  const { scheme, layout, colors, getTextStyle } = useTheme();
+  const textStyle = getSharedStyle(`text ${scheme} ${layout} ${variant} ${weight} ${color}`, () => ({
+    ...getTextStyle(variant, weight),
+    color: colors[color],
+  }));
+
+  return <NativeText {...props} style={[textStyle, style]} />;
 }

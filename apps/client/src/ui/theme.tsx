@@ -1,6 +1,6 @@
 import { getOrCreate } from '@atrium/domain/engine/collections';
 import { createContext, type ReactNode, use } from 'react';
-import { StyleSheet, type TextStyle, useWindowDimensions } from 'react-native';
+import { StyleSheet, type TextStyle, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { getFontFamily } from './fonts.ts';
 import {
@@ -85,4 +85,14 @@ export function createStyleHook<TStyles extends StyleSheet.NamedStyles<TStyles>>
     const theme = useTheme();
     return getOrCreate(stylesByTheme, theme, () => StyleSheet.create(buildStyles(theme)));
   };
+}
+
+const sharedStyles = new Map<string, TextStyle | ViewStyle>();
+
+/** Registers one style per `key`. Browsers then apply a class, where an inline style is converted on every render. */
+export function getSharedStyle<TStyle extends TextStyle | ViewStyle>(
+  key: string,
+  buildStyle: () => TStyle,
+): TStyle {
+  return getOrCreate(sharedStyles, key, () => StyleSheet.create({ style: buildStyle() }).style) as TStyle;
 }
