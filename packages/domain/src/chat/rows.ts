@@ -156,6 +156,11 @@ export const messageKind = defineKind({
     editors: [getUserKey(message.authorId)],
   }),
   getAttachments: (message) => message.attachments,
+  getSearchFacets: ({ createdAt, authorId, conversationId, parentId }) => ({
+    at: createdAt,
+    relatedIds: [authorId, conversationId],
+    threadId: parentId,
+  }),
   getSearchText({ body, attachments, deletedAt }) {
     if (deletedAt) return undefined;
 

@@ -101,6 +101,7 @@ export const companyKind = defineKind({
     .extend(companyFields)
     .overwrite((company) => deriveFields(company, getWebsiteDomainKey(company.website))),
   getAccess: () => SHARED_ACCESS,
+  getSearchFacets: (company) => ({ addresses: company.lookupKeys, details: company.custom }),
   getSearchText: (company) => getPartySearchText(company, company.website),
 });
 
@@ -117,6 +118,11 @@ export const contactKind = defineKind({
     })
     .overwrite((contact) => deriveFields(contact)),
   getAccess: () => SHARED_ACCESS,
+  getSearchFacets: (contact) => ({
+    relatedIds: [contact.companyId],
+    addresses: contact.lookupKeys,
+    details: contact.custom,
+  }),
   getSearchText: (contact) => getPartySearchText(contact, contact.jobTitle),
 });
 

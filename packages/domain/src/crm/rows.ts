@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { channelField } from '../contacts/events.ts';
 import { getAdminKey, getUserKey, type RowAccess, WORKSPACE_KEY } from '../engine/access.ts';
 import { createRequiredTextField, createTextField, idField, timestampField } from '../engine/fields.ts';
+import { defineTranslations } from '../engine/i18n.ts';
 import { defineKind, type RowOf } from '../engine/kind.ts';
 import { customValuesField } from '../organisation/custom-fields.ts';
 import { ORGANISATION } from '../organisation/rows.ts';
@@ -59,6 +60,20 @@ export const opportunityKind = defineKind({
     const keys = isPrivate ? [getUserKey(ownerId), getAdminKey(CRM)] : [WORKSPACE_KEY];
     return { audience: keys, editors: keys };
   },
+  getSearchFacets({ stage, stageHistory, companyId, contactIds, ownerId, amount, closeDate, custom }) {
+    return {
+      at: stageHistory.at(-1)?.at,
+      relatedIds: [companyId, ownerId, ...contactIds],
+      status: stage,
+      details: { ...custom, amount, closeDate },
+      counterpartIds: companyId ? [companyId, ...contactIds] : contactIds,
+      history: stageHistory.map((step) => ({
+        at: step.at,
+        status: `→ ${step.stage}`,
+        relatedIds: [step.byId],
+      })),
+    };
+  },
   getSearchText: ({ title, description }) => ({ title, body: description }),
 });
 
@@ -69,6 +84,12 @@ export function getAuthoredAccess(
 ): RowAccess {
   return { audience: getParentAccess().audience, editors: [getUserKey(authorId), getAdminKey(CRM)] };
 }
+
+const getLogTitle = defineTranslations('contactLogTitles', {
+  call: 'Logged call',
+  mail: 'Logged mail',
+  meeting: 'Logged meeting',
+});
 
 export const contactLogFields = { channel: channelField, note: createTextField(10_000).default('') };
 
@@ -86,6 +107,8 @@ export const contactLogKind = defineKind({
   }),
   parent: { kind: opportunityKind.name, field: 'opportunityId' },
   getAccess: (log, getParentAccess) => getAuthoredAccess(log, getParentAccess),
+  getSearchText: ({ channel, note }) => ({ title: getLogTitle(channel), body: note }),
+  getSearchFacets: ({ at, authorId, opportunityId }) => ({ at, relatedIds: [authorId, opportunityId] }),
 });
 
 export type Opportunity = RowOf<typeof opportunityKind>;

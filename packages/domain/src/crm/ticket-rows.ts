@@ -42,6 +42,11 @@ export const ticketKind = defineKind({
     updatedAt: timestampField,
   }),
   getAccess: () => ({ audience: [WORKSPACE_KEY], editors: [WORKSPACE_KEY] }),
+  getSearchFacets: ({ createdAt, requesterId, companyId, assigneeId, status, priority, custom }) => ({
+    at: createdAt,
+    relatedIds: [requesterId, companyId, assigneeId],
+    details: { ...custom, status, priority },
+  }),
   getSearchText: (ticket) => ({ title: getTicketTitle(ticket), body: ticket.description }),
 });
 
@@ -63,6 +68,7 @@ export const ticketCommentKind = defineKind({
   }),
   parent: { kind: ticketKind.name, field: 'ticketId' },
   getAccess: (comment, getParentAccess) => getAuthoredAccess(comment, getParentAccess),
+  getSearchFacets: ({ at, authorId, ticketId }) => ({ at, relatedIds: [authorId, ticketId] }),
   getSearchText: ({ body }) => (body ? { title: body } : undefined),
   getAttachments: (comment) => comment.attachments,
 });

@@ -27,6 +27,27 @@ export interface SearchText {
   readonly body?: string;
 }
 
+/** What search filters, timelines and the assistant know of a row besides its text. */
+export interface SearchFacets {
+  /** When it happened, starts or is due. */
+  readonly at?: string | null;
+  readonly endsAt?: string | null;
+  /** The people and rows that it belongs to. A hit names the first three. */
+  readonly relatedIds?: readonly (string | null)[];
+  /** The phone numbers and e-mail addresses that it has or involves. */
+  readonly addresses?: readonly string[];
+  /** The assistant reads the rows of one thread together. */
+  readonly threadId?: string | null;
+  /** A few words on its state, which a hit shows. */
+  readonly status?: string;
+  /** Further fields for the assistant's prompt. */
+  readonly details?: Readonly<Record<string, unknown>>;
+  /** The contacts and companies whose calls, mail and meetings its timeline shows. */
+  readonly counterpartIds?: readonly string[];
+  /** A timeline shows these steps in place of the row. */
+  readonly history?: readonly SearchFacets[];
+}
+
 export interface KeyGrant {
   readonly userId: string;
   readonly key: string;
@@ -59,6 +80,7 @@ interface KindDefinition<TRow extends Row, TField extends string> {
   getAccess(row: TRow, getParentAccess: () => RowAccess): RowAccess;
   /** Makes the kind searchable and linkable. Returning `undefined` leaves the row out of both. */
   getSearchText?(row: TRow): SearchText | undefined;
+  getSearchFacets?(row: TRow): SearchFacets;
   /** Whoever may read the row may download these, and they stay stored while any row holds them. */
   getAttachments?(row: TRow): readonly Attachment[];
   /** The user holds the key for as long as the row exists. */

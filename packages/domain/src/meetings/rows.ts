@@ -43,6 +43,12 @@ export const meetingKind = defineKind({
     ],
     editors: [getUserKey(hostId)],
   }),
+  getSearchFacets: ({ startsAt, endsAt, hostId, attendeeIds, conversationId, guestEmails }) => ({
+    at: startsAt,
+    endsAt,
+    relatedIds: [hostId, conversationId, ...attendeeIds],
+    addresses: guestEmails,
+  }),
   getSearchText: ({ title }) => ({ title }),
 });
 

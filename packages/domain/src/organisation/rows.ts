@@ -109,6 +109,10 @@ export const userKind = defineKind({
   schema: userSchema,
   getAttachments: ({ avatar }) => (avatar ? [avatar] : []),
   getAccess: () => DIRECTORY_ACCESS,
+  getSearchFacets: ({ email, phoneExtension, businessNumber }) => ({
+    addresses: [email, phoneExtension ?? '', businessNumber ?? ''],
+    details: { phoneExtension, businessNumber },
+  }),
   getSearchText: (user) => ({ title: user.name, body: `${user.title} ${user.email}`.trim() }),
   getRightsSubject: (previous, next) =>
     previous.isDisabled === next.isDisabled && areKeysEqual(previous.roleIds, next.roleIds)

@@ -1,16 +1,15 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
-
 import { foldText } from './fold.ts';
 
 const MAX_TOKEN_LENGTH = 64;
 
-const CJK_SCRIPTS = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}ー`;
-const UNSPACED_SCRIPTS = String.raw`\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}`;
-const SCRIPT_RUN = new RegExp(
-  String.raw`([${CJK_SCRIPTS}]+)|([${UNSPACED_SCRIPTS}]+)|(?:(?![${CJK_SCRIPTS}${UNSPACED_SCRIPTS}])[\p{L}\p{N}\p{M}]){1,${MAX_TOKEN_LENGTH}}`,
+/** Their words have no reliable boundaries, and Hermes has no `Intl.Segmenter` to find them. */
+const UNSPACED_SCRIPTS = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}ー\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}`;
+
+/** Matches one word, or in its first group, a run of an unspaced script. */
+export const WORD_PATTERN = new RegExp(
+  String.raw`([${UNSPACED_SCRIPTS}]+)|(?:(?![${UNSPACED_SCRIPTS}])[\p{L}\p{N}\p{M}]){1,${MAX_TOKEN_LENGTH}}`,
   'gu',
 );
-const PHONE_NUMBER_CANDIDATE = /\+?\(?\d[\d ().-]{5,22}\d/g;
 
 function listCharactersAndPairs(run: string): string[] {
   const characters = Array.from(run);
@@ -18,33 +17,20 @@ function listCharactersAndPairs(run: string): string[] {
   return [...characters, ...pairs];
 }
 
-function segmentWords(run: string): string[] {
-  const segments = new Intl.Segmenter(undefined, { granularity: 'word' }).segment(run);
-  return Array.from(segments, ({ segment }) => segment.slice(0, MAX_TOKEN_LENGTH));
+/** The folded words of `text`, in order. */
+export function splitWords(text: string): string[] {
+  return foldText(text).match(WORD_PATTERN) ?? [];
+}
+
+/** Makes texts compare equal that differ only in case, accents, spacing or punctuation. */
+export function normalizePhrase(text: string): string {
+  return splitWords(text).join(' ');
 }
 
 /** Splits text into unique, folded tokens that hold only letters, digits and marks. */
 export function tokenizeText(text: string): string[] {
-  const tokens = Array.from(foldText(text).matchAll(SCRIPT_RUN)).flatMap(([run, cjkRun, unspacedRun]) => {
-    if (cjkRun) return listCharactersAndPairs(cjkRun);
-    return unspacedRun ? segmentWords(unspacedRun) : run;
-  });
+  const tokens = Array.from(foldText(text).matchAll(WORD_PATTERN)).flatMap(([word, unspacedRun]) =>
+    unspacedRun ? listCharactersAndPairs(unspacedRun) : word,
+  );
   return [...new Set(tokens)];
-}
-
-function listPhoneNumberForms(candidate: string): string[] {
-  const phoneNumber = candidate.startsWith('+') ? parsePhoneNumberFromString(candidate) : undefined;
-  const spellings = phoneNumber
-    ? [candidate, phoneNumber.nationalNumber, phoneNumber.formatNational()]
-    : [candidate];
-
-  return spellings
-    .map((spelling) => spelling.replaceAll(/\D/g, ''))
-    .flatMap((digits) => [digits, digits.slice(-4)]);
-}
-
-/** The tokens of `tokenizeText`, and the other forms in which people type each phone number in the text. */
-export function listIndexTokens(text: string): string[] {
-  const phoneNumberForms = (text.match(PHONE_NUMBER_CANDIDATE) ?? []).flatMap(listPhoneNumberForms);
-  return [...tokenizeText(text), ...phoneNumberForms];
 }

@@ -18,6 +18,7 @@ export function buildJobStatements(workspaceId: string, queuedJobs: readonly Que
     ({ job, payload, runAt, key }) => sql`select id from graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify({ workspaceId, payload })},
+      queue_name => ${job.isSerial ? `${workspaceId}/${job.name}` : null},
       run_at => ${runAt ?? null},
       max_attempts => ${job.maxAttempts ?? null},
       job_key => ${key === undefined ? null : `${workspaceId}/${job.name}/${key}`})`,

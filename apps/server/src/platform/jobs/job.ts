@@ -14,6 +14,8 @@ export interface Job<TPayload = unknown> {
   readonly payload: z.ZodType<TPayload>;
   /** Defaults to 25, which the exponential backoff spreads over three days. */
   readonly maxAttempts?: number;
+  /** Runs one at a time per workspace, so that a backlog of slow jobs cannot occupy every worker. */
+  readonly isSerial?: boolean;
   /** The name of the event that enqueues the job, if it is a listener. */
   readonly eventName?: string;
   run(context: JobContext, payload: TPayload): Promise<void>;

@@ -12,6 +12,7 @@ import { type Commit, summarizeChanges } from '../feed/turn.ts';
 import { buildJobStatements, listListenerJobs } from '../jobs/enqueue.ts';
 import type { Job } from '../jobs/job.ts';
 import type { Foundation } from '../platform.ts';
+import { listAttachmentIndexJobs } from '../search/index-attachments.ts';
 import { buildLockStatement, getLaneName, type LockScope } from './locks.ts';
 import { StagedTransaction } from './transaction.ts';
 
@@ -42,7 +43,11 @@ export function createTransactionRunner(
   ): Promise<Commit | undefined> {
     const rowChanges = [...transaction.changes.values()];
     const access = planAccessChanges(rowChanges, transaction.accessChanges);
-    const queuedJobs = [...transaction.jobs, ...listListenerJobs(jobs, transaction.events)];
+    const queuedJobs = [
+      ...transaction.jobs,
+      ...listListenerJobs(jobs, transaction.events),
+      ...listAttachmentIndexJobs(rowChanges),
+    ];
     const content = {
       ...summarizeChanges(rowChanges),
       accessChanges: access.changes,

@@ -1,38 +1,61 @@
-import { areKeysEqual } from '@atrium/domain/engine/access';
 import type { RowChange } from '@atrium/domain/engine/change-set';
-import type { Link, RowKind, RowRecord } from '@atrium/domain/engine/kind';
-import { listIndexTokens } from '@atrium/domain/search/tokens';
+import type { RowKind, RowRecord } from '@atrium/domain/engine/kind';
+import { type SearchDocument, toSearchDocument } from '@atrium/domain/search/document';
+import { isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { Statement } from '../db/connection.ts';
+import { listTextAttachments } from './attachment-formats.ts';
+import { listLexemes } from './index-tokens.ts';
 
-/** Keeps the tokens of any script below the 1 MB limit of a tsvector. */
-const MAX_INDEXED_TEXT_LENGTH = 100_000;
-
-interface SearchEntry extends Link {
+interface IndexEntry {
+  readonly document: SearchDocument;
   readonly audience: readonly string[];
-  readonly tokens: readonly string[];
 }
 
-function getIndexedText(kind: RowKind, record: RowRecord | undefined): string | undefined {
-  const text = record && kind.getSearchText?.(record.row);
-  return text && `${text.title}\n${text.body ?? ''}`.slice(0, MAX_INDEXED_TEXT_LENGTH);
+function toIndexEntry(kind: RowKind, record: RowRecord | undefined): IndexEntry | undefined {
+  const document = record && toSearchDocument(kind, record.row);
+  return document && { document, audience: record.audience };
 }
 
+export function affectsIndex({ kind, previous, next }: RowChange): boolean {
+  if (!('getSearchText' in kind)) return false;
+  if (!previous || !next) return true;
+
+  return (
+    !isEqual(toIndexEntry(kind, previous), toIndexEntry(kind, next)) ||
+    !isEqual(listTextAttachments(kind, previous.row), listTextAttachments(kind, next.row))
+  );
+}
+
+export function buildIndexUpsert(entries: readonly IndexEntry[]): Statement {
+  const items = entries.map(({ document, audience }) => ({
+    kind: document.kind,
+    id: document.id,
+    startsAt: document.facets.at,
+    endsAt: document.facets.endsAt ?? document.facets.at,
+    audience,
+    lexemes: listLexemes(document),
+  }));
+
+  return sql`
+    insert into search_entries (kind, row_id, starts_at, ends_at, audience, tokens)
+    select kind, id, "startsAt", "endsAt", audience, array_to_tsvector(lexemes)
+    from json_to_recordset(${JSON.stringify(items)})
+      as item(kind text, id uuid, "startsAt" timestamptz, "endsAt" timestamptz, audience text[], lexemes text[])
+    on conflict (row_id, kind) do update
+    set starts_at = excluded.starts_at, ends_at = excluded.ends_at, audience = excluded.audience, tokens = excluded.tokens`;
+}
+
+/** Indexes the rows' own text. The `search.indexAttachments` job adds that of their attachments. */
 export function buildSearchStatements(changes: readonly RowChange[]): Statement[] {
-  const removed: Link[] = [];
-  const entries: SearchEntry[] = [];
-
-  for (const { kind, id, previous, next } of changes) {
-    const previousText = getIndexedText(kind, previous);
-    const nextText = getIndexedText(kind, next);
-
-    if (!next || nextText === undefined) {
-      if (previousText !== undefined) removed.push({ kind: kind.name, id });
-    } else if (nextText !== previousText || !areKeysEqual(next.audience, previous?.audience ?? [])) {
-      entries.push({ kind: kind.name, id, audience: next.audience, tokens: listIndexTokens(nextText) });
-    }
-  }
+  const updates = changes
+    .filter(affectsIndex)
+    .map((change) => ({ change, entry: toIndexEntry(change.kind, change.next) }));
+  const entries = updates.flatMap(({ entry }) => entry ?? []);
+  const removed = updates
+    .filter(({ change, entry }) => change.previous && !entry)
+    .map(({ change }) => ({ kind: change.kind.name, id: change.id }));
 
   const statements: Statement[] = [];
   if (removed.length > 0) {
@@ -40,12 +63,6 @@ export function buildSearchStatements(changes: readonly RowChange[]): Statement[
       delete from search_entries
       where (kind, row_id) in (select * from json_to_recordset(${JSON.stringify(removed)}) as item(kind text, id uuid))`);
   }
-  if (entries.length > 0) {
-    statements.push(sql`
-      insert into search_entries (kind, row_id, audience, tokens)
-      select kind, id, audience, array_to_tsvector(tokens)
-      from json_to_recordset(${JSON.stringify(entries)}) as item(kind text, id uuid, audience text[], tokens text[])
-      on conflict (row_id, kind) do update set audience = excluded.audience, tokens = excluded.tokens`);
-  }
+  if (entries.length > 0) statements.push(buildIndexUpsert(entries));
   return statements;
 }

@@ -1,45 +1,89 @@
-import type { Viewer } from '@atrium/domain/engine/access';
-import type { RowKind } from '@atrium/domain/engine/kind';
-import { tokenizeText } from '@atrium/domain/search/tokens';
-import { sql } from 'kysely';
+import {
+  getFullText,
+  listSearchableKinds,
+  listSubjectKeys,
+  type SearchDocument,
+} from '@atrium/domain/search/document';
+import { buildHit } from '@atrium/domain/search/hits';
+import { containsPhrases, type ParsedQuery, parseQuery } from '@atrium/domain/search/query';
+import type { SearchGroup, SearchInput } from '@atrium/domain/search/requests';
+import { chunk, groupBy, uniqBy } from 'es-toolkit';
 
-import type { Connection } from '../db/connection.ts';
+import { loadContextTitles, loadDocuments, loadDocumentsById } from './documents.ts';
+import { findEntries, findRareEntries, type FoundEntry, type SearchScope } from './entries.ts';
+import { matchAll, matchAnyKey, matchName, matchPrefixes, type TokenQuery } from './index-tokens.ts';
 
-const RECENT_ENTRY_COUNT = 20_000;
+/** The index has no positions, so a phrase is checked against the text of this many rows of each kind. */
+const MAX_PHRASE_CANDIDATE_COUNT = 1000;
+const DOCUMENTS_PER_READ = 100;
 
-/**
- * Returns the ids of the newest readable rows of `kind` that match `text`. A common term is found among the
- * recent entries, where the GIN index would collect every match first. A rare term then uses the index.
- */
-export async function searchRowIds(
-  connection: Connection,
-  viewer: Viewer,
-  kind: RowKind,
-  text: string,
-  limit: number,
-): Promise<string[]> {
-  const tokens = tokenizeText(text);
-  if (tokens.length === 0) return [];
+async function buildFilters(
+  scope: SearchScope,
+  { personId, conversationId }: SearchInput,
+): Promise<TokenQuery[]> {
+  const filters = conversationId ? [matchAnyKey([conversationId])] : [];
+  if (!personId) return filters;
 
-  const isOfKind = sql`workspace_id = ${viewer.workspaceId} and kind = ${kind.name}`;
-  const isMatch = sql`tokens @@ ${tokens.map((token) => `'${token}':*`).join(' & ')}::tsquery`;
-  const isReadable = sql`exists (select from unnest(audience) as key where key = any(${[...viewer.keys]}::text[]))`;
+  const [person] = await loadDocumentsById(scope, [personId]);
+  return [...filters, matchAnyKey(person ? listSubjectKeys(person) : [personId])];
+}
 
-  const recentHits = await connection.query(
-    sql<{ rowId: string }>`
-      select row_id from (
-        select * from search_entries where ${isOfKind} order by position desc limit ${RECENT_ENTRY_COUNT}
-      ) as recent
-      where ${isMatch} and ${isReadable} order by position desc limit ${limit}`,
-    { isPrepared: false },
+/** Stops reading once it has `minCount` documents. */
+async function loadMatches(
+  scope: SearchScope,
+  entries: readonly FoundEntry[],
+  query: ParsedQuery,
+  minCount: number,
+): Promise<SearchDocument[]> {
+  const matches: SearchDocument[] = [];
+
+  for (const links of chunk(
+    uniqBy(entries, (entry) => entry.id),
+    DOCUMENTS_PER_READ,
+  )) {
+    const documents = await loadDocuments(scope, links);
+    matches.push(...documents.filter((document) => containsPhrases(getFullText(document), query)));
+    if (matches.length >= minCount) break;
+  }
+  return matches;
+}
+
+/** Each kind has its own limit. The groups with an exact name come first. */
+export async function searchRows(scope: SearchScope, input: SearchInput): Promise<SearchGroup[]> {
+  const { from, to, limit } = input;
+  const query = parseQuery(input.q);
+  if (query.tokens.length === 0) return [];
+
+  const kinds = listSearchableKinds(scope.registry, scope.viewer).filter(
+    ({ name }) => !input.kind || name === input.kind,
   );
-  if (recentHits.length === limit) return recentHits.map((hit) => hit.rowId);
+  const filters = await buildFilters(scope, input);
+  const criteria = {
+    kinds,
+    from,
+    to,
+    limit: query.phrases.length > 0 ? MAX_PHRASE_CANDIDATE_COUNT : limit + 1,
+  };
+  const entries = await Promise.all([
+    findRareEntries(scope, { ...criteria, query: matchAll([matchName(query.words), ...filters]) }),
+    findEntries(scope, { ...criteria, query: matchAll([matchPrefixes(query.tokens), ...filters]) }),
+  ]);
 
-  const hits = await connection.query(
-    sql<{ rowId: string }>`
-      with matches as materialized (select row_id, workspace_id, kind, position, audience from search_entries where ${isMatch})
-      select row_id from matches where ${isOfKind} and ${isReadable} order by position desc limit ${limit}`,
-    { isPrepared: false },
+  const groups = await Promise.all(
+    Object.entries(groupBy(entries.flat(), (entry) => entry.kind)).map(async ([kind, entriesOfKind]) => {
+      const matches = await loadMatches(scope, entriesOfKind, query, limit + 1);
+      return { kind, documents: matches.slice(0, limit), hasMore: matches.length > limit };
+    }),
   );
-  return hits.map((hit) => hit.rowId);
+  const findTitle = await loadContextTitles(
+    scope,
+    groups.flatMap((group) => group.documents),
+  );
+
+  return groups
+    .filter(({ documents }) => documents.length > 0)
+    .map(({ documents, ...group }) => ({
+      ...group,
+      items: documents.map((document) => buildHit(document, query.words, findTitle)),
+    }));
 }

@@ -1,0 +1,72 @@
+import type { Attachment } from '@atrium/domain/attachments/attachment';
+import { getRecordKey } from '@atrium/domain/engine/change-set';
+import type { Link, RowRecord } from '@atrium/domain/engine/kind';
+import type { Registry } from '@atrium/domain/engine/registry';
+import { type SearchDocument, toSearchDocument } from '@atrium/domain/search/document';
+import { listContextIds, type TitleLookup } from '@atrium/domain/search/hits';
+import { sql } from 'kysely';
+
+import type { Connection } from '../db/connection.ts';
+import { selectReadableRecords } from '../rows/select.ts';
+import { listTextAttachments } from './attachment-formats.ts';
+import { findLinks, type SearchScope } from './entries.ts';
+
+/** Leaves out the attachments that have not been read yet. */
+export async function selectAttachmentTexts(
+  connection: Connection,
+  attachments: readonly Attachment[],
+): Promise<Map<string, string>> {
+  if (attachments.length === 0) return new Map();
+
+  const rows = await connection.query(sql<{ blobId: string; text: string }>`
+    select blob_id, text from attachment_texts where blob_id = any(${attachments.map(({ id }) => id)})`);
+  return new Map(rows.map(({ blobId, text }) => [blobId, text]));
+}
+
+/** Each body ends with the text of the row's attachments. Checks no access. */
+export async function buildDocuments(
+  connection: Connection,
+  registry: Registry,
+  records: readonly RowRecord[],
+): Promise<SearchDocument[]> {
+  const listAttachments = ({ kind, row }: RowRecord): Attachment[] =>
+    listTextAttachments(registry.getKind(kind), row);
+  const textsById = await selectAttachmentTexts(connection, records.flatMap(listAttachments));
+
+  return records.flatMap((record) => {
+    const document = toSearchDocument(registry.getKind(record.kind), record.row);
+    const attachmentTexts = listAttachments(record).flatMap(({ id }) => textsById.get(id) ?? []);
+    return document ? { ...document, body: [document.body, ...attachmentTexts].join('\n') } : [];
+  });
+}
+
+/** Keeps the order of `links`, and leaves out those that the viewer may not read. */
+export async function loadDocuments(
+  { connection, registry, viewer }: SearchScope,
+  links: readonly Link[],
+): Promise<SearchDocument[]> {
+  const records = await selectReadableRecords(connection, registry, viewer, links);
+  const documents = await buildDocuments(connection, registry, records);
+  const documentsByKey = new Map(
+    documents.map((document) => [getRecordKey(document.kind, document.id), document]),
+  );
+
+  return links.flatMap(({ kind, id }) => documentsByKey.get(getRecordKey(kind, id)) ?? []);
+}
+
+export async function loadDocumentsById(
+  scope: SearchScope,
+  ids: readonly string[],
+): Promise<SearchDocument[]> {
+  return ids.length === 0 ? [] : loadDocuments(scope, await findLinks(scope, ids));
+}
+
+/** Loads the readable titles of what `documents` belong to. */
+export async function loadContextTitles(
+  scope: SearchScope,
+  documents: readonly SearchDocument[],
+): Promise<TitleLookup> {
+  const relatedDocuments = await loadDocumentsById(scope, documents.flatMap(listContextIds));
+  const titlesById = new Map(relatedDocuments.map(({ id, title }) => [id, title]));
+  return (id) => titlesById.get(id);
+}

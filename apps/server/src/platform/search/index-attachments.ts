@@ -1,0 +1,93 @@
+import { buffer } from 'node:stream/consumers';
+
+import type { Attachment } from '@atrium/domain/attachments/attachment';
+import type { RowChange } from '@atrium/domain/engine/change-set';
+import { MAX_INDEXED_TEXT_LENGTH } from '@atrium/domain/search/document';
+import { linkSchema } from '@atrium/domain/search/requests';
+import { sql } from 'kysely';
+
+import { readAttachment } from '../blobs/attachments.ts';
+import { parseInSubprocess } from '../imports/parsing/subprocess.ts';
+import { decodeText } from '../imports/parsing/text.ts';
+import { defineJob, type JobContext, type QueuedJob } from '../jobs/job.ts';
+import { selectLinkedRecords } from '../rows/select.ts';
+import { findTextFormat, listTextAttachments } from './attachment-formats.ts';
+import { buildDocuments, selectAttachmentTexts } from './documents.ts';
+import { affectsIndex, buildIndexUpsert } from './index-rows.ts';
+
+const EXTRACTOR_SCRIPT = new URL('./extract-text.process.ts', import.meta.url);
+const MAX_PLAIN_TEXT_BYTES = 4 * MAX_INDEXED_TEXT_LENGTH;
+const UTF8_CONTINUATION_PREFIX = 0b10;
+
+async function readPlainText({ platform }: JobContext, attachment: Attachment): Promise<string> {
+  const end = Math.min(attachment.size, MAX_PLAIN_TEXT_BYTES);
+  const bytes = await buffer(await readAttachment(platform, attachment, { start: 0, end }));
+  if (end === attachment.size) return decodeText(bytes);
+
+  // A character that the range cuts in two would make the whole text invalid as UTF-8.
+  const lastCharacterOffset = bytes.findLastIndex((byte) => byte >> 6 !== UTF8_CONTINUATION_PREFIX);
+  return decodeText(bytes.subarray(0, lastCharacterOffset));
+}
+
+/** A damaged, encrypted or oversized document has no text, and is still found by its name. */
+async function extractText(context: JobContext, attachment: Attachment): Promise<string> {
+  const format = findTextFormat(attachment);
+  if (format === 'plain') return readPlainText(context, attachment);
+
+  const file = await buffer(await readAttachment(context.platform, attachment));
+  return parseInSubprocess<string>(EXTRACTOR_SCRIPT, { format, file }).catch((error: unknown) => {
+    context.platform.logger.info({ err: error, blobId: attachment.id }, 'Cannot extract text');
+    return '';
+  });
+}
+
+async function storeText(context: JobContext, attachment: Attachment): Promise<void> {
+  const text = (await extractText(context, attachment))
+    .slice(0, MAX_INDEXED_TEXT_LENGTH)
+    .replaceAll('\0', ' ');
+
+  await context.platform.database.writeTables(context.workspaceId, (connection) =>
+    connection.query(
+      sql`insert into attachment_texts (blob_id, text) values (${attachment.id}, ${text}) on conflict do nothing`,
+    ),
+  );
+}
+
+export const indexAttachments = defineJob({
+  name: 'search.indexAttachments',
+  payload: linkSchema,
+  maxAttempts: 5,
+  isSerial: true,
+
+  async run(context, link) {
+    const { platform, workspaceId } = context;
+    const { registry, database } = platform;
+    const kind = registry.getKind(link.kind);
+
+    const unreadAttachments = await database.readSnapshot(workspaceId, async (connection) => {
+      const records = await selectLinkedRecords(connection, registry, [link]);
+      const attachments = records.flatMap(({ row }) => listTextAttachments(kind, row));
+      const textsById = await selectAttachmentTexts(connection, attachments);
+      return attachments.filter(({ id }) => !textsById.has(id));
+    });
+    for (const attachment of unreadAttachments) await storeText(context, attachment);
+
+    // The row is read again under its module's lock, so that an older text or audience cannot win.
+    await platform.runTransaction({ workspaceId, module: kind.module }, async (transaction) => {
+      const [record] = await selectLinkedRecords(transaction, registry, [link]);
+      if (!record) return;
+
+      const documents = await buildDocuments(transaction, registry, [record]);
+      await transaction.query(
+        buildIndexUpsert(documents.map((document) => ({ document, audience: record.audience }))),
+      );
+    });
+  },
+});
+
+export function listAttachmentIndexJobs(changes: readonly RowChange[]): QueuedJob[] {
+  return changes
+    .filter(({ kind, next }) => next && listTextAttachments(kind, next.row).length > 0)
+    .filter(affectsIndex)
+    .map(({ kind, id }) => ({ job: indexAttachments, payload: { kind: kind.name, id } }));
+}

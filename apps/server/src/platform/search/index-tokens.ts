@@ -1,0 +1,83 @@
+import { getDigits } from '@atrium/domain/engine/addresses';
+import { getFullText, listFacetKeys, type SearchDocument } from '@atrium/domain/search/document';
+import { splitWords, tokenizeText } from '@atrium/domain/search/tokens';
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+
+const PHONE_NUMBER_CANDIDATE = /\+?\(?\d[\d ().-]{5,22}\d/g;
+/** Longer titles are sentences, and a token for each would double the size of the index. */
+const MAX_NAME_LENGTH = 48;
+const MAX_KEY_LENGTH = 254;
+/** A tsvector holds less than 1 MiB. */
+const MAX_LEXEME_BYTES = 900_000;
+
+/** A condition on a row's tokens. An operator needs at least one operand. */
+export type TokenQuery =
+  | { readonly token: string; readonly isPrefix?: boolean }
+  | { readonly operator: '&' | '|'; readonly operands: readonly TokenQuery[] };
+
+function getKeyToken(key: string): string {
+  return `@${key.slice(0, MAX_KEY_LENGTH)}`;
+}
+
+function getNameToken(words: readonly string[]): string {
+  return `=${words.join(' ')}`;
+}
+
+/** The prefix gives each kind its own posting lists, so that a busy kind does not slow the others. */
+function toLexeme(kind: string, token: string): string {
+  return `${kind}:${token}`;
+}
+
+function listPhoneNumberForms(candidate: string): string[] {
+  const phoneNumber = candidate.startsWith('+') ? parsePhoneNumberFromString(candidate) : undefined;
+  const spellings = phoneNumber
+    ? [candidate, phoneNumber.nationalNumber, phoneNumber.formatNational()]
+    : [candidate];
+
+  return spellings.map(getDigits).flatMap((digits) => [digits, digits.slice(-4)]);
+}
+
+export function listLexemes(document: SearchDocument): string[] {
+  const text = getFullText(document);
+  const tokens = [
+    ...(document.title.length <= MAX_NAME_LENGTH ? [getNameToken(splitWords(document.title))] : []),
+    ...listFacetKeys(document.facets).map(getKeyToken),
+    ...tokenizeText(text),
+    ...(text.match(PHONE_NUMBER_CANDIDATE) ?? []).flatMap(listPhoneNumberForms),
+  ];
+
+  let byteCount = 0;
+  return tokens
+    .map((token) => toLexeme(document.kind, token))
+    .filter((lexeme) => {
+      byteCount += Buffer.byteLength(lexeme);
+      return byteCount <= MAX_LEXEME_BYTES;
+    });
+}
+
+export function matchAll(operands: readonly TokenQuery[]): TokenQuery {
+  return { operator: '&', operands };
+}
+
+export function matchAny(operands: readonly TokenQuery[]): TokenQuery {
+  return { operator: '|', operands };
+}
+
+export function matchPrefixes(tokens: readonly string[]): TokenQuery {
+  return matchAll(tokens.map((token) => ({ token, isPrefix: true })));
+}
+
+export function matchAnyKey(keys: readonly string[]): TokenQuery {
+  return matchAny(keys.map((key) => ({ token: getKeyToken(key) })));
+}
+
+export function matchName(words: readonly string[]): TokenQuery {
+  return { token: getNameToken(words).slice(0, MAX_KEY_LENGTH) };
+}
+
+export function formatTsquery(kind: string, query: TokenQuery): string {
+  if ('operator' in query) {
+    return `(${query.operands.map((operand) => formatTsquery(kind, operand)).join(query.operator)})`;
+  }
+  return `'${toLexeme(kind, query.token).replaceAll(/['\\]/g, '$&$&')}'${query.isPrefix ? ':*' : ''}`;
+}
