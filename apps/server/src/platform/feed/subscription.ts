@@ -19,6 +19,8 @@ export interface Subscriber {
   readonly identity: Identity;
   readonly deviceId: string;
   sendText(text: string): void;
+  /** Resolves once the text has left the send buffer. */
+  sendAndDrain(text: string): Promise<void>;
   closeWithError(error: unknown): void;
 }
 
@@ -147,7 +149,8 @@ export class Subscription implements FeedMember {
     this.cursor = frame.cursor;
     this.isFollowing = true;
     this.bufferedTurns = this.bufferedTurns.filter((turn) => turn.cursor.sequence > frame.cursor.sequence);
-    this.sendText(JSON.stringify(frame));
+    // Staying paused keeps a slow network from being dropped for the size of the pages that it asked for.
+    await this.subscriber.sendAndDrain(JSON.stringify(frame));
   }
 
   private async readPage(

@@ -54,6 +54,10 @@ export class ClientSocket implements Transport {
     else if (this.isOpen()) this.socket.send(text);
   }
 
+  sendAndDrain(text: string): Promise<void> {
+    return new Promise((resolve) => this.socket.send(text, () => resolve()));
+  }
+
   closeWithError(error: unknown): void {
     if (!this.isOpen()) return;
 

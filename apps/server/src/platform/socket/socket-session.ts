@@ -18,7 +18,7 @@ import { type Subscriber, Subscription } from '../feed/subscription.ts';
 import { reportError } from '../http/problems.ts';
 import { CommandQueue } from './command-queue.ts';
 
-export type Transport = Pick<Subscriber, 'sendText' | 'closeWithError'>;
+export type Transport = Pick<Subscriber, 'sendText' | 'sendAndDrain' | 'closeWithError'>;
 
 /** Checks a socket's first message, and registers its device. */
 export async function authenticateSocket(
@@ -44,6 +44,7 @@ export async function authenticateSocket(
     identity,
     deviceId,
     sendText: (text) => transport.sendText(text),
+    sendAndDrain: (text) => transport.sendAndDrain(text),
     closeWithError: (error) => transport.closeWithError(error),
   };
 }

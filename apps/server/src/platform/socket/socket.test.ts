@@ -135,3 +135,18 @@ test('a client that stops reading is dropped', async () => {
 
   expect(await client.closeCode).toBe(1006);
 });
+
+test('pages larger than the send buffer reach a client that reads them', async () => {
+  const description = '.'.repeat(20_000);
+  const writes = Array.from({ length: 1000 }, () =>
+    insertRow(taskKind, buildTask(workspace.maya, { description })),
+  );
+  await workspace.runTransaction('tasks', (transaction) => transaction.write(writes));
+  await client.sendHello(workspace.maya);
+
+  for (const [id, limit] of [1000, 1].entries()) {
+    client.sendMessage({ type: 'page', id, request: { kind: 'task', query: {}, after: null, limit } });
+  }
+
+  expect((await client.waitForMessage((message) => message.page?.id === 1)).page.records).toHaveLength(1);
+});
