@@ -1,17 +1,35 @@
 import type { TabGroup, TabMessage } from '@atrium/sync/tabs';
-import { BroadcastChannel, createLeaderElection } from 'broadcast-channel';
 
-/** The library elects by Web Lock, and by messages on plain-HTTP origins, where browsers withhold locks. */
+import { holdDatabaseLock } from './database-lock.ts';
+
 export function openBrowserTabGroup(name: string): TabGroup {
-  const channel = new BroadcastChannel<TabMessage>(name, { type: 'native' });
-  const election = createLeaderElection(channel);
+  const channel = new BroadcastChannel(name);
+  const closing = new AbortController();
+  const closed = new Promise((resolve) => closing.signal.addEventListener('abort', resolve));
 
   return {
-    waitForLeadership: () => election.awaitLeadership(),
-    onMessage: (handleMessage) => channel.addEventListener('message', handleMessage),
+    waitForLeadership: () =>
+      new Promise((resolve) => {
+        function leadUntilClosed(): Promise<unknown> {
+          resolve();
+          return closed;
+        }
+
+        // Browsers withhold Web Locks from plain-HTTP origins, and two leaders would lose commands.
+        if (isSecureContext) void navigator.locks.request(name, leadUntilClosed);
+        else void holdDatabaseLock(`${name}-lock`, leadUntilClosed);
+      }),
+
+    onMessage: (handleMessage) =>
+      channel.addEventListener('message', (event) => handleMessage(event.data as TabMessage)),
+
     postMessage(message) {
-      if (!channel.isClosed) void channel.postMessage(message);
+      if (!closing.signal.aborted) channel.postMessage(message);
     },
-    close: () => void channel.close(),
+
+    close() {
+      closing.abort();
+      channel.close();
+    },
   };
 }
