@@ -34,5 +34,10 @@ export function createProductionPorts(): Ports {
       addEventListener('online', listener);
       addEventListener('offline', listener);
     },
+    guardExit(hasUnstoredWork) {
+      addEventListener('beforeunload', (event) => {
+        if (hasUnstoredWork()) event.preventDefault();
+      });
+    },
   };
 }

@@ -129,3 +129,13 @@ test('a command waits while storage fails, and is sent once it is stored', async
 
   expect(await fetchMessageBodies(jonas, conversationId)).toEqual(['Kept']);
 });
+
+test('a draft counts as unstored work until its write has finished', async () => {
+  const { storage } = device.client.replica;
+
+  device.client.setLocalValue('draft', 'Half a thought');
+  const wasUnstored = storage.hasUnstoredWork();
+  await storage.flush();
+
+  expect([wasUnstored, storage.hasUnstoredWork()]).toEqual([true, false]);
+});

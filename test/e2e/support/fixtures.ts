@@ -3,12 +3,26 @@ import { resolve } from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
 
 import { openTestServer } from '../../support/open-server.ts';
+import { waitUntil } from '../../support/wait.ts';
 import { signIn } from './actions.ts';
 
 const WEB_ROOTS = { app: resolve('apps/client/dist'), console: resolve('apps/console/dist') };
 
 /** The browser's own reports of refused requests and dropped connections, which tests cause on purpose. */
 const NETWORK_ERROR = /Failed to load resource|WebSocket connection to/;
+
+/** A person stays on a page that asks them to. Playwright would leave it, and lose the write in progress. */
+function respectExitGuard(page) {
+  for (const method of ['reload', 'goto']) {
+    const navigate = page[method].bind(page);
+    page[method] = async (...parameters) => {
+      await waitUntil(() =>
+        page.evaluate(() => dispatchEvent(new Event('beforeunload', { cancelable: true }))),
+      );
+      return navigate(...parameters);
+    };
+  }
+}
 
 export const test = baseTest.extend({
   /** Serves the production builds of the app and the console, with the stand-ins of development. */
@@ -35,6 +49,7 @@ export const test = baseTest.extend({
   async watchErrors({}, use) {
     const errors = [];
     await use((context) => {
+      context.on('page', respectExitGuard);
       context.on('weberror', (error) => errors.push(error.error().stack));
       context.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_ERROR.test(message.text())) errors.push(message.text());

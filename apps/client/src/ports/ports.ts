@@ -42,4 +42,6 @@ export interface Ports {
   readonly openSocket: SocketFactory;
   /** Reports moments at which an open socket may be dead, or a new one may succeed. */
   readonly onNetworkChange: (listener: () => void) => void;
+  /** A browser asks before it closes the page while `hasUnstoredWork` is true. Phones have no such moment. */
+  readonly guardExit?: (hasUnstoredWork: () => boolean) => void;
 }

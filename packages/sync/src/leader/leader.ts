@@ -117,6 +117,7 @@ export class Leader {
     const pageRequest = frame.page && this.pager.takeRequest(frame.page.id);
     replica.commit(planFrameUpdate(replica.registry, replica.state, frame, pageRequest));
 
+    if (pageRequest) void this.pager.pauseUntilStored(pageRequest);
     if (this.sender) return this.pager.sendRequests();
 
     const sendMessage = (message: ClientMessage): void => this.connection.sendMessage(message);

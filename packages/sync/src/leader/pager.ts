@@ -20,6 +20,7 @@ const RETRY_DELAY_MS = 3000;
 export class Pager {
   private readonly waitingDemands = new Map<string, PageDemand>();
   private readonly prefetchDemands = new Map<string, PageDemand>();
+  private readonly unstoredKeys = new Set<string>();
   private readonly sentRequests = new Map<number, SentPageRequest>();
   private readonly backgroundDemands: readonly (readonly [string, PageDemand])[];
   private sendMessage: ((message: ClientMessage) => void) | undefined;
@@ -66,6 +67,15 @@ export class Pager {
     return request;
   }
 
+  /** Holds back the kind's next background page, so that a command never queues behind many pages for storage. */
+  async pauseUntilStored(request: SentPageRequest): Promise<void> {
+    const key = getDemandKey(request);
+    this.unstoredKeys.add(key);
+    await this.replica.storage.flush();
+    this.unstoredKeys.delete(key);
+    this.sendRequests();
+  }
+
   handleProblem(id: number, problem: Problem): void {
     const request = this.takeRequest(id);
     if (request && problem.status >= 500) this.waitingDemands.set(getDemandKey(request), request);
@@ -89,7 +99,7 @@ export class Pager {
     }
     for (const [key, demand] of this.backgroundDemands) {
       if (this.sentRequests.size >= MAX_BACKGROUND_PAGES_IN_FLIGHT) return;
-      this.sendRequest(key, demand);
+      if (!this.unstoredKeys.has(key)) this.sendRequest(key, demand);
     }
     for (const [key, demand] of this.prefetchDemands) {
       if (this.sentRequests.size > 0) return;

@@ -16,6 +16,7 @@ interface StorageListener {
 export class StorageQueue {
   private readonly runInOrder = pLimit(1);
   private unstoredUpdates: Update[] = [];
+  private writingUpdates: readonly Update[] = [];
   private isClosing = false;
 
   constructor(
@@ -36,6 +37,13 @@ export class StorageQueue {
     if (this.unstoredUpdates.length === 1) void this.runInOrder(() => this.writeUntilStored());
   }
 
+  /** Whether closing the app now would lose a draft or a command. Rows can be fetched again. */
+  hasUnstoredWork(): boolean {
+    return [...this.writingUpdates, ...this.unstoredUpdates].some(
+      ({ patch }) => patch.values !== undefined || Object.values(patch.outbox ?? {}).some(Boolean),
+    );
+  }
+
   /** Resolves once every update so far is stored. */
   async flush(): Promise<void> {
     await this.read(() => Promise.resolve());
@@ -49,10 +57,12 @@ export class StorageQueue {
   /** Skipping a failed write would leave a hole behind the stored cursor, so it blocks the queue. */
   private async writeUntilStored(): Promise<void> {
     const updates = this.unstoredUpdates.splice(0);
+    this.writingUpdates = updates;
 
     while (updates.length > 0) {
       try {
         await this.storage.writeBatches(updates.map((update) => this.toBatch(update)));
+        this.writingUpdates = [];
         return this.listener.onStored(updates);
       } catch (error) {
         this.listener.onWriteError(error);

@@ -29,6 +29,10 @@ export class SessionManager {
     private readonly registry: Registry,
     private readonly features: readonly Feature[],
   ) {
+    ports.guardExit?.(() => {
+      const state = this.store.getState();
+      return state.phase === 'signedIn' && state.client.replica.storage.hasUnstoredWork();
+    });
     ports.onNetworkChange(() => {
       const state = this.store.getState();
       if (state.phase === 'signedIn') state.client.reconnect();
