@@ -2,6 +2,7 @@ import { createProductionPorts } from '@atrium/server/adapters/ports';
 import type { Settings } from '@atrium/server/platform/settings';
 import type { Ports } from '@atrium/server/ports/ports';
 
+import { quotingModel } from './language-model.ts';
 import { printingMailer } from './mailer.ts';
 import { createLocalMediaServer } from './media-server/media-server.ts';
 import { createPushOutbox } from './push-outbox.ts';
@@ -10,6 +11,7 @@ import { createPushOutbox } from './push-outbox.ts';
 export function createDevelopmentPorts(settings: Settings): Ports {
   return {
     ...createProductionPorts(settings),
+    languageModel: quotingModel,
     mailer: printingMailer,
     mediaServer: createLocalMediaServer(),
     push: createPushOutbox(),

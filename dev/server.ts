@@ -9,6 +9,7 @@ import { runProgram, stopOnSignal } from '@atrium/server/process';
 import { createServer } from '@atrium/server/server';
 
 import { DEVELOPMENT_ADMINISTRATOR, DEVELOPMENT_COLLEAGUES, DEVELOPMENT_DOMAIN } from './accounts.ts';
+import { configureLanguageModel } from './language-model.ts';
 import { configureMailer } from './mailer.ts';
 import { configureMediaServer } from './media-server/media-server.ts';
 import { createDevelopmentPorts } from './ports.ts';
@@ -29,6 +30,7 @@ async function createFirstWorkspace(platform: Platform): Promise<void> {
     for (const colleague of DEVELOPMENT_COLLEAGUES)
       await insertUser(transaction, { id: createId(), ...colleague }, passwordHash);
   });
+  await configureLanguageModel(platform, workspaceId);
   await configureMailer(platform, workspaceId);
   await configureMediaServer(platform, workspaceId);
 }

@@ -1,3 +1,4 @@
+import { assistantFeature } from '#features/assistant/manifest.ts';
 import { chatFeature } from '#features/chat/manifest.ts';
 import { contactsFeature } from '#features/contacts/manifest.ts';
 import { crmFeature } from '#features/crm/manifest.ts';
@@ -5,6 +6,7 @@ import { meetingsFeature } from '#features/meetings/manifest.ts';
 import { notificationsFeature } from '#features/notifications/manifest.ts';
 import { presenceFeature } from '#features/presence/manifest.ts';
 import { profilePhotoFeature } from '#features/profile-photo/manifest.ts';
+import { searchFeature } from '#features/search/manifest.ts';
 import { settingsFeature } from '#features/settings/manifest.ts';
 import { tasksFeature } from '#features/tasks/manifest.ts';
 import type { Feature } from '#platform/feature.ts';
@@ -16,6 +18,8 @@ export const features: readonly Feature[] = [
   tasksFeature,
   contactsFeature,
   crmFeature,
+  assistantFeature,
+  searchFeature,
   profilePhotoFeature,
   presenceFeature,
   notificationsFeature,

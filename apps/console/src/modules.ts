@@ -1,5 +1,6 @@
 import type { ConsoleModule } from '#platform/module.ts';
 
+import { assistantModule } from './modules/assistant/manifest.ts';
 import { auditModule } from './modules/audit/manifest.ts';
 import { connectionsModule } from './modules/connections/manifest.ts';
 import { crmModule } from './modules/crm/manifest.ts';
@@ -17,6 +18,7 @@ export const consoleModules: readonly ConsoleModule[] = [
   customFieldsModule,
   crmModule,
   meetingsModule,
+  assistantModule,
   connectionsModule,
   auditModule,
 ];

@@ -5,6 +5,7 @@ import type { Ports } from '#ports/ports';
 
 import { createDiskBlobStore } from './disk-blob-store.ts';
 import { janusMediaServer } from './janus/media-server.ts';
+import { openAiModel } from './openai-model.ts';
 import { createPushServices } from './push/push-services.ts';
 import { smtpMailer } from './smtp-mailer.ts';
 
@@ -12,6 +13,7 @@ export function createProductionPorts(settings: Settings): Ports {
   return {
     getCurrentTime: () => new Date(),
     blobStore: createDiskBlobStore(join(settings.dataDirectory, 'blobs')),
+    languageModel: openAiModel,
     mailer: smtpMailer,
     mediaServer: janusMediaServer,
     push: createPushServices(settings),

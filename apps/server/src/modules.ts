@@ -1,6 +1,7 @@
 import { platformModules } from '#platform/manifest';
 import type { ServerModule } from '#platform/module';
 
+import { assistantModule } from './modules/assistant/manifest.ts';
 import { chatModule } from './modules/chat/manifest.ts';
 import { contactsModule } from './modules/contacts/manifest.ts';
 import { crmModule } from './modules/crm/manifest.ts';
@@ -14,4 +15,5 @@ export const serverModules: readonly ServerModule[] = [
   tasksModule,
   contactsModule,
   crmModule,
+  assistantModule,
 ];

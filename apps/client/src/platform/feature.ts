@@ -23,6 +23,9 @@ export interface Destination {
   readonly isFullScreen?: (pathname: string) => boolean;
 }
 
+/** An entry of the search palette. */
+export type Shortcut = Pick<Destination, 'label' | 'icon' | 'href'>;
+
 export interface LinkTarget<TRow extends Row = Row> {
   readonly kind: RowKind<TRow>;
   /** The plural name of the kind, for group headings. */
@@ -39,6 +42,10 @@ export interface Feature {
   readonly module: string;
   readonly domain?: DomainModule;
   readonly destination?: Destination;
+  /** For the search palette, besides `destination`. */
+  readonly screens?: readonly Shortcut[];
+  /** For the search palette, which offers them to people who may write. */
+  readonly createActions?: readonly Shortcut[];
   readonly links?: readonly LinkTarget[];
   readonly slots?: SlotFills;
   /** Runs outside React from sign-in until the returned function is called. */

@@ -1,3 +1,5 @@
+import type { Link } from '@atrium/domain/engine/kind';
+
 type NoProps = Record<never, never>;
 
 /** How to reach a contact, company or colleague. Each list starts with the preferred entry, and can be empty. */
@@ -5,6 +7,15 @@ interface ContactAddresses {
   /** As typed, without fax numbers. */
   phoneNumbers: readonly string[];
   emails: readonly string[];
+}
+
+/** A message, mail or call that other features can act on. */
+interface Item {
+  link: Link;
+  title: string;
+  text: string;
+  /** For a mail or a call. `address` is the other side's. */
+  communication?: { channel: 'call' | 'mail'; at: string; address: string | undefined };
 }
 
 /** The places in one feature's screens, or the shell's, that other features can fill. */
@@ -27,6 +38,14 @@ export interface SlotProps {
   'mail.invitation': { messageId: string };
   /** A row of buttons. A fill is one `Button` with `flex: 1`, or nothing. Only a colleague has a `userId`. */
   'contact.actions': ContactAddresses & { userId?: string };
+  /** `MenuRow`s in an item's menu. */
+  'item.actions': { item: Item; onClose: () => void };
+  /** `IconButton`s that write into a composer. `context` is its conversation, or a row of its thread. */
+  'composer.tools': { context?: Link; onInsert: (text: string) => void };
+  /** `Section`s with the activity that concerns a contact, company or opportunity. */
+  timeline: { link: Link };
+  /** A card on whoever has a phone number or e-mail address, or nothing. `onOpen` precedes its navigation. */
+  'address.summary': { address: string; onOpen?: () => void };
   /** `Section`s on a contact's page, and on a company's, where `contactId` is null. */
   'contact.summary': ContactAddresses & { contactId: string | null; companyId: string | null };
 }

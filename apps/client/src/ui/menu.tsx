@@ -30,16 +30,19 @@ interface MenuTrigger {
 interface MenuProps {
   label: string;
   items: readonly MenuItem[];
+  /** Further `MenuRow`s, after `items`. */
+  renderExtraRows?: (onClose: () => void) => ReactNode;
   /** Spread the argument onto the control that opens the menu. */
   renderTrigger: (trigger: MenuTrigger) => ReactNode;
 }
 
-function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): ReactNode {
+/** Without `onClose`, the menu stays open. */
+export function MenuRow({ item, onClose }: { item: MenuItem; onClose?: () => void }): ReactNode {
   const { isPhone } = useTheme();
   const styles = useStyles();
 
   function selectItem(): void {
-    onClose();
+    onClose?.();
     item.onSelect();
   }
 
@@ -67,7 +70,7 @@ function getPopoverPosition(anchor: LayoutRectangle, viewport: { width: number; 
     : { width, left, bottom: viewport.height - anchor.y + 4, maxHeight: anchor.y - 2 * EDGE_GAP };
 }
 
-interface MenuOverlayProps extends Pick<MenuProps, 'label' | 'items'> {
+interface MenuOverlayProps extends Pick<MenuProps, 'label' | 'items' | 'renderExtraRows'> {
   /** In window coordinates. Without it, the menu is a dialog. */
   anchor?: LayoutRectangle;
   /** Above the items of a dialog. */
@@ -76,10 +79,24 @@ interface MenuOverlayProps extends Pick<MenuProps, 'label' | 'items'> {
 }
 
 /** The open state of `Menu`, for a menu that must outlive its trigger. */
-export function MenuOverlay({ label, items, anchor, header, onClose }: MenuOverlayProps): ReactNode {
+export function MenuOverlay({
+  label,
+  items,
+  anchor,
+  header,
+  renderExtraRows,
+  onClose,
+}: MenuOverlayProps): ReactNode {
   const styles = useStyles();
   const viewport = useWindowDimensions();
-  const rows = items.map((item, index) => <MenuRow key={index} item={item} onClose={onClose} />);
+  const rows = (
+    <>
+      {items.map((item, index) => (
+        <MenuRow key={index} item={item} onClose={onClose} />
+      ))}
+      {renderExtraRows?.(onClose)}
+    </>
+  );
 
   return anchor ? (
     <Overlay label={label} hasScrim={false} onClose={onClose}>

@@ -1,4 +1,5 @@
 import type { BlobStore } from './blob-store.ts';
+import type { LanguageModel } from './language-model.ts';
 import type { Mailer } from './mailer.ts';
 import type { MediaServer } from './media-server.ts';
 import type { Push } from './push.ts';
@@ -7,6 +8,7 @@ import type { Push } from './push.ts';
 export interface Ports {
   readonly getCurrentTime: () => Date;
   readonly blobStore: BlobStore;
+  readonly languageModel: LanguageModel;
   readonly mailer: Mailer;
   readonly mediaServer: MediaServer;
   readonly push: Push;

@@ -91,7 +91,12 @@ const getLogTitle = defineTranslations('contactLogTitles', {
   meeting: 'Logged meeting',
 });
 
-export const contactLogFields = { channel: channelField, note: createTextField(10_000).default('') };
+export const MAX_LOG_NOTE_LENGTH = 10_000;
+
+export const contactLogFields = {
+  channel: channelField,
+  note: createTextField(MAX_LOG_NOTE_LENGTH).default(''),
+};
 
 /** A call, mail or meeting that a user logged by hand. */
 export const contactLogKind = defineKind({

@@ -5,6 +5,7 @@ import { uncheckedId } from '../engine/references.ts';
 import { defineRequest } from '../engine/request.ts';
 import { ORGANISATION } from '../organisation/rows.ts';
 
+export const MAX_QUERY_LENGTH = 200;
 export const MAX_HIT_COUNT = 100;
 export const MAX_TIMELINE_LENGTH = 500;
 
@@ -29,7 +30,7 @@ export const searchWorkspace = defineRequest({
   module: ORGANISATION,
   level: 'read',
   input: z.strictObject({
-    q: createRequiredTextField(200, 'Enter something to search for.'),
+    q: createRequiredTextField(MAX_QUERY_LENGTH, 'Enter something to search for.'),
     limit: z.coerce.number().int().min(1).max(MAX_HIT_COUNT).default(10).describe('Per kind.'),
     kind: z.string().max(100).optional(),
     personId: uncheckedId.optional().describe('The id of a user or a contact.'),

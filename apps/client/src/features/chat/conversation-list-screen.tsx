@@ -1,5 +1,5 @@
 import { CHAT } from '@atrium/domain/chat/rows';
-import { useGlobalSearchParams } from 'expo-router';
+import { router, useGlobalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -64,18 +64,22 @@ function EmptyList({ filter, action }: { filter: Filter; action: ReactNode }): R
 
 export function ConversationListScreen(): ReactNode {
   const { isPhone } = useTheme();
-  const { conversationId } = useGlobalSearchParams<{ conversationId?: string }>();
+  const { conversationId, create } = useGlobalSearchParams<{ conversationId?: string; create?: string }>();
   const selectedId = isPhone ? undefined : conversationId;
   const canCreate = useHasLevel(CHAT, 'write');
   const startConversation = useStartConversation();
   const [filter, setFilter] = useState<Filter>('all');
-  const [dialog, setDialog] = useState<'conversation' | 'group' | 'openGroups'>();
+  const [chosenDialog, setDialog] = useState<'conversation' | 'group' | 'openGroups'>();
+  const dialog = create === 'conversation' ? create : chosenDialog;
   const { summaries, ...result } = useConversations();
 
   const shownSummaries = summaries.filter((summary) =>
     matchesFilter(summary, filter, summary.id === selectedId),
   );
-  const closeDialog = (): void => setDialog(undefined);
+  const closeDialog = (): void => {
+    setDialog(undefined);
+    if (create) router.setParams({ create: undefined });
+  };
   const newButtonProps = { icon: SquarePen, onPress: (): void => setDialog('conversation') };
   const creationItems: MenuItem[] = [
     { label: t('newGroup'), icon: Users, onSelect: () => setDialog('group') },

@@ -22,6 +22,7 @@ export const chatFeature: Feature = {
     Badge: UnreadBadge,
     isFullScreen: (pathname) => pathname !== '/chat',
   },
+  createActions: [{ label: t('newConversation'), icon: MessageCircle, href: '/chat?create=conversation' }],
   start: prefetchRecentMessages,
   slots: { 'contact.actions': ChatButton },
   links: [

@@ -1,4 +1,4 @@
-import type { Message } from '@atrium/domain/chat/rows';
+import { conversationKind, type Message, messageKind } from '@atrium/domain/chat/rows';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Smile from 'lucide-react-native/icons/smile';
@@ -9,6 +9,7 @@ import { AttachButtons } from '#platform/attachments/attach-buttons.tsx';
 import { AttachmentTray } from '#platform/attachments/attachment-tray.tsx';
 import type { AttachmentDraft } from '#platform/attachments/use-attachment-draft.ts';
 import { VoiceRecordButton } from '#platform/attachments/voice-record-button.tsx';
+import { Slot } from '#platform/slot.tsx';
 import { Banner } from '#ui/banner.tsx';
 import { Button, IconButton } from '#ui/button.tsx';
 import { Composer } from '#ui/composer/composer.tsx';
@@ -49,6 +50,9 @@ export function MessageComposer({
   const caret = useCaret(text, setText, () => input?.focus());
   const { handleKey, resolveMentions, ...completion } = useMentions(scope.conversationId, text, caret);
 
+  const context = scope.parentId
+    ? { kind: messageKind.name, id: scope.parentId }
+    : { kind: conversationKind.name, id: scope.conversationId };
   const editedId = editDraft?.id;
   const shouldFocus = !isPickingEmoji && (layout === 'desktop' || editedId !== undefined);
   useEffect(() => {
@@ -99,6 +103,7 @@ export function MessageComposer({
                 onPress={() => caret.insertText(/\S$/.test(caret.textBefore) ? ' @' : '@')}
               />
             )}
+            <Slot name="composer.tools" context={context} onInsert={caret.insertText} />
           </>
         }
         onShortcut={handleShortcut}

@@ -1,4 +1,5 @@
 import { setPinned } from '@atrium/domain/chat/message-commands';
+import { getMessagePreview } from '@atrium/domain/chat/preview';
 import { messageKind } from '@atrium/domain/chat/rows';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
@@ -13,6 +14,7 @@ import type { ReactNode } from 'react';
 
 import { useClient, useDispatch } from '#platform/data/client.ts';
 import { useUserId } from '#platform/data/viewer.ts';
+import { Slot } from '#platform/slot.tsx';
 import { type MenuItem, MenuOverlay } from '#ui/menu.tsx';
 import { Row } from '#ui/stack.tsx';
 import { showToast } from '#ui/toast.tsx';
@@ -42,6 +44,12 @@ export function MessageMenu({ item, anchor, scope, onMarkUnread }: MessageMenuPr
   const [, setEditDraft] = useEditDraft(scope);
   const canChange = canWrite && !deletedAt;
   const canEdit = useUserId() === authorId && canChange;
+
+  const slotItem = {
+    link: { kind: messageKind.name, id },
+    title: getMessagePreview(item.message),
+    text: body,
+  };
 
   const items: (MenuItem | false)[] = [
     canWrite &&
@@ -88,6 +96,9 @@ export function MessageMenu({ item, anchor, scope, onMarkUnread }: MessageMenuPr
         )
       }
       items={items.filter((menuItem) => menuItem !== false)}
+      renderExtraRows={(onClose) =>
+        !deletedAt && <Slot name="item.actions" item={slotItem} onClose={onClose} />
+      }
       onClose={() => showOverlay(undefined)}
     />
   );

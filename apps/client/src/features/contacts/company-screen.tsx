@@ -1,4 +1,4 @@
-import { type Company, contactKind, CONTACTS } from '@atrium/domain/contacts/rows';
+import { type Company, companyKind, contactKind, CONTACTS } from '@atrium/domain/contacts/rows';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -39,6 +39,7 @@ function CompanyPage({ party: company }: { party: Company }): ReactNode {
         action={canWrite && <Button variant="link" label={t('addContact')} onPress={addContact} />}
       />
       <Slot name="contact.summary" {...actionTarget} contactId={null} companyId={company.id} />
+      <Slot name="timeline" link={{ kind: companyKind.name, id: company.id }} />
       <PartyDetails entity="company" party={company} />
     </>
   );

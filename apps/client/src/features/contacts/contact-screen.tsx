@@ -1,5 +1,5 @@
 import { setContactFavourite } from '@atrium/domain/contacts/favourite-commands';
-import { companyKind, type Contact } from '@atrium/domain/contacts/rows';
+import { companyKind, type Contact, contactKind } from '@atrium/domain/contacts/rows';
 import { teamKind } from '@atrium/domain/organisation/teams';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -34,6 +34,7 @@ function ContactPage({ party: contact }: { party: Contact }): ReactNode {
       </ProfileSection>
       {company && <RelatedSection title={t('company')} items={[company]} />}
       <Slot name="contact.summary" {...actionTarget} contactId={contact.id} companyId={contact.companyId} />
+      <Slot name="timeline" link={{ kind: contactKind.name, id: contact.id }} />
       <PartyDetails entity="contact" party={contact}>
         {team && <PropertyRow label={t('responsibleTeam')}>{team.name}</PropertyRow>}
       </PartyDetails>

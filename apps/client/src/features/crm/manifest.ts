@@ -1,11 +1,12 @@
 import { crmDomain } from '@atrium/domain/crm/module';
-import { opportunityKind } from '@atrium/domain/crm/rows';
+import { contactLogKind, opportunityKind } from '@atrium/domain/crm/rows';
 import { ticketCommentKind, ticketKind } from '@atrium/domain/crm/ticket-rows';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Ticket from 'lucide-react-native/icons/ticket';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 
+import { ItemActions } from './item-actions.tsx';
 import { getCrmComponent } from './lazy.ts';
 import { OpenCount } from './open-count.tsx';
 import { t } from './translations.ts';
@@ -21,12 +22,23 @@ export const crmFeature: Feature = {
     Summary: OpenCount,
     isFullScreen: (pathname) => pathname !== '/crm' && pathname !== '/crm/tickets',
   },
+  screens: [{ label: t('tickets'), icon: Ticket, href: '/crm/tickets' }],
+  createActions: [
+    { label: t('newOpportunity'), icon: Handshake, href: '/crm/new' },
+    { label: t('newTicket'), icon: Ticket, href: '/crm/tickets/new' },
+  ],
   links: [
     defineLink({
       kind: opportunityKind,
       label: t('opportunities'),
       icon: Handshake,
       getHref: ({ id }) => `/crm/${id}`,
+    }),
+    defineLink({
+      kind: contactLogKind,
+      label: t('contactLogs'),
+      icon: Handshake,
+      getHref: ({ opportunityId }) => `/crm/${opportunityId}`,
     }),
     defineLink({
       kind: ticketKind,
@@ -41,5 +53,9 @@ export const crmFeature: Feature = {
       getHref: ({ ticketId }) => `/crm/tickets/${ticketId}`,
     }),
   ],
-  slots: { 'contact.summary': getCrmComponent('ContactSummary') },
+  slots: {
+    'contact.summary': getCrmComponent('ContactSummary'),
+    'address.summary': getCrmComponent('AddressSummary'),
+    'item.actions': ItemActions,
+  },
 };

@@ -22,4 +22,11 @@ export const t = defineTranslations('crm', {
   pending: 'Pending',
   solved: 'Solved',
   closed: 'Closed',
+  contactLogs: 'Logged contacts',
+  makeTicket: 'Make a ticket',
+  logItem: 'Log to an opportunity',
+  sharesWithEveryone: 'Everyone who uses the CRM can then read it',
+  sharesWithOwner: 'Its owner and CRM admins can then read it',
+  itemLogged: 'Logged to the opportunity.',
+  undoLog: 'Undo',
 });

@@ -12,11 +12,14 @@ export interface RequestResult<TData> {
   readonly reload: () => void;
 }
 
-/** For a request without input that only reads. It is sent again when the screen or the connection returns. */
-export function useRequestResult<TOutput extends z.ZodType>(
-  request: OnlineRequest<z.ZodType, TOutput>,
+/** For a request that only reads. It is sent again when the screen or the connection returns. */
+export function useRequestResult<TInput extends z.ZodType, TOutput extends z.ZodType>(
+  request: OnlineRequest<TInput, TOutput>,
+  input?: z.input<TInput>,
 ): RequestResult<z.output<TOutput>> {
   const { api } = useClient();
+  // Comparing the input by value lets callers write it inline.
+  const inputJson = JSON.stringify(input ?? {});
   const isOffline = useIsOffline();
   const isOnScreen = useIsOnScreen();
   const [reloadCount, reload] = useReducer((count: number) => count + 1, 0);
@@ -26,14 +29,14 @@ export function useRequestResult<TOutput extends z.ZodType>(
     if (!isOnScreen) return undefined;
 
     let isCurrent = true;
-    api.sendRequest(request, {}).then(
+    api.sendRequest(request, JSON.parse(inputJson) as z.input<TInput>).then(
       (data) => isCurrent && setState({ data }),
       (error: unknown) => isCurrent && setState(({ data }) => ({ data, problem: toProblem(error) })),
     );
     return () => {
       isCurrent = false;
     };
-  }, [api, request, isOffline, isOnScreen, reloadCount]);
+  }, [api, request, inputJson, isOffline, isOnScreen, reloadCount]);
 
   return { ...state, reload };
 }

@@ -1,5 +1,5 @@
 import { companyKind } from '@atrium/domain/contacts/rows';
-import type { Opportunity } from '@atrium/domain/crm/rows';
+import { type Opportunity, opportunityKind } from '@atrium/domain/crm/rows';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -8,6 +8,7 @@ import { useRow } from '#platform/data/rows.ts';
 import { getLinkHref } from '#platform/links/link-href.ts';
 import { useUserName } from '#platform/people/directory.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
+import { Slot } from '#platform/slot.tsx';
 import { Badge } from '#ui/badge.tsx';
 import { formatTime } from '#ui/format.ts';
 import { PropertyRow, Section } from '#ui/section.tsx';
@@ -126,6 +127,11 @@ export function OpportunityRecord({
         )}
         <ContactsSection opportunity={opportunity} canEdit={canEdit} />
         <ContactLogSection opportunityId={opportunity.id} canEdit={canEdit} />
+        <Slot
+          key={opportunity.id}
+          name="timeline"
+          link={{ kind: opportunityKind.name, id: opportunity.id }}
+        />
       </ScrollView>
       {canEdit && isPhone && (
         <View style={styles.footer}>

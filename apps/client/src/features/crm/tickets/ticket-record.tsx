@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { FileDropZone } from '#platform/attachments/file-drop-zone.ts';
 import { useAttachmentDraft } from '#platform/attachments/use-attachment-draft.ts';
 import { useShownRow } from '#platform/presence/use-shown-row.ts';
+import { Slot } from '#platform/slot.tsx';
 import { Banner } from '#ui/banner.tsx';
 import { KeyboardAvoidingArea } from '#ui/keyboard.ts';
 import { Section } from '#ui/section.tsx';
@@ -41,6 +42,7 @@ export function TicketRecord({ ticket, canEdit }: { ticket: Ticket; canEdit: boo
               {ticket.subject}
             </Text>
             {ticket.description !== '' && <Text selectable>{ticket.description}</Text>}
+            <Slot name="message.cards" body={ticket.description} />
           </Section>
           {!isDesktop && properties}
           <CommentList ticketId={ticket.id} />

@@ -1,0 +1,3 @@
+import { getAssistantComponent } from '#features/assistant/lazy.ts';
+
+export default getAssistantComponent('AssistantScreen');

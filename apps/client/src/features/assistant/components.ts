@@ -1,0 +1,2 @@
+export { AssistantScreen } from './assistant-screen.tsx';
+export { DraftDialog } from './draft-dialog.tsx';

@@ -1,0 +1,20 @@
+import { assistantDomain } from '@atrium/domain/assistant/module';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+
+import type { Feature } from '#platform/feature.ts';
+
+import { DraftButton } from './draft-button.tsx';
+import { t } from './translations.ts';
+
+export const assistantFeature: Feature = {
+  module: assistantDomain.name,
+  domain: assistantDomain,
+  destination: {
+    label: t('assistant'),
+    icon: Sparkles,
+    href: '/assistant',
+    placement: 'more',
+    isFullScreen: () => true,
+  },
+  slots: { 'composer.tools': DraftButton },
+};

@@ -1,0 +1,89 @@
+import type { Link } from '@atrium/domain/engine/kind';
+import { truncateText } from '@atrium/domain/engine/text';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { IconTile } from '#ui/avatar.tsx';
+import { formatRecentTime } from '#ui/format.ts';
+import { Column } from '#ui/stack.tsx';
+import { Text } from '#ui/text.tsx';
+import { createStyleHook } from '#ui/theme.tsx';
+import { RADIUS } from '#ui/tokens.ts';
+import { Touchable } from '#ui/touchable.tsx';
+
+import { useRow } from '../data/rows.ts';
+import type { LinkTarget } from '../feature.ts';
+import { useLinkTarget } from './use-link-target.ts';
+
+const MAX_TITLE_LENGTH = 120;
+
+interface LinkCardProps {
+  link: Link;
+  /** At the start of the card, as a citation's number is. */
+  marker?: string;
+  /** Defaults to the row's kind, state and time. */
+  detail?: string;
+  onOpen?: () => void;
+}
+
+function RowCard({
+  target,
+  link,
+  marker,
+  detail,
+  onOpen,
+}: LinkCardProps & { target: LinkTarget }): ReactNode {
+  const styles = useStyles();
+  const { row } = useRow(target.kind, link.id);
+  const text = row && target.kind.getSearchText?.(row);
+  if (!row || !text) return null;
+
+  const { status, at } = target.kind.getSearchFacets?.(row) ?? {};
+  const href = target.getHref(row);
+
+  function openRow(): void {
+    onOpen?.();
+    router.navigate(href);
+  }
+
+  return (
+    <Touchable role="link" style={styles.card} onPress={openRow}>
+      {marker !== undefined && (
+        <Text variant="label" weight={600} color="accent">
+          {marker}
+        </Text>
+      )}
+      <IconTile glyph={target.icon} size={32} />
+      <Column isFlexible>
+        <Text variant="label" weight={600} numberOfLines={1}>
+          {truncateText(text.title, MAX_TITLE_LENGTH)}
+        </Text>
+        <Text variant="caption" color="text3" numberOfLines={1}>
+          {detail ?? [target.label, status, at && formatRecentTime(at)].filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+/** Renders nothing for a person who may not read the row. */
+export function LinkCard(props: LinkCardProps): ReactNode {
+  const target = useLinkTarget(props.link.kind);
+  return target && <RowCard {...props} target={target} />;
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    maxWidth: 420,
+    marginTop: 4,
+    paddingHorizontal: 10,
+    paddingVertical: 8,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.raised,
+  },
+}));

@@ -1,0 +1,6 @@
+import { defineTranslations } from '@atrium/domain/engine/i18n';
+
+export const t = defineTranslations('links', {
+  created: 'Created “{{title}}”.',
+  open: 'Open',
+});

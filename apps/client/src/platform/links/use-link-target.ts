@@ -1,0 +1,9 @@
+import { useVisibleFeatures } from '../data/viewer.ts';
+import type { LinkTarget } from '../feature.ts';
+
+/** Undefined for a kind that is unknown, or whose module the person may not read. */
+export function useLinkTarget(kindName: string): LinkTarget | undefined {
+  return useVisibleFeatures()
+    .flatMap((feature) => feature.links ?? [])
+    .find((target) => target.kind.name === kindName);
+}

@@ -1,0 +1,55 @@
+import { companyCommands } from '@atrium/domain/contacts/commands';
+import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
+
+import { createGroup, postMessage } from '../support/chat.ts';
+import { createOpportunity } from '../support/crm.ts';
+import { getButton, signIn } from './support/actions.ts';
+import { getMessage, selectMessageAction } from './support/chat.ts';
+import { expect, test } from './support/fixtures.ts';
+
+test('a message becomes a ticket that links back to it', async ({ page, workspace: { maya, jonas } }) => {
+  const conversationId = await createGroup(maya, [jonas]);
+  await postMessage(jonas, conversationId, 'Scanner is offline');
+  await signIn(page, maya, `/chat/${conversationId}`);
+
+  await selectMessageAction(page, 'Scanner is offline', 'Make a ticket');
+  await getButton(page, 'Open').click();
+  await page.getByRole('link', { name: /^Scanner is offline Messages/ }).click();
+
+  await expect(page).toHaveURL(`/chat/${conversationId}?message=1`);
+});
+
+test('a link shows as a card only if its item is readable', async ({
+  page,
+  server,
+  workspace: { maya, jonas },
+}) => {
+  const conversationId = await createGroup(maya, [jonas]);
+  const ids = [
+    await createOpportunity(jonas, { title: 'Takeover', isPrivate: true }),
+    await createOpportunity(jonas),
+  ];
+  await postMessage(
+    jonas,
+    conversationId,
+    `See ${ids.map((id) => `${server.url}/link/opportunity/${id}`).join(' ')}`,
+  );
+
+  await signIn(page, maya, `/chat/${conversationId}`);
+
+  await expect(getMessage(page, 'See').getByRole('link', { name: 'Opportunities' })).toHaveText([
+    /^Depot rollout/,
+  ]);
+});
+
+test("a company's timeline follows a stage change", async ({ page, workspace: { maya, jonas } }) => {
+  const companyId = await maya.createRow(companyCommands.create, { name: 'Northwind' });
+  const id = await createOpportunity(maya, { companyId });
+  const entries = page.getByRole('group', { name: 'Timeline' }).getByRole('link');
+  await signIn(page, maya, `/contacts/companies/${companyId}`);
+  await expect(entries).toHaveText([/Lead/]);
+
+  await jonas.sendCommand(opportunityCommands.move, { id, stage: 'Proposal' });
+
+  await expect(entries).toHaveText([/Proposal · Jonas Lind/, /Lead/]);
+});
