@@ -58,7 +58,7 @@ class ChangePlanner {
     if (!result.success) throw toValidationError(result.error);
 
     const row = result.data;
-    const { audience, editors } = kind.getAccess(row, () => this.getParentAccess(kind, row));
+    const { audience, editors } = kind.getAccess(row, () => this.getParentAccess(kind, row, current));
     const next = { kind: kind.name, row, audience, editors };
     this.written.putRecord(next);
     mergeChange(this.changes, { kind, id: row.id, previous: current, next });
@@ -93,9 +93,13 @@ class ChangePlanner {
     return record;
   }
 
-  private getParentAccess({ parent }: RowKind, row: Row): RowAccess {
+  private getParentAccess({ parent }: RowKind, row: Row, current: RowRecord | undefined): RowAccess {
     const parentId = parent && row[parent.field];
-    return parent && typeof parentId === 'string' ? this.getRecord(parent.kind, parentId) : NO_ACCESS;
+    if (!parent || typeof parentId !== 'string') return NO_ACCESS;
+    if (current?.row[parent.field] !== parentId) return this.getRecord(parent.kind, parentId);
+
+    // A device can hold a row without its parent. The row's own access stands in until the server answers.
+    return this.findRecord(parent.kind, parentId) ?? current;
   }
 
   private listChildren(parentKind: RowKind, parentId: string): RowRecord[] {
