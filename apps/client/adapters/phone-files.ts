@@ -25,37 +25,46 @@ async function addFileSize(file: Omit<TemporaryFile, 'size'>): Promise<Temporary
   return { ...file, size: await readFileSize(file.uri) };
 }
 
-async function downloadToCache(url: string, id: string, fileName: string): Promise<string> {
+/** Returns the path for `file`, in an empty directory of its own. */
+async function prepareCachePath({ id, name }: DownloadedFile): Promise<string> {
   const directory = `${getDownloadDirectory()}/${id}`;
-  const path = `${directory}/${fileName}`;
   await deletePath(directory);
   await BlobUtil.fs.mkdir(directory);
+  return `${directory}/${toFileName(name)}`;
+}
 
+function toFileName(name: string): string {
+  return name.replaceAll(RESERVED_CHARACTERS, '_');
+}
+
+async function downloadToCache(url: string, file: DownloadedFile): Promise<string> {
+  const path = await prepareCachePath(file);
   const response = await BlobUtil.config({ path })
     .fetch('GET', url)
     .catch(() => undefined);
   if (response?.info().status === 200) return path;
 
-  await deletePath(directory);
+  await deletePath(path);
   throw new ProblemError('unavailable', "Can't download the file. Check your connection and try again.");
 }
 
-async function downloadFile(url: string, { id, name, mime }: DownloadedFile): Promise<'saved' | 'shown'> {
-  const fileName = name.replaceAll(RESERVED_CHARACTERS, '_');
-  const path = await downloadToCache(url, id, fileName);
-
-  if (Platform.OS !== 'android') {
+async function showCachedFile(path: string, { mime }: DownloadedFile): Promise<'shown'> {
+  if (Platform.OS === 'android') {
+    await BlobUtil.android.actionViewIntent(path, mime);
+  } else {
     // The preview has the Share button. It rejects for a type that iOS cannot show.
     await BlobUtil.ios.openDocument(path).catch(() => BlobUtil.ios.presentOptionsMenu(path));
-    return 'shown';
   }
-  if (Platform.Version < MIN_MEDIA_STORE_API_LEVEL) {
-    await BlobUtil.android.actionViewIntent(path, mime);
-    return 'shown';
+  return 'shown';
+}
+
+async function saveCachedFile(path: string, file: DownloadedFile): Promise<'saved' | 'shown'> {
+  if (Platform.OS !== 'android' || Platform.Version < MIN_MEDIA_STORE_API_LEVEL) {
+    return showCachedFile(path, file);
   }
 
   await BlobUtil.MediaCollection.copyToMediaStore(
-    { name: fileName, parentFolder: '', mimeType: mime },
+    { name: toFileName(file.name), parentFolder: '', mimeType: file.mime },
     'Download',
     path,
   );
@@ -92,5 +101,13 @@ export const phoneFiles: UserFiles = {
     );
   },
 
-  downloadFile,
+  downloadFile: async (url, file) => saveCachedFile(await downloadToCache(url, file), file),
+
+  openFile: async (url, file) => showCachedFile(await downloadToCache(url, file), file),
+
+  async saveText(text, file) {
+    const path = await prepareCachePath(file);
+    await BlobUtil.fs.writeFile(path, text, 'utf8');
+    return saveCachedFile(path, file);
+  },
 };

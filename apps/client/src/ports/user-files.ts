@@ -13,4 +13,8 @@ export interface UserFiles {
   pickPhotos(options: { readonly isMultiple: boolean }): Promise<TemporaryFile[]>;
   /** Hands the file at `url` to the user. Resolves to `saved` if the system showed nothing of it. */
   downloadFile(url: string, file: DownloadedFile): Promise<'saved' | 'shown'>;
+  /** Like `downloadFile`, for text that the app generated. */
+  saveText(text: string, file: DownloadedFile): Promise<'saved' | 'shown'>;
+  /** Opens the file at `url` in the system's viewer. */
+  openFile(url: string, file: DownloadedFile): Promise<unknown>;
 }

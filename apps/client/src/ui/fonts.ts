@@ -13,6 +13,12 @@ export const FONT_FILES = {
   Inter700: Inter_700Bold,
 };
 
+export const MONOSPACE_FONT = Platform.select({
+  ios: 'Menlo',
+  android: 'monospace',
+  default: 'ui-monospace, Menlo, Consolas, monospace',
+});
+
 /** Not `system-ui`, which on Linux can be a font with black-and-white emoji. */
 const WEB_FALLBACKS = '-apple-system, "Segoe UI", Roboto, Arial, "Noto Color Emoji", sans-serif';
 

@@ -2,6 +2,7 @@ import { Fragment, type ReactNode, useMemo } from 'react';
 import { Linking, Platform, Text as Span, View } from 'react-native';
 
 import { getFontFamily } from '../fonts.ts';
+import { MONOSPACE_FONT } from '../fonts.ts';
 import { Column, Row } from '../stack.tsx';
 import { Text } from '../text.tsx';
 import { createStyleHook } from '../theme.tsx';
@@ -89,11 +90,7 @@ const useStyles = createStyleHook(({ colors, getTextStyle }) => ({
   s: { textDecorationLine: 'line-through' },
   link: { color: colors.accent, textDecorationLine: 'underline' },
   code: {
-    fontFamily: Platform.select({
-      ios: 'Menlo',
-      android: 'monospace',
-      default: 'ui-monospace, Menlo, Consolas, monospace',
-    }),
+    fontFamily: MONOSPACE_FONT,
     fontSize: getTextStyle('label').fontSize,
   },
   inlineCode: { paddingHorizontal: 4, borderRadius: RADIUS.badge, backgroundColor: colors.fill },
