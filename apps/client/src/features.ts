@@ -2,7 +2,9 @@ import { assistantFeature } from '#features/assistant/manifest.ts';
 import { chatFeature } from '#features/chat/manifest.ts';
 import { contactsFeature } from '#features/contacts/manifest.ts';
 import { crmFeature } from '#features/crm/manifest.ts';
+import { filesFeature } from '#features/files/manifest.ts';
 import { meetingsFeature } from '#features/meetings/manifest.ts';
+import { notesFeature } from '#features/notes/manifest.ts';
 import { notificationsFeature } from '#features/notifications/manifest.ts';
 import { presenceFeature } from '#features/presence/manifest.ts';
 import { profilePhotoFeature } from '#features/profile-photo/manifest.ts';
@@ -18,6 +20,8 @@ export const features: readonly Feature[] = [
   tasksFeature,
   contactsFeature,
   crmFeature,
+  filesFeature,
+  notesFeature,
   assistantFeature,
   searchFeature,
   profilePhotoFeature,

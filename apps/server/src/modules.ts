@@ -5,7 +5,9 @@ import { assistantModule } from './modules/assistant/manifest.ts';
 import { chatModule } from './modules/chat/manifest.ts';
 import { contactsModule } from './modules/contacts/manifest.ts';
 import { crmModule } from './modules/crm/manifest.ts';
+import { filesModule } from './modules/files/manifest.ts';
 import { meetingsModule } from './modules/meetings/manifest.ts';
+import { notesModule } from './modules/notes/manifest.ts';
 import { tasksModule } from './modules/tasks/manifest.ts';
 
 export const serverModules: readonly ServerModule[] = [
@@ -15,5 +17,7 @@ export const serverModules: readonly ServerModule[] = [
   tasksModule,
   contactsModule,
   crmModule,
+  filesModule,
+  notesModule,
   assistantModule,
 ];

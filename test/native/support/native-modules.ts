@@ -17,6 +17,7 @@ jest.mock('react-native-blob-util', () => jest.requireActual('./blob-util.ts'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('@livekit/react-native-webrtc', () => jest.requireActual('./webrtc.ts'));
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(async () => {}) }));
+jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
 jest.mock('expo-image', () => ({
   Image: Object.assign(() => null, { clearDiskCache: async () => true, clearMemoryCache: async () => true }),
 }));

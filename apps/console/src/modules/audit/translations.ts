@@ -50,5 +50,7 @@ export const translateAction = defineTranslations<string>('auditActions', {
   'connection.save': 'Saved a connection',
   'connection.delete': 'Removed a connection',
   'task.handOver': 'Handed over tasks',
+  'file.handOver': 'Handed over shared files',
+  'note.handOver': 'Handed over a shared note',
   'crm.handOver': 'Handed over deals and tickets',
 });

@@ -41,6 +41,7 @@ declare module 'fastify' {
 
 const CONTENT_SECURITY_DIRECTIVES = {
   connectSrc: ["'self'", 'blob:'],
+  frameSrc: ["'self'", 'blob:'],
   mediaSrc: ["'self'", 'blob:'],
   imgSrc: ["'self'", 'data:', 'blob:'],
   // It would break a server that is reached over plain HTTP on a private network.

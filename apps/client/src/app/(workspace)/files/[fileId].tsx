@@ -1,0 +1,3 @@
+import { getFilesComponent } from '#features/files/lazy.ts';
+
+export default getFilesComponent('ItemScreen');

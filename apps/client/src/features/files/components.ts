@@ -1,0 +1,2 @@
+export { FilesScreen } from './files-screen.tsx';
+export { ItemScreen } from './item-screen.tsx';

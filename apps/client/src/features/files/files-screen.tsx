@@ -1,0 +1,60 @@
+import { FILES } from '@atrium/domain/files/rows';
+import type { ReactNode } from 'react';
+
+import { useLocalValue } from '#platform/data/client.ts';
+import { useHasLevel, useUserId } from '#platform/data/viewer.ts';
+import { Screen } from '#platform/shell/screen.tsx';
+import { SegmentedControl } from '#ui/segmented-control.tsx';
+import { Column } from '#ui/stack.tsx';
+import { useTheme } from '#ui/theme.tsx';
+
+import { AddButtons, FolderContents } from './folder-contents.tsx';
+import { ItemList, LayoutButton } from './item-list.tsx';
+import { usePagedItems, useSharedItems } from './queries.ts';
+import { t } from './translations.ts';
+
+const VIEWS = ['mine', 'recent', 'shared', 'trash'] as const;
+const VIEW_OPTIONS = VIEWS.map((value) => ({ value, label: t(value) }));
+
+function RecentItems(): ReactNode {
+  return (
+    <ItemList view="recent" result={usePagedItems({ where: { isFolder: false, trashState: 'none' } })} />
+  );
+}
+
+function SharedItems(): ReactNode {
+  return <ItemList view="shared" result={useSharedItems()} />;
+}
+
+function TrashedItems(): ReactNode {
+  const ownerId = useUserId();
+  return <ItemList view="trash" result={usePagedItems({ where: { trashState: 'direct', ownerId } })} />;
+}
+
+export function FilesScreen(): ReactNode {
+  const { isPhone } = useTheme();
+  const [view = 'mine', setView] = useLocalValue<(typeof VIEWS)[number]>('files/view');
+  const canCreate = useHasLevel(FILES, 'write');
+
+  return (
+    <Screen
+      title={t('files')}
+      isLarge
+      parentHref="/more"
+      actions={
+        <>
+          <LayoutButton />
+          {canCreate && view === 'mine' && <AddButtons folderId={null} />}
+        </>
+      }
+    >
+      <Column padding={12} align={isPhone ? 'stretch' : 'flex-start'}>
+        <SegmentedControl label={t('views')} options={VIEW_OPTIONS} value={view} onChange={setView} />
+      </Column>
+      {view === 'mine' && <FolderContents folderId={null} canEdit={canCreate} />}
+      {view === 'recent' && <RecentItems />}
+      {view === 'shared' && <SharedItems />}
+      {view === 'trash' && <TrashedItems />}
+    </Screen>
+  );
+}

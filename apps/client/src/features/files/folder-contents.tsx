@@ -1,0 +1,71 @@
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import ImageGlyph from 'lucide-react-native/icons/image';
+import Plus from 'lucide-react-native/icons/plus';
+import Upload from 'lucide-react-native/icons/upload';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FileDropZone } from '#platform/attachments/file-drop-zone.ts';
+import { Button, IconButton } from '#ui/button.tsx';
+import { Menu } from '#ui/menu.tsx';
+import { useTheme } from '#ui/theme.tsx';
+
+import { ItemList } from './item-list.tsx';
+import { NameDialog } from './name-dialog.tsx';
+import { useFolderItems } from './queries.ts';
+import { t } from './translations.ts';
+import { useUpload } from './use-upload.ts';
+
+export function AddButtons({ folderId }: { folderId: string | null }): ReactNode {
+  const { isPhone } = useTheme();
+  const { pickFiles, pickPhotos } = useUpload({ folderId });
+  const [isNaming, setIsNaming] = useState(false);
+
+  return (
+    <>
+      {isPhone ? (
+        <Menu
+          label={t('add')}
+          items={[
+            { label: t('uploadFiles'), icon: Upload, onSelect: pickFiles },
+            { label: t('uploadPhotos'), icon: ImageGlyph, onSelect: pickPhotos },
+            { label: t('newFolder'), icon: FolderPlus, onSelect: () => setIsNaming(true) },
+          ]}
+          renderTrigger={(trigger) => <IconButton {...trigger} icon={Plus} label={t('add')} />}
+        />
+      ) : (
+        <>
+          <Button icon={FolderPlus} label={t('newFolder')} onPress={() => setIsNaming(true)} />
+          <Button variant="primary" icon={Upload} label={t('upload')} onPress={pickFiles} />
+        </>
+      )}
+      {isNaming && <NameDialog folderId={folderId} onClose={() => setIsNaming(false)} />}
+    </>
+  );
+}
+
+export function FolderContents({
+  folderId,
+  canEdit,
+}: {
+  folderId: string | null;
+  canEdit: boolean;
+}): ReactNode {
+  const { pickFiles, uploadFiles } = useUpload({ folderId });
+
+  return (
+    <FileDropZone onFiles={canEdit ? uploadFiles : undefined} style={styles.zone}>
+      <ItemList
+        view="folder"
+        result={useFolderItems(folderId)}
+        emptyAction={
+          canEdit && (
+            <Button variant="primary" isLarge icon={Upload} label={t('uploadFiles')} onPress={pickFiles} />
+          )
+        }
+      />
+    </FileDropZone>
+  );
+}
+
+const styles = StyleSheet.create({ zone: { flex: 1 } });

@@ -1,0 +1,17 @@
+import { defineTranslations } from '@atrium/domain/engine/i18n';
+import { filesDomain } from '@atrium/domain/files/module';
+import { fileKind } from '@atrium/domain/files/rows';
+import Folder from 'lucide-react-native/icons/folder';
+
+import { defineLink, type Feature } from '#platform/feature.ts';
+
+const t = defineTranslations('filesManifest', { files: 'Files' });
+
+export const filesFeature: Feature = {
+  module: filesDomain.name,
+  domain: filesDomain,
+  destination: { label: t('files'), icon: Folder, href: '/files', placement: 'more' },
+  links: [
+    defineLink({ kind: fileKind, label: t('files'), icon: Folder, getHref: ({ id }) => `/files/${id}` }),
+  ],
+};

@@ -1,0 +1,2 @@
+export { NoNoteSelected, NoteListScreen } from './note-list-screen.tsx';
+export { NoteScreen } from './note-screen.tsx';

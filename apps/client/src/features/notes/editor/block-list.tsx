@@ -1,0 +1,78 @@
+import { listOrdinals } from '@atrium/domain/notes/markdown';
+import type { Note } from '@atrium/domain/notes/rows';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { List } from '#ui/list.tsx';
+import { Touchable } from '#ui/touchable.tsx';
+
+import { t } from '../translations.ts';
+import { BlockRow } from './block-row.tsx';
+import type { NoteEditor } from './note-editor.ts';
+import { TitleInput } from './title-input.tsx';
+
+interface BlockListProps {
+  note: Note;
+  editor: NoteEditor;
+  canEdit: boolean;
+}
+
+/** It follows only the order of the blocks. Each row subscribes to its own text, so typing renders one row. */
+export function BlockList({ note, editor, canEdit }: BlockListProps): ReactNode {
+  const ids = useStore(
+    editor.buffer.store,
+    useShallow(({ blocks }) => blocks.map(({ id }) => id)),
+  );
+  const ordinals = useStore(
+    editor.buffer.store,
+    useShallow(({ blocks }) => listOrdinals(blocks)),
+  );
+  const items = useMemo(() => ids.map((id, index) => ({ id, ordinal: ordinals[index] })), [ids, ordinals]);
+
+  // The active block stays mounted out of view, so that it keeps the focus and can receive it.
+  const activeBlockId = useStore(editor.store, (state) => state.activeBlockId);
+  const alwaysRender = useMemo(() => ({ keys: activeBlockId ? [activeBlockId] : [] }), [activeBlockId]);
+
+  const listRef = useRef<LegendListRef>(null);
+  const hasActiveBlock = activeBlockId !== undefined && ids.includes(activeBlockId);
+  const revealActiveBlock = useCallback(() => {
+    const list = listRef.current;
+    if (!list || !hasActiveBlock) return;
+
+    const index = editor.getBlockIndex(activeBlockId);
+    const { start, end } = list.getState();
+    if (index < start || index > end) void list.scrollIndexIntoView({ index, animated: false });
+  }, [editor, activeBlockId, hasActiveBlock]);
+  useEffect(() => revealActiveBlock(), [revealActiveBlock]);
+
+  return (
+    <List
+      ref={listRef}
+      // The on-screen keyboard shrinks the list.
+      onLayout={revealActiveBlock}
+      data={items}
+      extraData={canEdit}
+      itemsAreEqual={(left, right) => left.id === right.id && left.ordinal === right.ordinal}
+      estimatedItemSize={30}
+      alwaysRender={alwaysRender}
+      maintainVisibleContentPosition
+      keyboardDismissMode="none"
+      ListHeaderComponent={<TitleInput note={note} editor={editor} canEdit={canEdit} />}
+      ListFooterComponent={
+        <Touchable
+          aria-label={t('continueWriting')}
+          disabled={!canEdit}
+          style={styles.footer}
+          activeStyle={styles.footer}
+          onPress={() => editor.focusBlockAt(ids.length - 1, Infinity)}
+        />
+      }
+      renderItem={({ item }) => <BlockRow {...item} editor={editor} canEdit={canEdit} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { height: 200, cursor: 'auto' } });

@@ -1,0 +1,68 @@
+import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
+import type { TextInput as NativeTextInput, TextStyle } from 'react-native';
+
+import { TextInput } from '#ui/text-input.tsx';
+
+import { diffText, mapOffset } from '../text-change.ts';
+import { findKeyAction } from './key-actions.ts';
+import type { BlockInputProps } from './types.ts';
+
+const CONTENT_SIZED = { fieldSizing: 'content' } as TextStyle;
+
+/** Spread onto a view, it keeps a click on its buttons from taking the focus from the block. */
+export const KEEPS_FOCUS: object = { onMouseDown: (event: MouseEvent) => event.preventDefault() };
+
+/** The textarea is uncontrolled, because assigning its value moves the caret and cancels a composition. */
+export function BlockInput({ editor, block, caretRequest, style, ...props }: BlockInputProps): ReactNode {
+  const inputRef = useRef<NativeTextInput & HTMLTextAreaElement>(null);
+
+  useLayoutEffect(() => {
+    const input = inputRef.current;
+    if (!input) return;
+
+    if (input.value !== block.text) {
+      const { selectionStart, selectionEnd, selectionDirection } = input;
+      const change = diffText(input.value, block.text);
+      input.value = block.text;
+      if (document.activeElement === input) {
+        input.setSelectionRange(
+          mapOffset(selectionStart, change),
+          mapOffset(selectionEnd, change),
+          selectionDirection,
+        );
+      }
+    }
+    if (caretRequest) {
+      input.setSelectionRange(caretRequest.offset, caretRequest.offset);
+      input.focus();
+      editor.clearCaretRequest();
+    }
+  }, [editor, block, caretRequest]);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    inputRef.current?.addEventListener('compositionstart', () => editor.buffer.setComposing(true), {
+      signal,
+    });
+    inputRef.current?.addEventListener('compositionend', () => editor.buffer.setComposing(false), { signal });
+    return () => controller.abort();
+  }, [editor]);
+
+  return (
+    <TextInput
+      {...props}
+      ref={inputRef}
+      multiline
+      style={[CONTENT_SIZED, style]}
+      onChangeText={(text) => editor.setText(block.id, text)}
+      onKeyPress={(event) => {
+        const runAction = findKeyAction(editor, block, event.nativeEvent as unknown as KeyboardEvent);
+        if (!runAction || props.readOnly) return;
+
+        event.preventDefault();
+        runAction();
+      }}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import type { BlockType } from '@atrium/domain/notes/rows';
+import Code from 'lucide-react-native/icons/code';
+import Heading1 from 'lucide-react-native/icons/heading-1';
+import Heading2 from 'lucide-react-native/icons/heading-2';
+import Heading3 from 'lucide-react-native/icons/heading-3';
+import ListGlyph from 'lucide-react-native/icons/list';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import ListTodo from 'lucide-react-native/icons/list-todo';
+import Redo from 'lucide-react-native/icons/redo-2';
+import TextQuote from 'lucide-react-native/icons/text-quote';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { IconButton } from '#ui/button.tsx';
+import type { Glyph } from '#ui/icon.tsx';
+import { createStyleHook } from '#ui/theme.tsx';
+
+import { t } from '../translations.ts';
+import { KEEPS_FOCUS } from './input/block-input';
+import type { NoteEditor } from './note-editor.ts';
+
+const TYPE_BUTTONS: readonly (readonly [BlockType, Glyph])[] = [
+  ['checklist', ListTodo],
+  ['bullet', ListGlyph],
+  ['numbered', ListOrdered],
+  ['heading1', Heading1],
+  ['heading2', Heading2],
+  ['heading3', Heading3],
+  ['quote', TextQuote],
+  ['code', Code],
+];
+
+export function Toolbar({ editor }: { editor: NoteEditor }): ReactNode {
+  const styles = useStyles();
+  const canUndo = useStore(editor.history.store, (state) => state.canUndo);
+  const canRedo = useStore(editor.history.store, (state) => state.canRedo);
+  const blockId = useStore(editor.store, (state) => state.activeBlockId ?? '');
+  const activeType = useStore(editor.buffer.store, ({ blocksById }) => blocksById.get(blockId)?.type);
+
+  return (
+    <View {...KEEPS_FOCUS} role="toolbar" aria-label={t('formatting')} style={styles.toolbar}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.buttons}
+      >
+        <IconButton
+          icon={Undo}
+          label={t('undo')}
+          isDisabled={!canUndo}
+          onPress={() => editor.revertEdit('undo')}
+        />
+        <IconButton
+          icon={Redo}
+          label={t('redo')}
+          isDisabled={!canRedo}
+          onPress={() => editor.revertEdit('redo')}
+        />
+        {TYPE_BUTTONS.map(([type, glyph]) => (
+          <IconButton
+            key={type}
+            icon={glyph}
+            label={t(type)}
+            variant={type === activeType ? 'link' : 'quiet'}
+            aria-pressed={type === activeType}
+            isDisabled={activeType === undefined}
+            style={type === activeType && styles.selected}
+            onPress={() => editor.toggleType(blockId, type)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, isPhone }) => ({
+  toolbar: { borderColor: colors.line, borderTopWidth: isPhone ? 1 : 0, borderBottomWidth: isPhone ? 0 : 1 },
+  buttons: { gap: 2, paddingHorizontal: isPhone ? 4 : 12, paddingVertical: 4 },
+  selected: { backgroundColor: colors.accentSoft },
+}));

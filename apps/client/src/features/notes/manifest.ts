@@ -1,0 +1,29 @@
+import { defineTranslations } from '@atrium/domain/engine/i18n';
+import { notesDomain } from '@atrium/domain/notes/module';
+import { noteBlockKind, noteKind } from '@atrium/domain/notes/rows';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+
+import { defineLink, type Feature } from '#platform/feature.ts';
+
+const t = defineTranslations('notesManifest', { notes: 'Notes', noteText: 'Text in notes' });
+
+export const notesFeature: Feature = {
+  module: notesDomain.name,
+  domain: notesDomain,
+  destination: {
+    label: t('notes'),
+    icon: NotebookPen,
+    href: '/notes',
+    placement: 'more',
+    isFullScreen: (pathname) => pathname !== '/notes',
+  },
+  links: [
+    defineLink({ kind: noteKind, label: t('notes'), icon: NotebookPen, getHref: ({ id }) => `/notes/${id}` }),
+    defineLink({
+      kind: noteBlockKind,
+      label: t('noteText'),
+      icon: NotebookPen,
+      getHref: ({ id, noteId }) => `/notes/${noteId}?blockId=${id}`,
+    }),
+  ],
+};

@@ -1,0 +1,96 @@
+import { noteCommands, shareNote } from '@atrium/domain/notes/commands';
+import { formatMarkdown } from '@atrium/domain/notes/markdown';
+import { type Note, noteKind } from '@atrium/domain/notes/rows';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import Trash from 'lucide-react-native/icons/trash';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactNode, useState } from 'react';
+
+import { useAppServices } from '#platform/app.ts';
+import { useDispatch } from '#platform/data/client.ts';
+import { useUserId } from '#platform/data/viewer.ts';
+import { showError } from '#platform/errors.ts';
+import { ShareSheet } from '#platform/sharing/lazy.ts';
+import { returnTo } from '#platform/shell/screen.tsx';
+import { HeaderButton, IconButton } from '#ui/button.tsx';
+import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
+import { Menu, type MenuItem } from '#ui/menu.tsx';
+import { showToast } from '#ui/toast.tsx';
+
+import type { NoteEditor } from './editor/note-editor.ts';
+import { HistoryDialog } from './history.tsx';
+import { t } from './translations.ts';
+
+interface NoteActionsProps {
+  note: Note;
+  editor: NoteEditor;
+  canEdit: boolean;
+}
+
+export function NoteActions({ note, editor, canEdit }: NoteActionsProps): ReactNode {
+  const dispatch = useDispatch();
+  const { userFiles } = useAppServices().ports;
+  const isOwner = useUserId() === note.ownerId;
+  const [dialog, setDialog] = useState<'share' | 'history' | 'delete'>();
+  const closeDialog = (): void => setDialog(undefined);
+  const title = note.title || t('untitled');
+  const getMarkdown = (): string => formatMarkdown(note.title, editor.buffer.blocks);
+
+  async function copyMarkdown(): Promise<void> {
+    if (await setStringAsync(getMarkdown())) showToast({ message: t('copied') });
+  }
+
+  async function exportMarkdown(): Promise<void> {
+    const file = { id: note.id, name: `${title}.md`, mime: 'text/markdown' };
+    if ((await userFiles.saveText(getMarkdown(), file)) === 'saved') showToast({ message: t('exported') });
+  }
+
+  async function deleteNote(): Promise<void> {
+    await editor.buffer.flush();
+    if (await dispatch(noteCommands.delete, { id: note.id })) returnTo('/notes');
+  }
+
+  const items: MenuItem[] = [
+    { label: t('copyMarkdown'), icon: Copy, onSelect: () => void copyMarkdown().catch(showError) },
+    { label: t('exportMarkdown'), icon: Download, onSelect: () => void exportMarkdown().catch(showError) },
+  ];
+  if (canEdit) items.push({ label: t('history'), icon: History, onSelect: () => setDialog('history') });
+  if (canEdit && isOwner) {
+    items.push({ label: t('delete'), icon: Trash, isDestructive: true, onSelect: () => setDialog('delete') });
+  }
+
+  return (
+    <>
+      <HeaderButton icon={UserPlus} label={t('share')} onPress={() => setDialog('share')} />
+      <Menu
+        label={t('actions')}
+        items={items}
+        renderTrigger={(trigger) => <IconButton {...trigger} icon={Ellipsis} label={t('actions')} />}
+      />
+      {dialog === 'share' && (
+        <ShareSheet
+          kind={noteKind}
+          row={note}
+          name={title}
+          command={shareNote}
+          defaultLevel="edit"
+          onClose={closeDialog}
+        />
+      )}
+      {dialog === 'history' && <HistoryDialog noteId={note.id} editor={editor} onClose={closeDialog} />}
+      {dialog === 'delete' && (
+        <ConfirmDialog
+          title={t('delete')}
+          message={t('deleteMessage', { title })}
+          confirmLabel={t('delete')}
+          onConfirm={() => void deleteNote()}
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}
