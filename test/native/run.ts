@@ -8,6 +8,7 @@ import { openTestServer } from '../support/open-server.ts';
 
 /** Packages that ship only ES modules, Flow or JSX. */
 const TRANSFORMED_PACKAGES = [
+  'fractional-indexing',
   '@?react-native',
   '@?expo',
   'standard-navigation',

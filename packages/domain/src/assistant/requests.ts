@@ -8,7 +8,8 @@ const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 export const askAssistant = defineRequest({
   name: 'assistantTurn.create',
-  summary: 'Asks the assistant, after any earlier turns with this `chatId`. The answer grows in the row `id` while its status is `answering`.',
+  summary:
+    'Asks the assistant, after any earlier turns with this `chatId`. The answer grows in the row `id` while its status is `answering`.',
   module: ASSISTANT,
   input: z.strictObject({
     id: newId,

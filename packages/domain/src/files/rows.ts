@@ -35,6 +35,7 @@ export const fileKind = defineKind({
   getAccess: (file, getParentAccess) =>
     file.trashState === 'none' ? getSharedAccess(file, getParentAccess()) : restrictToUsers(file.ownerId),
   getSearchText: (file) => (file.trashState === 'none' ? { title: file.name } : undefined),
+  getSearchFacets: ({ ownerId, folderId, updatedAt }) => ({ at: updatedAt, relatedIds: [ownerId, folderId] }),
   getAttachments: (file) => (file.attachment ? [file.attachment] : []),
 });
 

@@ -44,6 +44,7 @@ export const noteKind = defineKind({
   }),
   getAccess: (note) => getSharedAccess(note),
   getSearchText: (note) => ({ title: note.title }),
+  getSearchFacets: ({ id, ownerId, updatedAt }) => ({ at: updatedAt, relatedIds: [ownerId], threadId: id }),
 });
 
 export const noteBlockKind = defineKind({
@@ -61,6 +62,7 @@ export const noteBlockKind = defineKind({
   paging: { partitionBy: 'noteId', orderBy: 'position', cacheLimit: MAX_BLOCK_COUNT },
   getAccess: (_block, getParentAccess) => getParentAccess(),
   getSearchText: (block) => (block.text ? { title: block.text } : undefined),
+  getSearchFacets: ({ noteId, updatedAt }) => ({ at: updatedAt, relatedIds: [noteId], threadId: noteId }),
 });
 
 /** The content that a block had before it was overwritten or deleted. Only the note's editors read it. */

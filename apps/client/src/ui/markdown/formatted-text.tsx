@@ -1,8 +1,7 @@
 import { Fragment, type ReactNode, useMemo } from 'react';
 import { Linking, Platform, Text as Span, View } from 'react-native';
 
-import { getFontFamily } from '../fonts.ts';
-import { MONOSPACE_FONT } from '../fonts.ts';
+import { getFontFamily, MONOSPACE_FONT } from '../fonts.ts';
 import { Column, Row } from '../stack.tsx';
 import { Text } from '../text.tsx';
 import { createStyleHook } from '../theme.tsx';

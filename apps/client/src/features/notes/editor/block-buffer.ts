@@ -110,7 +110,9 @@ export class BlockBuffer {
   }
 
   private scheduleFlush(): void {
-    this.flushTimer ??= setTimeout(() => {
+    if (this.flushTimer !== undefined) return;
+
+    this.flushTimer = setTimeout(() => {
       this.flushTimer = undefined;
       if (!this.isComposing) void this.flush();
     }, FLUSH_DELAY_MS);
