@@ -7,6 +7,7 @@ import { Appearance } from 'react-native';
 
 import type { Ports } from '#ports/ports.ts';
 
+import { webRtcMeetings } from './meetings/webrtc-meetings.ts';
 import { phoneAudio } from './phone-audio.ts';
 import { openPhoneFileStore } from './phone-file-store.ts';
 import { phoneFiles } from './phone-files.ts';
@@ -37,6 +38,7 @@ export function createProductionPorts(): Ports {
     userFiles: phoneFiles,
     audio: phoneAudio,
     media: phoneMedia,
+    meetings: webRtcMeetings,
     permissions: phonePermissions,
     openTabGroup: () => singleTabGroup,
     openSocket: openWebSocket,

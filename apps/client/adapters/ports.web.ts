@@ -7,6 +7,7 @@ import { browserNotifications } from './browser-notifications.ts';
 import { openBrowserTabGroup } from './browser-tabs.ts';
 import { openIndexedDbFileStore } from './indexeddb-file-store.ts';
 import { openIndexedDbStorage } from './indexeddb-storage.ts';
+import { browserMeetings } from './meetings/browser-meetings.ts';
 import { registerServiceWorker } from './service-worker.ts';
 import { openWebSocket } from './web-socket.ts';
 
@@ -27,6 +28,7 @@ export function createProductionPorts(): Ports {
     userFiles: browserFiles,
     audio: browserAudio,
     media: browserMedia,
+    meetings: browserMeetings,
     permissions: browserPermissions,
     openTabGroup: openBrowserTabGroup,
     openSocket: openWebSocket,

@@ -6,6 +6,7 @@ import type { TabGroup } from '@atrium/sync/tabs';
 
 import type { Audio } from './audio.ts';
 import type { Media } from './media.ts';
+import type { Meetings } from './meetings.ts';
 import type { Notifications } from './notifications.ts';
 import type { Permissions } from './permissions.ts';
 import type { UserFiles } from './user-files.ts';
@@ -37,6 +38,7 @@ export interface Ports {
   readonly userFiles: UserFiles;
   readonly audio: Audio;
   readonly media: Media;
+  readonly meetings: Meetings;
   readonly permissions: Permissions;
   readonly openTabGroup: (name: string) => TabGroup;
   readonly openSocket: SocketFactory;

@@ -15,7 +15,7 @@ const CIRCLE_COLORS = {
   hangUp: { background: 'hangUp', icon: 'onHangUp' },
 } as const satisfies Record<string, { background: ColorName; icon: ColorName }>;
 
-export interface CallControlProps extends Pick<TouchableProps, 'ref' | 'onPress' | 'style'> {
+export interface CallControlProps extends Pick<TouchableProps, 'ref' | 'onPress' | 'style' | 'aria-label'> {
   label: string;
   icon: Glyph;
   /** Makes it a toggle, which inverts while on. */
@@ -43,9 +43,9 @@ export function CallControl({
 
   return (
     <Touchable
+      aria-label={label}
       {...props}
       role={isOn === undefined ? 'button' : 'switch'}
-      aria-label={label}
       aria-checked={isOn}
       disabled={isDisabled}
       activeStyle={styles.active}

@@ -27,7 +27,11 @@ export async function openJanusSession(
 
     function handleEvent({ janus, reason, plugindata }: JanusMessage): void {
       if (janus === 'webrtcup') listener.onPublished(source, tracks);
-      if (janus === 'hangup') listener.onFailure(new Error(`Janus closed a ${source} publisher: ${reason}`));
+      if (janus === 'hangup' && source === 'camera') {
+        listener.onFailure(new Error(`Janus closed a publisher: ${reason}`));
+      }
+      // A client that stops sharing can close its peer connection before its request arrives.
+      if (janus === 'hangup' && source === 'screen') listener.onPublished(source, {});
 
       // Each publisher gets the talking events of the whole room.
       const eventName = plugindata?.data.id === feed ? plugindata.data.videoroom : undefined;

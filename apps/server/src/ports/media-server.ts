@@ -21,7 +21,7 @@ export interface Subscription {
 }
 
 export interface MediaSessionListener {
-  /** The publisher's transport is connected, so its tracks can be subscribed to. */
+  /** Reports the tracks of `source` that can be subscribed to, once its transport is connected. */
   onPublished(source: VideoSource, tracks: PublishedTracks): void;
   onSpeaking(isSpeaking: boolean): void;
   /** Resolves to the receiver's SDP answer. At most one offer is in flight. */

@@ -94,6 +94,7 @@ export interface Speakers {
 export interface ChatMessage {
   readonly id: string;
   readonly name: string;
+  readonly isGuest: boolean;
   readonly text: string;
   readonly sentAt: string;
 }

@@ -1,5 +1,28 @@
+import { defineTranslations } from '@atrium/domain/engine/i18n';
 import { meetingsDomain } from '@atrium/domain/meetings/module';
+import { meetingKind } from '@atrium/domain/meetings/rows';
+import Video from 'lucide-react-native/icons/video';
 
-import type { Feature } from '#platform/feature.ts';
+import { defineLink, type Feature } from '#platform/feature.ts';
 
-export const meetingsFeature: Feature = { module: meetingsDomain.name, domain: meetingsDomain };
+import { closeActiveSession } from './active-session.ts';
+import { meetingSlots } from './slots.tsx';
+
+// The feature's other text stays out of the first download.
+const t = defineTranslations('meetingsNavigation', { meetings: 'Meetings' });
+
+export const meetingsFeature: Feature = {
+  module: meetingsDomain.name,
+  domain: meetingsDomain,
+  destination: { label: t('meetings'), icon: Video, href: '/meetings', placement: 'tab' },
+  links: [
+    defineLink({
+      kind: meetingKind,
+      label: t('meetings'),
+      icon: Video,
+      getHref: (meeting) => `/meetings/${meeting.id}`,
+    }),
+  ],
+  slots: meetingSlots,
+  start: () => closeActiveSession,
+};

@@ -157,8 +157,14 @@ export class RoomConnection {
     if (!this.isAdmitted) return;
 
     const { database, ports } = this.context.platform;
-    const { meetingId, name } = this.principal;
-    const message = { id: createId(), name, text, sentAt: ports.getCurrentTime().toISOString() };
+    const { meetingId, name, identity } = this.principal;
+    const message = {
+      id: createId(),
+      name,
+      isGuest: !identity,
+      text,
+      sentAt: ports.getCurrentTime().toISOString(),
+    };
     await publishNotice(database, { meetingId, type: 'event', event: { type: 'chat', message } });
   }
 }

@@ -76,8 +76,9 @@ export async function serveRoomSocket(
   }, PING_INTERVAL_MS);
 
   async function handleRequest(request: RoomRequest): Promise<void> {
-    if (!transport.isOpen()) return;
+    if (!connection && !transport.isOpen()) return;
 
+    // A client closes its socket right after `end` and `leave`, so queued requests outlast the socket.
     if (connection) {
       await connection.handleRequest(request).catch((error: unknown) => {
         if (!(error instanceof ProblemError)) throw error;

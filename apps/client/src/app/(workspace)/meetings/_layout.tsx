@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { getMeetingsComponent } from '#features/meetings/lazy.ts';
+import { ModuleLayout } from '#platform/shell/module-layout.tsx';
+
+const MeetingListScreen = getMeetingsComponent('MeetingListScreen');
+
+export default function MeetingsLayout(): ReactNode {
+  return <ModuleLayout module="meetings" main={<MeetingListScreen />} />;
+}

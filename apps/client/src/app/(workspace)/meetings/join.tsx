@@ -1,0 +1,3 @@
+import { getMeetingsComponent } from '#features/meetings/lazy.ts';
+
+export default getMeetingsComponent('JoinByCodeScreen');

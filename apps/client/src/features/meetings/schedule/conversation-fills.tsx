@@ -1,0 +1,65 @@
+import { conversationKind } from '@atrium/domain/chat/rows';
+import { meetingKind, MEETINGS } from '@atrium/domain/meetings/rows';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+
+import { useRow } from '#platform/data/rows.ts';
+import { useCanEdit, useHasLevel } from '#platform/data/viewer.ts';
+import { IconTile } from '#ui/avatar.tsx';
+import { IconButton } from '#ui/button.tsx';
+import { Column, Row } from '#ui/stack.tsx';
+import { Text } from '#ui/text.tsx';
+import { createStyleHook } from '#ui/theme.tsx';
+import { RADIUS } from '#ui/tokens.ts';
+
+import { t } from '../translations.ts';
+import { JoinButton } from './join-button.tsx';
+import { describeMeetingTime, getMeetingStatus } from './meeting-status.ts';
+import { useStartMeeting } from './use-start-meeting.ts';
+
+export function StartMeetingButton({ conversationId }: { conversationId: string }): ReactNode {
+  const { row: conversation } = useRow(conversationKind, conversationId);
+  const canPost = useCanEdit(conversationKind, conversationId);
+  const canHost = useHasLevel(MEETINGS, 'write');
+  const buttonProps = useStartMeeting(conversation);
+
+  return (
+    conversation &&
+    canPost &&
+    canHost && <IconButton {...buttonProps} icon={Video} label={t('startMeeting')} />
+  );
+}
+
+/** Shows nothing to a reader who may not read the meeting. */
+export function MeetingCard({ meetingId }: { meetingId: string }): ReactNode {
+  const styles = useStyles();
+  const { row: meeting } = useRow(meetingKind, meetingId);
+  if (!meeting) return null;
+
+  const hasEnded = getMeetingStatus(meeting) === 'earlier';
+  return (
+    <Row gap={12} padding={10} style={styles.card}>
+      <IconTile glyph={Video} size={40} isSelected={meeting.isInProgress} />
+      <Column isFlexible>
+        <Text weight={600} numberOfLines={1}>
+          {meeting.title}
+        </Text>
+        <Text variant="caption" color="text3">
+          {hasEnded ? t('ended') : describeMeetingTime(meeting)}
+        </Text>
+      </Column>
+      {!hasEnded && <JoinButton meeting={meeting} />}
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  card: {
+    maxWidth: 360,
+    marginVertical: 4,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    borderColor: colors.line,
+    backgroundColor: colors.raised,
+  },
+}));

@@ -1,0 +1,114 @@
+import { createId } from '@atrium/domain/engine/ids';
+import { meetingCommands } from '@atrium/domain/meetings/commands';
+import type { Meeting } from '@atrium/domain/meetings/rows';
+import { type ReactNode, useMemo, useState } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { useDispatch } from '#platform/data/client.ts';
+import { useDraftForm } from '#platform/data/draft-form.ts';
+import { Button } from '#ui/button.tsx';
+import { DateTimeField } from '#ui/date-time-field.ts';
+import { FormTextField } from '#ui/form-text-field.tsx';
+import { FormScrollView } from '#ui/keyboard.ts';
+import type { Option } from '#ui/segmented-control.tsx';
+import { SelectField } from '#ui/select-field.tsx';
+import { Column } from '#ui/stack.tsx';
+import { GUTTER } from '#ui/tokens.ts';
+
+import { t } from '../translations.ts';
+import { AttendeesField } from './attendees-field.tsx';
+import { formSchema, toFormValues, toMeetingChanges } from './form-values.ts';
+
+const COMMON_DURATIONS_MINUTES = [15, 30, 45, 60, 90, 120];
+
+function listDurationOptions(currentMinutes: number): Option[] {
+  return [...new Set([...COMMON_DURATIONS_MINUTES, currentMinutes])]
+    .sort((left, right) => left - right)
+    .map((count) => ({ value: String(count), label: t('minutes', { count }) }));
+}
+
+interface MeetingFormProps {
+  /** Without it, the form schedules a new meeting. */
+  meeting?: Meeting;
+  onSaved: (meetingId: string) => void;
+  onCancel: () => void;
+}
+
+export function MeetingForm({ meeting, onSaved, onCancel }: MeetingFormProps): ReactNode {
+  const dispatch = useDispatch();
+  const [id] = useState(() => meeting?.id ?? createId());
+
+  const { control, isDirty, saveForm, discardDraft } = useDraftForm({
+    draftKey: `meeting/${meeting?.id ?? 'new'}`,
+    schema: formSchema,
+    values: useMemo(() => toFormValues(meeting), [meeting]),
+    onSave: (values, changes) =>
+      meeting
+        ? dispatch(meetingCommands.update, { id, ...toMeetingChanges(values, changes) })
+        : dispatch(meetingCommands.create, { id, ...toMeetingChanges(values, values), title: values.title }),
+    onSaved: () => onSaved(id),
+  });
+
+  function cancelForm(): void {
+    discardDraft();
+    onCancel();
+  }
+
+  return (
+    <FormScrollView>
+      <Column gap={GUTTER} padding={GUTTER}>
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('title')}
+          autoFocus={!meeting}
+          onSubmitEditing={saveForm}
+        />
+        {(['date', 'time'] as const).map((name) => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            render={({ field, fieldState }) => (
+              <DateTimeField
+                mode={name}
+                label={t(name)}
+                value={field.value || null}
+                error={fieldState.error?.message}
+                onChange={(value) => field.onChange(value ?? '')}
+              />
+            )}
+          />
+        ))}
+        <Controller
+          control={control}
+          name="minutes"
+          render={({ field }) => (
+            <SelectField
+              label={t('duration')}
+              options={listDurationOptions(Number(field.value))}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="attendeeIds"
+          render={({ field }) => <AttendeesField userIds={field.value} onChange={field.onChange} />}
+        />
+        <FormTextField
+          control={control}
+          name="guests"
+          label={t('guests')}
+          hint={t('guestsHint')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <Button variant="primary" isLarge label={t(meeting ? 'save' : 'create')} onPress={saveForm} />
+        <Button variant="quiet" label={t(isDirty ? 'discard' : 'cancel')} onPress={cancelForm} />
+      </Column>
+    </FormScrollView>
+  );
+}
