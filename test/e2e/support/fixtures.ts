@@ -25,10 +25,13 @@ function respectExitGuard(page) {
 }
 
 export const test = baseTest.extend({
+  /** Real adapters in place of stand-ins, for tests against real peers. */
+  serverPorts: [{}, { scope: 'worker' }],
+
   /** Serves the production builds of the app and the console, with the stand-ins of development. */
   server: [
-    async ({}, use) => {
-      const server = await openTestServer({ webRoots: WEB_ROOTS });
+    async ({ serverPorts }, use) => {
+      const server = await openTestServer({ webRoots: WEB_ROOTS, ports: serverPorts });
       await use(server);
       await server.close();
     },

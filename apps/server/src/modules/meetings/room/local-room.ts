@@ -82,7 +82,7 @@ export class LocalRoom {
       if (!room || !meeting) connection.transport.close('ended');
       else if (!isStillAuthorized(connection.principal, meeting, getCaller))
         connection.transport.close('removed');
-      else connection.applyRoom(room, meeting.row);
+      else connection.applyRoom(room, meeting.row, this.speakers);
     }
 
     if (this.liveStream && this.liveStream.token !== room?.live?.token) {

@@ -1,6 +1,12 @@
 import { createId } from '@atrium/domain/engine/ids';
 import type { MediaServerSettings } from '@atrium/domain/meetings/connection';
-import type { CloseReason, RoomEvent, RoomRequest, RoomView } from '@atrium/domain/meetings/protocol';
+import type {
+  CloseReason,
+  RoomEvent,
+  RoomRequest,
+  RoomView,
+  Speakers,
+} from '@atrium/domain/meetings/protocol';
 import {
   listAdmitted,
   type Participant,
@@ -52,7 +58,7 @@ export class RoomConnection {
   }
 
   /** Brings the socket and its media session up to date with the stored room. */
-  applyRoom(room: Room, meeting: Meeting): void {
+  applyRoom(room: Room, meeting: Meeting, speakers: Speakers): void {
     const { participantId } = this.principal;
     const participant = room.participants.find(({ id }) => id === participantId);
 
@@ -64,7 +70,10 @@ export class RoomConnection {
     if (participant.connectionId !== this.options.connectionId) return this.transport.close('replaced');
     if (!participant.isAdmitted || !this.transport.isOpen()) return;
 
-    this.media ??= this.openMedia();
+    if (!this.media) {
+      this.media = this.openMedia();
+      this.transport.sendEvent({ type: 'speakers', speakers });
+    }
     this.media.setPublishers(listAdmitted(room).filter(({ id }) => id !== participantId));
 
     const view = toRoomView(room, meeting, participantId);
