@@ -12,7 +12,6 @@ export function createPeer(): RTCPeerConnection {
     iceServers: [],
     // Without this, werift contacts a public STUN server even when `iceServers` is empty.
     iceUseDefaultStunServer: false,
-    iceUseIpv4: false,
     iceUseIpv6: false,
     iceInterfaceAddresses: { udp4: LOOPBACK_ADDRESS },
     iceAdditionalHostAddresses: [LOOPBACK_ADDRESS],

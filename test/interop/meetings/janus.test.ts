@@ -66,10 +66,20 @@ test('two colleagues and a guest hold a meeting', async ({ meeting, page, openBr
   await test.step('a shared screen arrives at its full size', async () => {
     await getSwitch(jonasPage, 'Share').click();
     await expectMovingVideo(getTile(guestPage, 'Jonas is sharing'));
-    expect(await getVideoWidth(getTile(guestPage, 'Jonas is sharing'))).toBe(640);
+    const capturedWidth = await jonasPage.evaluate(
+      () => globalThis.peerConnections.at(-1).getSenders()[0].track.getSettings().width,
+    );
+    await expect.poll(() => getVideoWidth(getTile(guestPage, 'Jonas is sharing'))).toBe(capturedWidth);
+  });
 
+  await test.step('a microphone can be unmuted after another track has ended', async () => {
+    await getSwitch(jonasPage, 'Mute').click();
+    await expectAudibleCount(guestPage, 1);
     await getButton(jonasPage, 'Stop sharing').click();
     await expect(getTile(guestPage, 'Jonas is sharing')).toBeHidden();
+
+    await getSwitch(jonasPage, 'Mute').click();
+    await expectAudibleCount(guestPage, 2);
   });
 
   await test.step('the meeting goes on without a removed guest', async () => {

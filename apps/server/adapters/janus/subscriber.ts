@@ -69,7 +69,8 @@ export class JanusSubscriber {
     const expectedIds = this.subscriptions.map(({ trackId }) => trackId);
     const currentIds = [...this.streamsByTrackId.keys()];
     const added = difference(expectedIds, currentIds).map(parseTrackId);
-    const removed = difference(currentIds, expectedIds).map(parseTrackId);
+    const removedIds = difference(currentIds, expectedIds);
+    const removed = removedIds.map(parseTrackId);
     if (added.length + removed.length === 0) return;
 
     // Janus refuses an empty list.
@@ -86,9 +87,11 @@ export class JanusSubscriber {
     if (!reply) return;
 
     this.hasJoined = true;
-    this.storeStreams(reply);
+    for (const trackId of removedIds) this.streamsByTrackId.delete(trackId);
+    // Removing only streams whose publisher has left gives neither an offer nor a list of streams.
     if (!reply.sdp) return;
 
+    this.storeStreams(reply);
     const trackIdsByMid = new Map([...this.streamsByTrackId].map(([trackId, { mid }]) => [mid, trackId]));
     const sdp = await this.listener.onOffer(reply.sdp, trackIdsByMid);
     await handle.sendRequest({ request: 'start' }, { type: 'answer', sdp });
@@ -107,7 +110,7 @@ export class JanusSubscriber {
     }
   }
 
-  /** A layer switch needs a keyframe, and Janus drops keyframe requests that come too fast, so it is repeated. */
+  /** A layer switch needs a keyframe, and a keyframe request soon after another is ignored, so it is repeated. */
   private async configureStreams(): Promise<void> {
     const changes: object[] = [];
 

@@ -44,10 +44,9 @@ export class AudioMixer {
   /** AudioBridge accepts RTP only from the address given at join, so each input is relayed through one socket. */
   private async addInput(trackId: string): Promise<StopForwarding> {
     const bridge: { port?: number } = {};
-    const socket = await this.forwarders.openSocket((packet, sourcePort) => {
+    const socket = await this.forwarders.openSocket((packet, source) => {
       // The bridge also sends this input the mix of the others.
-      if (bridge.port && sourcePort !== bridge.port)
-        socket.send(packet, bridge.port, this.client.remoteAddress);
+      if (bridge.port && source.port !== bridge.port) socket.send(packet, bridge.port, source.address);
     });
 
     const { address: ip, port } = socket.address();

@@ -1,4 +1,4 @@
-import type { Socket } from 'node:dgram';
+import type { RemoteInfo, Socket } from 'node:dgram';
 
 import { ignoreJanusErrors, type JanusClient, type JanusHandle } from '../client.ts';
 import { ERROR_CODES, parseTrackId } from '../rooms.ts';
@@ -19,12 +19,12 @@ export class RtpForwarders {
   ) {}
 
   /** Packets from any host but Janus are dropped. */
-  async openSocket(onPacket: (packet: Buffer, sourcePort: number) => void): Promise<Socket> {
+  async openSocket(onPacket: (packet: Buffer, source: RemoteInfo) => void): Promise<Socket> {
     const socket = await bindUdpSocket(this.client.localAddress);
     this.sockets.add(socket);
 
-    return socket.on('message', (packet, { address, port }) => {
-      if (address === this.client.remoteAddress) onPacket(packet, port);
+    return socket.on('message', (packet, source) => {
+      if (source.address === this.client.remoteAddress) onPacket(packet, source);
     });
   }
 
@@ -32,7 +32,7 @@ export class RtpForwarders {
   async forwardTrack(
     trackId: string,
     socket: Socket,
-    options: { pt: number; simulcast?: boolean },
+    options: { pt: number; simulcast?: boolean; rtcp_port?: number },
   ): Promise<StopForwarding> {
     const { feed, mid } = parseTrackId(trackId);
     const { address, port } = socket.address();

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { VP8_PAYLOAD_TYPE } from './encoder.ts';
 
-const RTP_HEADER_BYTES = 12;
+export const RTP_HEADER_BYTES = 12;
 const WEBP_HEADER_BYTES = 20;
 const WEBP_FRAME_LENGTH_OFFSET = 16;
 

@@ -31,9 +31,11 @@ export function computeTileSize(tileCount: number, area: Size): Size {
     if (getScore(candidate) > getScore(cell)) cell = candidate;
   }
 
+  const minAspectRatio =
+    area.width > area.height * PREFERRED_ASPECT_RATIO ? PREFERRED_ASPECT_RATIO : MIN_ASPECT_RATIO;
   return {
     width: Math.min(cell.width, Math.floor(cell.height * MAX_ASPECT_RATIO)),
-    height: Math.min(cell.height, Math.floor(cell.width / MIN_ASPECT_RATIO)),
+    height: Math.min(cell.height, Math.floor(cell.width / minAspectRatio)),
   };
 }
 
