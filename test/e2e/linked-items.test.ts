@@ -1,10 +1,12 @@
+import { messageKind } from '@atrium/domain/chat/rows';
 import { companyCommands } from '@atrium/domain/contacts/commands';
 import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
 
+import { uploadAttachment } from '../support/attachments.ts';
 import { createGroup, postMessage } from '../support/chat.ts';
 import { createOpportunity } from '../support/crm.ts';
-import { getButton, signIn } from './support/actions.ts';
-import { getMessage, selectMessageAction } from './support/chat.ts';
+import { getButton, isPhone, signIn } from './support/actions.ts';
+import { getMessage, selectMenuItem, selectMessageAction, sendFromComposer } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('a message becomes a ticket that links back to it', async ({ page, workspace: { maya, jonas } }) => {
@@ -52,4 +54,23 @@ test("a company's timeline follows a stage change", async ({ page, workspace: { 
   await jonas.sendCommand(opportunityCommands.move, { id, stage: 'Proposal' });
 
   await expect(entries).toHaveText([/Proposal · Jonas Lind/, /Lead/]);
+});
+
+test('an attachment is saved to Files and attached from there @both', async ({
+  page,
+  workspace: { maya, jonas },
+}) => {
+  const conversationId = await createGroup(maya, [jonas]);
+  await postMessage(jonas, conversationId, 'For you', { attachments: [await uploadAttachment(jonas)] });
+  await signIn(page, maya, `/chat/${conversationId}`);
+
+  await getButton(page, 'Save minutes.txt to Files').click();
+  if (isPhone(page)) await selectMenuItem(page, 'Attach', 'Choose from Files');
+  else await getButton(page, 'Choose from Files').click();
+  await getButton(page.getByRole('dialog'), 'minutes.txt').click();
+  await sendFromComposer(page, 'Back to you');
+
+  await expect
+    .poll(() => jonas.listRows(messageKind, { authorId: maya.id }))
+    .toMatchObject([{ attachments: [{ name: 'minutes.txt' }] }]);
 });

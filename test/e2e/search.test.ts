@@ -1,4 +1,5 @@
 import { companyCommands } from '@atrium/domain/contacts/commands';
+import { noteKind } from '@atrium/domain/notes/rows';
 import { taskCommands } from '@atrium/domain/tasks/commands';
 
 import { createGroup, postMessage } from '../support/chat.ts';
@@ -86,4 +87,14 @@ test('offline it searches the device and says so @offline', async ({ page, works
 
   await expect(getPalette(page).getByRole('link')).toHaveText([/Réunion à Zürich/]);
   await expect(getPalette(page).getByRole('alert')).toContainText('what this device holds');
+});
+
+test('the palette creates one note and opens it', async ({ page, workspace: { maya } }) => {
+  await signIn(page, maya, '/chat');
+  await searchFor(page, 'new note');
+
+  await getPalette(page).getByRole('link', { name: 'New note' }).click();
+
+  await expect(page).toHaveURL(/\/notes\/[\da-f-]{36}$/);
+  await expect.poll(() => maya.listRows(noteKind)).toHaveLength(1);
 });

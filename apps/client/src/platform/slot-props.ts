@@ -1,3 +1,4 @@
+import type { Attachment } from '@atrium/domain/attachments/attachment';
 import type { Link } from '@atrium/domain/engine/kind';
 
 type NoProps = Record<never, never>;
@@ -32,12 +33,16 @@ export interface SlotProps {
   'settings.section': NoProps;
   /** `IconButton`s in the header of a conversation that takes messages. */
   'conversation.actions': { conversationId: string };
-  /** Under a message's text: a card for a link in `body`, or nothing. */
+  /** Under a message or a description: a card for a link in `body`, or nothing. */
   'message.cards': { body: string };
   /** Above the body of a mail with a `text/calendar` part. `messageId` is the id in the event's link. */
   'mail.invitation': { messageId: string };
   /** A row of buttons. A fill is one `Button` with `flex: 1`, or nothing. Only a colleague has a `userId`. */
   'contact.actions': ContactAddresses & { userId?: string };
+  /** `IconButton`s beside a stored attachment's Download button. */
+  'attachment.actions': { attachment: Attachment };
+  /** Further ways to attach: `IconButton`s, or with `onCloseMenu`, `MenuRow`s. */
+  'attachment.sources': { onAttach: (attachment: Attachment) => void; onCloseMenu?: () => void };
   /** `MenuRow`s in an item's menu. */
   'item.actions': { item: Item; onClose: () => void };
   /** `IconButton`s that write into a composer. `context` is its conversation, or a row of its thread. */

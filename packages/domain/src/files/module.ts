@@ -9,6 +9,7 @@ import {
   uploadFile,
 } from './commands.ts';
 import { fileKind, FILES, fileVersionKind } from './rows.ts';
+import { saveFileCopy } from './save-copy.ts';
 import { deleteFile, restoreFile, trashFile } from './trash-commands.ts';
 
 export const filesDomain: DomainModule = {
@@ -17,6 +18,7 @@ export const filesDomain: DomainModule = {
   commands: [
     createFolder,
     uploadFile,
+    saveFileCopy,
     addVersion,
     restoreVersion,
     renameFile,

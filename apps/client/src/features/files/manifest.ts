@@ -5,12 +5,15 @@ import Folder from 'lucide-react-native/icons/folder';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 
+import { AttachFromFiles, SaveToFilesButton } from './attachment-actions.tsx';
+
 const t = defineTranslations('filesManifest', { files: 'Files' });
 
 export const filesFeature: Feature = {
   module: filesDomain.name,
   domain: filesDomain,
   destination: { label: t('files'), icon: Folder, href: '/files', placement: 'more' },
+  slots: { 'attachment.actions': SaveToFilesButton, 'attachment.sources': AttachFromFiles },
   links: [
     defineLink({ kind: fileKind, label: t('files'), icon: Folder, getHref: ({ id }) => `/files/${id}` }),
   ],

@@ -36,6 +36,8 @@ export const t = defineTranslations('files', {
   moveTitle: 'Move {{name}}',
   moveHere: 'Move here',
   moveChangesOwner: '{{name}} owns this folder, and will own what you move into it.',
+  nothingToAttachTitle: 'No files here',
+  nothingToAttachMessage: 'Files that you upload or that others share with you will show here.',
   noFoldersTitle: 'No folders here',
   noFoldersMessage: 'Move the item here, or go back and choose another folder.',
   moveToTrash: 'Move to trash',

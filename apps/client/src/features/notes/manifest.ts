@@ -5,7 +5,11 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 
-const t = defineTranslations('notesManifest', { notes: 'Notes', noteText: 'Text in notes' });
+const t = defineTranslations('notesManifest', {
+  notes: 'Notes',
+  newNote: 'New note',
+  noteText: 'Text in notes',
+});
 
 export const notesFeature: Feature = {
   module: notesDomain.name,
@@ -17,6 +21,7 @@ export const notesFeature: Feature = {
     placement: 'more',
     isFullScreen: (pathname) => pathname !== '/notes',
   },
+  createActions: [{ label: t('newNote'), icon: NotebookPen, href: '/notes/new' }],
   links: [
     defineLink({ kind: noteKind, label: t('notes'), icon: NotebookPen, getHref: ({ id }) => `/notes/${id}` }),
     defineLink({

@@ -7,6 +7,7 @@ import { IconButton } from '#ui/button.tsx';
 import { Menu } from '#ui/menu.tsx';
 import { useTheme } from '#ui/theme.tsx';
 
+import { Slot } from '../slot.tsx';
 import { t } from './translations.ts';
 import type { AttachmentDraft } from './use-attachment-draft.ts';
 
@@ -19,15 +20,23 @@ export function AttachButtons({ draft }: { draft: AttachmentDraft }): ReactNode 
   ];
 
   if (!isPhone) {
-    return items.map(({ label, icon, onSelect }) => (
-      <IconButton key={label} icon={icon} label={label} onPress={onSelect} />
-    ));
+    return (
+      <>
+        {items.map(({ label, icon, onSelect }) => (
+          <IconButton key={label} icon={icon} label={label} onPress={onSelect} />
+        ))}
+        <Slot name="attachment.sources" onAttach={draft.addStoredAttachment} />
+      </>
+    );
   }
 
   return (
     <Menu
       label={t('attach')}
       items={items}
+      renderExtraRows={(onClose) => (
+        <Slot name="attachment.sources" onAttach={draft.addStoredAttachment} onCloseMenu={onClose} />
+      )}
       renderTrigger={(trigger) => <IconButton {...trigger} icon={Plus} label={t('attach')} />}
     />
   );

@@ -6,6 +6,7 @@ import { FileCard } from '#ui/file-card.tsx';
 import { formatFileSize } from '#ui/format.ts';
 import { Column, Row } from '#ui/stack.tsx';
 
+import { Slot } from '../slot.tsx';
 import { AudioAttachment } from './audio-attachment.tsx';
 import { DownloadButton } from './download-button.tsx';
 import { ImagePreview } from './image-preview.tsx';
@@ -45,7 +46,12 @@ export function AttachmentList({ attachments, onRemove, onLongPress }: Attachmen
       <FileCard
         name={name}
         detail={formatFileSize(size)}
-        action={<DownloadButton attachment={attachment} />}
+        action={
+          <Row>
+            <Slot name="attachment.actions" attachment={attachment} />
+            <DownloadButton attachment={attachment} />
+          </Row>
+        }
       />
     );
   }
@@ -77,5 +83,5 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingVertical: 4,
   },
-  item: { width: 264, maxWidth: '100%' },
+  item: { width: 296, maxWidth: '100%' },
 });

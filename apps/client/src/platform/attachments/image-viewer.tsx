@@ -19,6 +19,7 @@ import { COLORS, GUTTER } from '#ui/tokens.ts';
 import { ZoomArea } from '#ui/zoom-area.tsx';
 
 import { useIsOffline } from '../data/client.ts';
+import { Slot } from '../slot.tsx';
 import { DownloadButton } from './download-button.tsx';
 import { t } from './translations.ts';
 import { useAttachmentSource } from './use-attachment-source.ts';
@@ -87,6 +88,7 @@ export function ImageViewer({ images, initialIndex, onClose }: ImageViewerProps)
               label={t(isZoomed ? 'zoomOut' : 'zoomIn')}
               onPress={() => setIsZoomed(!isZoomed)}
             />
+            <Slot name="attachment.actions" attachment={image} />
             <DownloadButton attachment={image} />
             <IconButton icon={X} label={t('close')} onPress={onClose} />
           </Row>

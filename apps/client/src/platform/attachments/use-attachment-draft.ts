@@ -18,6 +18,8 @@ export interface AttachmentDraft {
   readonly pickFiles: () => void;
   readonly pickPhotos: () => void;
   readonly addFiles: (files: readonly TemporaryFile[]) => Promise<void>;
+  /** For an attachment that the server already has. */
+  readonly addStoredAttachment: (attachment: Attachment) => void;
   readonly removeAttachment: (id: string) => void;
   /** Empties the draft and passes its attachments to `dispatch`. They return to the draft if it resolves to `false`. */
   readonly submitAttachments: (dispatch: (attachments: Attachment[]) => Promise<boolean>) => Promise<boolean>;
@@ -37,10 +39,14 @@ export function useAttachmentDraft(key: string): AttachmentDraft {
   const writeAttachments = (newAttachments: Attachment[]): void =>
     setValue(newAttachments.length > 0 ? newAttachments : null);
 
+  function warnIfFull(): boolean {
+    const isFull = readAttachments().length >= MAX_ATTACHMENT_COUNT;
+    if (isFull) showToast({ message: t('tooManyFiles', { count: MAX_ATTACHMENT_COUNT }) });
+    return isFull;
+  }
+
   async function addFile(file: TemporaryFile): Promise<void> {
-    if (readAttachments().length >= MAX_ATTACHMENT_COUNT) {
-      return showToast({ message: t('tooManyFiles', { count: MAX_ATTACHMENT_COUNT }) });
-    }
+    if (warnIfFull()) return;
 
     const attachment = await client.stageFile(file.uri, file);
     writeAttachments([...readAttachments(), attachment]);
@@ -58,6 +64,11 @@ export function useAttachmentDraft(key: string): AttachmentDraft {
     addFiles,
     pickFiles: () => void userFiles.pickFiles().then(addFiles, showError),
     pickPhotos: () => void userFiles.pickPhotos({ isMultiple: true }).then(addFiles, showError),
+
+    addStoredAttachment(attachment) {
+      if (warnIfFull()) return;
+      writeAttachments([...readAttachments().filter(({ id }) => id !== attachment.id), attachment]);
+    },
 
     removeAttachment(id) {
       writeAttachments(readAttachments().filter((attachment) => attachment.id !== id));

@@ -1,0 +1,3 @@
+import { getNotesComponent } from '#features/notes/lazy.ts';
+
+export default getNotesComponent('NewNoteRedirect');
