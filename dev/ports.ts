@@ -3,6 +3,7 @@ import type { Settings } from '@atrium/server/platform/settings';
 import type { Ports } from '@atrium/server/ports/ports';
 
 import { quotingModel } from './language-model.ts';
+import { createMemoryMailbox } from './mailbox.ts';
 import { printingMailer } from './mailer.ts';
 import { createLocalMediaServer } from './media-server/media-server.ts';
 import { createPushOutbox } from './push-outbox.ts';
@@ -12,6 +13,7 @@ export function createDevelopmentPorts(settings: Settings): Ports {
   return {
     ...createProductionPorts(settings),
     languageModel: quotingModel,
+    mailbox: createMemoryMailbox(),
     mailer: printingMailer,
     mediaServer: createLocalMediaServer(),
     push: createPushOutbox(),

@@ -10,6 +10,7 @@ import { createServer } from '@atrium/server/server';
 
 import { DEVELOPMENT_ADMINISTRATOR, DEVELOPMENT_COLLEAGUES, DEVELOPMENT_DOMAIN } from './accounts.ts';
 import { configureLanguageModel } from './language-model.ts';
+import { connectMailboxes, createPersistentMailbox } from './mail-setup.ts';
 import { configureMailer } from './mailer.ts';
 import { configureMediaServer } from './media-server/media-server.ts';
 import { createDevelopmentPorts } from './ports.ts';
@@ -31,13 +32,18 @@ async function createFirstWorkspace(platform: Platform): Promise<void> {
       await insertUser(transaction, { id: createId(), ...colleague }, passwordHash);
   });
   await configureLanguageModel(platform, workspaceId);
+  await connectMailboxes(platform, workspaceId);
   await configureMailer(platform, workspaceId);
   await configureMediaServer(platform, workspaceId);
 }
 
 await runProgram(async () => {
   const settings = parseSettings(process.env);
-  const { platform, close } = await createServer({ settings, ports: createDevelopmentPorts(settings) });
+  const ports = {
+    ...createDevelopmentPorts(settings),
+    mailbox: createPersistentMailbox(settings.dataDirectory),
+  };
+  const { platform, close } = await createServer({ settings, ports });
   stopOnSignal(close);
 
   if (!(await findWorkspaceId(platform.database, DEVELOPMENT_DOMAIN))) await createFirstWorkspace(platform);

@@ -3,6 +3,7 @@ import { chatFeature } from '#features/chat/manifest.ts';
 import { contactsFeature } from '#features/contacts/manifest.ts';
 import { crmFeature } from '#features/crm/manifest.ts';
 import { filesFeature } from '#features/files/manifest.ts';
+import { mailFeature } from '#features/mail/manifest.ts';
 import { meetingsFeature } from '#features/meetings/manifest.ts';
 import { notesFeature } from '#features/notes/manifest.ts';
 import { notificationsFeature } from '#features/notifications/manifest.ts';
@@ -17,6 +18,7 @@ import type { Feature } from '#platform/feature.ts';
 export const features: readonly Feature[] = [
   chatFeature,
   meetingsFeature,
+  mailFeature,
   tasksFeature,
   contactsFeature,
   crmFeature,

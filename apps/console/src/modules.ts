@@ -6,6 +6,7 @@ import { connectionsModule } from './modules/connections/manifest.ts';
 import { crmModule } from './modules/crm/manifest.ts';
 import { customFieldsModule } from './modules/custom-fields/manifest.ts';
 import { importsModule } from './modules/imports/manifest.ts';
+import { mailModule } from './modules/mail/manifest.ts';
 import { meetingsModule } from './modules/meetings/manifest.ts';
 import { organisationModule } from './modules/organisation/manifest.ts';
 import { signInModule } from './modules/sign-in/manifest.ts';
@@ -15,6 +16,7 @@ export const consoleModules: readonly ConsoleModule[] = [
   organisationModule,
   importsModule,
   signInModule,
+  mailModule,
   customFieldsModule,
   crmModule,
   meetingsModule,

@@ -5,6 +5,7 @@ import type { Ports } from '#ports/ports';
 
 import { createDiskBlobStore } from './disk-blob-store.ts';
 import { janusMediaServer } from './janus/media-server.ts';
+import { imapSmtpMailbox } from './mailbox/imap-smtp-mailbox.ts';
 import { openAiModel } from './openai-model.ts';
 import { createPushServices } from './push/push-services.ts';
 import { smtpMailer } from './smtp-mailer.ts';
@@ -14,6 +15,7 @@ export function createProductionPorts(settings: Settings): Ports {
     getCurrentTime: () => new Date(),
     blobStore: createDiskBlobStore(join(settings.dataDirectory, 'blobs')),
     languageModel: openAiModel,
+    mailbox: imapSmtpMailbox,
     mailer: smtpMailer,
     mediaServer: janusMediaServer,
     push: createPushServices(settings),

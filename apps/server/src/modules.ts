@@ -6,6 +6,7 @@ import { chatModule } from './modules/chat/manifest.ts';
 import { contactsModule } from './modules/contacts/manifest.ts';
 import { crmModule } from './modules/crm/manifest.ts';
 import { filesModule } from './modules/files/manifest.ts';
+import { mailModule } from './modules/mail/manifest.ts';
 import { meetingsModule } from './modules/meetings/manifest.ts';
 import { notesModule } from './modules/notes/manifest.ts';
 import { tasksModule } from './modules/tasks/manifest.ts';
@@ -14,6 +15,7 @@ export const serverModules: readonly ServerModule[] = [
   ...platformModules,
   chatModule,
   meetingsModule,
+  mailModule,
   tasksModule,
   contactsModule,
   crmModule,

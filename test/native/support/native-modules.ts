@@ -14,6 +14,7 @@ jest.mock(
 );
 
 jest.mock('react-native-blob-util', () => jest.requireActual('./blob-util.ts'));
+jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('@livekit/react-native-webrtc', () => jest.requireActual('./webrtc.ts'));
 jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(async () => {}) }));

@@ -1,5 +1,6 @@
 import type { BlobStore } from './blob-store.ts';
 import type { LanguageModel } from './language-model.ts';
+import type { Mailbox } from './mailbox.ts';
 import type { Mailer } from './mailer.ts';
 import type { MediaServer } from './media-server.ts';
 import type { Push } from './push.ts';
@@ -9,6 +10,7 @@ export interface Ports {
   readonly getCurrentTime: () => Date;
   readonly blobStore: BlobStore;
   readonly languageModel: LanguageModel;
+  readonly mailbox: Mailbox;
   readonly mailer: Mailer;
   readonly mediaServer: MediaServer;
   readonly push: Push;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { timestampField } from '../engine/fields.ts';
+import { createRequiredTextField, timestampField } from '../engine/fields.ts';
 import { defineRequest } from '../engine/request.ts';
 import { ORGANISATION } from './rows.ts';
 
@@ -24,6 +24,17 @@ export function defineConnection<TSettings extends ConnectionSettings>(
   definition: ConnectionDefinition<TSettings, keyof NoInfer<TSettings> & string>,
 ): ConnectionDefinition<TSettings> {
   return definition;
+}
+
+const PORT_HINT = 'Enter a port from 1 to 65535.';
+
+export const portField = z.int(PORT_HINT).min(1, PORT_HINT).max(65_535, PORT_HINT);
+
+export function createHostField(example: string): z.ZodString {
+  return createRequiredTextField(253, `Enter the host name, such as ${example}.`).regex(
+    /^[^\s/]*$/,
+    `Enter only the host name, such as ${example}.`,
+  );
 }
 
 const nameField = z.string().max(100);

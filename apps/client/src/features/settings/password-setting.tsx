@@ -4,11 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { useClient } from '#platform/data/client.ts';
 import { useOnlineForm } from '#platform/data/online-form.ts';
 import { NEW_PASSWORD_FIELD, PASSWORD_FIELD } from '#platform/session/field-props.ts';
+import { OnlineFormDialog } from '#platform/shell/online-form-dialog.tsx';
 import { Button } from '#ui/button.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
 import { showToast } from '#ui/toast.tsx';
 
-import { OnlineFormDialog } from './online-form-dialog.tsx';
 import { SettingRow } from './setting-row.tsx';
 import { t } from './translations.ts';
 

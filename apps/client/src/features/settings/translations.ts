@@ -2,7 +2,6 @@ import { defineTranslations } from '@atrium/domain/engine/i18n';
 
 export const t = defineTranslations('settings', {
   settings: 'Settings',
-  cancel: 'Cancel',
   continue: 'Continue',
   loading: 'Loading…',
   needsConnection: 'Available when you are back online.',

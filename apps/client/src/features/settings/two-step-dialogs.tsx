@@ -6,10 +6,10 @@ import { useClient } from '#platform/data/client.ts';
 import { useOnlineForm } from '#platform/data/online-form.ts';
 import { PASSWORD_FIELD, TWO_STEP_CODE_FIELD } from '#platform/session/field-props.ts';
 import { TwoStepInstructions } from '#platform/session/two-step-instructions.tsx';
+import { OnlineFormDialog } from '#platform/shell/online-form-dialog.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
 import { showToast } from '#ui/toast.tsx';
 
-import { OnlineFormDialog } from './online-form-dialog.tsx';
 import { t } from './translations.ts';
 
 /** Both steps share one dialog, because iOS cannot present a modal while it dismisses another. */

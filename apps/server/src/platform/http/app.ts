@@ -43,7 +43,8 @@ const CONTENT_SECURITY_DIRECTIVES = {
   connectSrc: ["'self'", 'blob:'],
   frameSrc: ["'self'", 'blob:'],
   mediaSrc: ["'self'", 'blob:'],
-  imgSrc: ["'self'", 'data:', 'blob:'],
+  // A mail's frame inherits this policy, and its own blocks remote images until the reader asks for them.
+  imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
   // It would break a server that is reached over plain HTTP on a private network.
   upgradeInsecureRequests: null,
 };

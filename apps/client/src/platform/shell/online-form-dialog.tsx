@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import type { Submission } from '#platform/data/online-form.ts';
-import { ProblemBanner } from '#platform/session/problem-banner.tsx';
 import { Button } from '#ui/button.tsx';
 import { Dialog } from '#ui/dialog.tsx';
 import { Text } from '#ui/text.tsx';
+import { t } from '#ui/translations.ts';
 
-import { t } from './translations.ts';
+import type { Submission } from '../data/online-form.ts';
+import { ProblemBanner } from '../session/problem-banner.tsx';
 
 interface OnlineFormDialogProps {
   title: string;

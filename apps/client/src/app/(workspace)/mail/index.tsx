@@ -1,0 +1,3 @@
+import { getMailComponent } from '#features/mail/lazy.ts';
+
+export default getMailComponent('MailIndex');

@@ -1,0 +1,89 @@
+import type { MailSummary } from '@atrium/domain/mail/rows';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Mail from 'lucide-react-native/icons/mail';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import Star from 'lucide-react-native/icons/star';
+import StarOff from 'lucide-react-native/icons/star-off';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '#ui/button.tsx';
+import { Menu } from '#ui/menu.tsx';
+
+import { getFolderIcon, getFolderName, ROLE_ICONS, useFolders } from '../folders.ts';
+import { t } from '../translations.ts';
+import { useMessageActions } from './use-message-actions.tsx';
+import { useShortcuts } from './use-shortcuts.ts';
+
+interface ActionButtonsProps {
+  /** At least one. */
+  messages: readonly MailSummary[];
+  onRemoved: () => void;
+  onMarkedUnread?: () => void;
+}
+
+/** The buttons and keys that act on the open conversation or on a selection. */
+export function ActionButtons({ messages, onRemoved, onMarkedUnread }: ActionButtonsProps): ReactNode {
+  const folders = useFolders();
+  const { isInFolder, setFlags, moveToFolder, moveToRole, confirmation } = useMessageActions(onRemoved);
+  const isRead = messages.every((message) => message.isRead);
+  const isStarred = messages.some((message) => message.isStarred);
+  const isJunk = isInFolder(messages, 'junk');
+
+  const archiveMessages = (): void => moveToRole(messages, 'archive');
+  const trashMessages = (): void => moveToRole(messages, 'trash');
+  const toggleJunk = (): void => moveToRole(messages, isJunk ? 'inbox' : 'junk');
+  const toggleStar = (): void => setFlags(messages, { isStarred: !isStarred });
+
+  function toggleRead(): void {
+    setFlags(messages, { isRead: !isRead });
+    if (isRead) onMarkedUnread?.();
+  }
+
+  useShortcuts({
+    e: archiveMessages,
+    Delete: trashMessages,
+    '#': trashMessages,
+    '!': toggleJunk,
+    s: toggleStar,
+    u: toggleRead,
+  });
+
+  return (
+    <>
+      <IconButton
+        icon={ROLE_ICONS.archive}
+        label={t('archive')}
+        isDisabled={isInFolder(messages, 'archive')}
+        onPress={archiveMessages}
+      />
+      <IconButton icon={ROLE_ICONS.trash} label={t('delete')} onPress={trashMessages} />
+      <Menu
+        label={t('moveTo')}
+        items={folders
+          .filter(({ id, role }) => role !== 'drafts' && id !== messages[0]?.folder)
+          .map((folder) => ({
+            label: getFolderName(folder),
+            icon: getFolderIcon(folder),
+            onSelect: () => moveToFolder(messages, folder.id),
+          }))}
+        renderTrigger={(trigger) => <IconButton {...trigger} icon={FolderInput} label={t('moveTo')} />}
+      />
+      <IconButton
+        icon={isRead ? Mail : MailOpen}
+        label={t(isRead ? 'markUnread' : 'markRead')}
+        onPress={toggleRead}
+      />
+      <IconButton
+        icon={isStarred ? StarOff : Star}
+        label={t(isStarred ? 'unstar' : 'star')}
+        onPress={toggleStar}
+      />
+      <IconButton
+        icon={ROLE_ICONS[isJunk ? 'inbox' : 'junk']}
+        label={t(isJunk ? 'notJunk' : 'markJunk')}
+        onPress={toggleJunk}
+      />
+      {confirmation}
+    </>
+  );
+}

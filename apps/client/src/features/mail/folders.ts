@@ -1,0 +1,46 @@
+import { FOLDER_ROLES, type FolderRole, type MailFolder, mailFolderKind } from '@atrium/domain/mail/rows';
+import Archive from 'lucide-react-native/icons/archive';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import Folder from 'lucide-react-native/icons/folder';
+import Inbox from 'lucide-react-native/icons/inbox';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import Send from 'lucide-react-native/icons/send';
+import Trash from 'lucide-react-native/icons/trash';
+
+import { useRows } from '#platform/data/rows.ts';
+import { compareText } from '#ui/format.ts';
+import type { Glyph } from '#ui/icon.tsx';
+
+import { t } from './translations.ts';
+
+export const ROLE_ICONS: Record<FolderRole, Glyph> = {
+  inbox: Inbox,
+  drafts: FilePen,
+  sent: Send,
+  archive: Archive,
+  junk: OctagonAlert,
+  trash: Trash,
+};
+
+export function getFolderName({ role, name }: MailFolder): string {
+  return role ? t(role) : name;
+}
+
+export function getFolderIcon({ role }: MailFolder): Glyph {
+  return role ? ROLE_ICONS[role] : Folder;
+}
+
+/** The number of messages that wait for the owner. */
+export function getBadgeCount({ role, totalCount, unreadCount }: MailFolder): number {
+  return role === 'drafts' ? totalCount : unreadCount;
+}
+
+/** The standard folders, and then the others by name. */
+export function useFolders(): MailFolder[] {
+  const { rows } = useRows(mailFolderKind);
+
+  return [
+    ...FOLDER_ROLES.flatMap((role) => rows.filter((folder) => folder.role === role)),
+    ...rows.filter(({ role }) => role === null).sort((left, right) => compareText(left.name, right.name)),
+  ];
+}

@@ -1,0 +1,3 @@
+import { createLazyComponents } from '#platform/lazy-components.tsx';
+
+export const getMailComponent = createLazyComponents(() => import('./components.ts'));

@@ -1,0 +1,45 @@
+import type { MailAccount, MailFolder } from '@atrium/domain/mail/rows';
+import Folders from 'lucide-react-native/icons/folders';
+import Settings from 'lucide-react-native/icons/settings';
+import { type ReactNode, useState } from 'react';
+
+import { IconButton } from '#ui/button.tsx';
+import { Menu, type MenuItem } from '#ui/menu.tsx';
+
+import { SettingsDialog } from '../account/settings-dialog.tsx';
+import { getBadgeCount, getFolderIcon, getFolderName, useFolders } from '../folders.ts';
+import { useMailView } from '../mail-view.ts';
+import { t } from '../translations.ts';
+
+/** Takes the place of the folder pane on phones and tablets. */
+export function FolderMenu({ account }: { account: MailAccount }): ReactNode {
+  const view = useMailView();
+  const folders = useFolders();
+  const [isSettingsOpen, setIsSettingsOpen] = useState(false);
+
+  function buildItem(folder: MailFolder): MenuItem {
+    const name = getFolderName(folder);
+    const count = getBadgeCount(folder);
+
+    return {
+      label: count > 0 ? t('folderWithCount', { name, count }) : name,
+      icon: getFolderIcon(folder),
+      isChecked: folder.id === view.folder?.id,
+      onSelect: () => view.selectFolder(folder.id),
+    };
+  }
+
+  return (
+    <>
+      <Menu
+        label={t('folders')}
+        items={[
+          ...folders.map(buildItem),
+          { label: t('settings'), icon: Settings, onSelect: () => setIsSettingsOpen(true) },
+        ]}
+        renderTrigger={(trigger) => <IconButton {...trigger} icon={Folders} label={t('folders')} />}
+      />
+      {isSettingsOpen && <SettingsDialog account={account} onClose={() => setIsSettingsOpen(false)} />}
+    </>
+  );
+}

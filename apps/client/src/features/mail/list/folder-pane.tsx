@@ -1,0 +1,113 @@
+import type { MailAccount, MailFolder } from '@atrium/domain/mail/rows';
+import Settings from 'lucide-react-native/icons/settings';
+import { type ReactNode, useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { useIsOffline } from '#platform/data/client.ts';
+import { IconButton } from '#ui/button.tsx';
+import { Header } from '#ui/header.tsx';
+import { Icon } from '#ui/icon.tsx';
+import { Column } from '#ui/stack.tsx';
+import { Text } from '#ui/text.tsx';
+import { createStyleHook } from '#ui/theme.tsx';
+import { GUTTER, RADIUS } from '#ui/tokens.ts';
+import { Touchable } from '#ui/touchable.tsx';
+
+import { SettingsDialog } from '../account/settings-dialog.tsx';
+import { ComposeButton } from '../compose/compose-buttons.tsx';
+import { getBadgeCount, getFolderIcon, getFolderName, useFolders } from '../folders.ts';
+import { useMailView } from '../mail-view.ts';
+import { t } from '../translations.ts';
+
+function FolderRow({ folder }: { folder: MailFolder }): ReactNode {
+  const styles = useStyles();
+  const view = useMailView();
+  const isSelected = !view.search && view.folder?.id === folder.id;
+  const count = getBadgeCount(folder);
+
+  return (
+    <Touchable
+      role="link"
+      aria-current={isSelected}
+      style={[styles.row, isSelected && styles.selected]}
+      activeStyle={isSelected ? styles.selected : undefined}
+      onPress={() => view.selectFolder(folder.id)}
+    >
+      <Icon glyph={getFolderIcon(folder)} size={16} color={isSelected ? 'accent' : 'text2'} />
+      <Text
+        variant="label"
+        weight={isSelected ? 600 : 500}
+        color={isSelected ? 'accent' : 'text'}
+        numberOfLines={1}
+        style={styles.name}
+      >
+        {getFolderName(folder)}
+      </Text>
+      {count > 0 && (
+        <Text variant="caption" color={isSelected ? 'accent' : 'text3'}>
+          {count}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+function describeStatus({ status }: MailAccount): string {
+  if (status === 'ready') return t('upToDate');
+  return t(status === 'syncing' ? 'syncing' : 'notSyncing');
+}
+
+export function FolderPane({ account }: { account: MailAccount }): ReactNode {
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+  const folders = useFolders();
+  const [isSettingsOpen, setIsSettingsOpen] = useState(false);
+  const ownFolders = folders.filter(({ role }) => role === null);
+  const renderFolder = (folder: MailFolder): ReactNode => <FolderRow key={folder.id} folder={folder} />;
+
+  return (
+    <Column style={styles.pane}>
+      <Header
+        title={t('mail')}
+        isLarge
+        actions={<IconButton icon={Settings} label={t('settings')} onPress={() => setIsSettingsOpen(true)} />}
+      />
+      <ScrollView contentContainerStyle={styles.content}>
+        <ComposeButton variant="primary" style={styles.compose} />
+        {folders.filter(({ role }) => role !== null).map(renderFolder)}
+        {ownFolders.length > 0 && (
+          <Text variant="caption" weight={600} color="text3" style={styles.heading}>
+            {t('folders')}
+          </Text>
+        )}
+        {ownFolders.map(renderFolder)}
+      </ScrollView>
+      <Column padding={GUTTER}>
+        <Text variant="caption" color="text2" numberOfLines={1}>
+          {account.address}
+        </Text>
+        <Text variant="caption" color="text3">
+          {isOffline ? t('offline') : describeStatus(account)}
+        </Text>
+      </Column>
+      {isSettingsOpen && <SettingsDialog account={account} onClose={() => setIsSettingsOpen(false)} />}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, targetSize }) => ({
+  pane: { width: 200, borderEndWidth: 1, borderColor: colors.line, backgroundColor: colors.panel },
+  content: { gap: 2, padding: 8 },
+  compose: { marginTop: 4, marginBottom: 8 },
+  heading: { marginTop: 16, marginBottom: 4, paddingHorizontal: 8 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: targetSize,
+    paddingHorizontal: 8,
+    borderRadius: RADIUS.row,
+  },
+  selected: { backgroundColor: colors.accentSoft },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,40 @@
+import { getAddressKey } from '@atrium/domain/mail/addresses';
+import { MAIL, type MailMessage, mailMessageKind } from '@atrium/domain/mail/rows';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+
+import { useHasLevel } from '#platform/data/viewer.ts';
+import { Slot } from '#platform/slot.tsx';
+import { IconButton } from '#ui/button.tsx';
+import { Menu } from '#ui/menu.tsx';
+
+import { useIsOwnAddress } from '../account/use-account.ts';
+import { startDraft } from '../hrefs.ts';
+import { t } from '../translations.ts';
+
+const RESPONSE_MODES = ['reply', 'replyAll', 'forward'] as const;
+
+export function MessageMenu({
+  message: { id, from, to, subject, text, receivedAt },
+}: {
+  message: MailMessage;
+}): ReactNode {
+  const isOwnAddress = useIsOwnAddress();
+  const modes = useHasLevel(MAIL, 'write') ? RESPONSE_MODES : [];
+  const address = [from, ...to].map(getAddressKey).find((key) => !isOwnAddress(key));
+  const item = {
+    link: { kind: mailMessageKind.name, id },
+    title: subject || t('noSubject'),
+    text,
+    communication: { channel: 'mail' as const, at: receivedAt, address },
+  };
+
+  return (
+    <Menu
+      label={t('messageActions')}
+      items={modes.map((mode) => ({ label: t(mode), onSelect: () => startDraft({ mode, sourceId: id }) }))}
+      renderExtraRows={(onClose) => <Slot name="item.actions" item={item} onClose={onClose} />}
+      renderTrigger={(trigger) => <IconButton {...trigger} icon={Ellipsis} label={t('messageActions')} />}
+    />
+  );
+}

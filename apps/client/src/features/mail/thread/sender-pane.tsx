@@ -1,0 +1,121 @@
+import { companyKind, contactKind } from '@atrium/domain/contacts/rows';
+import { getAddressKey, getDisplayName, parseAddress } from '@atrium/domain/mail/addresses';
+import { userKind } from '@atrium/domain/organisation/rows';
+import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { useRow } from '#platform/data/rows.ts';
+import { getLinkHref } from '#platform/links/link-href.ts';
+import { useAddressOwner } from '#platform/people/address-lookup.ts';
+import { UserAvatar } from '#platform/people/user-avatar.tsx';
+import { useIsOnScreen } from '#platform/shell/use-is-on-screen.ts';
+import { Slot } from '#platform/slot.tsx';
+import { Avatar } from '#ui/avatar.tsx';
+import { Button, IconButton } from '#ui/button.tsx';
+import { Dialog } from '#ui/dialog.tsx';
+import { Header } from '#ui/header.tsx';
+import { PropertyRow, Section } from '#ui/section.tsx';
+import { Column, Row } from '#ui/stack.tsx';
+import { Text } from '#ui/text.tsx';
+import { createStyleHook } from '#ui/theme.tsx';
+
+import { t } from '../translations.ts';
+
+export function SenderAvatar({ sender, size }: { sender: string; size: number }): ReactNode {
+  const owner = useAddressOwner(getAddressKey(sender));
+  if (owner?.kind === userKind.name) return <UserAvatar userId={owner.id} size={size} />;
+
+  return <Avatar id={owner?.id ?? getAddressKey(sender)} name={getDisplayName(sender)} size={size} />;
+}
+
+function SenderProfile({ sender }: { sender: string }): ReactNode {
+  const styles = useStyles();
+  const { address } = parseAddress(sender);
+  const owner = useAddressOwner(address);
+  const { row: contact } = useRow(contactKind, owner?.id);
+  const { row: company } = useRow(companyKind, contact ? contact.companyId : owner?.id);
+  const phones = (contact ?? company)?.phones.filter(({ label }) => label !== 'fax') ?? [];
+  const addresses = { phoneNumbers: phones.map(({ value }) => value), emails: [address] };
+
+  return (
+    <>
+      <Section>
+        <Row gap={12}>
+          <SenderAvatar sender={sender} size={44} />
+          <Column isFlexible>
+            <Text variant="heading">{owner?.name ?? getDisplayName(sender)}</Text>
+            {contact?.jobTitle ? (
+              <Text variant="label" color="text3">
+                {contact.jobTitle}
+              </Text>
+            ) : null}
+          </Column>
+        </Row>
+        <Row gap={8} style={styles.actions}>
+          <Slot
+            name="contact.actions"
+            {...addresses}
+            userId={owner?.kind === userKind.name ? owner.id : undefined}
+          />
+        </Row>
+        {phones[0] && <PropertyRow label={t('phone')}>{phones[0].value}</PropertyRow>}
+        <PropertyRow label={t('email')}>{address}</PropertyRow>
+        {company && <PropertyRow label={t('company')}>{company.name}</PropertyRow>}
+        {owner && (contact ?? company) && (
+          <Button label={t('openProfile')} onPress={() => router.navigate(getLinkHref(owner))} />
+        )}
+      </Section>
+      {(contact ?? company) && (
+        <Slot
+          name="contact.summary"
+          {...addresses}
+          contactId={contact?.id ?? null}
+          companyId={company?.id ?? null}
+        />
+      )}
+    </>
+  );
+}
+
+export function SenderPane({
+  sender,
+  isDocked,
+  onClose,
+}: {
+  sender: string;
+  isDocked: boolean;
+  onClose: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  // A dialog would otherwise cover the screen that one of its buttons opens.
+  const isOnScreen = useIsOnScreen();
+
+  if (!isDocked) {
+    return (
+      isOnScreen && (
+        <Dialog title={t('aboutSender')} layout="rows" onClose={onClose}>
+          <SenderProfile sender={sender} />
+        </Dialog>
+      )
+    );
+  }
+
+  return (
+    <Column style={styles.pane}>
+      <Header
+        title={t('aboutSender')}
+        actions={<IconButton icon={X} label={t('close')} onPress={onClose} />}
+      />
+      <ScrollView>
+        <SenderProfile sender={sender} />
+      </ScrollView>
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  pane: { width: 300, borderStartWidth: 1, borderColor: colors.line },
+  actions: { flexWrap: 'wrap' },
+}));

@@ -1,0 +1,123 @@
+import type { ResponseMode } from '@atrium/domain/mail/replies';
+import { MAIL, type MailMessage, mailMessageKind } from '@atrium/domain/mail/rows';
+import { useLocalSearchParams } from 'expo-router';
+import Forward from 'lucide-react-native/icons/forward';
+import Reply from 'lucide-react-native/icons/reply';
+import ReplyAll from 'lucide-react-native/icons/reply-all';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+
+import { useRow } from '#platform/data/rows.ts';
+import { useHasLevel } from '#platform/data/viewer.ts';
+import { Screen } from '#platform/shell/screen.tsx';
+import { StatusBanners } from '#platform/shell/status-banners.tsx';
+import { MissingRow } from '#platform/shell/unavailable.tsx';
+import { Button } from '#ui/button.tsx';
+import { Column, Row } from '#ui/stack.tsx';
+import { Text } from '#ui/text.tsx';
+import { createStyleHook, useTheme } from '#ui/theme.tsx';
+import { GUTTER } from '#ui/tokens.ts';
+
+import { useShortcuts } from '../actions/use-shortcuts.ts';
+import { startDraft } from '../hrefs.ts';
+import { t } from '../translations.ts';
+import { MessageCard } from './message-card.tsx';
+import { SenderPane } from './sender-pane.tsx';
+import { ThreadToolbar } from './thread-toolbar.tsx';
+import { useThreadMessages } from './use-thread-messages.ts';
+
+/** The rail, folders, list and sender pane then leave the mail 480. */
+const MIN_WIDTH_WITH_SENDER_PANE = 1372;
+
+function ResponseButtons({ sourceId }: { sourceId: string }): ReactNode {
+  const styles = useStyles();
+  const createStarter = (mode: ResponseMode) => (): void => startDraft({ mode, sourceId });
+  useShortcuts({ r: createStarter('reply'), a: createStarter('replyAll'), f: createStarter('forward') });
+
+  return (
+    <Row gap={8} style={styles.footer}>
+      <Button
+        variant="primary"
+        icon={Reply}
+        label={t('reply')}
+        style={styles.response}
+        onPress={createStarter('reply')}
+      />
+      <Button
+        icon={ReplyAll}
+        label={t('replyAll')}
+        style={styles.response}
+        onPress={createStarter('replyAll')}
+      />
+      <Button
+        icon={Forward}
+        label={t('forward')}
+        style={styles.response}
+        onPress={createStarter('forward')}
+      />
+    </Row>
+  );
+}
+
+function ThreadView({ message }: { message: MailMessage }): ReactNode {
+  const styles = useStyles();
+  const { isPhone } = useTheme();
+  const canWrite = useHasLevel(MAIL, 'write');
+  const isWide = useWindowDimensions().width >= MIN_WIDTH_WITH_SENDER_PANE;
+  const messages = useThreadMessages(message);
+  // `null` once the pane has been closed.
+  const [chosenSender, setChosenSender] = useState<string | null>();
+  const sender = chosenSender === undefined && isWide ? message.from : chosenSender;
+  const lastMessage = messages.filter(({ isDraft }) => !isDraft).at(-1);
+
+  return (
+    <Row isFlexible align="stretch">
+      <Column isFlexible>
+        <ThreadToolbar
+          threadId={message.threadId}
+          messages={messages.filter(({ folder }) => folder === message.folder)}
+        />
+        {isPhone && <StatusBanners />}
+        <ScrollView contentContainerStyle={styles.content}>
+          <Text variant={isPhone ? 'title' : 'display'} role="heading" aria-level={2} selectable>
+            {message.subject || t('noSubject')}
+          </Text>
+          {messages.map((entry) => (
+            <MessageCard
+              key={entry.id}
+              message={entry}
+              isProminent={entry.id === message.id || entry === lastMessage}
+              onShowSender={() => setChosenSender(entry.from)}
+            />
+          ))}
+        </ScrollView>
+        {canWrite && lastMessage && <ResponseButtons sourceId={lastMessage.id} />}
+      </Column>
+      {sender ? <SenderPane sender={sender} isDocked={isWide} onClose={() => setChosenSender(null)} /> : null}
+    </Row>
+  );
+}
+
+export function ThreadScreen(): ReactNode {
+  const { messageId } = useLocalSearchParams<{ messageId: string }>();
+  const result = useRow(mailMessageKind, messageId);
+  if (result.row) return <ThreadView key={messageId} message={result.row} />;
+
+  return (
+    <Screen title={t('mail')} parentHref="/mail">
+      <MissingRow result={result} />
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, isPhone }) => ({
+  content: { gap: 20, padding: isPhone ? GUTTER : 24 },
+  footer: {
+    flexWrap: 'wrap',
+    paddingVertical: isPhone ? 8 : 16,
+    paddingHorizontal: isPhone ? GUTTER : 24,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  response: isPhone ? { flexGrow: 1, paddingHorizontal: 8 } : {},
+}));

@@ -1,0 +1,98 @@
+import { idField } from '@atrium/domain/engine/fields';
+import { updateRow } from '@atrium/domain/engine/writes';
+import { parseAddress } from '@atrium/domain/mail/addresses';
+import { sendMail } from '@atrium/domain/mail/draft-commands';
+import { describeFailure } from '@atrium/domain/mail/failures';
+import { getRoleFolderId, type MailMessage, mailMessageKind } from '@atrium/domain/mail/rows';
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
+
+import { extendCommand } from '#platform/commands/steps';
+import { defineJob } from '#platform/jobs/job';
+import type { Transaction } from '#platform/rows/transaction';
+import { addSeconds } from '#platform/time';
+
+import { listCommunicationEvents } from './communications.ts';
+import { getConnectionFailure, hasReason } from './failures.ts';
+import { findLogin } from './logins.ts';
+import { buildSource, renderBody } from './mime/build.ts';
+import { notifyOwner } from './notify.ts';
+import { type OwnerContext, runOwnerTransaction, writeMessages } from './owner.ts';
+import { queueChanges } from './sync/changes.ts';
+
+type Outcome = Pick<MailMessage, 'sendState' | 'sendDetail'>;
+
+const UNKNOWN_OUTCOME: Outcome = { sendState: 'unknown', sendDetail: '' };
+
+async function submitMessage(context: OwnerContext, message: MailMessage): Promise<Outcome> {
+  try {
+    const login = await findLogin(context);
+    if (!login) return { sendState: 'failed', sendDetail: describeFailure('disconnected') };
+
+    const { refusedRecipients } = await context.platform.ports.mailbox.sendMessage(login, {
+      sender: parseAddress(message.from).address,
+      recipients: uniq(
+        [...message.to, ...message.cc, ...message.bcc].map((text) => parseAddress(text).address),
+      ),
+      source: await buildSource(context, { ...message, bcc: [] }),
+    });
+    return {
+      sendState: refusedRecipients.length > 0 ? 'partial' : null,
+      sendDetail: refusedRecipients.join(', '),
+    };
+  } catch (error) {
+    context.platform.logger.warn({ err: error, messageId: message.id }, 'Mail submission failed');
+    if (hasReason(error, 'unconfirmed')) return UNKNOWN_OUTCOME;
+
+    const sendDetail = hasReason(error, 'refused')
+      ? (error as Error).message
+      : describeFailure(getConnectionFailure(error));
+    return { sendState: 'failed', sendDetail };
+  }
+}
+
+async function recordOutcome(transaction: Transaction, id: string, outcome: Outcome): Promise<void> {
+  const previous = await transaction.read((rows) => rows.get(mailMessageKind, id));
+  const isSent = outcome.sendState === null || outcome.sendState === 'partial';
+  const sentFields = isSent && {
+    folder: getRoleFolderId(previous.ownerId, 'sent'),
+    html: renderBody(previous.text),
+    isDraft: false,
+    revision: previous.revision + 1,
+  };
+  const next = { ...previous, ...outcome, ...sentFields };
+
+  await writeMessages(transaction, [{ previous, next }]);
+  await transaction.write(listCommunicationEvents([next]));
+  await queueChanges(transaction, next.ownerId, [id]);
+  if (outcome.sendState !== null) transaction.enqueueJob(notifyOwner, { ids: [id] });
+}
+
+/** `sending` is committed before the submission, so a second run finds it and never submits again. */
+export const deliverMail = defineJob({
+  name: 'mail.deliver',
+  payload: z.object({ id: idField, ownerId: idField }),
+  async run(jobContext, { id, ownerId }) {
+    const context = { ...jobContext, ownerId };
+    const queuedMessage = await runOwnerTransaction(context, async (transaction) => {
+      const message = await transaction.read((rows) => rows.find(mailMessageKind, id));
+      if (message?.sendState === 'sending') await recordOutcome(transaction, id, UNKNOWN_OUTCOME);
+      if (message?.sendState !== 'queued') return undefined;
+
+      await transaction.write([updateRow(mailMessageKind, id, { sendState: 'sending' })]);
+      return message;
+    });
+    if (!queuedMessage) return;
+
+    const outcome = await submitMessage(context, queuedMessage);
+    await runOwnerTransaction(context, (transaction) => recordOutcome(transaction, id, outcome));
+  },
+});
+
+export const scheduleDelivery = extendCommand(
+  sendMail,
+  ({ transaction, viewer, input: { id, undoSeconds } }) => {
+    const runAt = undoSeconds > 0 ? new Date(addSeconds(transaction.now, undoSeconds)) : undefined;
+    transaction.enqueueJob(deliverMail, { id, ownerId: viewer.userId }, { key: id, runAt });
+  },
+);

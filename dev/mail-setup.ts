@@ -1,0 +1,44 @@
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { deserialize, serialize } from 'node:v8';
+
+import { mailConnection } from '@atrium/domain/mail/connection';
+import { MAIL } from '@atrium/domain/mail/rows';
+import { userKind } from '@atrium/domain/organisation/rows';
+import { writeAccount } from '@atrium/server/modules/mail/accounts';
+import { writeLogin } from '@atrium/server/modules/mail/logins';
+import { writeConnection } from '@atrium/server/platform/connections/store';
+import type { Platform } from '@atrium/server/platform/platform';
+import type { Mailbox } from '@atrium/server/ports/mailbox';
+
+import { createMemoryMailbox, type MailStore } from './mailbox.ts';
+
+/** Keeps the stand-in's messages in a file, since the sync would follow an emptied server after a restart. */
+export function createPersistentMailbox(dataDirectory: string): Mailbox {
+  const path = join(dataDirectory, 'mailboxes.bin');
+  const store = (existsSync(path) ? deserialize(readFileSync(path)) : new Map()) as MailStore;
+  mkdirSync(dataDirectory, { recursive: true });
+
+  return createMemoryMailbox(store, () => {
+    writeFileSync(`${path}.new`, serialize(store));
+    renameSync(`${path}.new`, path);
+  });
+}
+
+/** Connects everyone in the workspace to the stand-in, which ignores the hosts and the password. */
+export async function connectMailboxes(platform: Platform, workspaceId: string): Promise<void> {
+  const servers = mailConnection.settings.parse({ imapHost: 'localhost', smtpHost: 'localhost' });
+
+  await platform.runTransaction({ workspaceId, module: MAIL }, async (transaction) => {
+    await writeConnection(platform, transaction, mailConnection, servers);
+
+    for (const { id: ownerId, email } of await transaction.read((rows) => rows.list(userKind))) {
+      await writeAccount(transaction, ownerId, email);
+      await writeLogin({ platform, workspaceId, ownerId }, transaction, {
+        servers,
+        username: email,
+        password: crypto.randomUUID(),
+      });
+    }
+  });
+}

@@ -1,0 +1,57 @@
+import type { Attachment } from '../attachments/attachment.ts';
+import { truncateText } from '../engine/text.ts';
+import { getAddressKey } from './addresses.ts';
+import { type DraftContent, MAX_ANCESTOR_COUNT, MAX_HEADER_LENGTH } from './draft-commands.ts';
+import type { MailMessage } from './rows.ts';
+
+export type ResponseMode = 'reply' | 'replyAll' | 'forward';
+
+/** Keeps the root, which identifies the thread, and the nearest ancestors. */
+export function limitAncestorIds(ids: readonly string[]): string[] {
+  return [...ids.slice(0, 1), ...ids.slice(1).slice(1 - MAX_ANCESTOR_COUNT)];
+}
+
+/** Leaves out the images that the body shows. */
+export function listFileAttachments({
+  attachments,
+  html,
+}: Pick<MailMessage, 'attachments' | 'html'>): Attachment[] {
+  return attachments.filter(({ id }) => !html.includes(id));
+}
+
+function subtractAddresses(addresses: readonly string[], excluded: readonly string[]): string[] {
+  const addressesByKey = new Map(addresses.map((address) => [getAddressKey(address), address]));
+  for (const address of excluded) addressesByKey.delete(getAddressKey(address));
+  return [...addressesByKey.values()];
+}
+
+function prefixSubject(prefix: 'Re' | 'Fwd', subject: string): string {
+  const hasPrefix = subject.toLowerCase().startsWith(`${prefix.toLowerCase()}:`);
+  return truncateText(hasPrefix ? subject : `${prefix}: ${subject}`, MAX_HEADER_LENGTH);
+}
+
+/** `text` is the quoted original. */
+export function buildResponse(original: MailMessage, mode: ResponseMode, ownAddress: string): DraftContent {
+  const common = {
+    bcc: [],
+    text: original.text.trimEnd().replace(/^/gm, '> '),
+    ancestorIds: limitAncestorIds([...original.ancestorIds, original.internetId]),
+  };
+  if (mode === 'forward') {
+    return {
+      ...common,
+      to: [],
+      cc: [],
+      subject: prefixSubject('Fwd', original.subject),
+      attachments: original.attachments,
+    };
+  }
+
+  const isOwnMessage = getAddressKey(original.from) === getAddressKey(ownAddress);
+  const defaultRecipients = isOwnMessage ? original.to : [original.from];
+  const to = original.replyTo.length > 0 ? original.replyTo : defaultRecipients;
+  const cc =
+    mode === 'replyAll' ? subtractAddresses([...original.to, ...original.cc], [ownAddress, ...to]) : [];
+
+  return { ...common, to, cc, subject: prefixSubject('Re', original.subject), attachments: [] };
+}

@@ -1,0 +1,77 @@
+import { mailConnection } from '@atrium/domain/mail/connection';
+import { connectMailbox } from '@atrium/domain/mail/requests';
+import { getRoleFolderId, mailAccountKind, mailMessageKind } from '@atrium/domain/mail/rows';
+import { saveConnection } from '@atrium/domain/organisation/connections';
+import { noop } from 'es-toolkit';
+
+import { waitUntil } from './wait.ts';
+
+export const MAILBOX_PASSWORD = 'a-mailbox-password';
+
+const STAND_IN_SERVERS = mailConnection.settings.parse({ imapHost: 'localhost', smtpHost: 'localhost' });
+
+export function saveMailServers({ administrator }, servers = STAND_IN_SERVERS) {
+  return administrator.api.sendRequest(saveConnection, { name: mailConnection.name, settings: servers });
+}
+
+export function waitForMailStatus(person, status) {
+  return waitUntil(async () => (await person.api.fetchAllRows(mailAccountKind))[0]?.status === status);
+}
+
+export async function connectTestMailbox(person) {
+  await person.api.sendRequest(connectMailbox, { username: person.email, password: MAILBOX_PASSWORD });
+  await waitForMailStatus(person, 'ready');
+}
+
+export function listMail(person, role) {
+  return person.api.fetchAllRows(mailMessageKind, { folder: getRoleFolderId(person.id, role) });
+}
+
+/** Resolves to the folder's messages once there are `count` of them. */
+export function waitForMail(person, role, count = 1) {
+  return waitUntil(async () => {
+    const messages = await listMail(person, role);
+    return messages.length === count && messages;
+  });
+}
+
+/** Acts on a person's mailbox as another mail program does. Each call has a connection of its own. */
+export function createMailClient(mailbox, person, servers = STAND_IN_SERVERS) {
+  async function runInFolder(path, work) {
+    const session = await mailbox.openSession(
+      { servers, username: person.email, password: MAILBOX_PASSWORD },
+      noop,
+    );
+    try {
+      if (path !== 'INBOX') await session.createFolder(path);
+      const folder = await session.openFolder(path);
+      return await work(folder, await folder.listUids());
+    } finally {
+      session.close();
+    }
+  }
+
+  return {
+    runInFolder,
+    appendMessages: (path, sources, fields) =>
+      runInFolder(path, async (folder) => {
+        const defaults = {
+          isRead: false,
+          isStarred: false,
+          isDraft: false,
+          receivedAt: new Date().toISOString(),
+        };
+        for (const source of sources)
+          await folder.appendMessage({ ...defaults, ...fields, source: Buffer.from(await source) });
+      }),
+    listMessages: (path) =>
+      runInFolder(path, async (folder, uids) => {
+        const messages = [];
+        if (uids.length === 0) return messages;
+
+        for await (const message of folder.fetchMessages(uids))
+          messages.push({ ...message, source: String(message.source) });
+        return messages;
+      }),
+  };
+}
