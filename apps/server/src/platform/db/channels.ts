@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-import type { Statement } from './connection.ts';
+import { createConnection, type Statement } from './connection.ts';
 
 const POSTGRES_CHANNEL = 'atrium';
 const RECONNECT_DELAY_MS = 500;
@@ -14,6 +14,8 @@ const RECONNECT_TOPIC = Symbol('reconnect');
 export interface Channels {
   /** Receives the topic's messages from every process, this one included. */
   subscribe(topic: string, handleMessage: (message: unknown) => void): void;
+  /** Sends outside any transaction. The messages of one process arrive in the order of the calls. */
+  publish(topic: string, message: unknown): Promise<void>;
   onReconnect(handleReconnect: () => void): void;
   close(): Promise<void>;
 }
@@ -40,6 +42,7 @@ export async function openChannels(databaseUrl: string, logger: Logger): Promise
       connectionString: databaseUrl,
       application_name: 'atrium listener',
       keepAlive: true,
+      pipeline: true,
     });
     client.on('error', (error) =>
       logger.warn({ message: error.message }, 'PostgreSQL listener connection lost'),
@@ -67,6 +70,11 @@ export async function openChannels(databaseUrl: string, logger: Logger): Promise
 
   return {
     subscribe: (topic, handleMessage) => void emitter.on(topic, handleMessage),
+    async publish(topic, message) {
+      await createConnection(client)
+        .query(buildPublishStatement(topic, message))
+        .catch((error: unknown) => logger.warn({ err: error, topic }, 'Publishing failed'));
+    },
     onReconnect: (handleReconnect) => void emitter.on(RECONNECT_TOPIC, handleReconnect),
     async close() {
       isClosed = true;

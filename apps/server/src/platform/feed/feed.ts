@@ -95,7 +95,7 @@ export class Feed {
     };
 
     this.deliverSignal(notice);
-    await this.foundation.database.query(buildPublishStatement(SIGNAL_TOPIC, notice));
+    await this.foundation.channels.publish(SIGNAL_TOPIC, notice);
   }
 
   close(): void {
