@@ -5,6 +5,9 @@ export default defineConfig({
     include: ['{apps,packages,dev,bench}/**/*.test.ts', 'test/**/*.test.ts'],
     exclude: ['**/node_modules/**', 'test/{e2e,native,interop,samples}/**'],
     globalSetup: 'test/support/global-setup.ts',
+    setupFiles: 'test/support/file-setup.ts',
+    // Each file has its own server and database. Loading the server's modules again would add seconds to each.
+    isolate: false,
     // Generous, because a timeout here only detects a hang. Speed is measured in bench/.
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -1,13 +1,6 @@
-import { afterAll } from 'vitest';
-
+import { cleanups } from './cleanups.ts';
 import { openTestDevice } from './device.ts';
 import { openTestServer } from './open-server.ts';
-
-const cleanups = [];
-
-afterAll(async () => {
-  for (const cleanUp of cleanups.splice(0).reverse()) await cleanUp();
-});
 
 /** `openTestServer` for Vitest. The server and its devices stop after the file's last test. */
 export async function startTestServer(options) {

@@ -1,0 +1,2 @@
+/** Run in reverse order after the last test of the file. */
+export const cleanups = [];
