@@ -1,10 +1,13 @@
 import { messageKind } from '@atrium/domain/chat/rows';
 import { companyCommands } from '@atrium/domain/contacts/commands';
 import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
+import { contactLogKind } from '@atrium/domain/crm/rows';
 
 import { uploadAttachment } from '../support/attachments.ts';
 import { createGroup, postMessage } from '../support/chat.ts';
 import { createOpportunity } from '../support/crm.ts';
+import { buildMailSource } from '../support/mail-source.ts';
+import { connectTestMailbox, createMailClient, saveMailServers, waitForMail } from '../support/mail.ts';
 import { getButton, isPhone, signIn } from './support/actions.ts';
 import { getMessage, selectMenuItem, selectMessageAction, sendFromComposer } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -73,4 +76,25 @@ test('an attachment is saved to Files and attached from there @both', async ({
   await expect
     .poll(() => jonas.listRows(messageKind, { authorId: maya.id }))
     .toMatchObject([{ attachments: [{ name: 'minutes.txt' }] }]);
+});
+
+test("a mail that is logged to an opportunity reaches the opportunity's readers", async ({
+  page,
+  server,
+  workspace,
+}) => {
+  const { maya, jonas } = workspace;
+  const opportunityId = await createOpportunity(jonas, { title: 'Renewal' });
+  await saveMailServers(workspace);
+  await connectTestMailbox(maya);
+  await createMailClient(server.platform.ports.mailbox, maya).appendMessages('INBOX', [buildMailSource()]);
+  const [{ id }] = await waitForMail(maya, 'inbox');
+  await signIn(page, maya, `/mail/${id}`);
+
+  await selectMenuItem(page, 'Message actions', 'Log to an opportunity');
+  await page.getByRole('button', { name: 'Renewal' }).click();
+
+  await expect
+    .poll(() => jonas.listRows(contactLogKind))
+    .toMatchObject([{ opportunityId, channel: 'mail', note: 'Depot rollout\nHello' }]);
 });

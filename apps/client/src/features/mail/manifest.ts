@@ -10,7 +10,7 @@ import { getMailComponent } from './lazy.ts';
 import { UnreadBadge } from './unread-badge.tsx';
 
 // Apart from the feature's other text, which stays out of the first download.
-const t = defineTranslations('mailManifest', { mail: 'Mail' });
+const t = defineTranslations('mailManifest', { mail: 'Mail', newMail: 'New mail' });
 
 export const mailFeature: Feature = {
   module: mailDomain.name,
@@ -24,5 +24,6 @@ export const mailFeature: Feature = {
     isFullScreen: (pathname) => pathname !== '/mail',
   },
   slots: { 'contact.actions': getMailComponent('MailButton') },
+  createActions: [{ label: t('newMail'), icon: Mail, href: '/mail/new' }],
   links: [defineLink({ kind: mailMessageKind, label: t('mail'), icon: Mail, getHref: getMessageHref })],
 };

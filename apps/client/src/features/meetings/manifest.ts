@@ -9,12 +9,18 @@ import { closeActiveSession } from './active-session.ts';
 import { meetingSlots } from './slots.tsx';
 
 // The feature's other text stays out of the first download.
-const t = defineTranslations('meetingsNavigation', { meetings: 'Meetings' });
+const t = defineTranslations('meetingsNavigation', {
+  meetings: 'Meetings',
+  newMeeting: 'New meeting',
+  joinMeeting: 'Join a meeting',
+});
 
 export const meetingsFeature: Feature = {
   module: meetingsDomain.name,
   domain: meetingsDomain,
   destination: { label: t('meetings'), icon: Video, href: '/meetings', placement: 'tab' },
+  screens: [{ label: t('joinMeeting'), icon: Video, href: '/meetings/join' }],
+  createActions: [{ label: t('newMeeting'), icon: Video, href: '/meetings/new' }],
   links: [
     defineLink({
       kind: meetingKind,

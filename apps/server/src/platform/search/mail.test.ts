@@ -1,0 +1,78 @@
+import { companyCommands, contactCommands } from '@atrium/domain/contacts/commands';
+import { listTimeline } from '@atrium/domain/search/requests';
+import { askQuestion, configureLanguageModel } from '@atrium/test/assistant';
+import { createOpportunity } from '@atrium/test/crm';
+import { connectTestMailbox, createMailClient, saveMailServers, waitForMail } from '@atrium/test/mail';
+import { buildMailSource } from '@atrium/test/mail-source';
+import { searchIds } from '@atrium/test/search';
+import { startTestServer } from '@atrium/test/server';
+import { expect, test } from 'vitest';
+
+const server = await startTestServer();
+const workspace = await server.createWorkspace();
+const { maya, jonas } = workspace;
+
+await saveMailServers(workspace);
+await connectTestMailbox(maya);
+await createMailClient(server.platform.ports.mailbox, maya).appendMessages('INBOX', [
+  buildMailSource({ subject: 'Offer', messageId: '<offer@northwind.example>' }),
+  buildMailSource({
+    subject: 'Re: Offer',
+    from: "o'hara@quillby.example",
+    references: '<offer@northwind.example>',
+  }),
+  buildMailSource({ subject: 'Newsletter', from: 'news@pinemoor.example' }),
+]);
+const mailIds = Object.fromEntries(
+  (await waitForMail(maya, 'inbox', 3)).map(({ subject, id }) => [subject, id]),
+);
+
+const companyId = await maya.createRow(companyCommands.create, { name: 'Northwind' });
+const contactId = await maya.createRow(contactCommands.create, {
+  name: 'Dana Reyes',
+  companyId,
+  emails: [{ value: 'dana@northwind.example' }],
+});
+
+async function fetchTimelineMailIds(person, link) {
+  const { items } = await person.sendRequest(listTimeline, link);
+  return items.filter(({ kind }) => kind === 'mailMessage').map(({ id }) => id);
+}
+
+test.each([
+  { kind: 'contact', id: contactId },
+  { kind: 'company', id: companyId },
+  { kind: 'opportunity', id: await createOpportunity(maya, { contactIds: [contactId] }) },
+])("the timeline of a $kind shows the contact's mail to its owner only", async (link) => {
+  expect(await fetchTimelineMailIds(maya, link)).toEqual([mailIds.Offer]);
+  expect(await fetchTimelineMailIds(jonas, link)).toEqual([]);
+});
+
+test("a company's timeline shows mail from its website's domain", async () => {
+  const id = await maya.createRow(companyCommands.create, {
+    name: 'Pinemoor',
+    website: 'www.pinemoor.example',
+  });
+
+  expect(await fetchTimelineMailIds(maya, { kind: 'company', id })).toEqual([mailIds.Newsletter]);
+});
+
+test('a person filter finds mail by an address with an apostrophe', async () => {
+  const personId = await maya.createRow(contactCommands.create, {
+    name: "Kit O'Hara",
+    emails: [{ value: "o'hara@quillby.example" }],
+  });
+
+  expect(await searchIds(maya, 'offer', { personId })).toEqual([mailIds['Re: Offer']]);
+});
+
+test("a draft's prompt holds the mail's thread and no other mail", async () => {
+  await configureLanguageModel(server.platform, workspace.id);
+
+  const { sources } = await askQuestion(maya, 'Draft a reply', {
+    mode: 'draft',
+    context: { kind: 'mailMessage', id: mailIds.Offer },
+  });
+
+  expect(sources.map(({ id }) => id)).toEqual([mailIds.Offer, mailIds['Re: Offer']]);
+});
