@@ -5,7 +5,7 @@ import { ignoreRefusal } from './rest.ts';
 
 const exporters = serverModules
   .flatMap((module) => module.importers ?? [])
-  .filter((importer) => importer.exportCsv);
+  .filter((importer) => importer.exporter);
 
 export const paths = [
   {

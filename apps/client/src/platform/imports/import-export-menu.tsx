@@ -26,6 +26,7 @@ interface ImportExportMenuProps {
   formatsHint: string;
   /** Leave it out for a kind without an export. */
   exportLabel?: string;
+  exportMime?: string;
   /** The screen's other actions, which come first. */
   items?: readonly MenuItem[];
 }
@@ -36,6 +37,7 @@ export function ImportExportMenu({
   importLabel,
   formatsHint,
   exportLabel,
+  exportMime = 'text/csv',
   items = [],
 }: ImportExportMenuProps): ReactNode {
   const { api } = useClient();
@@ -46,7 +48,7 @@ export function ImportExportMenu({
 
   async function downloadExport(): Promise<void> {
     const { url, fileName } = await requestExportLink(api, kind);
-    const outcome = await userFiles.downloadFile(url, { id: createId(), name: fileName, mime: 'text/csv' });
+    const outcome = await userFiles.downloadFile(url, { id: createId(), name: fileName, mime: exportMime });
     if (outcome === 'saved') showToast({ message: t('exportSaved', { fileName }) });
   }
 

@@ -15,12 +15,12 @@ const LINK_LIFETIME_SECONDS = 60;
 export function registerExportRoutes(
   app: FastifyInstance,
   platform: Platform,
-  { kind, exportCsv }: Importer,
+  { kind, exporter }: Importer,
 ): void {
-  if (!exportCsv) return;
+  if (!exporter) return;
 
   const path = `${API_PATH}${EXPORTS_PATH}/${kind.collection}`;
-  const fileName = `${kind.collection}.csv`;
+  const fileName = `${kind.collection}.${exporter.extension}`;
   const signer = createTokenSigner<Identity>(
     platform.settings,
     platform.ports,
@@ -34,17 +34,17 @@ export function registerExportRoutes(
   };
 
   const sendExport = async (reply: FastifyReply, identity: Identity): Promise<FastifyReply> => {
-    const csv = await exportCsv(await authorizeExport(identity));
+    const file = await exporter.buildFile(await authorizeExport(identity));
     return reply
-      .type('text/csv; charset=utf-8')
+      .type(`${exporter.mime}; charset=utf-8`)
       .header('content-disposition', `attachment; filename="${fileName}"`)
       .header('cache-control', 'no-store')
-      .send(csv);
+      .send(file);
   };
 
   const exportSchema = {
     operationId: `${kind.name}.export`,
-    summary: `Returns the ${kind.collection} that the caller may read, as CSV.`,
+    summary: `Returns the ${kind.collection} that the caller may read, as a .${exporter.extension} file.`,
     tags: [kind.module],
   };
   app.get(path, { onRequest: app.authenticate, schema: exportSchema }, (request, reply) =>

@@ -54,7 +54,11 @@ export interface Importer {
   /** Must parse with `parseInSubprocess`. */
   parseFile(caller: ImportCaller, file: Uint8Array): Promise<ParsedFile>;
   /** Serves `/exports/<collection>`, with the rows that the caller may read. */
-  readonly exportCsv?: (caller: ImportCaller) => Promise<string>;
+  readonly exporter?: {
+    readonly extension: string;
+    readonly mime: string;
+    readonly buildFile: (caller: ImportCaller) => Promise<string>;
+  };
 }
 
 export function loadImportCaller(platform: Platform, identity: Identity): Promise<ImportCaller> {

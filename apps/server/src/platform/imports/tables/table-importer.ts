@@ -121,7 +121,7 @@ export function defineTableImporter<TRow extends Row, TValues extends Partial<TR
   return {
     kind,
     level,
-    exportCsv: (caller) => exportTable(caller, definition),
+    exporter: { extension: 'csv', mime: 'text/csv', buildFile: (caller) => exportTable(caller, definition) },
 
     async parseFile(caller, file) {
       const customFields = await loadCustomFields(caller, definition);
