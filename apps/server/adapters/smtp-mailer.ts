@@ -25,7 +25,7 @@ function explainFailure({ code, command }: NodemailerError, { host, port }: Smtp
 }
 
 export const smtpMailer: Mailer = {
-  async sendMail(smtp, { senderName, to, subject, text }) {
+  async sendMail(smtp, { senderName, to, subject, text, replyTo, calendar }) {
     const transport = createTransport({
       host: smtp.host,
       port: smtp.port,
@@ -46,6 +46,8 @@ export const smtpMailer: Mailer = {
         to: { name: '', address: to },
         subject,
         text,
+        replyTo: replyTo && { name: '', address: replyTo },
+        icalEvent: calendar,
         headers: { 'Auto-Submitted': 'auto-generated' },
       })
       .catch((error: NodemailerError) => {

@@ -5,6 +5,9 @@ export interface SystemMail {
   readonly to: string;
   readonly subject: string;
   readonly text: string;
+  readonly replyTo?: string;
+  /** An iTIP message (RFC 5546), sent as a `text/calendar` part. */
+  readonly calendar?: { readonly method: string; readonly content: string };
 }
 
 /** Sends the server's own mail, such as invitations. */
