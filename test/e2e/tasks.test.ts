@@ -2,6 +2,7 @@ import { taskCommands } from '@atrium/domain/tasks/commands';
 import { taskKind } from '@atrium/domain/tasks/rows';
 
 import { expectAccessible, getButton, getField, openModule, signIn } from './support/actions.ts';
+import { dragCard, getColumn } from './support/board.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const createTask = (person) => person.createRow(taskCommands.create, { title: 'Order scanners' });
@@ -77,4 +78,38 @@ test('a task opened by its link is deleted after a question @both', async ({ pag
 
   await expect(page.getByText('No tasks yet')).toBeVisible();
   await expect.poll(() => maya.listRows(taskKind)).toEqual([]);
+});
+
+test('a card is dragged to another column of the board', async ({ page, workspace: { maya } }) => {
+  const id = await createTask(maya);
+  await signIn(page, maya, '/tasks');
+  await page.getByRole('tab', { name: 'Board' }).click();
+
+  await dragCard(page, 'Order scanners', getColumn(page, 'In progress'));
+
+  await expect.poll(() => maya.getRow(taskKind, id)).toMatchObject({ column: 'doing' });
+});
+
+test.describe('in Tokyo', () => {
+  test.use({ timezoneId: 'Asia/Tokyo' });
+
+  test('a task gets a due date, a reminder and a checklist', async ({ page, workspace: { maya } }) => {
+    const id = await createTask(maya);
+    await signIn(page, maya, `/tasks/${id}`);
+
+    await page.getByLabel('Due date').fill('2020-05-04');
+    await page.getByLabel('Reminder', { exact: true }).fill('2020-05-03');
+    await getButton(page, 'Add an item').click();
+    await getField(page, 'Item 1').fill('Compare prices');
+    await getButton(page, 'Save').click();
+
+    await expect(page.getByText('Overdue · 4 May 2020')).toBeVisible();
+    await expect
+      .poll(() => maya.getRow(taskKind, id))
+      .toMatchObject({
+        due: '2020-05-04',
+        reminderAt: '2020-05-03T00:00:00.000Z',
+        checklist: [{ text: 'Compare prices', isDone: false }],
+      });
+  });
 });

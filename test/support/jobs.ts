@@ -12,3 +12,19 @@ export async function waitForJobs({ platform }) {
     return jobs.length === 0;
   });
 }
+
+/** Makes the earliest waiting job with this name and `id` in its key due, and waits for it. Returns its planned time. */
+export async function runScheduledJob(server, name, id) {
+  await waitForJobs(server);
+  const { pool } = server.platform.database;
+  const {
+    rows: [job],
+  } = await pool.query(
+    'select id, run_at from graphile_worker.jobs where task_identifier = $1 and strpos(key, $2) > 0 order by run_at',
+    [name, id],
+  );
+
+  await pool.query('select from graphile_worker.reschedule_jobs($1, run_at => now())', [[job.id]]);
+  await waitForJobs(server);
+  return new Date(job.run_at).toISOString();
+}

@@ -1,4 +1,5 @@
 import { defineTranslations } from '@atrium/domain/engine/i18n';
+import { deriveId } from '@atrium/domain/engine/ids';
 import type { Alert } from '@atrium/domain/notifications/alert';
 import {
   ANDROID_CHANNEL_ID,
@@ -10,7 +11,7 @@ import * as ExpoNotifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
-import type { NotificationPermission, Notifications } from '#ports/notifications.ts';
+import type { NotificationPermission, Notifications, ScheduledAlert } from '#ports/notifications.ts';
 
 const DISMISSAL_TASK = 'dismiss-alerts';
 
@@ -55,6 +56,40 @@ async function createAndroidChannel(): Promise<void> {
   });
 }
 
+function buildContent(alert: Alert): ExpoNotifications.NotificationContentInput {
+  return {
+    title: alert.title,
+    body: alert.text,
+    sound: true,
+    data: { type: 'alert', alert } satisfies PushContent,
+  };
+}
+
+/** An identifier is the alert's time and a digest of its content, so an unchanged alert stays scheduled. */
+async function setScheduledAlerts(alerts: readonly ScheduledAlert[]): Promise<void> {
+  const newAlerts = new Map(
+    alerts.map((entry) => [`${entry.at}/${deriveId(JSON.stringify(entry.alert))}`, entry]),
+  );
+  const now = new Date().toISOString();
+
+  for (const { identifier } of await ExpoNotifications.getAllScheduledNotificationsAsync()) {
+    // Android can deliver an alarm late, so one that is already due is not cancelled.
+    const isKept = newAlerts.delete(identifier) || identifier < now;
+    if (!isKept) await ExpoNotifications.cancelScheduledNotificationAsync(identifier);
+  }
+  for (const [identifier, { at, alert }] of newAlerts) {
+    await ExpoNotifications.scheduleNotificationAsync({
+      identifier,
+      content: buildContent(alert),
+      trigger: {
+        type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+        date: new Date(at),
+        channelId: ANDROID_CHANNEL_ID,
+      },
+    });
+  }
+}
+
 // At module scope, because the system runs the task without rendering the app.
 defineTask<ExpoNotifications.NotificationTaskPayload>(DISMISSAL_TASK, async ({ data: message }) => {
   if ('actionIdentifier' in message || !message.data.dataString) return;
@@ -80,6 +115,7 @@ ExpoNotifications.setNotificationHandler({
 export const phoneNotifications: Notifications = {
   requiresGesture: false,
   dismissAlerts,
+  setScheduledAlerts,
   openSystemSettings: () => Linking.openSettings(),
   deletePushToken: () => ExpoNotifications.unregisterForNotificationsAsync(),
   getPermission: async () => toPermission(await ExpoNotifications.getPermissionsAsync()),
@@ -99,12 +135,7 @@ export const phoneNotifications: Notifications = {
 
   async showAlert(alert) {
     await ExpoNotifications.scheduleNotificationAsync({
-      content: {
-        title: alert.title,
-        body: alert.text,
-        sound: true,
-        data: { type: 'alert', alert } satisfies PushContent,
-      },
+      content: buildContent(alert),
       trigger: Platform.OS === 'android' ? { channelId: ANDROID_CHANNEL_ID } : null,
     });
   },

@@ -1,4 +1,5 @@
 import { assistantFeature } from '#features/assistant/manifest.ts';
+import { calendarFeature } from '#features/calendar/manifest.ts';
 import { chatFeature } from '#features/chat/manifest.ts';
 import { contactsFeature } from '#features/contacts/manifest.ts';
 import { crmFeature } from '#features/crm/manifest.ts';
@@ -9,6 +10,7 @@ import { notesFeature } from '#features/notes/manifest.ts';
 import { notificationsFeature } from '#features/notifications/manifest.ts';
 import { presenceFeature } from '#features/presence/manifest.ts';
 import { profilePhotoFeature } from '#features/profile-photo/manifest.ts';
+import { remindersFeature } from '#features/reminders/manifest.ts';
 import { searchFeature } from '#features/search/manifest.ts';
 import { settingsFeature } from '#features/settings/manifest.ts';
 import { tasksFeature } from '#features/tasks/manifest.ts';
@@ -19,6 +21,7 @@ export const features: readonly Feature[] = [
   chatFeature,
   meetingsFeature,
   mailFeature,
+  calendarFeature,
   tasksFeature,
   contactsFeature,
   crmFeature,
@@ -29,5 +32,6 @@ export const features: readonly Feature[] = [
   profilePhotoFeature,
   presenceFeature,
   notificationsFeature,
+  remindersFeature,
   settingsFeature,
 ];

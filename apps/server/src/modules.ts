@@ -2,6 +2,7 @@ import { platformModules } from '#platform/manifest';
 import type { ServerModule } from '#platform/module';
 
 import { assistantModule } from './modules/assistant/manifest.ts';
+import { calendarModule } from './modules/calendar/manifest.ts';
 import { chatModule } from './modules/chat/manifest.ts';
 import { contactsModule } from './modules/contacts/manifest.ts';
 import { crmModule } from './modules/crm/manifest.ts';
@@ -16,6 +17,7 @@ export const serverModules: readonly ServerModule[] = [
   chatModule,
   meetingsModule,
   mailModule,
+  calendarModule,
   tasksModule,
   contactsModule,
   crmModule,

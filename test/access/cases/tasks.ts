@@ -1,3 +1,4 @@
+import { teamCommands } from '@atrium/domain/organisation/team-commands';
 import { taskCommands } from '@atrium/domain/tasks/commands';
 import { taskKind } from '@atrium/domain/tasks/rows';
 
@@ -11,6 +12,22 @@ export const cases = [
         id,
         edit: (person) => person.sendCommand(taskCommands.update, { id, column: 'done' }),
         revoke: () => owner.sendCommand(taskCommands.update, { id, assigneeId: owner.id }),
+      };
+    },
+  },
+  {
+    kind: taskKind,
+    audience: 'shared',
+    async create({ workspace, owner, reader, secret }) {
+      const teamId = await workspace.administrator.createRow(teamCommands.create, {
+        name: 'Task readers',
+        memberIds: [reader.id],
+      });
+      const id = await owner.createRow(taskCommands.create, { title: secret, teamId });
+      return {
+        id,
+        edit: (person) => person.sendCommand(taskCommands.move, { id, column: 'doing' }),
+        revoke: () => workspace.administrator.sendCommand(teamCommands.delete, { id: teamId }),
       };
     },
   },

@@ -4,6 +4,11 @@ import type { PushConfiguration, PushToken } from '@atrium/domain/notifications/
 /** Browsers support notifications only on HTTPS origins and on localhost. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
 
+export interface ScheduledAlert {
+  readonly at: string;
+  readonly alert: Alert;
+}
+
 /** The notifications that the system shows outside the app, and the count on the app's icon. */
 export interface Notifications {
   /** Browsers show their prompt only in response to a click. */
@@ -17,6 +22,8 @@ export interface Notifications {
   /** Stops pushes on the device's side, for a sign-out that has not reached the server. */
   deletePushToken(): Promise<void>;
   showAlert(alert: Alert): Promise<void>;
+  /** Replaces the alerts that the system shows later, also offline and with the app closed. Absent in browsers. */
+  readonly setScheduledAlerts?: (alerts: readonly ScheduledAlert[]) => Promise<void>;
   dismissAlerts(shouldDismiss: (topic: string) => boolean, badgeCount: number): Promise<void>;
   /** Also reports the tap that launched the app. */
   onAlertOpened(handleAlert: (alert: Alert) => void): () => void;

@@ -10,6 +10,7 @@ import type { ServerModule } from './module.ts';
 import { notifyModule } from './notify/manifest.ts';
 import { organisationModule } from './organisation/manifest.ts';
 import { presenceModule } from './presence/manifest.ts';
+import { remindersModule } from './reminders/manifest.ts';
 import { searchModule } from './search/manifest.ts';
 import { addDays } from './time.ts';
 
@@ -39,4 +40,5 @@ export const platformModules: readonly ServerModule[] = [
   searchModule,
   presenceModule,
   notifyModule,
+  remindersModule,
 ];

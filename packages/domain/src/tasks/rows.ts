@@ -3,11 +3,24 @@ import { z } from 'zod';
 import { restrictToUsers } from '../engine/access.ts';
 import { createRequiredTextField, createTextField, idField, timestampField } from '../engine/fields.ts';
 import { defineKind, type RowOf } from '../engine/kind.ts';
+import { getTeamKey } from '../organisation/teams.ts';
+
+export const TASK_COLUMNS = ['todo', 'doing', 'done'] as const;
+
+const checklistItemSchema = z.strictObject({ text: createTextField(500), isDone: z.boolean() });
 
 export const taskFields = {
   title: createRequiredTextField(500, 'Enter a title.'),
   description: createTextField(20_000).default(''),
-  column: z.enum(['todo', 'doing', 'done']).default('todo'),
+  column: z.enum(TASK_COLUMNS).default('todo'),
+  checklist: z
+    .array(checklistItemSchema)
+    .overwrite((items) => items.filter((item) => item.text !== ''))
+    .max(200, 'Use at most 200 items.')
+    .default([]),
+  /** A date without a time zone, so that it is the same day everywhere. */
+  due: z.iso.date().nullable().default(null),
+  reminderAt: timestampField.nullable().default(null),
 };
 
 export const taskKind = defineKind({
@@ -19,9 +32,17 @@ export const taskKind = defineKind({
     ...taskFields,
     creatorId: idField,
     assigneeId: idField,
+    teamId: idField.nullable(),
+    sortRank: z.number(),
     createdAt: timestampField,
   }),
-  getAccess: (task) => restrictToUsers(task.creatorId, task.assigneeId),
+  getAccess({ creatorId, assigneeId, teamId }) {
+    const keys = [
+      ...restrictToUsers(creatorId, assigneeId).audience,
+      ...(teamId ? [getTeamKey(teamId)] : []),
+    ];
+    return { audience: keys, editors: keys };
+  },
   getSearchText: (task) => ({ title: task.title, body: task.description }),
 });
 

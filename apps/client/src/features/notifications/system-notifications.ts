@@ -77,7 +77,11 @@ export function startSystemNotifications(client: SyncClient, ports: Ports): () =
     for (const unsubscribe of unsubscribers) unsubscribe();
     appStateSubscription.remove();
     runIfGranted(() =>
-      Promise.all([notifications.deletePushToken(), notifications.dismissAlerts(() => true, 0)]),
+      Promise.all([
+        notifications.deletePushToken(),
+        notifications.dismissAlerts(() => true, 0),
+        notifications.setScheduledAlerts?.([]),
+      ]),
     );
   };
 }

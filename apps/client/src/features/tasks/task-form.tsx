@@ -1,6 +1,8 @@
 import { createId } from '@atrium/domain/engine/ids';
+import { teamKind } from '@atrium/domain/organisation/teams';
 import { taskCommands } from '@atrium/domain/tasks/commands';
-import type { Task } from '@atrium/domain/tasks/rows';
+import { type Task, TASK_COLUMNS } from '@atrium/domain/tasks/rows';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
@@ -8,20 +10,28 @@ import { useDispatch } from '#platform/data/client.ts';
 import { useDraftForm } from '#platform/data/draft-form.ts';
 import { useHasLevel, useUserId } from '#platform/data/viewer.ts';
 import { PersonField } from '#platform/people/person-field.tsx';
+import { RowPickerField } from '#platform/pickers/row-picker.tsx';
 import { returnTo } from '#platform/shell/screen.tsx';
 import { Button } from '#ui/button.tsx';
+import { DateTimeField } from '#ui/date-time-field.ts';
 import { FormTextField } from '#ui/form-text-field.tsx';
 import { FormScrollView } from '#ui/keyboard.ts';
+import { SelectField } from '#ui/select-field.tsx';
 import { Column } from '#ui/stack.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
+import { ChecklistField } from './checklist-field.tsx';
+import { ReminderField } from './reminder-field.tsx';
 import { t } from './translations.ts';
 
-const formSchema = taskCommands.create.input.pick({ title: true, description: true, assigneeId: true });
+const COLUMN_OPTIONS = TASK_COLUMNS.map((value) => ({ value, label: t(value) }));
+
+const formSchema = taskCommands.create.input.omit({ id: true });
 
 /** Edits `task`, or without one, creates a task. */
 export function TaskForm({ task }: { task?: Task }): ReactNode {
   const dispatch = useDispatch();
+  const { column = 'todo' } = useLocalSearchParams<{ column?: Task['column'] }>();
   const userId = useUserId();
   const isReadOnly = !useHasLevel('tasks', 'write');
 
@@ -32,6 +42,11 @@ export function TaskForm({ task }: { task?: Task }): ReactNode {
       title: task?.title ?? '',
       description: task?.description ?? '',
       assigneeId: task?.assigneeId ?? userId,
+      column: task?.column ?? column,
+      checklist: task?.checklist ?? [],
+      due: task?.due ?? null,
+      reminderAt: task?.reminderAt ?? null,
+      teamId: task?.teamId ?? null,
     },
     onSave: (values, changes) =>
       task
@@ -67,6 +82,71 @@ export function TaskForm({ task }: { task?: Task }): ReactNode {
               userId={field.value}
               isDisabled={isReadOnly}
               onChange={field.onChange}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="column"
+          render={({ field }) => (
+            <SelectField
+              label={t('status')}
+              options={COLUMN_OPTIONS}
+              value={field.value}
+              isDisabled={isReadOnly}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="due"
+          render={({ field }) => (
+            <DateTimeField
+              mode="date"
+              label={t('due')}
+              value={field.value ?? null}
+              isClearable
+              isDisabled={isReadOnly}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="reminderAt"
+          render={({ field }) => (
+            <ReminderField
+              reminderAt={field.value ?? null}
+              isDisabled={isReadOnly}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="checklist"
+          render={({ field, fieldState }) => (
+            <ChecklistField
+              items={field.value ?? []}
+              error={fieldState.error?.message}
+              isDisabled={isReadOnly}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="teamId"
+          render={({ field }) => (
+            <RowPickerField
+              kind={teamKind}
+              label={t('team')}
+              hint={t('teamHint')}
+              selectedId={field.value}
+              isDisabled={isReadOnly}
+              onSelect={field.onChange}
+              onClear={() => field.onChange(null)}
             />
           )}
         />

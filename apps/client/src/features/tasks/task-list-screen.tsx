@@ -4,16 +4,26 @@ import Plus from 'lucide-react-native/icons/plus';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 
+import { useLocalValue } from '#platform/data/client.ts';
 import { useRows } from '#platform/data/rows.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { Button, HeaderButton } from '#ui/button.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
-import { List } from '#ui/list.tsx';
+import { SegmentedControl } from '#ui/segmented-control.tsx';
+import { Column } from '#ui/stack.tsx';
+import { useTheme } from '#ui/theme.tsx';
+import { GUTTER } from '#ui/tokens.ts';
 
-import { TaskRow } from './task-row.tsx';
+import { TaskBoard } from './task-board.tsx';
+import { TaskList } from './task-list.tsx';
 import { t } from './translations.ts';
+
+const VIEW_OPTIONS = [
+  { value: 'list', label: t('list') },
+  { value: 'board', label: t('board') },
+];
 
 const NEW_TASK_BUTTON = {
   variant: 'primary',
@@ -27,7 +37,9 @@ export function TaskListScreen(): ReactNode {
   const canCreate = useHasLevel('tasks', 'write');
   const result = useRows(taskKind, { orderBy: 'createdAt', direction: 'desc' });
   const openTasks = result.rows.filter((task) => task.column !== 'done');
-  const doneTasks = result.rows.filter((task) => task.column === 'done');
+  const { isPhone } = useTheme();
+  const [view = 'list', setView] = useLocalValue<string>('tasks/view');
+  const TaskView = view === 'board' ? TaskBoard : TaskList;
 
   return (
     <Screen
@@ -38,12 +50,16 @@ export function TaskListScreen(): ReactNode {
       actions={canCreate && <HeaderButton {...NEW_TASK_BUTTON} />}
     >
       {result.rows.length > 0 ? (
-        <List
-          data={[...openTasks, ...doneTasks]}
-          extraData={taskId}
-          estimatedItemSize={48}
-          renderItem={({ item: task }) => <TaskRow task={task} isSelected={task.id === taskId} />}
-        />
+        <>
+          <Column
+            padding={8}
+            align={isPhone ? 'stretch' : 'flex-start'}
+            style={{ paddingHorizontal: GUTTER }}
+          >
+            <SegmentedControl label={t('view')} options={VIEW_OPTIONS} value={view} onChange={setView} />
+          </Column>
+          <TaskView tasks={result.rows} selectedId={taskId} />
+        </>
       ) : (
         <EmptyResult result={result}>
           <EmptyState

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';
 import { useCanEdit } from '#platform/data/viewer.ts';
-import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { Checkbox } from '#ui/checkbox.tsx';
 import { Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
@@ -13,9 +12,18 @@ import { createStyleHook } from '#ui/theme.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 import { Touchable } from '#ui/touchable.tsx';
 
+import { TaskSummary } from './task-summary.tsx';
 import { t } from './translations.ts';
 
-export function TaskRow({ task, isSelected }: { task: Task; isSelected: boolean }): ReactNode {
+export function TaskRow({
+  task,
+  today,
+  isSelected,
+}: {
+  task: Task;
+  today: string;
+  isSelected: boolean;
+}): ReactNode {
   const styles = useStyles();
   const dispatch = useDispatch();
   const canEdit = useCanEdit(taskKind, task.id);
@@ -39,7 +47,7 @@ export function TaskRow({ task, isSelected }: { task: Task; isSelected: boolean 
         >
           {task.title}
         </Text>
-        <UserAvatar userId={task.assigneeId} size={24} />
+        <TaskSummary task={task} today={today} />
       </Touchable>
     </Row>
   );

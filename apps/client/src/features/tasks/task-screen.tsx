@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useDispatch } from '#platform/data/client.ts';
 import { useRow } from '#platform/data/rows.ts';
 import { useCanEdit } from '#platform/data/viewer.ts';
+import { useShownRow } from '#platform/presence/use-shown-row.ts';
 import { returnTo, Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
 import { IconButton } from '#ui/button.tsx';
@@ -44,6 +45,7 @@ export function TaskScreen(): ReactNode {
   const isNew = taskId === 'new';
   const { row: task, ...result } = useRow(taskKind, taskId);
   const canEdit = useCanEdit(taskKind, taskId);
+  useShownRow(taskKind, taskId);
 
   return (
     <Screen

@@ -3,9 +3,11 @@ import { tasksDomain } from '@atrium/domain/tasks/module';
 import type { ServerModule } from '#platform/module';
 
 import { handOverTasks } from './hand-over.ts';
+import { reminderJob, reminderSteps } from './reminders.ts';
 
 export const tasksModule: ServerModule = {
   domain: tasksDomain,
   migrations: new URL('./migrations/', import.meta.url),
-  jobs: [handOverTasks],
+  steps: reminderSteps,
+  jobs: [handOverTasks, reminderJob],
 };

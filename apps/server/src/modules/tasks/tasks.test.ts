@@ -1,4 +1,5 @@
 import { createId } from '@atrium/domain/engine/ids';
+import { compareRanks } from '@atrium/domain/engine/rank';
 import { taskCommands } from '@atrium/domain/tasks/commands';
 import { taskKind } from '@atrium/domain/tasks/rows';
 import { startTestServer } from '@atrium/test/server';
@@ -79,4 +80,16 @@ test('a task cannot be assigned to a user of another workspace', async () => {
     maya.createRow(taskCommands.create, { title: 'Leak', assigneeId: stranger.id }),
     'no_access',
   );
+});
+
+test('task.move puts the task before its new neighbour', async () => {
+  const beforeId = await maya.createRow(taskCommands.create, { title: 'Started', column: 'doing' });
+
+  const { task } = await verifyCommand(server, people, taskCommands.move, {
+    id: taskId,
+    column: 'doing',
+    beforeId,
+  });
+
+  expect(task.sort(compareRanks)).toMatchObject([{ id: taskId, column: 'doing' }, { id: beforeId }]);
 });

@@ -27,6 +27,8 @@ export interface Notification {
   readonly title: string;
   readonly text: string;
   readonly recipients: readonly Recipient[];
+  /** Sessions whose device shows this notification by itself. */
+  readonly excludedSessionIds?: readonly string[];
 }
 
 interface Delivery {
@@ -83,7 +85,13 @@ async function planDeliveries(
       };
       return shouldAlert(subject, recipient, state) ? userRoutes : [];
     });
-    return { alert, routes: [...new Set(routes)] };
+    const { excludedSessionIds } = notification;
+    return {
+      alert,
+      routes: [...new Set(routes)].map((user) =>
+        excludedSessionIds ? user.omitSessions(excludedSessionIds) : user,
+      ),
+    };
   });
 }
 

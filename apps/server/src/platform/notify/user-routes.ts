@@ -15,6 +15,7 @@ export interface UserRoutes {
   readonly backgroundSocketIds: readonly string[];
   readonly allSocketIds: readonly string[];
   readonly shownTopics: readonly string[];
+  readonly omitSessions: (sessionIds: readonly string[]) => UserRoutes;
 }
 
 function listSocketIds(leases: readonly TabLease[]): string[] {
@@ -43,6 +44,10 @@ function buildRoutes(
     backgroundSocketIds: listSocketIds(excludeSessions(leases, [...foregroundLeases, ...pushTargets])),
     allSocketIds: listSocketIds(leases),
     shownTopics: foregroundLeases.flatMap((lease) => lease.shownTopics),
+    omitSessions(sessionIds) {
+      const sessions = sessionIds.map((sessionId) => ({ sessionId }));
+      return buildRoutes(userId, excludeSessions(leases, sessions), excludeSessions(targets, sessions));
+    },
   };
 }
 

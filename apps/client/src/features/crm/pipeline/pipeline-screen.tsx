@@ -12,7 +12,7 @@ import { useHasLevel } from '#platform/data/viewer.ts';
 import { ImportExportMenu } from '#platform/imports/import-export-menu.tsx';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
-import { Board } from '#ui/board/board.tsx';
+import { Board } from '#ui/board/lazy-board.tsx';
 import type { CardMove } from '#ui/board/types.ts';
 import { Button, HeaderButton } from '#ui/button.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';

@@ -1,0 +1,3 @@
+import { getCalendarComponent } from '#features/calendar/lazy.ts';
+
+export default getCalendarComponent('EventScreen');

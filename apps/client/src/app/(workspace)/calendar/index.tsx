@@ -1,0 +1,1 @@
+export { ModuleIndex as default } from '#platform/shell/module-layout.tsx';

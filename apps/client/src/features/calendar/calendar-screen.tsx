@@ -1,0 +1,167 @@
+import { CALENDAR, eventKind } from '@atrium/domain/calendar/rows';
+import { shiftDate } from '@atrium/domain/engine/wall-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { useLocalValue } from '#platform/data/client.ts';
+import { useHasLevel } from '#platform/data/viewer.ts';
+import { ImportExportMenu } from '#platform/imports/import-export-menu.tsx';
+import { Screen } from '#platform/shell/screen.tsx';
+import { Button, HeaderButton, IconButton } from '#ui/button.tsx';
+import { Dialog } from '#ui/dialog.tsx';
+import { Header } from '#ui/header.tsx';
+import { SegmentedControl } from '#ui/segmented-control.tsx';
+import { Column, Row } from '#ui/stack.tsx';
+import { createStyleHook, useTheme } from '#ui/theme.tsx';
+import { GUTTER } from '#ui/tokens.ts';
+import { useClock } from '#ui/use-clock.ts';
+
+import { Agenda } from './agenda.tsx';
+import { DAYS_PER_WEEK, formatDateRange, getWeekStart } from './dates.ts';
+import { DueTasks } from './due-tasks.tsx';
+import { TimeGrid } from './grid/time-grid.tsx';
+import { MonthPicker } from './month-picker.tsx';
+import { openNewEvent, showDate, useShownDate } from './navigation.ts';
+import { t } from './translations.ts';
+import { useDays } from './use-days.ts';
+
+const DAY_COUNTS = { day: 1, week: DAYS_PER_WEEK, agenda: 4 * DAYS_PER_WEEK };
+const VIEW_OPTIONS = (['day', 'week', 'agenda'] as const).map((value) => ({ value, label: t(value) }));
+const NEW_EVENT_BUTTON = {
+  variant: 'primary',
+  icon: Plus,
+  label: t('newEvent'),
+  onPress: (): void => openNewEvent(),
+} as const;
+
+function MonthButton({ date }: { date: string }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function chooseDate(chosenDate: string): void {
+    setIsOpen(false);
+    showDate(chosenDate);
+  }
+
+  return (
+    <>
+      <IconButton icon={CalendarDays} label={t('goToDate')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Dialog title={t('goToDate')} onClose={() => setIsOpen(false)}>
+          <MonthPicker date={date} onSelect={chooseDate} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export function CalendarScreen(): ReactNode {
+  const { isPhone, layout } = useTheme();
+  const styles = useStyles();
+  const canCreate = useHasLevel(CALENDAR, 'write');
+  const today = useClock('date');
+  const date = useShownDate((state) => state.date) ?? today;
+  const [view = isPhone ? 'agenda' : 'week', setView] =
+    useLocalValue<keyof typeof DAY_COUNTS>('calendar/view');
+  const dayCount = DAY_COUNTS[view];
+  const firstDate = view === 'week' ? getWeekStart(date) : date;
+  const { days, ...loadState } = useDays(firstDate, dayCount);
+  const hasSidebar = layout === 'desktop';
+  const rangeText = formatDateRange(
+    firstDate,
+    shiftDate(firstDate, dayCount - 1),
+    hasSidebar ? 'long' : 'short',
+  );
+
+  const controls = (
+    <Row gap={hasSidebar ? 12 : 0} justify="space-between" style={!hasSidebar && styles.toolbar}>
+      <Row gap={isPhone ? 0 : 4}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('previous')}
+          onPress={() => showDate(shiftDate(date, -dayCount))}
+        />
+        <Button
+          variant={isPhone ? 'quiet' : 'secondary'}
+          label={t('today')}
+          style={isPhone && styles.today}
+          onPress={() => showDate(undefined)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label={t('next')}
+          onPress={() => showDate(shiftDate(date, dayCount))}
+        />
+      </Row>
+      <SegmentedControl label={t('view')} options={VIEW_OPTIONS} value={view} onChange={setView} />
+    </Row>
+  );
+
+  return (
+    <Row align="stretch" isFlexible>
+      {hasSidebar && (
+        <Column style={styles.sidebar}>
+          <Header title={t('calendar')} isLarge />
+          <ScrollView contentContainerStyle={styles.sidebarContent}>
+            {canCreate && <Button {...NEW_EVENT_BUTTON} />}
+            <MonthPicker
+              key={date.slice(0, 7)}
+              date={date}
+              isWeekMarked={view === 'week'}
+              onSelect={showDate}
+            />
+            <DueTasks />
+          </ScrollView>
+        </Column>
+      )}
+      <Screen
+        title={hasSidebar ? rangeText : t('calendar')}
+        subtitle={hasSidebar ? undefined : rangeText}
+        isLarge
+        parentHref="/more"
+        actions={
+          <>
+            {hasSidebar ? controls : <MonthButton date={date} />}
+            <ImportExportMenu
+              kind={eventKind}
+              importLabel={t('importEvents')}
+              exportLabel={t('exportEvents')}
+              exportMime="text/calendar"
+              formatsHint={t('formats')}
+            />
+            {!hasSidebar && canCreate && <HeaderButton {...NEW_EVENT_BUTTON} />}
+          </>
+        }
+      >
+        {!hasSidebar && controls}
+        {view === 'agenda' ? (
+          <Agenda
+            key={firstDate}
+            days={days}
+            loadState={loadState}
+            emptyAction={canCreate && <Button {...NEW_EVENT_BUTTON} isLarge />}
+          />
+        ) : (
+          <TimeGrid days={days} />
+        )}
+      </Screen>
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  sidebar: { width: 240, borderEndWidth: 1, borderColor: colors.line, backgroundColor: colors.panel },
+  sidebarContent: { gap: 12, padding: 12 },
+  toolbar: {
+    flexWrap: 'wrap',
+    paddingVertical: 4,
+    paddingStart: 2,
+    paddingEnd: GUTTER,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  today: { paddingHorizontal: 2 },
+}));

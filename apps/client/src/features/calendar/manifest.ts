@@ -1,0 +1,25 @@
+import { calendarDomain } from '@atrium/domain/calendar/module';
+import { eventKind } from '@atrium/domain/calendar/rows';
+import { defineTranslations } from '@atrium/domain/engine/i18n';
+import Calendar from 'lucide-react-native/icons/calendar';
+
+import { defineLink, type Feature } from '#platform/feature.ts';
+
+import { getCalendarComponent } from './lazy.ts';
+
+const t = defineTranslations('calendarManifest', { calendar: 'Calendar', events: 'Events' });
+
+export const calendarFeature: Feature = {
+  module: calendarDomain.name,
+  domain: calendarDomain,
+  destination: { label: t('calendar'), icon: Calendar, href: '/calendar', placement: 'more' },
+  links: [
+    defineLink({
+      kind: eventKind,
+      label: t('events'),
+      icon: Calendar,
+      getHref: (event) => `/calendar/${event.id}`,
+    }),
+  ],
+  slots: { 'mail.invitation': getCalendarComponent('InvitationCard') },
+};

@@ -1,0 +1,89 @@
+import { shiftDate } from '@atrium/domain/engine/wall-clock';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useState } from 'react';
+
+import { IconButton } from '#ui/button.tsx';
+import { Column, Row } from '#ui/stack.tsx';
+import { Text } from '#ui/text.tsx';
+import { createStyleHook } from '#ui/theme.tsx';
+import { RADIUS } from '#ui/tokens.ts';
+import { Touchable } from '#ui/touchable.tsx';
+import { useClock } from '#ui/use-clock.ts';
+
+import { DAYS_PER_WEEK, formatPlainDate, FULL_DATE, getWeekStart, listDates } from './dates.ts';
+import { DayNumber } from './day-number.tsx';
+import { t } from './translations.ts';
+
+const MAX_DAYS_PER_MONTH = 31;
+
+function getMonthStart(date: string): string {
+  return `${date.slice(0, 7)}-01`;
+}
+
+interface MonthPickerProps {
+  date: string;
+  isWeekMarked?: boolean;
+  onSelect: (date: string) => void;
+}
+
+export function MonthPicker({ date: selectedDate, isWeekMarked, onSelect }: MonthPickerProps): ReactNode {
+  const styles = useStyles();
+  const today = useClock('date');
+  const [month, setMonth] = useState(getMonthStart(selectedDate));
+  const nextMonth = getMonthStart(shiftDate(month, MAX_DAYS_PER_MONTH));
+  const weeks: string[][] = [];
+  for (let date = getWeekStart(month); date < nextMonth; date = shiftDate(date, DAYS_PER_WEEK)) {
+    weeks.push(listDates(date, DAYS_PER_WEEK));
+  }
+
+  return (
+    <Column>
+      <Row>
+        <Text variant="label" weight={600} style={styles.title}>
+          {formatPlainDate(month, { month: 'long', year: 'numeric' })}
+        </Text>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('previousMonth')}
+          onPress={() => setMonth(getMonthStart(shiftDate(month, -1)))}
+        />
+        <IconButton icon={ChevronRight} label={t('nextMonth')} onPress={() => setMonth(nextMonth)} />
+      </Row>
+      <Row aria-hidden>
+        {weeks[0]?.map((date) => (
+          <Text key={date} variant="micro" color="text3" style={styles.weekday}>
+            {formatPlainDate(date, { weekday: 'narrow' })}
+          </Text>
+        ))}
+      </Row>
+      {weeks.map((dates) => (
+        <Row key={dates[0]} style={isWeekMarked && dates.includes(selectedDate) && styles.marked}>
+          {dates.map((date) => (
+            <Touchable
+              key={date}
+              aria-label={formatPlainDate(date, FULL_DATE)}
+              style={[styles.day, !isWeekMarked && date === selectedDate && styles.marked]}
+              onPress={() => onSelect(date)}
+            >
+              <DayNumber date={date} isToday={date === today} isMuted={getMonthStart(date) !== month} />
+            </Touchable>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, targetSize }) => ({
+  title: { flex: 1, paddingStart: 8 },
+  weekday: { flex: 1, paddingVertical: 6, textAlign: 'center' },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: targetSize,
+    borderRadius: RADIUS.row,
+  },
+  marked: { borderRadius: RADIUS.row, backgroundColor: colors.fill },
+}));

@@ -1,0 +1,63 @@
+import { compareOccurrences, listOccurrences, type Occurrence } from '@atrium/domain/calendar/occurrences';
+import { type CalendarEvent, eventKind } from '@atrium/domain/calendar/rows';
+import { joinTimestamp, shiftDate } from '@atrium/domain/engine/wall-clock';
+import { type Task, taskKind } from '@atrium/domain/tasks/rows';
+import { useMemo } from 'react';
+
+import { type LoadState, useRows } from '#platform/data/rows.ts';
+import { useUserId } from '#platform/data/viewer.ts';
+import { useClock } from '#ui/use-clock.ts';
+
+import { listDates } from './dates.ts';
+
+export interface Day {
+  readonly date: string;
+  readonly occurrences: readonly Occurrence[];
+  readonly tasks: readonly Task[];
+}
+
+function getDayBounds(date: string, timeZone: string): [from: string, to: string] {
+  return [joinTimestamp(date, '00:00', timeZone), joinTimestamp(shiftDate(date, 1), '00:00', timeZone)];
+}
+
+/** Covers one more day on each side, which holds these dates in every time zone. */
+function listNearbyOccurrences(
+  events: readonly CalendarEvent[],
+  firstDate: string,
+  dayCount: number,
+): Occurrence[] {
+  const [from] = getDayBounds(shiftDate(firstDate, -1), 'UTC');
+  const [, to] = getDayBounds(shiftDate(firstDate, dayCount), 'UTC');
+
+  return events
+    .filter((event) => event.rule !== null || (event.end >= from && event.start < to))
+    .flatMap((event) => listOccurrences(event, from, to))
+    .sort(compareOccurrences);
+}
+
+/** The person's open tasks that have a due date. */
+export function useDueTasks(): readonly Task[] {
+  const { rows } = useRows(taskKind, { where: { assigneeId: useUserId() } });
+  return useMemo(() => rows.filter((task) => task.due !== null && task.column !== 'done'), [rows]);
+}
+
+export function useDays(firstDate: string, dayCount: number): LoadState & { days: Day[] } {
+  const { rows: events, isLoaded, isComplete } = useRows(eventKind);
+  const tasks = useDueTasks();
+  const timeZone = useClock('timeZone');
+
+  const days = useMemo(() => {
+    const nearbyOccurrences = listNearbyOccurrences(events, firstDate, dayCount);
+
+    return listDates(firstDate, dayCount).map((date) => {
+      const [utcBounds, localBounds] = [getDayBounds(date, 'UTC'), getDayBounds(date, timeZone)];
+      const occurrences = nearbyOccurrences.filter(({ event, start, end }) => {
+        const [from, to] = event.isAllDay ? utcBounds : localBounds;
+        return start < to && (end > from || start >= from);
+      });
+      return { date, occurrences, tasks: tasks.filter((task) => task.due === date) };
+    });
+  }, [events, tasks, firstDate, dayCount, timeZone]);
+
+  return { days, isLoaded, isComplete };
+}

@@ -1,0 +1,56 @@
+import type { Task } from '@atrium/domain/tasks/rows';
+import Bell from 'lucide-react-native/icons/bell';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Users from 'lucide-react-native/icons/users';
+import { memo, type ReactNode } from 'react';
+
+import { UserAvatar } from '#platform/people/user-avatar.tsx';
+import { formatShortDate } from '#ui/format.ts';
+import { Icon } from '#ui/icon.tsx';
+import { Row } from '#ui/stack.tsx';
+import { Text } from '#ui/text.tsx';
+import type { ColorName } from '#ui/tokens.ts';
+
+import { t } from './translations.ts';
+
+function describeDue(due: string, today: string, isDone: boolean): { text: string; color: ColorName } {
+  const date = formatShortDate(`${due}T12:00:00`);
+  if (isDone || due > today) return { text: date, color: 'text3' };
+
+  return due === today
+    ? { text: t('dueToday'), color: 'warning' }
+    : { text: t('overdueSince', { date }), color: 'danger' };
+}
+
+/** The due date, the checklist's progress and the assignee, for a row or a card. */
+export const TaskSummary = memo(function TaskSummary({
+  task,
+  today,
+}: {
+  task: Task;
+  today: string;
+}): ReactNode {
+  const due = task.due && describeDue(task.due, today, task.column === 'done');
+  const doneCount = task.checklist.filter((item) => item.isDone).length;
+
+  return (
+    <Row gap={12} justify="space-between">
+      <Row gap={8}>
+        {due ? (
+          <Text variant="caption" color={due.color}>
+            {due.text}
+          </Text>
+        ) : null}
+        {task.checklist.length > 0 && (
+          <Row gap={4}>
+            <Icon glyph={ListChecks} size={12} color="text3" />
+            <Text variant="caption" color="text3">{`${doneCount}/${task.checklist.length}`}</Text>
+          </Row>
+        )}
+        {task.reminderAt !== null && <Icon glyph={Bell} size={12} color="text3" />}
+        {task.teamId !== null && <Icon glyph={Users} size={12} color="text3" />}
+      </Row>
+      <UserAvatar userId={task.assigneeId} size={24} />
+    </Row>
+  );
+});

@@ -1,0 +1,20 @@
+import { calendarDomain } from '@atrium/domain/calendar/module';
+
+import type { ServerModule } from '#platform/module';
+
+import { followUpJobs, followUpSteps } from './follow-ups.ts';
+import { handOverEvents } from './hand-over.ts';
+import { eventImporter } from './importer.ts';
+import { receiveCalendarParts } from './incoming-mail.ts';
+import { notifyAttendees } from './notifications.ts';
+import { outgoingMailJobs, replySteps } from './outgoing-mail.ts';
+import { rangeHandlers } from './ranges.ts';
+
+export const calendarModule: ServerModule = {
+  domain: calendarDomain,
+  migrations: new URL('./migrations/', import.meta.url),
+  steps: [...followUpSteps, ...replySteps],
+  requests: rangeHandlers,
+  jobs: [...followUpJobs, ...outgoingMailJobs, receiveCalendarParts, notifyAttendees, handOverEvents],
+  importers: [eventImporter],
+};

@@ -1,0 +1,42 @@
+import { eventAnnounced } from '@atrium/domain/calendar/events';
+import { type CalendarEvent, eventKind } from '@atrium/domain/calendar/rows';
+import { userKind } from '@atrium/domain/organisation/rows';
+
+import { defineListener } from '#platform/jobs/job';
+import { type Notification, sendNotifications } from '#platform/notify/send-notifications';
+
+import { readRows } from './read-rows.ts';
+import { t } from './translations.ts';
+
+export function buildNotification(
+  event: CalendarEvent,
+  text: string,
+  userIds: readonly string[],
+): Notification {
+  return {
+    link: { kind: eventKind.name, id: event.id },
+    title: event.title,
+    text,
+    recipients: userIds.map((userId) => ({ userId })),
+  };
+}
+
+export const notifyAttendees = defineListener(
+  'calendar.notifyAttendees',
+  eventAnnounced,
+  async (context, announcements) => {
+    const notifications = await readRows(context, (rows) =>
+      announcements.flatMap(({ eventId, invitedIds, rescheduledIds }) => {
+        const event = rows.find(eventKind, eventId);
+        if (!event) return [];
+
+        const { name } = rows.get(userKind, event.organiserId);
+        return [
+          buildNotification(event, t('invited', { name }), invitedIds),
+          buildNotification(event, t('rescheduled', { name }), rescheduledIds),
+        ];
+      }),
+    );
+    await sendNotifications(context, notifications);
+  },
+);

@@ -1,0 +1,138 @@
+import { createFieldError } from '../engine/problem.ts';
+import { fromWallClock, MS_PER_DAY, shiftTimestamp, toWallClock } from '../engine/wall-clock.ts';
+import { type CalendarEvent, getDurationMs, getEventZone, type PortableEvent } from './rows.ts';
+import { findUntil, formatCompactTime, formatRule, moveRuleDays, parseRule } from './rule.ts';
+
+export type EventChanges = Partial<CalendarEvent>;
+
+type Anchor = Pick<PortableEvent, 'start' | 'isAllDay' | 'timeZone'>;
+
+/** Returns a function that moves a time by the wall-clock distance between two starts. */
+export function createShift(previous: Anchor, next: Anchor): (timestamp: string) => string {
+  const [previousZone, nextZone] = [getEventZone(previous), getEventZone(next)];
+  const distanceMs = toWallClock(next.start, nextZone) - toWallClock(previous.start, previousZone);
+
+  return (timestamp) => fromWallClock(toWallClock(timestamp, previousZone) + distanceMs, nextZone);
+}
+
+/** Checks the times, and writes `UNTIL` in the form that RFC 5545 requires for them. */
+export function normalizeTimes<TEvent extends PortableEvent>(event: TEvent): TEvent {
+  const { start, end, isAllDay, rule } = event;
+  if (end < start || (isAllDay && end === start)) {
+    throw createFieldError('invalid_input', 'end', 'The end must be after the start.');
+  }
+  if (isAllDay && [start, end].some((time) => Date.parse(time) % MS_PER_DAY !== 0)) {
+    throw createFieldError('invalid_input', 'start', 'An all-day event starts and ends at midnight in UTC.');
+  }
+  if (rule === null) return { ...event, addedStarts: [], excludedStarts: [] };
+  if (event.originalStart !== null) {
+    throw createFieldError('invalid_input', 'rule', 'One event of a series cannot repeat by itself.');
+  }
+
+  const parts = parseRule(rule);
+  const until = findUntil(parts, getEventZone(event));
+  return { ...event, rule: formatRule({ ...parts, UNTIL: until && formatCompactTime(until, isAllDay) }) };
+}
+
+function moveRule(rule: string, previous: Anchor, next: Anchor): string {
+  const parts = parseRule(rule);
+  const until = findUntil(parts, getEventZone(previous));
+  const movedParts = moveRuleDays(
+    parts,
+    toWallClock(previous.start, getEventZone(previous)),
+    toWallClock(next.start, getEventZone(next)),
+  );
+
+  return formatRule({
+    ...movedParts,
+    UNTIL: until && formatCompactTime(createShift(previous, next)(until), false),
+  });
+}
+
+export function isRescheduled(previous: PortableEvent, next: PortableEvent): boolean {
+  return previous.start !== next.start || previous.end !== next.end;
+}
+
+/** A moved event keeps its length and asks its attendees again. A moved series takes its rule and exclusions along. */
+export function applyChanges(previous: CalendarEvent, changes: EventChanges): CalendarEvent {
+  const definedChanges = Object.entries(changes).filter(([, value]) => value !== undefined);
+  const next: CalendarEvent = { ...previous, ...Object.fromEntries(definedChanges) };
+  next.end = changes.end ?? shiftTimestamp(next.start, getDurationMs(previous));
+
+  const shift = createShift(previous, next);
+  const responders = new Set([
+    next.organiserId,
+    ...(isRescheduled(previous, next) ? [] : [...next.attendeeIds, ...next.guestEmails]),
+  ]);
+
+  return normalizeTimes({
+    ...next,
+    rule: changes.rule === undefined && previous.rule ? moveRule(previous.rule, previous, next) : next.rule,
+    addedStarts: next.addedStarts.map(shift),
+    excludedStarts: next.excludedStarts.map(shift),
+    attendeeIds: [...new Set(next.attendeeIds)].filter((userId) => userId !== next.organiserId),
+    guestEmails: [...new Set(next.guestEmails)],
+    responses: Object.fromEntries(Object.entries(next.responses).filter(([key]) => responders.has(key))),
+  });
+}
+
+/** The row that one occurrence of `series` would have as an exception. */
+export function buildException(series: CalendarEvent, start: string, id: string): CalendarEvent {
+  return {
+    ...series,
+    id,
+    seriesId: series.id,
+    originalStart: start,
+    start,
+    end: shiftTimestamp(start, getDurationMs(series)),
+    rule: null,
+    addedStarts: [],
+    excludedStarts: [],
+  };
+}
+
+/** The part of `series` before `start`. */
+export function truncateSeries(series: CalendarEvent, start: string): CalendarEvent {
+  const UNTIL = formatCompactTime(shiftTimestamp(start, -1000), series.isAllDay);
+  const parts = parseRule(series.rule ?? '');
+  // An added start can lie after the rule's own end, which must then stay.
+  const hasEnded = parts.COUNT === '1' || (parts.UNTIL !== undefined && parts.UNTIL < UNTIL);
+
+  return {
+    ...series,
+    rule: hasEnded ? series.rule : formatRule({ ...parts, COUNT: undefined, UNTIL }),
+    addedStarts: series.addedStarts.filter((time) => time < start),
+    excludedStarts: series.excludedStarts.filter((time) => time < start),
+  };
+}
+
+/** The part of `series` from `start` on, as a new series. `earlierCount` is how much of `COUNT` is used up. */
+export function buildLaterSeries(
+  series: CalendarEvent,
+  start: string,
+  id: string,
+  earlierCount: number | undefined,
+): CalendarEvent {
+  const parts = parseRule(series.rule ?? '');
+  if (parts.COUNT && earlierCount === undefined) {
+    throw createFieldError(
+      'invalid_input',
+      'earlierCount',
+      'A rule with COUNT needs earlierCount to be split.',
+    );
+  }
+
+  return {
+    ...series,
+    id,
+    uid: id,
+    start,
+    end: shiftTimestamp(start, getDurationMs(series)),
+    rule: formatRule({
+      ...parts,
+      COUNT: parts.COUNT && String(Math.max(1, Number(parts.COUNT) - (earlierCount ?? 0))),
+    }),
+    addedStarts: series.addedStarts.filter((time) => time > start),
+    excludedStarts: series.excludedStarts.filter((time) => time >= start),
+  };
+}

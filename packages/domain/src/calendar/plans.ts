@@ -1,0 +1,136 @@
+import type { RowReader } from '../engine/row-reader.ts';
+import { deleteRow, insertRow, raiseEvent, updateRow, type Write } from '../engine/writes.ts';
+import { meetingPlanCancelled } from '../meetings/events.ts';
+import { applyChanges, createShift, type EventChanges, isRescheduled } from './changes.ts';
+import { eventAnnounced, guestsUninvited } from './events.ts';
+import { type CalendarEvent, eventKind } from './rows.ts';
+
+/** A change of one of these is mailed to every guest. */
+const ANNOUNCED_FIELDS = [
+  'title',
+  'description',
+  'location',
+  'start',
+  'end',
+  'timeZone',
+  'rule',
+  'meetingId',
+] as const;
+
+function subtractItems(items: readonly string[], removedItems: readonly string[]): string[] {
+  const removedSet = new Set(removedItems);
+  return items.filter((item) => !removedSet.has(item));
+}
+
+/** Without `previous`, everyone is invited. */
+function planAnnouncement(next: CalendarEvent, previous?: CalendarEvent): Write[] {
+  const hasChanged = !previous || ANNOUNCED_FIELDS.some((field) => previous[field] !== next[field]);
+  const invitedIds = subtractItems(next.attendeeIds, previous?.attendeeIds ?? []);
+  const rescheduledIds =
+    previous && isRescheduled(previous, next) ? subtractItems(next.attendeeIds, invitedIds) : [];
+  const guestEmails = next.organiserEmail
+    ? []
+    : subtractItems(next.guestEmails, hasChanged ? [] : previous.guestEmails);
+
+  return invitedIds.length + rescheduledIds.length + guestEmails.length > 0
+    ? [raiseEvent(eventAnnounced, { eventId: next.id, invitedIds, rescheduledIds, guestEmails })]
+    : [];
+}
+
+/** A copy keeps the sequence of its organiser, whose later updates are compared with it. */
+export function incrementSequence(event: CalendarEvent): CalendarEvent {
+  return event.organiserEmail ? event : { ...event, sequence: event.sequence + 1 };
+}
+
+export function planCancellation(event: CalendarEvent, guestEmails = event.guestEmails): Write[] {
+  return guestEmails.length > 0 && !event.organiserEmail
+    ? [raiseEvent(guestsUninvited, { event: incrementSequence(event), guestEmails })]
+    : [];
+}
+
+export function planNotices(previous: CalendarEvent, next: CalendarEvent): Write[] {
+  return [
+    ...planAnnouncement(next, previous),
+    ...planCancellation(previous, subtractItems(previous.guestEmails, next.guestEmails)),
+  ];
+}
+
+export function planInsert(event: CalendarEvent): Write[] {
+  return [insertRow(eventKind, event), ...planAnnouncement(event)];
+}
+
+export function planReplacement(previous: CalendarEvent, next: CalendarEvent): Write[] {
+  return [updateRow(eventKind, next.id, incrementSequence(next)), ...planNotices(previous, next)];
+}
+
+export function listExceptions(rows: RowReader, series: CalendarEvent, from = ''): CalendarEvent[] {
+  if (series.rule === null) return [];
+  return rows
+    .list(eventKind, { seriesId: series.id })
+    .filter(({ originalStart }) => (originalStart ?? '') >= from);
+}
+
+/** Cancels the meetings of `events` that no other event links to. */
+function planMeetingRelease(rows: RowReader, events: readonly CalendarEvent[]): Write[] {
+  const eventIds = new Set(events.map((event) => event.id));
+  const organiserIdsByMeeting = new Map(events.map((event) => [event.meetingId, event.organiserId]));
+
+  return [...organiserIdsByMeeting].flatMap(([meetingId, organiserId]) =>
+    meetingId && rows.list(eventKind, { meetingId }).every((event) => eventIds.has(event.id))
+      ? raiseEvent(meetingPlanCancelled, { meetingId, organiserId })
+      : [],
+  );
+}
+
+/** `informedGuests` learn of it from a message about the whole series. */
+export function planDeletion(
+  rows: RowReader,
+  events: readonly CalendarEvent[],
+  informedGuests: readonly string[] = [],
+): Write[] {
+  return [
+    ...events.flatMap((event) => [
+      deleteRow(eventKind, event.id),
+      ...planCancellation(event, subtractItems(event.guestEmails, informedGuests)),
+    ]),
+    ...planMeetingRelease(rows, events),
+  ];
+}
+
+/** Exceptions take the changes of their series, but keep their own times. They go when it stops repeating. */
+export function planExceptionUpdates(
+  exceptions: readonly CalendarEvent[],
+  previous: CalendarEvent,
+  next: CalendarEvent,
+  { title, description, location, attendeeIds, guestEmails, reminderMin, meetingId }: EventChanges,
+): Write[] {
+  const changes = { title, description, location, attendeeIds, guestEmails, reminderMin, meetingId };
+  const shift = createShift(previous, next);
+
+  return exceptions.map((exception) => {
+    if (next.rule === null) return deleteRow(eventKind, exception.id);
+
+    return updateRow(eventKind, exception.id, {
+      ...incrementSequence(applyChanges(exception, changes)),
+      seriesId: next.id,
+      uid: next.uid,
+      originalStart: shift(exception.originalStart ?? exception.start),
+    });
+  });
+}
+
+export function planUpdate(rows: RowReader, previous: CalendarEvent, changes: EventChanges): Write[] {
+  const next = applyChanges(previous, changes);
+  const exceptions = listExceptions(rows, previous);
+
+  return [
+    ...planReplacement(previous, next),
+    ...planExceptionUpdates(exceptions, previous, next, changes),
+    ...(next.meetingId === previous.meetingId
+      ? []
+      : planMeetingRelease(
+          rows,
+          [previous, ...exceptions].filter((event) => event.meetingId !== next.meetingId),
+        )),
+  ];
+}
