@@ -1,8 +1,10 @@
 import { eventKind } from '@atrium/domain/calendar/rows';
+import { mailMessageKind } from '@atrium/domain/mail/rows';
 import { meetingKind } from '@atrium/domain/meetings/rows';
 import { taskCommands } from '@atrium/domain/tasks/commands';
 
-import { createEvent, listAgenda, REVIEW } from '../support/calendar.ts';
+import { buildCalendarText, createEvent, GUEST, listAgenda, REVIEW } from '../support/calendar.ts';
+import { connectTestMailbox, createMailClient, saveMailServers, waitForMail } from '../support/mail.ts';
 import { expectAccessible, getButton, getField, goOffline, signIn } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -139,6 +141,35 @@ test('an attendee accepts @phone', async ({ page, workspace: { maya, jonas } }) 
   await expect
     .poll(() => maya.getRow(eventKind, id))
     .toMatchObject({ responses: { [jonas.id]: 'accepted' } });
+});
+
+test('an invitation in the inbox is accepted from its mail', async ({ page, server, workspace }) => {
+  const { maya } = workspace;
+  const lines = [
+    'UID:visit',
+    'SUMMARY:Site visit',
+    'DTSTART:21000316T080000Z',
+    'DURATION:PT1H',
+    `ORGANIZER:mailto:${GUEST.email}`,
+  ];
+  const headers = [
+    `From: ${GUEST.email}`,
+    `To: ${maya.email}`,
+    'Subject: Visit',
+    'Content-Type: text/calendar; method=REQUEST',
+  ];
+  await saveMailServers(workspace);
+  await connectTestMailbox(maya);
+  await createMailClient(server.platform.ports.mailbox, maya).appendMessages('INBOX', [
+    [...headers, '', buildCalendarText('REQUEST', lines)].join('\r\n'),
+  ]);
+  const [message] = await waitForMail(maya, 'inbox');
+  await signIn(page, maya, `/link/${mailMessageKind.name}/${message.id}`);
+
+  await expect(getGroup(page, 'Invitation')).toContainText('17:00–18:00');
+  await getButton(page, 'Accept').click();
+
+  await expect.poll(() => listAgenda(maya)).toEqual(['03-16T08:00 Site visit']);
 });
 
 test.describe('west of UTC', () => {
