@@ -23,6 +23,14 @@ const SLOW_POLL = { timeout: 60_000 };
 
 const getVideoWidth = (tile) => tile.locator('video').evaluate((video) => video.videoWidth);
 
+/** A busy machine would otherwise shrink every layer. */
+function disableResolutionScaling(page) {
+  return page.evaluate(() => {
+    const sender = globalThis.peerConnections[0].getSenders().find(({ track }) => track.kind === 'video');
+    return sender.setParameters({ ...sender.getParameters(), degradationPreference: 'maintain-resolution' });
+  });
+}
+
 /** Decodes the stream's newest segment. `volume` is the mean in dB, where digital silence is -91. */
 async function analyseLastSegment(playlistUrl) {
   const segmentName = (await (await fetch(playlistUrl)).text()).match(/^\w+\.ts$/gm)?.at(-1);
@@ -91,8 +99,13 @@ test('two colleagues and a guest hold a meeting', async ({ meeting, page, openBr
 });
 
 test('the received layer follows the size of the tile', async ({ meeting, page, openBrowser, workspace }) => {
+  // All pages share the fake camera, and the first to open it sets its largest size.
+  const jonasPage = await joinMeeting(await openBrowser(), workspace.jonas, meeting, {
+    width: 960,
+    height: 540,
+  });
   await joinMeeting(page, workspace.maya, meeting);
-  await joinMeeting(await openBrowser(), workspace.jonas, meeting, { width: 960, height: 540 });
+  await disableResolutionScaling(jonasPage);
   const readWidth = () => getVideoWidth(getTile(page, 'Jonas Lind'));
   await expect.poll(readWidth, SLOW_POLL).toBeGreaterThan(400);
 

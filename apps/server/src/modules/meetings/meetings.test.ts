@@ -3,13 +3,14 @@ import { raiseEvent } from '@atrium/domain/engine/writes';
 import { meetingCommands } from '@atrium/domain/meetings/commands';
 import { meetingPlanCancelled, meetingPlanChanged } from '@atrium/domain/meetings/events';
 import { meetingKind, MEETINGS } from '@atrium/domain/meetings/rows';
+import { disableUser } from '@atrium/domain/organisation/commands';
 import { createGroup } from '@atrium/test/chat';
 import { waitForJobs } from '@atrium/test/jobs';
 import { startTestServer } from '@atrium/test/server';
 import { expectRefusal, verifyCommand } from '@atrium/test/verify-command';
 import { beforeEach, expect, test } from 'vitest';
 
-const TIMES = { startsAt: '2030-03-04T09:00:00.000Z', endsAt: '2030-03-04T09:30:00.000Z' };
+const TIMES = { startsAt: '2090-03-04T09:00:00.000Z', endsAt: '2090-03-04T09:30:00.000Z' };
 
 const server = await startTestServer();
 let workspace, maya, jonas, priya, people, meetingId;
@@ -32,7 +33,7 @@ async function raisePlanEvent(event, fields) {
 }
 
 function changePlan(fields) {
-  const plan = { ...TIMES, changedAt: '2030-01-02T00:00:00.000Z', attendeeIds: [], guestEmails: [] };
+  const plan = { ...TIMES, changedAt: '2090-01-02T00:00:00.000Z', attendeeIds: [], guestEmails: [] };
   return raisePlanEvent(meetingPlanChanged, { ...plan, ...fields });
 }
 
@@ -58,15 +59,15 @@ test('meeting.create shares a meeting with the members of its conversation', asy
 });
 
 test('meeting.update keeps the duration of a moved meeting', async () => {
-  const input = { id: meetingId, startsAt: '2030-03-05T14:00:00.000Z' };
+  const input = { id: meetingId, startsAt: '2090-03-05T14:00:00.000Z' };
 
   const { meeting } = await verifyCommand(server, people, meetingCommands.update, input);
 
-  expect(meeting).toMatchObject([{ title: 'Rollout', endsAt: '2030-03-05T14:30:00.000Z' }]);
+  expect(meeting).toMatchObject([{ title: 'Rollout', endsAt: '2090-03-05T14:30:00.000Z' }]);
 });
 
 test('meeting.update refuses an end before the start', async () => {
-  const input = { id: meetingId, endsAt: '2030-03-04T08:00:00.000Z' };
+  const input = { id: meetingId, endsAt: '2090-03-04T08:00:00.000Z' };
 
   await expectRefusal(maya.sendCommand(meetingCommands.update, input), 'invalid_input');
 });
@@ -85,7 +86,7 @@ test('meeting.delete removes the meeting', async () => {
 });
 
 test('a meeting copies the title, times and attendees of its plan', async () => {
-  const plan = { title: 'Moved', endsAt: '2030-03-04T11:00:00.000Z', attendeeIds: [priya.id] };
+  const plan = { title: 'Moved', endsAt: '2090-03-04T11:00:00.000Z', attendeeIds: [priya.id] };
 
   await changePlan(plan);
 
@@ -95,7 +96,7 @@ test('a meeting copies the title, times and attendees of its plan', async () => 
 
 test('an older plan does not overwrite a newer one', async () => {
   await changePlan({ title: 'Newer' });
-  await changePlan({ title: 'Older', changedAt: '2030-01-01T00:00:00.000Z' });
+  await changePlan({ title: 'Older', changedAt: '2090-01-01T00:00:00.000Z' });
 
   expect(await maya.listRows(meetingKind)).toMatchObject([{ title: 'Newer' }]);
 });
@@ -110,4 +111,11 @@ test('a cancelled plan deletes its meeting', async () => {
   await raisePlanEvent(meetingPlanCancelled, {});
 
   expect(await maya.listRows(meetingKind)).toEqual([]);
+});
+
+test("a disabled host's successor takes over their upcoming meetings", async () => {
+  await workspace.administrator.sendCommand(disableUser, { id: maya.id, successorId: priya.id });
+  await waitForJobs(server);
+
+  expect(await priya.listRows(meetingKind)).toMatchObject([{ hostId: priya.id }]);
 });

@@ -39,7 +39,7 @@ export function MeetingCard({ meetingId }: { meetingId: string }): ReactNode {
   const hasEnded = getMeetingStatus(meeting) === 'earlier';
   return (
     <Row gap={12} padding={10} style={styles.card}>
-      <IconTile glyph={Video} size={40} isSelected={meeting.isInProgress} />
+      <IconTile glyph={Video} size={40} />
       <Column isFlexible>
         <Text weight={600} numberOfLines={1}>
           {meeting.title}

@@ -60,7 +60,7 @@ function MeetingListItem({ item, isSelected }: { item: ListItem; isSelected: boo
       <Column isFlexible>
         <ListRow
           role="link"
-          leading={<IconTile glyph={Video} isSelected={item.isInProgress} />}
+          leading={<IconTile glyph={Video} isSelected={isSelected} />}
           title={item.title}
           preview={describeMeetingTime(item)}
           isSelected={isSelected}

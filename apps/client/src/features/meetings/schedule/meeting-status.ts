@@ -1,6 +1,6 @@
 import type { Meeting } from '@atrium/domain/meetings/rows';
 
-import { formatDay, formatTime } from '#ui/format.ts';
+import { countDaysBetween, formatDay, formatShortDate, formatTime } from '#ui/format.ts';
 
 import { t } from '../translations.ts';
 
@@ -17,5 +17,8 @@ export function getMeetingStatus({ isInProgress, startsAt, endsAt, endedAt }: Me
 export function describeMeetingTime({ live, isInProgress, startsAt, endsAt }: Meeting): string {
   if (live) return t('live');
   if (isInProgress) return t('inProgress');
-  return t('timeRange', { day: formatDay(startsAt), start: formatTime(startsAt), end: formatTime(endsAt) });
+
+  const isToday = countDaysBetween(startsAt) === 0;
+  const day = isToday ? formatDay(startsAt) : formatShortDate(startsAt);
+  return t('timeRange', { day, start: formatTime(startsAt), end: formatTime(endsAt) });
 }

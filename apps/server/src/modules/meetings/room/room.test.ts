@@ -120,6 +120,22 @@ test("the last person to leave closes the media server's room", async () => {
   expect(await readMeeting()).toMatchObject({ isInProgress: false, endedAt: expect.any(String) });
 });
 
+test('a room that everyone dropped out of is closed by a job', async () => {
+  const { id } = fixture.meeting;
+  fixture.host.socket.terminate();
+  await waitUntil(async () => !(await fixture.workspace.maya.getRow(meetingKind, id)).isInProgress);
+  expect(mediaServer.closedRoomIds).not.toContain(fixture.host.firstEvent.roomId);
+
+  await waitUntil(async () => {
+    await server.platform.database.pool.query(
+      `select graphile_worker.reschedule_jobs(
+        array(select id from graphile_worker.jobs where run_at > now() and key like $1), run_at := now())`,
+      [`%${id}`],
+    );
+    return mediaServer.closedRoomIds.includes(fixture.host.firstEvent.roomId);
+  });
+});
+
 test('a failed media session makes the meeting unavailable', async () => {
   mediaServer.sessions.at(-1).listener.onFailure(new Error('Connection lost'));
 
