@@ -1,12 +1,18 @@
-import { RTCPeerConnection, useAudioLevelIndication, useOPUS, useSdesMid, useVP9 } from 'werift';
+import {
+  RTCPeerConnection,
+  useAudioLevelIndication as createAudioLevelExtension,
+  useOPUS as createOpusCodec,
+  useSdesMid as createMidExtension,
+  useVP9 as createVp9Codec,
+} from 'werift';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
 /** Negotiates VP9, which browsers also play from MP4, so that a broadcast needs no encoder. */
 export function createPeer(): RTCPeerConnection {
   return new RTCPeerConnection({
-    codecs: { audio: [useOPUS()], video: [useVP9()] },
-    headerExtensions: { audio: [useAudioLevelIndication()], video: [useSdesMid()] },
+    codecs: { audio: [createOpusCodec()], video: [createVp9Codec()] },
+    headerExtensions: { audio: [createAudioLevelExtension()], video: [createMidExtension()] },
     bundlePolicy: 'max-bundle',
     iceLite: true,
     iceServers: [],

@@ -3,11 +3,14 @@ import { raiseEvent } from '@atrium/domain/engine/writes';
 import { meetingCommands } from '@atrium/domain/meetings/commands';
 import { meetingPlanCancelled, meetingPlanChanged } from '@atrium/domain/meetings/events';
 import { meetingKind, MEETINGS } from '@atrium/domain/meetings/rows';
+import { alertSignal } from '@atrium/domain/notifications/signals';
 import { disableUser } from '@atrium/domain/organisation/commands';
+import { activitySignal, presenceSignal } from '@atrium/domain/presence/signals';
 import { createGroup } from '@atrium/test/chat';
 import { waitForJobs } from '@atrium/test/jobs';
 import { startTestServer } from '@atrium/test/server';
 import { expectRefusal, verifyCommand } from '@atrium/test/verify-command';
+import { waitUntil } from '@atrium/test/wait';
 import { beforeEach, expect, test } from 'vitest';
 
 const TIMES = { startsAt: '2090-03-04T09:00:00.000Z', endsAt: '2090-03-04T09:30:00.000Z' };
@@ -77,6 +80,22 @@ test('meeting.update is refused for an attendee', async () => {
     jonas.sendCommand(meetingCommands.update, { id: meetingId, title: 'Mine' }),
     'no_access',
   );
+});
+
+test('meeting.update notifies an added attendee', async () => {
+  const device = await server.connectDevice(priya);
+  const alerts = [];
+  device.client.onSignal(alertSignal, ({ alert }) => alerts.push(alert));
+  const tab = { tabId: createId(), isForeground: true, shownTopics: [], shownUserIds: [maya.id] };
+  device.client.sendSignal(activitySignal, tab);
+  await waitUntil(() => device.hasReceived(presenceSignal.name));
+
+  await maya.sendCommand(meetingCommands.update, { id: meetingId, attendeeIds: [jonas.id, priya.id] });
+
+  expect(await waitUntil(() => alerts[0])).toMatchObject({
+    title: 'Rollout',
+    text: 'Maya Okafor invited you to a meeting.',
+  });
 });
 
 test('meeting.delete removes the meeting', async () => {
