@@ -12,17 +12,19 @@ import { getButton, isPhone, signIn } from './support/actions.ts';
 import { getMessage, selectMenuItem, selectMessageAction, sendFromComposer } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
 
-test('a message becomes a ticket that links back to it', async ({ page, workspace: { maya, jonas } }) => {
-  const conversationId = await createGroup(maya, [jonas]);
-  await postMessage(jonas, conversationId, 'Scanner is offline');
-  await signIn(page, maya, `/chat/${conversationId}`);
+for (const item of ['a task', 'a ticket', 'an event']) {
+  test(`a message becomes ${item} that links back to it`, async ({ page, workspace: { maya, jonas } }) => {
+    const conversationId = await createGroup(maya, [jonas]);
+    await postMessage(jonas, conversationId, 'Scanner is offline');
+    await signIn(page, maya, `/chat/${conversationId}`);
 
-  await selectMessageAction(page, 'Scanner is offline', 'Make a ticket');
-  await getButton(page, 'Open').click();
-  await page.getByRole('link', { name: /^Scanner is offline Messages/ }).click();
+    await selectMessageAction(page, 'Scanner is offline', `Make ${item}`);
+    await getButton(page, 'Open').click();
+    await page.getByRole('link', { name: /^Scanner is offline Messages/ }).click();
 
-  await expect(page).toHaveURL(`/chat/${conversationId}?message=1`);
-});
+    await expect(page).toHaveURL(`/chat/${conversationId}?message=1`);
+  });
+}
 
 test('a link shows as a card only if its item is readable', async ({
   page,

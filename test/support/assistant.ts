@@ -27,11 +27,16 @@ export async function askQuestion(person, question, fields) {
 
 /** The prompt that `question` would send to the model. It stores no turn. */
 export function previewPrompt({ platform }, person, question) {
-  const { database, registry, loadViewers, ports } = platform;
+  const { database, registry, recurrences, loadViewers, ports } = platform;
   const input = askAssistant.input.parse({ id: createId(), chatId: createId(), question });
 
   return database.readSnapshot(person.workspaceId, async (connection) => {
     const viewer = (await loadViewers(connection, [person.id])).get(person.id);
-    return buildPrompt({ connection, registry, viewer }, input, MAX_PROMPT_LENGTH, ports.getCurrentTime());
+    return buildPrompt(
+      { connection, registry, recurrences, viewer },
+      input,
+      MAX_PROMPT_LENGTH,
+      ports.getCurrentTime(),
+    );
   });
 }

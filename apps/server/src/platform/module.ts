@@ -7,6 +7,7 @@ import type { ConnectionHandler } from './connections/handler.ts';
 import type { Importer } from './imports/importer.ts';
 import type { Job } from './jobs/job.ts';
 import type { Platform } from './platform.ts';
+import type { Recurrence } from './search/recurrence.ts';
 
 export type Stop = () => Promise<void>;
 
@@ -18,6 +19,7 @@ export interface ServerModule {
   readonly steps?: readonly CommandStep[];
   readonly requests?: readonly RequestHandler[];
   readonly jobs?: readonly Job[];
+  readonly recurrences?: readonly Recurrence[];
   readonly importers?: readonly Importer[];
   /** The external services that an administrator configures for this module. */
   readonly connections?: readonly ConnectionHandler[];

@@ -65,6 +65,7 @@ export async function openPlatform(
     platform: {
       ...foundation,
       feed,
+      recurrences: modules.flatMap((module) => module.recurrences ?? []),
       tokens: createTokenService(settings, ports),
       getConnectionHandler: createLookup(
         'connection',

@@ -11,6 +11,7 @@ import type { Database } from './db/database.ts';
 import type { Feed } from './feed/feed.ts';
 import type { ActivityTracker } from './presence/activity-tracker.ts';
 import type { TransactionRunner } from './rows/transaction-runner.ts';
+import type { Recurrence } from './search/recurrence.ts';
 import type { Settings } from './settings.ts';
 
 /** What reading rows needs. The feed and the transaction runner are built on it. */
@@ -26,6 +27,7 @@ export interface Foundation {
 
 /** Everything that a module's handlers, jobs and routes can use. */
 export interface Platform extends Foundation {
+  readonly recurrences: readonly Recurrence[];
   readonly feed: Feed;
   readonly activity: ActivityTracker;
   readonly tokens: TokenService;

@@ -16,6 +16,7 @@ export const CALENDAR = 'calendar';
 export const MAX_ATTENDEE_COUNT = 2000;
 export const MAX_RANGE_DAYS = 400;
 
+const HALF_DAY_MS = 12 * 60 * 60 * 1000;
 const MAX_GUEST_COUNT = 500;
 const MAX_REMINDER_MINUTES = 4 * 7 * 24 * 60;
 
@@ -82,6 +83,29 @@ export const eventKind = defineKind({
     audience: restrictToUsers(organiserId, ...attendeeIds).audience,
     editors: [getUserKey(organiserId)],
   }),
+  getSearchFacets({
+    start,
+    end,
+    isAllDay,
+    rule,
+    addedStarts,
+    organiserId,
+    organiserEmail,
+    attendeeIds,
+    guestEmails,
+  }) {
+    // Noon in UTC is the same day in nearly every zone.
+    const insetMs = isAllDay ? HALF_DAY_MS : 0;
+
+    return {
+      at: new Date(Date.parse(start) + insetMs).toISOString(),
+      endsAt: new Date(Date.parse(end) - insetMs).toISOString(),
+      isRecurring: rule !== null || addedStarts.length > 0,
+      relatedIds: [organiserId, ...attendeeIds],
+      addresses: organiserEmail ? [organiserEmail, ...guestEmails] : guestEmails,
+      details: { isAllDay, rule },
+    };
+  },
   getSearchText: ({ title, location, description }) => ({ title, body: `${location} ${description}`.trim() }),
 });
 

@@ -32,6 +32,8 @@ export interface SearchFacets {
   /** When it happened, starts or is due. */
   readonly at?: string | null;
   readonly endsAt?: string | null;
+  /** Then `at` and `endsAt` are those of the first occurrence. */
+  readonly isRecurring?: boolean;
   /** The people and rows that it belongs to. A hit names the first three. */
   readonly relatedIds?: readonly (string | null)[];
   /** The phone numbers and e-mail addresses that it has or involves. */

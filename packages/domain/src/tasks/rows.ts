@@ -43,6 +43,12 @@ export const taskKind = defineKind({
     ];
     return { audience: keys, editors: keys };
   },
+  getSearchFacets: ({ due, column, assigneeId, teamId }) => ({
+    // Noon in UTC is the same day in nearly every zone.
+    at: due && `${due}T12:00:00.000Z`,
+    relatedIds: [assigneeId, teamId],
+    details: { due, status: column },
+  }),
   getSearchText: (task) => ({ title: task.title, body: task.description }),
 });
 

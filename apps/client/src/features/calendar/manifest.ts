@@ -6,13 +6,19 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { defineLink, type Feature } from '#platform/feature.ts';
 
 import { getCalendarComponent } from './lazy.ts';
+import { MakeEventAction } from './make-event-action.tsx';
 
-const t = defineTranslations('calendarManifest', { calendar: 'Calendar', events: 'Events' });
+const t = defineTranslations('calendarManifest', {
+  calendar: 'Calendar',
+  events: 'Events',
+  newEvent: 'New event',
+});
 
 export const calendarFeature: Feature = {
   module: calendarDomain.name,
   domain: calendarDomain,
   destination: { label: t('calendar'), icon: Calendar, href: '/calendar', placement: 'more' },
+  createActions: [{ label: t('newEvent'), icon: Calendar, href: '/calendar/new' }],
   links: [
     defineLink({
       kind: eventKind,
@@ -21,5 +27,5 @@ export const calendarFeature: Feature = {
       getHref: (event) => `/calendar/${event.id}`,
     }),
   ],
-  slots: { 'mail.invitation': getCalendarComponent('InvitationCard') },
+  slots: { 'item.actions': MakeEventAction, 'mail.invitation': getCalendarComponent('InvitationCard') },
 };

@@ -4,12 +4,15 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 
+import { MakeTaskAction } from './make-task-action.tsx';
 import { t } from './translations.ts';
 
 export const tasksFeature: Feature = {
   module: tasksDomain.name,
   domain: tasksDomain,
   destination: { label: t('tasks'), icon: SquareCheck, href: '/tasks', placement: 'more' },
+  createActions: [{ label: t('newTask'), icon: SquareCheck, href: '/tasks/new' }],
+  slots: { 'item.actions': MakeTaskAction },
   links: [
     defineLink({
       kind: taskKind,

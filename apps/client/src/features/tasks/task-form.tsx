@@ -12,6 +12,7 @@ import { useHasLevel, useUserId } from '#platform/data/viewer.ts';
 import { PersonField } from '#platform/people/person-field.tsx';
 import { RowPickerField } from '#platform/pickers/row-picker.tsx';
 import { returnTo } from '#platform/shell/screen.tsx';
+import { Slot } from '#platform/slot.tsx';
 import { Button } from '#ui/button.tsx';
 import { DateTimeField } from '#ui/date-time-field.ts';
 import { FormTextField } from '#ui/form-text-field.tsx';
@@ -73,6 +74,7 @@ export function TaskForm({ task }: { task?: Task }): ReactNode {
           multiline
           readOnly={isReadOnly}
         />
+        {task && <Slot name="message.cards" body={task.description} />}
         <Controller
           control={control}
           name="assigneeId"

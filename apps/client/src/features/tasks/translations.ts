@@ -3,6 +3,7 @@ import { defineTranslations } from '@atrium/domain/engine/i18n';
 export const t = defineTranslations('tasks', {
   tasks: 'Tasks',
   task: 'Task',
+  makeTask: 'Make a task',
   newTask: 'New task',
   openCount: '{{count, number}} open',
   emptyTitle: 'No tasks yet',

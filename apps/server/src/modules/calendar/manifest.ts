@@ -1,4 +1,6 @@
 import { calendarDomain } from '@atrium/domain/calendar/module';
+import { findCurrentOccurrence } from '@atrium/domain/calendar/occurrences';
+import { eventKind } from '@atrium/domain/calendar/rows';
 
 import type { ServerModule } from '#platform/module';
 
@@ -16,5 +18,6 @@ export const calendarModule: ServerModule = {
   steps: [...followUpSteps, ...replySteps],
   requests: rangeHandlers,
   jobs: [...followUpJobs, ...outgoingMailJobs, receiveCalendarParts, notifyAttendees, handOverEvents],
+  recurrences: [{ kind: eventKind, findOccurrence: findCurrentOccurrence }],
   importers: [eventImporter],
 };

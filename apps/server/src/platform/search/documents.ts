@@ -1,6 +1,6 @@
 import type { Attachment } from '@atrium/domain/attachments/attachment';
 import { getRecordKey } from '@atrium/domain/engine/change-set';
-import type { Link, RowRecord } from '@atrium/domain/engine/kind';
+import type { Link, Row, RowRecord } from '@atrium/domain/engine/kind';
 import type { Registry } from '@atrium/domain/engine/registry';
 import { type SearchDocument, toSearchDocument } from '@atrium/domain/search/document';
 import { listContextIds, type TitleLookup } from '@atrium/domain/search/hits';
@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import type { Connection } from '../db/connection.ts';
 import { selectReadableRecords } from '../rows/select.ts';
 import { listTextAttachments } from './attachment-formats.ts';
-import { findLinks, type SearchScope } from './entries.ts';
+import { findLinks, type SearchScope, type TimeRange } from './entries.ts';
 
 /** Leaves out the attachments that have not been read yet. */
 export async function selectAttachmentTexts(
@@ -40,18 +40,40 @@ export async function buildDocuments(
   });
 }
 
+/** Gives a series the time of its first occurrence in the range, or returns `undefined` if it has none. */
+function resolveOccurrence(
+  { recurrences }: SearchScope,
+  document: SearchDocument,
+  row: Row,
+  { from, to }: TimeRange,
+): SearchDocument | undefined {
+  if (!from || !document.facets.isRecurring) return document;
+
+  const occurrence = recurrences.find(({ kind }) => kind.name === document.kind)?.findOccurrence(row, from);
+  if (!occurrence || (to && occurrence.start >= to)) return undefined;
+
+  return { ...document, facets: { ...document.facets, at: occurrence.start, endsAt: occurrence.end } };
+}
+
 /** Keeps the order of `links`, and leaves out those that the viewer may not read. */
 export async function loadDocuments(
-  { connection, registry, viewer }: SearchScope,
+  scope: SearchScope,
   links: readonly Link[],
+  range: TimeRange = {},
 ): Promise<SearchDocument[]> {
+  const { connection, registry, viewer } = scope;
   const records = await selectReadableRecords(connection, registry, viewer, links);
   const documents = await buildDocuments(connection, registry, records);
   const documentsByKey = new Map(
     documents.map((document) => [getRecordKey(document.kind, document.id), document]),
   );
+  const rowsByKey = new Map(records.map(({ kind, row }) => [getRecordKey(kind, row.id), row]));
 
-  return links.flatMap(({ kind, id }) => documentsByKey.get(getRecordKey(kind, id)) ?? []);
+  return links.flatMap(({ kind, id }) => {
+    const document = documentsByKey.get(getRecordKey(kind, id));
+    const row = rowsByKey.get(getRecordKey(kind, id));
+    return (document && row && resolveOccurrence(scope, document, row, range)) ?? [];
+  });
 }
 
 export async function loadDocumentsById(

@@ -8,6 +8,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Connection } from '../db/connection.ts';
 import { type Condition, joinConditions } from '../rows/conditions.ts';
 import { formatTsquery, type TokenQuery } from './index-tokens.ts';
+import type { Recurrence } from './recurrence.ts';
 
 /** How many of a kind's newest entries are scanned before the GIN index is used. Paged kinds grow largest. */
 const RECENT_ENTRY_COUNTS = { paged: 5000, whole: 500 };
@@ -16,16 +17,20 @@ const NEWEST_FIRST = sql`order by starts_at desc nulls last, row_id desc`;
 export interface SearchScope {
   readonly connection: Connection;
   readonly registry: Registry;
+  readonly recurrences: readonly Recurrence[];
   readonly viewer: Viewer;
 }
 
-export interface EntryCriteria {
-  /** Defaults to every kind that the viewer may read. */
-  readonly kinds?: readonly RowKind[];
-  readonly query?: TokenQuery;
+export interface TimeRange {
   readonly from?: string;
   /** Exclusive. */
   readonly to?: string;
+}
+
+export interface EntryCriteria extends TimeRange {
+  /** Defaults to every kind that the viewer may read. */
+  readonly kinds?: readonly RowKind[];
+  readonly query?: TokenQuery;
   /** Per kind. */
   readonly limit: number;
 }

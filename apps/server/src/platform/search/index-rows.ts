@@ -33,7 +33,7 @@ export function buildIndexUpsert(entries: readonly IndexEntry[]): Statement {
     kind: document.kind,
     id: document.id,
     startsAt: document.facets.at,
-    endsAt: document.facets.endsAt ?? document.facets.at,
+    endsAt: document.facets.isRecurring ? 'infinity' : (document.facets.endsAt ?? document.facets.at),
     audience,
     lexemes: listLexemes(document),
   }));

@@ -13,8 +13,8 @@ import { loadContextTitles, loadDocuments, loadDocumentsById } from './documents
 import { findEntries, findRareEntries, type FoundEntry, type SearchScope } from './entries.ts';
 import { matchAll, matchAnyKey, matchName, matchPrefixes, type TokenQuery } from './index-tokens.ts';
 
-/** The index has no positions, so a phrase is checked against the text of this many rows of each kind. */
-const MAX_PHRASE_CANDIDATE_COUNT = 1000;
+/** The index has no positions or occurrences, so phrases and dates are checked against this many rows of each kind. */
+const MAX_CANDIDATE_COUNT = 1000;
 const DOCUMENTS_PER_READ = 100;
 
 async function buildFilters(
@@ -28,12 +28,12 @@ async function buildFilters(
   return [...filters, matchAnyKey(person ? listSubjectKeys(person) : [personId])];
 }
 
-/** Stops reading once it has `minCount` documents. */
+/** Stops reading once it has more than `input.limit` documents. */
 async function loadMatches(
   scope: SearchScope,
   entries: readonly FoundEntry[],
   query: ParsedQuery,
-  minCount: number,
+  input: SearchInput,
 ): Promise<SearchDocument[]> {
   const matches: SearchDocument[] = [];
 
@@ -41,9 +41,9 @@ async function loadMatches(
     uniqBy(entries, (entry) => entry.id),
     DOCUMENTS_PER_READ,
   )) {
-    const documents = await loadDocuments(scope, links);
+    const documents = await loadDocuments(scope, links, input);
     matches.push(...documents.filter((document) => containsPhrases(getFullText(document), query)));
-    if (matches.length >= minCount) break;
+    if (matches.length > input.limit) break;
   }
   return matches;
 }
@@ -62,7 +62,7 @@ export async function searchRows(scope: SearchScope, input: SearchInput): Promis
     kinds,
     from,
     to,
-    limit: query.phrases.length > 0 ? MAX_PHRASE_CANDIDATE_COUNT : limit + 1,
+    limit: query.phrases.length > 0 || from ? MAX_CANDIDATE_COUNT : limit + 1,
   };
   const entries = await Promise.all([
     findRareEntries(scope, { ...criteria, query: matchAll([matchName(query.words), ...filters]) }),
@@ -71,7 +71,7 @@ export async function searchRows(scope: SearchScope, input: SearchInput): Promis
 
   const groups = await Promise.all(
     Object.entries(groupBy(entries.flat(), (entry) => entry.kind)).map(async ([kind, entriesOfKind]) => {
-      const matches = await loadMatches(scope, entriesOfKind, query, limit + 1);
+      const matches = await loadMatches(scope, entriesOfKind, query, input);
       return { kind, documents: matches.slice(0, limit), hasMore: matches.length > limit };
     }),
   );

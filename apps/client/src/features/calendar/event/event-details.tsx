@@ -20,6 +20,7 @@ import { getLinkHref } from '#platform/links/link-href.ts';
 import { useUserNames } from '#platform/people/directory.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { useShownRow } from '#platform/presence/use-shown-row.ts';
+import { Slot } from '#platform/slot.tsx';
 import { Avatar } from '#ui/avatar.tsx';
 import { Button } from '#ui/button.tsx';
 import { formatDate } from '#ui/format.ts';
@@ -156,6 +157,7 @@ export function EventDetails({ occurrence }: { occurrence: Occurrence }): ReactN
       {event.description ? (
         <Section title={t('description')}>
           <Text selectable>{event.description}</Text>
+          <Slot name="message.cards" body={event.description} />
         </Section>
       ) : null}
     </ScrollView>

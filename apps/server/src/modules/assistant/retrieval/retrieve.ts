@@ -13,6 +13,8 @@ import { findPeriod } from './period.ts';
 import { rankLinks, type Topic } from './rank.ts';
 
 const MAX_RANKED_SOURCE_COUNT = 12;
+/** More than are used, because a series without an occurrence in the period drops out. */
+const MAX_LOADED_LINK_COUNT = 50;
 const MAX_THREAD_SOURCE_COUNT = 30;
 const MAX_TERM_COUNT = 8;
 /** A follow-up with fewer terms, such as "and when is it due?", also takes those of the earlier questions. */
@@ -66,8 +68,9 @@ export async function retrieveSources(
 ): Promise<Retrieval> {
   const topic = analyzeQuestion(input, earlierQuestions, now);
   const thread = input.context ? await loadThread(scope, input.context) : [];
-  const rankedLinks = (await rankLinks(scope, topic)).slice(0, MAX_RANKED_SOURCE_COUNT);
-  const documents = uniqBy([...thread, ...(await loadDocuments(scope, rankedLinks))], ({ id }) => id);
+  const rankedLinks = (await rankLinks(scope, topic)).slice(0, MAX_LOADED_LINK_COUNT);
+  const rankedDocuments = await loadDocuments(scope, rankedLinks, topic.period);
+  const documents = uniqBy([...thread, ...rankedDocuments.slice(0, MAX_RANKED_SOURCE_COUNT)], ({ id }) => id);
   const findTitle = await loadContextTitles(scope, documents);
 
   return {
