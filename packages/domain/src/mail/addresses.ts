@@ -17,6 +17,7 @@ export function parseAddress(text: string): NamedAddress {
 export function formatAddress({ name, address }: NamedAddress): string {
   const plainName = name.replace(/["\s]+/g, ' ').trim();
   if (plainName === '' || plainName === address) return address;
+  if (address === '') return plainName;
 
   return SPECIAL_CHARACTER.test(plainName) ? `"${plainName}" <${address}>` : `${plainName} <${address}>`;
 }

@@ -93,7 +93,6 @@ export const t = defineTranslations('mail', {
   incompleteTitle: 'Part of this mail is missing',
   incompleteMessage: 'It is too large or damaged. The mail server still has all of it.',
   aboutSender: 'About the sender',
-  email: 'E-mail',
   phone: 'Phone',
   company: 'Company',
   openProfile: 'Open in Contacts',

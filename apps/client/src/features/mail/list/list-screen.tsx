@@ -24,7 +24,8 @@ import { ThreadList } from './thread-list.tsx';
 
 function FolderScreen({ account }: { account: MailAccount }): ReactNode {
   const styles = useStyles();
-  const hasFolderPane = useTheme().layout === 'desktop';
+  const { isPhone, layout } = useTheme();
+  const hasFolderPane = layout === 'desktop';
   const canWrite = useHasLevel(MAIL, 'write');
   const { folder, threads, setSearch } = useMailView();
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string>>();
@@ -55,7 +56,7 @@ function FolderScreen({ account }: { account: MailAccount }): ReactNode {
   const folderActions = (
     <>
       <IconButton icon={MailSearch} label={t('search')} onPress={startSearch} />
-      {canWrite && (
+      {canWrite && !isPhone && (
         <IconButton icon={ListChecks} label={t('select')} onPress={() => setCheckedIds(new Set())} />
       )}
       {!hasFolderPane && <FolderMenu account={account} />}

@@ -107,9 +107,9 @@ function ExpandedMessage({ message, onShowSender }: Omit<MessageCardProps, 'isPr
 export function MessageCard({ message, isProminent, onShowSender }: MessageCardProps): ReactNode {
   const styles = useStyles();
   const isOwnAddress = useIsOwnAddress();
-  const [isExpanded, setIsExpanded] = useState(!message.isRead || message.sendState !== null);
+  const [isExpanded, setIsExpanded] = useState(!message.isRead);
   const isEditable = message.isDraft && !isBeingSent(message);
-  if (!isEditable && (isProminent || isExpanded))
+  if (!isEditable && (isProminent || isExpanded || message.sendState !== null))
     return <ExpandedMessage message={message} onShowSender={onShowSender} />;
 
   const senderName = isOwnAddress(message.from) ? t('you') : getDisplayName(message.from);

@@ -51,6 +51,9 @@ function SenderProfile({ sender }: { sender: string }): ReactNode {
                 {contact.jobTitle}
               </Text>
             ) : null}
+            <Text variant="label" color="text3" selectable>
+              {address}
+            </Text>
           </Column>
         </Row>
         <Row gap={8} style={styles.actions}>
@@ -61,7 +64,6 @@ function SenderProfile({ sender }: { sender: string }): ReactNode {
           />
         </Row>
         {phones[0] && <PropertyRow label={t('phone')}>{phones[0].value}</PropertyRow>}
-        <PropertyRow label={t('email')}>{address}</PropertyRow>
         {company && <PropertyRow label={t('company')}>{company.name}</PropertyRow>}
         {owner && (contact ?? company) && (
           <Button label={t('openProfile')} onPress={() => router.navigate(getLinkHref(owner))} />
