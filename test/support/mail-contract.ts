@@ -3,7 +3,7 @@ import { deleteMessages, flagMessages, moveMessages } from '@atrium/domain/mail/
 import { saveDraft, sendMail } from '@atrium/domain/mail/draft-commands';
 import { disconnectMailbox } from '@atrium/domain/mail/requests';
 import { getRoleFolderId, mailFolderKind, mailMessageKind } from '@atrium/domain/mail/rows';
-import { noop, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 
 import { downloadAttachment, uploadAttachment } from './attachments.ts';
@@ -99,7 +99,7 @@ export function defineMailContract({ server, workspace, servers }) {
 
   test('a message that another client moves keeps its id', async () => {
     const { id } = await receiveMail();
-    await otherClient.runInFolder('Archive', noop);
+    await otherClient.createFolder('Archive');
 
     await otherClient.runInFolder('INBOX', (folder, uids) => folder.moveMessages(uids, 'Archive'));
 

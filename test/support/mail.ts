@@ -37,24 +37,27 @@ export function waitForMail(person, role, count = 1) {
 
 /** Acts on a person's mailbox as another mail program does. Each call has a connection of its own. */
 export function createMailClient(mailbox, person, servers = STAND_IN_SERVERS) {
-  async function runInFolder(path, work) {
+  async function runInSession(work) {
     const session = await mailbox.openSession(
       { servers, username: person.email, password: MAILBOX_PASSWORD },
       noop,
     );
-    try {
-      if (path !== 'INBOX') await session.createFolder(path);
-      const folder = await session.openFolder(path);
-      return await work(folder, await folder.listUids());
-    } finally {
-      session.close();
-    }
+    return work(session).finally(() => session.close());
   }
 
+  const createFolder = (path) => runInSession((session) => session.createFolder(path));
+  const runInFolder = (path, work) =>
+    runInSession(async (session) => {
+      const folder = await session.openFolder(path);
+      return work(folder, await folder.listUids());
+    });
+
   return {
+    createFolder,
     runInFolder,
-    appendMessages: (path, sources, fields) =>
-      runInFolder(path, async (folder) => {
+    async appendMessages(path, sources, fields) {
+      if (path !== 'INBOX') await createFolder(path);
+      await runInFolder(path, async (folder) => {
         const defaults = {
           isRead: false,
           isStarred: false,
@@ -63,7 +66,8 @@ export function createMailClient(mailbox, person, servers = STAND_IN_SERVERS) {
         };
         for (const source of sources)
           await folder.appendMessage({ ...defaults, ...fields, source: Buffer.from(await source) });
-      }),
+      });
+    },
     listMessages: (path) =>
       runInFolder(path, async (folder, uids) => {
         const messages = [];
