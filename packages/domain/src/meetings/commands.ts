@@ -6,12 +6,13 @@ import { toPatchShape } from '../engine/crud.ts';
 import { timestampField } from '../engine/fields.ts';
 import { createFieldError } from '../engine/problem.ts';
 import { newId, requireEditable, requireReadable } from '../engine/references.ts';
+import { MS_PER_MINUTE, shiftTimestamp } from '../engine/wall-clock.ts';
 import { deleteRow, insertRow, raiseEvent, updateRow, type Write } from '../engine/writes.ts';
 import { userKind } from '../organisation/rows.ts';
 import { attendeesInvited } from './events.ts';
 import { guestEmailsField, MAX_INVITEE_COUNT, meetingKind, MEETINGS, meetingTitleField } from './rows.ts';
 
-const DEFAULT_DURATION_MS = 60 * 60_000;
+const DEFAULT_DURATION_MS = 60 * MS_PER_MINUTE;
 
 const planFields = {
   title: meetingTitleField,
@@ -24,7 +25,7 @@ const planFields = {
 };
 
 function resolveEnd(startsAt: string, endsAt: string | undefined, defaultDurationMs: number): string {
-  if (endsAt === undefined) return new Date(Date.parse(startsAt) + defaultDurationMs).toISOString();
+  if (endsAt === undefined) return shiftTimestamp(startsAt, defaultDurationMs);
   if (endsAt < startsAt) throw createFieldError('invalid_input', 'endsAt', 'The end is before the start.');
   return endsAt;
 }

@@ -1,10 +1,17 @@
+import {
+  getDeviceTimeZone,
+  joinTimestamp,
+  MS_PER_MINUTE,
+  shiftTimestamp,
+  splitTimestamp,
+  toTimestamp,
+} from '@atrium/domain/engine/wall-clock';
 import { guestEmailsField, type Meeting, meetingTitleField } from '@atrium/domain/meetings/rows';
 import { z } from 'zod';
 
 import { t } from '../translations.ts';
 
-const MINUTE_MS = 60_000;
-const DEFAULT_DURATION_MS = 30 * MINUTE_MS;
+const DEFAULT_DURATION_MS = 30 * MS_PER_MINUTE;
 
 type MeetingFields = Pick<Meeting, 'title' | 'startsAt' | 'endsAt' | 'attendeeIds' | 'guestEmails'>;
 
@@ -27,17 +34,14 @@ type FormValues = z.infer<typeof formSchema>;
 
 /** A new meeting starts at the next half hour. Dates and times are in the device's time zone. */
 export function toFormValues(meeting: MeetingFields | undefined): FormValues {
-  const start = new Date(
-    meeting?.startsAt ?? Math.ceil(Date.now() / DEFAULT_DURATION_MS) * DEFAULT_DURATION_MS,
-  );
-  const durationMs = meeting ? Date.parse(meeting.endsAt) - start.getTime() : DEFAULT_DURATION_MS;
-  const wallClock = new Date(start.getTime() - start.getTimezoneOffset() * MINUTE_MS).toISOString();
+  const startsAt =
+    meeting?.startsAt ?? toTimestamp(Math.ceil(Date.now() / DEFAULT_DURATION_MS) * DEFAULT_DURATION_MS);
+  const durationMs = meeting ? Date.parse(meeting.endsAt) - Date.parse(startsAt) : DEFAULT_DURATION_MS;
 
   return {
     title: meeting?.title ?? '',
-    date: wallClock.slice(0, 10),
-    time: wallClock.slice(11, 16),
-    minutes: String(Math.round(durationMs / MINUTE_MS)),
+    ...splitTimestamp(startsAt, getDeviceTimeZone()),
+    minutes: String(Math.round(durationMs / MS_PER_MINUTE)),
     attendeeIds: meeting?.attendeeIds ?? [],
     guests: meeting?.guestEmails.join(', ') ?? '',
   };
@@ -46,13 +50,13 @@ export function toFormValues(meeting: MeetingFields | undefined): FormValues {
 /** The meeting's fields that `changes` affect. */
 export function toMeetingChanges(values: FormValues, changes: Partial<FormValues>): Partial<MeetingFields> {
   const { title, attendeeIds, guests, ...timeChanges } = changes;
-  const start = new Date(`${values.date}T${values.time}`);
-  const end = new Date(start.getTime() + Number(values.minutes) * MINUTE_MS);
+  const startsAt = joinTimestamp(values.date, values.time, getDeviceTimeZone());
+  const endsAt = shiftTimestamp(startsAt, Number(values.minutes) * MS_PER_MINUTE);
 
   return {
     title,
     attendeeIds,
     ...(guests !== undefined && { guestEmails: splitEmails(guests) }),
-    ...(Object.keys(timeChanges).length > 0 && { startsAt: start.toISOString(), endsAt: end.toISOString() }),
+    ...(Object.keys(timeChanges).length > 0 && { startsAt, endsAt }),
   };
 }
