@@ -1,3 +1,4 @@
+import type { RowChange } from '@atrium/domain/engine/change-set';
 import type { RaisedEvent } from '@atrium/domain/engine/writes';
 import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
@@ -11,6 +12,14 @@ export function listListenerJobs(jobs: readonly Job[], events: readonly RaisedEv
       .filter((job) => job.eventName === eventName)
       .map((job) => ({ job, payload: group.map((event) => event.payload) })),
   );
+}
+
+export function listChangeListenerJobs(jobs: readonly Job[], changes: readonly RowChange[]): QueuedJob[] {
+  const changedKindNames = new Set(changes.map((change) => change.kind.name));
+
+  return jobs
+    .filter((job) => job.kindNames?.some((name) => changedKindNames.has(name)))
+    .map((job) => ({ job, payload: null, key: 'change' }));
 }
 
 export function buildJobStatements(workspaceId: string, queuedJobs: readonly QueuedJob[]): Statement[] {

@@ -1,4 +1,5 @@
 import type { DomainEvent } from '@atrium/domain/engine/event';
+import type { RowKind } from '@atrium/domain/engine/kind';
 import { z } from 'zod';
 
 import type { Platform } from '../platform.ts';
@@ -18,6 +19,8 @@ export interface Job<TPayload = unknown> {
   readonly isSerial?: boolean;
   /** The name of the event that enqueues the job, if it is a listener. */
   readonly eventName?: string;
+  /** The names of the kinds whose changes enqueue the job, if it is a change listener. */
+  readonly kindNames?: readonly string[];
   run(context: JobContext, payload: TPayload): Promise<void>;
 }
 
@@ -43,4 +46,13 @@ export function defineListener<TPayload>(
   run: (context: JobContext, payloads: TPayload[]) => Promise<void>,
 ): Job<TPayload[]> {
   return { name, eventName: event.name, payload: z.array(event.payload), run };
+}
+
+/** `run` follows any commit that changes a row of `kinds`, and reads the current state. Waiting runs merge into one. */
+export function defineChangeListener(
+  name: string,
+  kinds: readonly RowKind[],
+  run: (context: JobContext) => Promise<void>,
+): Job<null> {
+  return { name, kindNames: kinds.map((kind) => kind.name), payload: z.null(), run };
 }

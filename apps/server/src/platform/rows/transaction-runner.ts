@@ -9,7 +9,7 @@ import { isDeadlock } from '../db/errors.ts';
 import { appendLogEntry } from '../feed/change-log.ts';
 import type { Feed } from '../feed/feed.ts';
 import { type Commit, summarizeChanges } from '../feed/turn.ts';
-import { buildJobStatements, listListenerJobs } from '../jobs/enqueue.ts';
+import { buildJobStatements, listChangeListenerJobs, listListenerJobs } from '../jobs/enqueue.ts';
 import type { Job } from '../jobs/job.ts';
 import type { Foundation } from '../platform.ts';
 import { listAttachmentIndexJobs } from '../search/index-attachments.ts';
@@ -47,6 +47,7 @@ export function createTransactionRunner(
       ...transaction.jobs,
       ...listListenerJobs(jobs, transaction.events),
       ...listAttachmentIndexJobs(rowChanges),
+      ...listChangeListenerJobs(jobs, rowChanges),
     ];
     const content = {
       ...summarizeChanges(rowChanges),
