@@ -14,8 +14,27 @@ const environmentSchema = z.object({
   DATA_DIR: z.string().min(1).default('data'),
   TRUSTED_PROXIES: z.string().default('loopback'),
   EXPO_ACCESS_TOKEN: z.string().optional(),
+  FCM_KEY_FILE: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
+
+const apnsFieldSchema = z.string('is required with APNS_KEY_FILE');
+
+const apnsSchema = z
+  .object({
+    APNS_KEY_FILE: z.string(),
+    APNS_KEY_ID: apnsFieldSchema,
+    APNS_TEAM_ID: apnsFieldSchema,
+    APNS_BUNDLE_ID: apnsFieldSchema,
+    APNS_SANDBOX: z.stringbool().default(false),
+  })
+  .transform((values) => ({
+    keyFile: values.APNS_KEY_FILE,
+    keyId: values.APNS_KEY_ID,
+    teamId: values.APNS_TEAM_ID,
+    bundleId: values.APNS_BUNDLE_ID,
+    isSandbox: values.APNS_SANDBOX,
+  }));
 
 export interface Settings {
   readonly databaseUrl: string;
@@ -29,20 +48,28 @@ export interface Settings {
   readonly trustedProxies: string;
   /** Needed only if the app's Expo project has enhanced push security switched on. */
   readonly expoAccessToken: string | undefined;
+  /** For waking iPhones on an incoming call. */
+  readonly apns: z.output<typeof apnsSchema> | undefined;
+  /** A Firebase service account's key, for waking Android phones on an incoming call. */
+  readonly fcmKeyFile: string | undefined;
   readonly logLevel: string;
 }
 
 /** A fault in the operator's configuration. Entry points print its message without a stack trace. */
 export class ConfigurationError extends Error {}
 
-export function parseSettings(environment: Record<string, string | undefined>): Settings {
-  const result = environmentSchema.safeParse(environment);
+function parseEnvironment<TValues>(schema: z.ZodType<TValues>, environment: unknown): TValues {
+  const result = schema.safeParse(environment);
   if (!result.success) {
     const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
     throw new ConfigurationError(['Invalid settings:', ...lines].join('\n'));
   }
 
-  const values = result.data;
+  return result.data;
+}
+
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  const values = parseEnvironment(environmentSchema, environment);
   return {
     databaseUrl: values.DATABASE_URL,
     secretKey: values.SECRET_KEY,
@@ -52,6 +79,8 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     dataDirectory: values.DATA_DIR,
     trustedProxies: values.TRUSTED_PROXIES,
     expoAccessToken: values.EXPO_ACCESS_TOKEN,
+    apns: environment.APNS_KEY_FILE ? parseEnvironment(apnsSchema, environment) : undefined,
+    fcmKeyFile: values.FCM_KEY_FILE,
     logLevel: values.LOG_LEVEL,
   };
 }

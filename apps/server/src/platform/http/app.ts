@@ -40,7 +40,8 @@ declare module 'fastify' {
 }
 
 const CONTENT_SECURITY_DIRECTIVES = {
-  connectSrc: ["'self'", 'blob:'],
+  // Each workspace names its own PBX, whose WebSocket the one cached page must be able to open.
+  connectSrc: ["'self'", 'blob:', 'ws:', 'wss:'],
   frameSrc: ["'self'", 'blob:'],
   mediaSrc: ["'self'", 'blob:'],
   // A mail's frame inherits this policy, and its own blocks remote images until the reader asks for them.
