@@ -7,6 +7,7 @@ import { createMemoryMailbox } from './mailbox.ts';
 import { printingMailer } from './mailer.ts';
 import { createLocalMediaServer } from './media-server/media-server.ts';
 import { createPushOutbox } from './push-outbox.ts';
+import { relayPbx } from './sip-relay/relay.ts';
 
 /** The production adapters, with a stand-in for each outside service. Tests use the same ones. */
 export function createDevelopmentPorts(settings: Settings): Ports {
@@ -17,5 +18,7 @@ export function createDevelopmentPorts(settings: Settings): Ports {
     mailer: printingMailer,
     mediaServer: createLocalMediaServer(),
     push: createPushOutbox(),
+    voipPush: {},
+    pbx: relayPbx,
   };
 }

@@ -7,6 +7,7 @@ import type { Platform } from '@atrium/server/platform/platform';
 import { parseSettings } from '@atrium/server/platform/settings';
 import { runProgram, stopOnSignal } from '@atrium/server/process';
 import { createServer } from '@atrium/server/server';
+import getPort from 'get-port';
 
 import { DEVELOPMENT_ADMINISTRATOR, DEVELOPMENT_COLLEAGUES, DEVELOPMENT_DOMAIN } from './accounts.ts';
 import { configureLanguageModel } from './language-model.ts';
@@ -15,8 +16,9 @@ import { configureMailer } from './mailer.ts';
 import { configureMediaServer } from './media-server/media-server.ts';
 import { createDevelopmentPorts } from './ports.ts';
 import { loadDevelopmentSecrets } from './secrets.ts';
+import { configureRelay } from './sip-relay/relay.ts';
 
-async function createFirstWorkspace(platform: Platform): Promise<void> {
+async function createFirstWorkspace(platform: Platform): Promise<string> {
   const { password } = await loadDevelopmentSecrets(platform.settings.databaseUrl);
   const passwordHash = await hashPassword(password);
   const workspaceId = await createWorkspace(platform, {
@@ -35,6 +37,7 @@ async function createFirstWorkspace(platform: Platform): Promise<void> {
   await connectMailboxes(platform, workspaceId);
   await configureMailer(platform, workspaceId);
   await configureMediaServer(platform, workspaceId);
+  return workspaceId;
 }
 
 await runProgram(async () => {
@@ -46,5 +49,7 @@ await runProgram(async () => {
   const { platform, close } = await createServer({ settings, ports });
   stopOnSignal(close);
 
-  if (!(await findWorkspaceId(platform.database, DEVELOPMENT_DOMAIN))) await createFirstWorkspace(platform);
+  const workspaceId =
+    (await findWorkspaceId(platform.database, DEVELOPMENT_DOMAIN)) ?? (await createFirstWorkspace(platform));
+  await configureRelay(platform, workspaceId, await getPort({ host: '127.0.0.1' }));
 });

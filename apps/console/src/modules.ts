@@ -2,6 +2,7 @@ import type { ConsoleModule } from '#platform/module.ts';
 
 import { assistantModule } from './modules/assistant/manifest.ts';
 import { auditModule } from './modules/audit/manifest.ts';
+import { callsModule } from './modules/calls/manifest.ts';
 import { connectionsModule } from './modules/connections/manifest.ts';
 import { crmModule } from './modules/crm/manifest.ts';
 import { customFieldsModule } from './modules/custom-fields/manifest.ts';
@@ -21,6 +22,7 @@ export const consoleModules: readonly ConsoleModule[] = [
   crmModule,
   meetingsModule,
   assistantModule,
+  callsModule,
   connectionsModule,
   auditModule,
 ];

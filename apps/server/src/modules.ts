@@ -3,6 +3,7 @@ import type { ServerModule } from '#platform/module';
 
 import { assistantModule } from './modules/assistant/manifest.ts';
 import { calendarModule } from './modules/calendar/manifest.ts';
+import { callsModule } from './modules/calls/manifest.ts';
 import { chatModule } from './modules/chat/manifest.ts';
 import { contactsModule } from './modules/contacts/manifest.ts';
 import { crmModule } from './modules/crm/manifest.ts';
@@ -15,6 +16,7 @@ import { tasksModule } from './modules/tasks/manifest.ts';
 export const serverModules: readonly ServerModule[] = [
   ...platformModules,
   chatModule,
+  callsModule,
   meetingsModule,
   mailModule,
   calendarModule,

@@ -1,0 +1,37 @@
+import { hasLevel } from '@atrium/domain/engine/access';
+import { formatPhoneNumber, normalizeAddress } from '@atrium/domain/engine/normalize-address';
+import { workspaceKind } from '@atrium/domain/organisation/rows';
+import { findUserByAddress } from '@atrium/domain/organisation/user-lookup';
+
+import type { JobContext } from '#platform/jobs/job';
+
+import { readRows } from './read-rows.ts';
+import { t } from './translations.ts';
+
+/** The name that `userId` may see for `number`, or else the formatted number. */
+export async function getCallerName(
+  { platform, workspaceId }: JobContext,
+  userId: string,
+  number: string,
+): Promise<string> {
+  if (number === '') return t('withheldNumber');
+
+  return platform.database.readSnapshot(workspaceId, async (connection) => {
+    const viewer = (await platform.loadViewers(connection, [userId])).get(userId);
+    const readableModules = platform.registry.modules.filter(
+      ({ name }) => viewer && hasLevel(viewer, name, 'read'),
+    );
+
+    return readRows(platform, connection, (rows) => {
+      const { country } = rows.get(workspaceKind, workspaceId);
+      const normalize = (address: string): string => normalizeAddress(address, country);
+      const owner =
+        findUserByAddress(rows, number, normalize) ??
+        readableModules.flatMap(
+          ({ addressBook }) => addressBook?.findOwner(rows, number, normalize) ?? [],
+        )[0];
+
+      return owner?.name ?? formatPhoneNumber(number, country);
+    });
+  });
+}

@@ -1,0 +1,188 @@
+import { markCallHeard, setForwardRule } from '@atrium/domain/calls/commands';
+import { pbxConnection } from '@atrium/domain/calls/pbx-connection';
+import { openLine, registerVoipToken } from '@atrium/domain/calls/requests';
+import { companyCommands } from '@atrium/domain/contacts/commands';
+import { companyKind } from '@atrium/domain/contacts/rows';
+import { createId } from '@atrium/domain/engine/ids';
+import { registerPushToken } from '@atrium/domain/notifications/requests';
+import { disableUser, setModuleEnabled } from '@atrium/domain/organisation/commands';
+import { saveConnection } from '@atrium/domain/organisation/connections';
+import { assignNumbers, createScriptedPbx, insertCall, listCalls, MAYA_NUMBER } from '@atrium/test/calls';
+import { waitForJobs } from '@atrium/test/jobs';
+import { startTestServer } from '@atrium/test/server';
+import { expectRefusal, verifyCommand } from '@atrium/test/verify-command';
+import { waitUntil } from '@atrium/test/wait';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+
+const OUTSIDE_NUMBER = '+12025550142';
+const START_MS = Date.parse('2026-03-02T10:00:00.000Z');
+const SETTINGS = { webSocketUrl: 'wss://pbx.example/ws', ariUrl: 'http://pbx.example', password: 'secret' };
+
+const pbx = createScriptedPbx();
+const sendVoipPush = vi.fn();
+const sendMessages = vi.fn(
+  async (messages) => new Map(messages.map((message) => [message, { status: 'accepted' }])),
+);
+const push = { configuration: { isExpoEnabled: true, vapidPublicKey: null }, sendMessages };
+const server = await startTestServer({ ports: { pbx, push, voipPush: { apns: sendVoipPush } } });
+
+let workspace;
+let maya;
+let pbxState;
+
+beforeEach(async () => {
+  workspace = await server.createWorkspace();
+  maya = workspace.maya;
+  await assignNumbers(workspace);
+  await workspace.administrator.sendRequest(saveConnection, { name: pbxConnection.name, settings: SETTINGS });
+  await waitUntil(() => pbx.stateByWorkspace.get(workspace.id)?.directory);
+  pbxState = pbx.stateByWorkspace.get(workspace.id);
+});
+
+/** Reports the `[type, second]` events of one outside call to Maya. */
+async function reportEvents(...events) {
+  for (const [type, second] of events) {
+    const at = new Date(START_MS + second * 1000).toISOString();
+    const to = type === 'received' ? MAYA_NUMBER : '';
+    pbxState.events.add({ id: createId(), callId: '1', userId: maya.id, from: OUTSIDE_NUMBER, to, type, at });
+  }
+  pbxState.listeners.onCallEvent();
+  await waitUntil(() => pbxState.events.size === 0);
+  await waitForJobs(server);
+}
+
+describe('the call log', () => {
+  const ANSWERED_CALL = [
+    ['received', 0],
+    ['answered', 5],
+    ['missed', 65],
+    ['ended', 65],
+  ];
+
+  test('events in any order give one record', async () => {
+    await reportEvents(...ANSWERED_CALL.toReversed());
+
+    expect(await listCalls(maya)).toMatchObject([{ direction: 'in', status: 'ended', durationSec: 60 }]);
+  });
+
+  test('a repeated event leaves a seen call as it is', async () => {
+    await reportEvents(['received', 0], ['missed', 9]);
+    await maya.sendCommand(markCallHeard, { id: (await listCalls(maya))[0].id });
+
+    await reportEvents(['received', 0], ['missed', 9]);
+
+    expect(await listCalls(maya)).toMatchObject([{ status: 'missed', heard: true }]);
+  });
+
+  test('an answered call counts as contact with the company', async () => {
+    const phones = [{ label: 'work', value: '(202) 555-0142' }];
+    const id = await maya.createRow(companyCommands.create, { name: 'Northwind', phones });
+
+    await reportEvents(...ANSWERED_CALL);
+
+    expect((await maya.getRow(companyKind, id)).lastContactAt).toBe(new Date(START_MS).toISOString());
+  });
+
+  test.each([
+    [3, 'voicemail', 'New voicemail'],
+    [0.2, 'missed', 'Missed call'],
+  ])('a recording of %d s is logged as %s, with one notification', async (seconds, status, text) => {
+    await maya.sendRequest(registerPushToken, {
+      token: { service: 'expo', address: 'ExponentPushToken[maya]' },
+    });
+    sendMessages.mockClear();
+    pbxState.recordings.set('1', Buffer.alloc(44 + seconds * 16_000));
+
+    await reportEvents(['received', 0], ['voicemail', 30], ['missed', 30]);
+
+    expect(await listCalls(maya)).toMatchObject([{ status, heard: false }]);
+    expect(sendMessages.mock.calls).toMatchObject([
+      [[{ payload: { alert: { title: '(202) 555-0142', text } } }]],
+    ]);
+  });
+
+  test('a call can be marked as heard', async () => {
+    const id = await insertCall(workspace, maya);
+
+    await verifyCommand(server, { sender: maya, outsider: workspace.jonas }, markCallHeard, { id });
+
+    expect(await listCalls(maya)).toMatchObject([{ heard: true }]);
+  });
+});
+
+describe('routing', () => {
+  const RULE = { enabled: true, mode: 'busy', target: OUTSIDE_NUMBER };
+  const findPbxUser = ({ id }) => pbxState.directory.users.find((user) => user.id === id);
+
+  test('a forward rule reaches the PBX', async () => {
+    await verifyCommand(server, { sender: maya, outsider: workspace.jonas }, setForwardRule, RULE);
+
+    expect(findPbxUser(maya).forwardRule).toMatchObject(RULE);
+  });
+
+  test('forwarding to oneself is refused', async () => {
+    await expectRefusal(maya.sendCommand(setForwardRule, { ...RULE, target: MAYA_NUMBER }), 'invalid_input');
+  });
+
+  test('forwarding to an outside number needs the write level', async () => {
+    const person = await workspace.addPersonWithRights('Sam Whitlock', { calls: 'read' });
+
+    await expectRefusal(person.sendCommand(setForwardRule, RULE), 'no_access');
+  });
+
+  test('a disabled person leaves the PBX', async () => {
+    await workspace.administrator.sendCommand(disableUser, { id: maya.id });
+    await waitForJobs(server);
+
+    expect(findPbxUser(maya)).toBeUndefined();
+  });
+
+  test('switching the module off empties the PBX', async () => {
+    await workspace.administrator.sendCommand(setModuleEnabled, { module: 'calls', isEnabled: false });
+    await waitForJobs(server);
+
+    expect(pbxState.directory.users).toEqual([]);
+  });
+
+  test('a device gets an account that the PBX already knows, and no default STUN server', async () => {
+    const { account } = await maya.sendRequest(openLine, {});
+
+    expect(account).toMatchObject({ password: findPbxUser(maya).accounts[0].password, iceServers: [] });
+  });
+
+  test('a person without a number has no line', async () => {
+    expect(await workspace.administrator.sendRequest(openLine, {})).toEqual({ account: null });
+  });
+});
+
+describe('waking a phone', () => {
+  let wakeRequest;
+
+  beforeEach(async () => {
+    await maya.sendRequest(registerVoipToken, { service: 'apns', address: 'a1b2' });
+    const [account] = pbxState.directory.users.flatMap((user) => user.accounts);
+    wakeRequest = { wakeKey: '7', accountName: account.name, from: '202' };
+    sendVoipPush.mockReset();
+  });
+
+  test('the push names the caller', async () => {
+    sendVoipPush.mockResolvedValue({ status: 'accepted' });
+
+    pbxState.listeners.onWakeRequest(wakeRequest);
+
+    await expect
+      .poll(() => sendVoipPush.mock.calls)
+      .toMatchObject([['a1b2', { serverCallId: '7', caller: { displayName: 'Jonas Lind' } }]]);
+  });
+
+  test('a dead token is dropped, and the call rings without waiting', async () => {
+    sendVoipPush.mockResolvedValue({ status: 'unregistered' });
+
+    for (const wakeKey of ['7', '8']) {
+      pbxState.listeners.onWakeRequest({ ...wakeRequest, wakeKey });
+      await waitUntil(() => pbxState.resumedKeys.includes(wakeKey));
+    }
+
+    expect(sendVoipPush).toHaveBeenCalledOnce();
+  });
+});

@@ -1,0 +1,41 @@
+import { sessionEnded } from '@atrium/domain/auth/events';
+import { callsDomain } from '@atrium/domain/calls/module';
+import { pbxConnection } from '@atrium/domain/calls/pbx-connection';
+import { forwardRuleKind } from '@atrium/domain/calls/rows';
+import { contactKind, favouriteKind } from '@atrium/domain/contacts/rows';
+import { roleKind, userKind, workspaceKind } from '@atrium/domain/organisation/rows';
+import { doNotDisturbChanged } from '@atrium/domain/presence/events';
+
+import { handleConnection } from '#platform/connections/handler';
+import { defineChangeListener, defineListener, type JobContext } from '#platform/jobs/job';
+import type { ServerModule } from '#platform/module';
+
+import { notifyMissedCall } from './call-log.ts';
+import { callHandlers } from './handlers.ts';
+import { startPbxLinks, syncDirectory } from './pbx-links.ts';
+
+const DIRECTORY_KINDS = [workspaceKind, roleKind, userKind, forwardRuleKind, favouriteKind, contactKind];
+
+function runDirectorySync({ platform, workspaceId }: JobContext): Promise<void> {
+  return syncDirectory(platform, workspaceId);
+}
+
+export const callsModule: ServerModule = {
+  domain: callsDomain,
+  migrations: new URL('./migrations/', import.meta.url),
+  requests: callHandlers,
+  jobs: [
+    notifyMissedCall,
+    defineChangeListener('calls.syncDirectory', DIRECTORY_KINDS, runDirectorySync),
+    defineListener('calls.syncDoNotDisturb', doNotDisturbChanged, runDirectorySync),
+    defineListener('calls.revokeAccounts', sessionEnded, runDirectorySync),
+  ],
+  connections: [
+    handleConnection(pbxConnection, ({ platform, viewer, settings }) =>
+      platform.ports.pbx.testSettings(viewer.workspaceId, settings),
+    ),
+  ],
+  start: startPbxLinks,
+  // Removes the accounts of sessions that expired.
+  runMaintenance: syncDirectory,
+};

@@ -1,0 +1,110 @@
+import type { PbxSettings } from '@atrium/domain/calls/pbx-connection';
+import { pbxChangedSignal } from '@atrium/domain/calls/signals';
+import { WORKSPACE_KEY } from '@atrium/domain/engine/access';
+import { sql } from 'kysely';
+import pLimit from 'p-limit';
+
+import type { JobContext } from '#platform/jobs/job';
+import type { PbxClient, WakeRequest } from '#ports/pbx';
+
+import { importCallEvents } from './call-log.ts';
+import { selectDirectory } from './directory.ts';
+import { wakePhone } from './wake-phone.ts';
+
+const RETRY_DELAY_MS = 10_000;
+
+/** Runs `task` one at a time. The calls that arrive during a run share the next one. */
+function coalesceCalls(task: () => Promise<void>): () => Promise<void> {
+  const enqueue = pLimit(1);
+  let nextRun: Promise<void> | undefined;
+
+  return () =>
+    (nextRun ??= enqueue(() => {
+      nextRun = undefined;
+      return task();
+    }));
+}
+
+export function announcePbxChange({ platform, workspaceId }: JobContext): Promise<void> {
+  return platform.feed.sendSignal({ workspaceId, key: WORKSPACE_KEY }, pbxChangedSignal, {});
+}
+
+/** Keeps one workspace and its PBX in step. Every process has one, so all of its work is idempotent. */
+export class PbxLink {
+  readonly client: PbxClient;
+  readonly syncDirectory = coalesceCalls(() => this.writeDirectory());
+  isConnected = false;
+  /** The accounts of the last directory that this process wrote. */
+  accountNames: ReadonlySet<string> = new Set();
+  private readonly importEvents = coalesceCalls(() => importCallEvents(this.context, this.client));
+  private readonly backgroundTasks = new Set<Promise<void>>();
+  private retryTimer: NodeJS.Timeout | undefined;
+
+  constructor(
+    private readonly context: JobContext,
+    readonly settings: PbxSettings,
+  ) {
+    const { platform, workspaceId } = context;
+
+    this.client = platform.ports.pbx.connect(workspaceId, settings, {
+      onConnect: () => {
+        this.isConnected = true;
+        this.trackTask(this.catchUp().then(() => announcePbxChange(context)));
+      },
+      onDisconnect: (error) => {
+        this.isConnected = false;
+        platform.logger.warn({ err: error, workspaceId }, 'PBX connection lost');
+      },
+      onCallEvent: () => this.trackTask(this.importEvents()),
+      onWakeRequest: (request) => this.trackTask(this.handleWakeRequest(request)),
+    });
+  }
+
+  /** Logs a failure of `task`, and then catches up with whatever it left undone. */
+  trackTask(task: Promise<void>): void {
+    const trackedTask = task
+      .catch((error: unknown) => {
+        if (!this.isConnected) return;
+
+        this.context.platform.logger.warn(
+          { err: error, workspaceId: this.context.workspaceId },
+          'PBX task failed',
+        );
+        clearTimeout(this.retryTimer);
+        this.retryTimer = setTimeout(() => this.trackTask(this.catchUp()), RETRY_DELAY_MS);
+      })
+      .finally(() => this.backgroundTasks.delete(trackedTask));
+    this.backgroundTasks.add(trackedTask);
+  }
+
+  async close(): Promise<void> {
+    this.isConnected = false;
+    clearTimeout(this.retryTimer);
+    this.client.close();
+    await Promise.all(this.backgroundTasks);
+  }
+
+  private async catchUp(): Promise<void> {
+    await this.syncDirectory();
+    await this.importEvents();
+  }
+
+  private writeDirectory(): Promise<void> {
+    const { platform, workspaceId } = this.context;
+
+    return platform.database.writeTables(workspaceId, async (connection) => {
+      // Otherwise another process could overwrite this directory with an older one.
+      await connection.query(sql`select pg_advisory_xact_lock(hashtextextended(${`${workspaceId}/pbx`}, 0))`);
+      const directory = await selectDirectory(platform, connection, this.settings);
+
+      await this.client.writeDirectory(directory);
+      this.accountNames = new Set(directory.users.flatMap((user) => user.accounts.map(({ name }) => name)));
+    });
+  }
+
+  private async handleWakeRequest(request: WakeRequest): Promise<void> {
+    const result = await wakePhone(this.context, request);
+    // The app may be open, and can then ring without a push.
+    if (result === 'failed') await this.client.resumeRinging(request.accountName, request.wakeKey);
+  }
+}

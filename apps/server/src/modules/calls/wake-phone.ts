@@ -1,0 +1,50 @@
+import type { VoipToken } from '@atrium/domain/calls/requests';
+import { createId } from '@atrium/domain/engine/ids';
+import { sql } from 'kysely';
+
+import type { Connection } from '#platform/db/connection';
+import type { JobContext } from '#platform/jobs/job';
+import type { WakeRequest } from '#ports/pbx';
+
+import { getCallerName } from './caller-name.ts';
+
+export async function deleteVoipToken(connection: Connection, { address }: VoipToken): Promise<void> {
+  await connection.query(
+    sql`update sip_accounts set voip_token = null where voip_token ->> 'address' = ${address}`,
+  );
+}
+
+/** Resolves to `skipped` if another process sends the push, or the session has ended. */
+export async function wakePhone(
+  context: JobContext,
+  { wakeKey, accountName, from }: WakeRequest,
+): Promise<'sent' | 'skipped' | 'failed'> {
+  const { database, ports, logger } = context.platform;
+  const [account] = await database.writeTables(context.workspaceId, (connection) =>
+    connection.query(sql<{ userId: string; voipToken: VoipToken | null }>`
+      update sip_accounts set last_wake_key = ${wakeKey} from sessions
+      where name = ${accountName} and last_wake_key is distinct from ${wakeKey}
+        and sessions.id = session_id and revoked_at is null
+      returning user_id, voip_token`),
+  );
+  if (!account) return 'skipped';
+
+  const { userId, voipToken } = account;
+  const sendPush = voipToken && ports.voipPush[voipToken.service];
+  if (!sendPush) return 'failed';
+
+  const result = await sendPush(voipToken.address, {
+    eventId: createId(),
+    serverCallId: wakeKey,
+    hasVideo: false,
+    caller: { id: from || 'withheld', displayName: await getCallerName(context, userId, from) },
+  });
+  if (result.status === 'accepted') return 'sent';
+
+  if (result.status === 'unregistered') {
+    await database.writeTables(context.workspaceId, (connection) => deleteVoipToken(connection, voipToken));
+  } else {
+    logger.warn({ service: voipToken.service, reason: result.reason }, 'VoIP push failed');
+  }
+  return 'failed';
+}
