@@ -17,6 +17,7 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
   'nanoevents',
   'otpauth',
+  'get-port',
 ];
 
 const JEST_CONFIG = {

@@ -15,6 +15,7 @@ import { phoneMedia, phonePermissions } from './phone-media.ts';
 import { watchPhoneNetwork } from './phone-network.ts';
 import { phoneNotifications } from './phone-notifications.ts';
 import { secureTokenStore } from './secure-token-store.ts';
+import { createSipPhone } from './sip/sip-phone.ts';
 import { createSqliteStorage } from './sqlite-storage.ts';
 import { openWebSocket } from './web-socket.ts';
 
@@ -40,6 +41,7 @@ export function createProductionPorts(): Ports {
     media: phoneMedia,
     meetings: webRtcMeetings,
     permissions: phonePermissions,
+    phone: createSipPhone({ media: phoneMedia, onNetworkChange: watchPhoneNetwork }),
     openTabGroup: () => singleTabGroup,
     openSocket: openWebSocket,
     onNetworkChange: watchPhoneNetwork,

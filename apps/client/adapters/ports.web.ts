@@ -9,7 +9,13 @@ import { openIndexedDbFileStore } from './indexeddb-file-store.ts';
 import { openIndexedDbStorage } from './indexeddb-storage.ts';
 import { browserMeetings } from './meetings/browser-meetings.ts';
 import { registerServiceWorker } from './service-worker.ts';
+import { createSipPhone } from './sip/sip-phone.ts';
 import { openWebSocket } from './web-socket.ts';
+
+function watchBrowserNetwork(listener: () => void): void {
+  addEventListener('online', listener);
+  addEventListener('offline', listener);
+}
 
 export function createProductionPorts(): Ports {
   registerServiceWorker();
@@ -30,16 +36,18 @@ export function createProductionPorts(): Ports {
     media: browserMedia,
     meetings: browserMeetings,
     permissions: browserPermissions,
+    phone: createSipPhone({
+      media: browserMedia,
+      onNetworkChange: watchBrowserNetwork,
+      onExit: (listener) => addEventListener('pagehide', listener),
+    }),
     openTabGroup: openBrowserTabGroup,
     openSocket: openWebSocket,
-    onNetworkChange(listener) {
-      addEventListener('online', listener);
-      addEventListener('offline', listener);
-    },
     guardExit(hasUnstoredWork) {
       addEventListener('beforeunload', (event) => {
         if (hasUnstoredWork()) event.preventDefault();
       });
     },
+    onNetworkChange: watchBrowserNetwork,
   };
 }

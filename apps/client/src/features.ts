@@ -1,5 +1,6 @@
 import { assistantFeature } from '#features/assistant/manifest.ts';
 import { calendarFeature } from '#features/calendar/manifest.ts';
+import { callsFeature } from '#features/calls/manifest.ts';
 import { chatFeature } from '#features/chat/manifest.ts';
 import { contactsFeature } from '#features/contacts/manifest.ts';
 import { crmFeature } from '#features/crm/manifest.ts';
@@ -19,6 +20,7 @@ import type { Feature } from '#platform/feature.ts';
 /** In the order of the navigation. */
 export const features: readonly Feature[] = [
   chatFeature,
+  callsFeature,
   meetingsFeature,
   mailFeature,
   calendarFeature,

@@ -6,7 +6,7 @@ import { openTestServer } from '../../support/open-server.ts';
 import { waitUntil } from '../../support/wait.ts';
 import { signIn } from './actions.ts';
 
-const WEB_ROOTS = { app: resolve('apps/client/dist'), console: resolve('apps/console/dist') };
+export const WEB_ROOTS = { app: resolve('apps/client/dist'), console: resolve('apps/console/dist') };
 
 /** The browser's own reports of refused requests and dropped connections, which tests cause on purpose. */
 const NETWORK_ERROR = /Failed to load resource|WebSocket connection to/;

@@ -26,6 +26,8 @@ export interface SlotProps {
   'topBar.center': NoProps;
   /** Beside the person's own avatar, in the top bar and in More. */
   'account.status': NoProps;
+  /** A link of at most two lines about the company on the line, in the call bar and the call screen. */
+  'call.context': { companyId: string };
   /** Under every module, as the call bar is. */
   'shell.footer': NoProps;
   /** Mounted once while signed in, over everything. */

@@ -9,6 +9,7 @@ import type { Media } from './media.ts';
 import type { Meetings } from './meetings.ts';
 import type { Notifications } from './notifications.ts';
 import type { Permissions } from './permissions.ts';
+import type { Phone } from './phone.ts';
 import type { UserFiles } from './user-files.ts';
 
 /** Small values that belong to the device and not to an account. Reads are synchronous, for the first frame. */
@@ -40,6 +41,7 @@ export interface Ports {
   readonly media: Media;
   readonly meetings: Meetings;
   readonly permissions: Permissions;
+  readonly phone: Phone;
   readonly openTabGroup: (name: string) => TabGroup;
   readonly openSocket: SocketFactory;
   /** Reports moments at which an open socket may be dead, or a new one may succeed. */

@@ -7,13 +7,18 @@ import { useTheme } from './theme.tsx';
 import { type ColorName, RADIUS } from './tokens.ts';
 import { Touchable, type TouchableProps } from './touchable.tsx';
 
-const CIRCLE_COLORS = {
-  off: { background: 'fill', icon: 'text' },
-  on: { background: 'text', icon: 'onSolid' },
-  disabled: { background: 'fill', icon: 'control' },
-  answer: { background: 'success', icon: 'onSolid' },
-  hangUp: { background: 'hangUp', icon: 'onHangUp' },
-} as const satisfies Record<string, { background: ColorName; icon: ColorName }>;
+interface ControlColors {
+  readonly background: ColorName;
+  readonly content: ColorName;
+}
+
+const CONTROL_COLORS = {
+  off: { background: 'fill', content: 'text' },
+  on: { background: 'text', content: 'onSolid' },
+  disabled: { background: 'fill', content: 'control' },
+  answer: { background: 'success', content: 'onSolid' },
+  hangUp: { background: 'hangUp', content: 'onHangUp' },
+} as const satisfies Record<string, ControlColors>;
 
 export interface CallControlProps extends Pick<TouchableProps, 'ref' | 'onPress' | 'style' | 'aria-label'> {
   label: string;
@@ -26,54 +31,97 @@ export interface CallControlProps extends Pick<TouchableProps, 'ref' | 'onPress'
   isDisabled?: boolean;
 }
 
-/** A round button with its label beneath. */
-export function CallControl({
-  label,
-  icon,
-  isOn,
-  variant,
-  size = 64,
-  isDisabled,
-  style,
-  ...props
-}: CallControlProps): ReactNode {
-  const { colors } = useTheme();
-  const appearance = variant ?? (isOn ? 'on' : 'off');
-  const circleColors = CIRCLE_COLORS[isDisabled ? 'disabled' : appearance];
+function getControlColors({ variant, isOn, isDisabled }: CallControlProps): ControlColors {
+  if (isDisabled) return CONTROL_COLORS.disabled;
+  return CONTROL_COLORS[variant ?? (isOn ? 'on' : 'off')];
+}
 
+function ControlButton({
+  label,
+  isOn,
+  isDisabled,
+  ref,
+  onPress,
+  style,
+  children,
+}: CallControlProps & { children: ReactNode }): ReactNode {
   return (
     <Touchable
       aria-label={label}
       {...props}
+      ref={ref}
       role={isOn === undefined ? 'button' : 'switch'}
       aria-checked={isOn}
       disabled={isDisabled}
       activeStyle={styles.active}
-      style={[styles.control, style]}
+      style={style}
+      onPress={onPress}
     >
-      <View
-        style={[
-          styles.circle,
-          { width: size, height: size, backgroundColor: colors[circleColors.background] },
-        ]}
-      >
-        <Icon glyph={icon} size={24} color={circleColors.icon} />
+      {children}
+    </Touchable>
+  );
+}
+
+/** A round button with its label beneath. */
+export function CallControl(props: CallControlProps): ReactNode {
+  const { label, icon, isOn, variant, size = 64, style } = props;
+  const { colors } = useTheme();
+  const { background, content } = getControlColors(props);
+
+  return (
+    <ControlButton {...props} style={[styles.control, style]}>
+      <View style={[styles.circle, { width: size, height: size, backgroundColor: colors[background] }]}>
+        <Icon glyph={icon} size={24} color={content} />
       </View>
       <Text
         variant={size === 64 ? 'label' : 'caption'}
         weight={500}
-        color={appearance === 'off' ? 'text2' : 'text'}
+        color={isOn || variant ? 'text' : 'text2'}
         style={styles.label}
       >
         {label}
       </Text>
-    </Touchable>
+    </ControlButton>
+  );
+}
+
+/** The same control in the height of a bar. */
+export function CallControlChip({
+  isIconOnly,
+  ...props
+}: CallControlProps & { isIconOnly?: boolean }): ReactNode {
+  const { colors, targetSize } = useTheme();
+  const { background, content } = getControlColors(props);
+
+  return (
+    <ControlButton
+      {...props}
+      style={[
+        styles.chip,
+        { minWidth: targetSize, minHeight: targetSize, backgroundColor: colors[background] },
+      ]}
+    >
+      <Icon glyph={props.icon} size={isIconOnly ? 20 : 16} color={content} />
+      {!isIconOnly && (
+        <Text variant="label" weight={props.variant ? 600 : 500} color={content}>
+          {props.label}
+        </Text>
+      )}
+    </ControlButton>
   );
 }
 
 const styles = StyleSheet.create({
   control: { alignItems: 'center', gap: 8, borderRadius: RADIUS.card },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.full },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.row,
+  },
   active: { opacity: 0.8 },
   label: { textAlign: 'center' },
 });

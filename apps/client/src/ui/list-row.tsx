@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { type Glyph, Icon } from './icon.tsx';
 import { Column, Row } from './stack.tsx';
 import { Text } from './text.tsx';
 import { createStyleHook, useTheme } from './theme.tsx';
@@ -11,6 +12,9 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   leading?: ReactNode;
   title: string;
   preview?: string;
+  previewIcon?: Glyph;
+  /** Colours the title and `previewIcon`. */
+  tone?: 'danger';
   time?: string;
   /** At the end of the preview line. */
   badge?: ReactNode;
@@ -26,6 +30,8 @@ export function ListRow({
   leading,
   title,
   preview,
+  previewIcon,
+  tone,
   time,
   badge,
   trailing,
@@ -48,7 +54,7 @@ export function ListRow({
       <View style={[styles.content, hasDivider && styles.divided]}>
         <Column isFlexible>
           <Row gap={8}>
-            <Text weight={isUnread ? 600 : 500} numberOfLines={1} style={styles.line}>
+            <Text weight={isUnread ? 600 : 500} color={tone} numberOfLines={1} style={styles.line}>
               {title}
             </Text>
             {time ? (
@@ -63,6 +69,7 @@ export function ListRow({
           </Row>
           {preview === undefined ? null : (
             <Row gap={8}>
+              {previewIcon && <Icon glyph={previewIcon} size={16} color={tone ?? 'text3'} />}
               <Text variant="label" color={isUnread ? 'text' : 'text3'} numberOfLines={1} style={styles.line}>
                 {preview}
               </Text>

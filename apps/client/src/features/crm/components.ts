@@ -1,6 +1,7 @@
 export { AddressSummary } from './address-summary.tsx';
 export { ContactSummary } from './contact-summary.tsx';
 export { LogItemAction } from './log-item-action.tsx';
+export { OpenOpportunityLink } from './open-opportunity-link.tsx';
 export { OpportunityScreen } from './opportunity/opportunity-screen.tsx';
 export { PipelineScreen } from './pipeline/pipeline-screen.tsx';
 export { NoTicketSelected } from './tickets/no-ticket-selected.tsx';

@@ -57,5 +57,6 @@ export const crmFeature: Feature = {
     'contact.summary': getCrmComponent('ContactSummary'),
     'address.summary': getCrmComponent('AddressSummary'),
     'item.actions': ItemActions,
+    'call.context': getCrmComponent('OpenOpportunityLink'),
   },
 };

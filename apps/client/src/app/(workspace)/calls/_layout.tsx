@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { getCallsComponent } from '#features/calls/lazy.ts';
+import { ModuleLayout } from '#platform/shell/module-layout.tsx';
+
+const CallLogScreen = getCallsComponent('CallLogScreen');
+
+export default function CallsLayout(): ReactNode {
+  return <ModuleLayout module="calls" sidebar={<CallLogScreen />} />;
+}

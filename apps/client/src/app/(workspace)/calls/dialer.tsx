@@ -1,0 +1,3 @@
+import { getCallsComponent } from '#features/calls/lazy.ts';
+
+export default getCallsComponent('DialerScreen');

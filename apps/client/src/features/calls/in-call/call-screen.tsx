@@ -1,0 +1,155 @@
+import { companyKind } from '@atrium/domain/contacts/rows';
+import type { Link } from '@atrium/domain/engine/kind';
+import { router, usePathname } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import Building from 'lucide-react-native/icons/building';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { type ReactNode, useEffect, useState } from 'react';
+import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { getLinkHref } from '#platform/links/link-href.ts';
+import { Slot } from '#platform/slot.tsx';
+import type { PhoneCall } from '#ports/phone.ts';
+import { IconTile } from '#ui/avatar.tsx';
+import { IconButton } from '#ui/button.tsx';
+import { CallControl } from '#ui/call-control.tsx';
+import { Icon } from '#ui/icon.tsx';
+import { Column, Row } from '#ui/stack.tsx';
+import { Text } from '#ui/text.tsx';
+import { createStyleHook } from '#ui/theme.tsx';
+import { GUTTER, RADIUS } from '#ui/tokens.ts';
+import { Touchable } from '#ui/touchable.tsx';
+
+import { useLineStore } from '../line/line-store.ts';
+import { PartyAvatar, useParty } from '../party.tsx';
+import { t } from '../translations.ts';
+import { CallStatus } from './call-status.tsx';
+import { CallVideo, hasVideo } from './call-video.tsx';
+import { useCallControls } from './use-call-controls.tsx';
+
+const minimiseCall = (): void => useLineStore.setState({ isMinimised: true });
+
+function openLink(link: Link): void {
+  minimiseCall();
+  router.navigate(getLinkHref(link));
+}
+
+function useMinimiseOnNavigation(): void {
+  const pathname = usePathname();
+  const [coveredPathname] = useState(pathname);
+
+  useEffect(() => {
+    // The dialer returns to the log as its call starts.
+    if (pathname !== coveredPathname && pathname !== '/calls') minimiseCall();
+  }, [pathname, coveredPathname]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      minimiseCall();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
+/** A view and not a modal, so that toasts and the microphone prompt show above it. */
+export function CallScreen({ call }: { call: PhoneCall }): ReactNode {
+  const styles = useStyles();
+  const state = useStore(call.store);
+  const { owner, name, company, details } = useParty(state.remoteNumber);
+  const { controls, dialog } = useCallControls(call);
+  useMinimiseOnNavigation();
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <SafeAreaView
+      role="region"
+      aria-label={t('currentCall')}
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, styles.screen]}
+    >
+      <StatusBar style="light" />
+      <Row style={styles.header}>
+        <IconButton icon={ChevronDown} label={t('minimise')} onPress={minimiseCall} />
+        <Text variant="label" color="text3" style={[styles.centered, styles.title]}>
+          {t('businessLine')}
+        </Text>
+      </Row>
+      <ScrollView contentContainerStyle={styles.content}>
+        {!hasVideo(state) && <PartyAvatar owner={owner} size={96} />}
+        <Column gap={4}>
+          <Text variant="display" role="heading" style={styles.centered}>
+            {name}
+          </Text>
+          <Text color="text2" style={styles.centered}>
+            {details.join(' · ')}
+          </Text>
+        </Column>
+        <CallStatus state={state} variant="title" />
+        {hasVideo(state) && <CallVideo state={state} style={styles.video} />}
+        {!hasVideo(state) && company && (
+          <View style={styles.card}>
+            <Touchable
+              role="link"
+              style={styles.company}
+              onPress={() => openLink({ kind: companyKind.name, id: company.id })}
+            >
+              <IconTile glyph={Building} size={44} />
+              <Text weight={600} style={styles.title}>
+                {company.name}
+              </Text>
+              <Icon glyph={ChevronRight} />
+            </Touchable>
+            <Slot name="call.context" companyId={company.id} />
+          </View>
+        )}
+      </ScrollView>
+      <View style={styles.controls}>
+        {controls.map((control) => (
+          <CallControl
+            key={control.label}
+            {...control}
+            style={controls.length % 4 === 0 ? styles.quarter : styles.third}
+          />
+        ))}
+      </View>
+      {dialog}
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { backgroundColor: colors.panel },
+  header: { minHeight: 52, paddingStart: 6, paddingEnd: 50 },
+  title: { flex: 1 },
+  centered: { textAlign: 'center' },
+  content: { flexGrow: 1, alignItems: 'center', gap: 12, padding: GUTTER },
+  video: { flex: 1, alignSelf: 'stretch', minHeight: 180 },
+  card: {
+    alignSelf: 'stretch',
+    marginTop: 12,
+    gap: 12,
+    padding: 12,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.raised,
+  },
+  company: { flexDirection: 'row', alignItems: 'center', gap: 12, borderRadius: RADIUS.card },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    rowGap: 20,
+    paddingHorizontal: 12,
+    paddingTop: 8,
+    paddingBottom: 24,
+  },
+  quarter: { width: '24%' },
+  third: { width: '33%' },
+}));

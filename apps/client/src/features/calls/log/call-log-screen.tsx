@@ -1,0 +1,125 @@
+import { markCallHeard } from '@atrium/domain/calls/commands';
+import { callKind, forwardRuleKind } from '@atrium/domain/calls/rows';
+import { router } from 'expo-router';
+import Grip from 'lucide-react-native/icons/grip';
+import Phone from 'lucide-react-native/icons/phone';
+import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { useDispatch } from '#platform/data/client.ts';
+import { useRow, useRows } from '#platform/data/rows.ts';
+import { useUserId } from '#platform/data/viewer.ts';
+import { Screen } from '#platform/shell/screen.tsx';
+import { EmptyResult } from '#platform/shell/unavailable.tsx';
+import { useIsOnScreen } from '#platform/shell/use-is-on-screen.ts';
+import { Button, IconButton } from '#ui/button.tsx';
+import { EmptyState } from '#ui/empty-state.tsx';
+import { List } from '#ui/list.tsx';
+import { SegmentedControl } from '#ui/segmented-control.tsx';
+import { Column } from '#ui/stack.tsx';
+import { createStyleHook, useTheme } from '#ui/theme.tsx';
+import { GUTTER, RADIUS } from '#ui/tokens.ts';
+
+import { ForwardingDialog } from '../forwarding-dialog.tsx';
+import { LineSummary } from '../line-status.tsx';
+import { useLineStore } from '../line/line-store.ts';
+import { t } from '../translations.ts';
+import { CallRow } from './call-row.tsx';
+
+const FILTERS = ['all', 'missed', 'voicemail'] as const;
+const PAGE_SIZE = 50;
+
+type LogFilter = (typeof FILTERS)[number];
+
+const openDialer = (): void => router.navigate('/calls/dialer');
+
+function useMarkMissedCallsSeen(): void {
+  const dispatch = useDispatch();
+  const isInCall = useLineStore((state) => state.call !== undefined);
+  const isVisible = useIsOnScreen() && !isInCall;
+  const where = { userId: useUserId(), status: 'missed', heard: false };
+  const id = useRows(callKind, { where, minRowCount: PAGE_SIZE }).rows[0]?.id;
+
+  useEffect(() => {
+    if (isVisible && id) void dispatch(markCallHeard, { id });
+  }, [dispatch, id, isVisible]);
+}
+
+function CallList({ filter }: { filter: LogFilter }): ReactNode {
+  const styles = useStyles();
+  const [minRowCount, setMinRowCount] = useState(PAGE_SIZE);
+  const where = { userId: useUserId(), status: filter === 'all' ? undefined : filter };
+  const result = useRows(callKind, { where, minRowCount });
+
+  return result.rows.length > 0 ? (
+    <List
+      data={result.rows}
+      estimatedItemSize={72}
+      contentContainerStyle={styles.list}
+      renderItem={({ item }) => <CallRow call={item} />}
+      onEndReached={() => result.hasMore && setMinRowCount(result.rows.length + PAGE_SIZE)}
+    />
+  ) : (
+    <EmptyResult result={result}>
+      <EmptyState
+        icon={Phone}
+        title={t(`${filter}EmptyTitle`)}
+        message={t(`${filter}EmptyMessage`)}
+        action={<Button variant="primary" label={t('dialer')} onPress={openDialer} />}
+      />
+    </EmptyResult>
+  );
+}
+
+export function CallLogScreen(): ReactNode {
+  const { isPhone } = useTheme();
+  const styles = useStyles();
+  const rule = useRow(forwardRuleKind, useUserId()).row;
+  const [filter, setFilter] = useState<LogFilter>('all');
+  const [isForwardingOpen, setIsForwardingOpen] = useState(false);
+  useMarkMissedCallsSeen();
+
+  return (
+    <Screen
+      isLarge
+      title={t('calls')}
+      actions={
+        <IconButton icon={PhoneForwarded} label={t('forwarding')} onPress={() => setIsForwardingOpen(true)} />
+      }
+    >
+      <Column gap={12} style={styles.toolbar}>
+        <LineSummary />
+        <SegmentedControl
+          label={t('filter')}
+          options={FILTERS.map((value) => ({ value, label: t(value) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      </Column>
+      <CallList key={filter} filter={filter} />
+      {isPhone && (
+        <IconButton
+          variant="primary"
+          icon={Grip}
+          label={t('openDialer')}
+          style={styles.dialButton}
+          onPress={openDialer}
+        />
+      )}
+      {isForwardingOpen && <ForwardingDialog rule={rule} onClose={() => setIsForwardingOpen(false)} />}
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook(({ isPhone }) => ({
+  toolbar: { paddingHorizontal: GUTTER, paddingTop: isPhone ? 0 : 12, paddingBottom: 8 },
+  list: { paddingBottom: isPhone ? 88 : 8 },
+  dialButton: {
+    position: 'absolute',
+    end: GUTTER,
+    bottom: GUTTER,
+    width: 56,
+    height: 56,
+    borderRadius: RADIUS.full,
+  },
+}));

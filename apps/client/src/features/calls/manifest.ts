@@ -1,0 +1,32 @@
+import { callsDomain } from '@atrium/domain/calls/module';
+import { callKind } from '@atrium/domain/calls/rows';
+import Phone from 'lucide-react-native/icons/phone';
+
+import { defineLink, type Feature } from '#platform/feature.ts';
+
+import { ConversationCallButton } from './conversation-call-button.tsx';
+import { getCallsComponent } from './lazy.ts';
+import { startLine } from './line/start-line.ts';
+import { CallBarFill, CallOverlayFill, UnheardBadge } from './shell-fills.tsx';
+import { t } from './translations.ts';
+
+export const callsFeature: Feature = {
+  module: callsDomain.name,
+  domain: callsDomain,
+  destination: {
+    label: t('calls'),
+    icon: Phone,
+    href: '/calls',
+    placement: 'tab',
+    Badge: UnheardBadge,
+    isFullScreen: (pathname) => pathname !== '/calls',
+  },
+  start: startLine,
+  slots: {
+    'shell.footer': CallBarFill,
+    'shell.overlay': CallOverlayFill,
+    'conversation.actions': ConversationCallButton,
+    'contact.actions': getCallsComponent('CallButton'),
+  },
+  links: [defineLink({ kind: callKind, label: t('calls'), icon: Phone, getHref: () => '/calls' })],
+};
