@@ -5,13 +5,13 @@ import { runProgram } from '@atrium/server/process';
 import { partition, takeWhile } from 'es-toolkit';
 import { execa } from 'execa';
 
+import { IN_NETWORK_NAMESPACE } from './support/namespace.ts';
+
 const DIRECTORY = 'test/interop';
 
-/** The namespace has only a loopback interface, so the peers reach nothing else. PostgreSQL needs its Unix socket. */
 async function runInNetworkNamespace(command) {
-  const script = 'ip link set lo up && exec "$@"';
   const options = { preferLocal: true, stdio: 'inherit', reject: false };
-  const result = await execa(options)`unshare --net sh -c ${script} sh ${command}`;
+  const result = await execa(options)`${IN_NETWORK_NAMESPACE} ${command}`;
 
   if (result.failed) {
     console.error(result.shortMessage);
