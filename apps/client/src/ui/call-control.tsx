@@ -38,6 +38,7 @@ function getControlColors({ variant, isOn, isDisabled }: CallControlProps): Cont
 
 function ControlButton({
   label,
+  'aria-label': accessibleLabel = label,
   isOn,
   isDisabled,
   ref,
@@ -47,8 +48,7 @@ function ControlButton({
 }: CallControlProps & { children: ReactNode }): ReactNode {
   return (
     <Touchable
-      aria-label={label}
-      {...props}
+      aria-label={accessibleLabel}
       ref={ref}
       role={isOn === undefined ? 'button' : 'switch'}
       aria-checked={isOn}

@@ -14,6 +14,7 @@ export const callDeclinedSignal = defineSignal({
   module: CALLS,
   payload: z.object({ userId: idField }),
   getRelayKey: ({ userId }) => getUserKey(userId),
+  relayLevel: 'read',
 });
 
 const inviteOutcomeField = z.enum(['joined', 'busy', 'unanswered']);

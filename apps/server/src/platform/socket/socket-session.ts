@@ -137,7 +137,8 @@ export class SocketSession {
 
     await new Promise<void>((resolve) => this.subscription.runWhenCurrent(resolve));
     const { viewer } = this.subscription;
-    if (key === undefined || !viewer.keys.has(key) || !hasLevel(viewer, signal.module, 'write')) return;
+    const canSend = hasLevel(viewer, signal.module, signal.relayLevel ?? 'write');
+    if (key === undefined || !viewer.keys.has(key) || !canSend) return;
 
     await feed.sendSignal({ workspaceId: viewer.workspaceId, key, senderId: viewer.userId }, signal, payload);
   }
