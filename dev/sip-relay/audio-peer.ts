@@ -1,19 +1,20 @@
-import { MediaStreamTrack, RTCPeerConnection, RtpHeader, RtpPacket, usePCMU } from 'werift';
+import { MediaStreamTrack, RTCRtpCodecParameters, RTCPeerConnection, RtpHeader, RtpPacket } from 'werift';
 
-const LOOPBACK = '127.0.0.1';
+import { LOOPBACK_ICE_OPTIONS } from '../loopback-ice.ts';
 
 /** The relay's end of one device's WebRTC audio. It uses µ-law, in which one byte is one sample. */
 export class AudioPeer {
   onSamples: ((samples: Buffer) => void) | undefined;
   private readonly track = new MediaStreamTrack({ kind: 'audio' });
   private readonly connection = new RTCPeerConnection({
-    codecs: { audio: [usePCMU()], video: [] },
-    iceServers: [],
-    iceUseDefaultStunServer: false,
-    iceLite: true,
+    codecs: {
+      audio: [
+        new RTCRtpCodecParameters({ mimeType: 'audio/PCMU', clockRate: 8000, channels: 1, payloadType: 0 }),
+      ],
+      video: [],
+    },
+    ...LOOPBACK_ICE_OPTIONS,
     iceGatheringCompletion: 'blocking',
-    iceUseIpv6: false,
-    iceInterfaceAddresses: { udp4: LOOPBACK },
   });
   private sequenceNumber = 0;
   private timestamp = 0;

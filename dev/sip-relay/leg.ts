@@ -28,7 +28,7 @@ export class Leg {
   onEnd: (() => void) | undefined;
   private isAnswered = false;
   private sequenceNumber = 0;
-  private readonly dialog: { readonly 'Call-ID': string; readonly From: string; readonly To: string };
+  private readonly dialog: { readonly 'Call-ID': string; readonly From: string; To: string };
 
   /** `origin` is the device's INVITE, or the caller's number for a leg that rings the device. */
   constructor(
@@ -99,7 +99,7 @@ export class Leg {
   async handleMessage(message: SipMessage): Promise<void> {
     const { method, statusCode, body } = message;
     if (statusCode !== undefined)
-      return method === 'INVITE' ? this.handleInviteResponse(statusCode, body) : undefined;
+      return method === 'INVITE' ? this.handleInviteResponse(statusCode, message) : undefined;
     if (method === 'ACK') return;
 
     this.device.socket.send(
@@ -114,16 +114,17 @@ export class Leg {
     this.onEnd?.();
   }
 
-  private async handleInviteResponse(statusCode: number, answer: string): Promise<void> {
+  private async handleInviteResponse(statusCode: number, response: SipMessage): Promise<void> {
     if (statusCode < 200) return;
 
+    this.dialog.To = response.getHeader('To');
     this.sendRequest('ACK');
     if (statusCode >= 300) return this.handleEnd();
     if (this.isAnswered) return;
 
     this.isAnswered = true;
     this.onAnswer?.();
-    await this.audio.acceptAnswer(answer);
+    await this.audio.acceptAnswer(response.body);
   }
 
   private getDeviceUri(): string {

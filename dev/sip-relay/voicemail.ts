@@ -1,4 +1,5 @@
 import { MAX_VOICE_CLIP_SECONDS } from '@atrium/domain/attachments/attachment';
+// oxlint-disable-next-line import/default -- Node loads the CommonJS build, which has no named exports.
 import wavefile from 'wavefile';
 
 import type { AudioPeer } from './audio-peer.ts';

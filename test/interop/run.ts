@@ -23,7 +23,7 @@ async function runInNetworkNamespace(command) {
 await runProgram(async () => {
   const filters = takeWhile(process.argv.slice(2), (argument) => !argument.startsWith('-'));
   const options = process.argv.slice(2 + filters.length);
-  const paths = readdirSync(DIRECTORY, { recursive: true })
+  const paths = readdirSync(DIRECTORY, { recursive: true, encoding: 'utf8' })
     .map((name) => `${DIRECTORY}/${name}`)
     .filter((path) => path.endsWith('.test.ts'))
     .filter((path) => filters.length === 0 || filters.some((filter) => path.includes(filter)));

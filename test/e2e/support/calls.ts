@@ -97,7 +97,7 @@ export async function dialNumber(page, number) {
 export async function connectCall(callerPage, number, calleePage) {
   await dialNumber(callerPage, number);
   await pressCallButton(calleePage, 'Answer');
-  await expect(getTimer(callerPage)).toHaveText(/^\d\d:\d\d$/);
+  for (const page of [callerPage, calleePage]) await expect(getTimer(page)).toHaveText(/^\d\d:\d\d$/);
 }
 
 export async function chooseTarget(page, name) {

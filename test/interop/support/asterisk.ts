@@ -22,7 +22,7 @@ export const PBX_SETTINGS = {
 interface Asterisk {
   readonly runCommand: (command: string) => Promise<string>;
   readonly start: () => Promise<void>;
-  readonly stop: () => Promise<void>;
+  readonly stop: () => Promise<unknown>;
   readonly close: () => Promise<void>;
 }
 
@@ -82,7 +82,7 @@ export async function startAsterisk(): Promise<Asterisk> {
   return {
     runCommand,
     start,
-    stop: async () => void (await stopProcess()),
+    stop: () => stopProcess(),
     async close() {
       await stopProcess();
       await execa`ip link delete pbx0`;

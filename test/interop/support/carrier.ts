@@ -12,6 +12,7 @@ import { PBX_ADDRESS } from './asterisk.ts';
 export const OUTSIDE_NUMBER = '+12025550142';
 
 const CONTROL_PORT = 4444;
+const NETSTRING_PAYLOADS = /(?<=\d:)\{.*?\}(?=,(\d+:|$))/g;
 
 /** The player feeds the source, so a caller who hears their own pitch has audio in both directions. */
 const CONFIGURATION = `
@@ -54,7 +55,7 @@ export async function startCarrier() {
 
   return {
     listEvents: (type) =>
-      (receivedText.match(/\{"event".*?\}/g) ?? [])
+      (receivedText.match(NETSTRING_PAYLOADS) ?? [])
         .map((json) => JSON.parse(json))
         .filter((event) => event.type === type),
 

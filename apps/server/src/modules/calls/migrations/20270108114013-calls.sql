@@ -7,7 +7,7 @@ create table calls (
   status text not null check (status in ('ringing', 'active', 'ended', 'missed', 'voicemail')),
   started_at timestamptz not null,
   answered_at timestamptz,
-  duration_sec integer not null,
+  duration_sec bigint not null,
   forwarded_to text,
   voicemail jsonb,
   heard boolean not null
