@@ -6,7 +6,7 @@ import {
   useVP9 as createVp9Codec,
 } from 'werift';
 
-const LOOPBACK_ADDRESS = '127.0.0.1';
+import { LOOPBACK_ICE_OPTIONS } from '../loopback-ice.ts';
 
 /** Negotiates VP9, which browsers also play from MP4, so that a broadcast needs no encoder. */
 export function createPeer(): RTCPeerConnection {
@@ -14,13 +14,7 @@ export function createPeer(): RTCPeerConnection {
     codecs: { audio: [createOpusCodec()], video: [createVp9Codec()] },
     headerExtensions: { audio: [createAudioLevelExtension()], video: [createMidExtension()] },
     bundlePolicy: 'max-bundle',
-    iceLite: true,
-    iceServers: [],
-    // Without this, werift contacts a public STUN server even when `iceServers` is empty.
-    iceUseDefaultStunServer: false,
-    iceUseIpv6: false,
-    iceInterfaceAddresses: { udp4: LOOPBACK_ADDRESS },
-    iceAdditionalHostAddresses: [LOOPBACK_ADDRESS],
+    ...LOOPBACK_ICE_OPTIONS,
   });
 }
 

@@ -75,8 +75,8 @@ export class SipLine implements Line {
     clearInterval(this.probeTimer);
     this.stopReconnectTimer();
     this.hangUpCalls();
-    this.agent.removeAllListeners();
-    this.agent.stop();
+    // The PBX drops a registration when its socket closes.
+    abandonAgent(this.agent);
   }
 
   private createCall(): SipCall {
