@@ -7,8 +7,12 @@ export const cases = [
   {
     kind: callKind,
     audience: 'owner',
-    async create({ workspace, owner, attachment }) {
-      const id = await insertCall(workspace, owner, { status: 'voicemail', voicemail: attachment });
+    async create({ workspace, owner, secret, attachment }) {
+      const id = await insertCall(workspace, owner, {
+        from: secret,
+        status: 'voicemail',
+        voicemail: attachment,
+      });
       return { id, edit: (person) => person.sendCommand(markCallHeard, { id }) };
     },
   },

@@ -51,8 +51,6 @@ export interface SlotProps {
   'composer.tools': { context?: Link; onInsert: (text: string) => void };
   /** `Section`s with the activity that concerns a contact, company or opportunity. */
   timeline: { link: Link };
-  /** A card on whoever has a phone number or e-mail address, or nothing. `onOpen` precedes its navigation. */
-  'address.summary': { address: string; onOpen?: () => void };
   /** `Section`s on a contact's page, and on a company's, where `contactId` is null. */
   'contact.summary': ContactAddresses & { contactId: string | null; companyId: string | null };
 }

@@ -3,10 +3,18 @@ import { z } from 'zod';
 import { attachmentSchema } from '../attachments/attachment.ts';
 import { restrictToUsers } from '../engine/access.ts';
 import { idField, timestampField } from '../engine/fields.ts';
+import { defineTranslations } from '../engine/i18n.ts';
 import { defineKind, type RowOf } from '../engine/kind.ts';
 
 export const CALLS = 'calls';
 export const FORWARD_MODES = ['always', 'busy', 'noAnswer'] as const;
+
+const getTitle = defineTranslations('callTitles', {
+  in: 'Incoming call {{number}}',
+  out: 'Outgoing call {{number}}',
+  missed: 'Missed call {{number}}',
+  voicemail: 'Voicemail {{number}}',
+});
 
 /** An extension, a short number or a number in E.164 form. */
 export const dialNumberField = z
@@ -36,6 +44,16 @@ export const callKind = defineKind({
   }),
   paging: { partitionBy: 'userId', orderBy: 'startedAt', cacheLimit: 500, dependsOnKey: () => false },
   getAccess: (call) => restrictToUsers(call.userId),
+  getSearchText: ({ direction, status, from, to }) => ({
+    title: getTitle(status === 'missed' || status === 'voicemail' ? status : direction, {
+      number: direction === 'in' ? from : to,
+    }),
+  }),
+  getSearchFacets: ({ direction, from, to, startedAt, durationSec }) => ({
+    at: startedAt,
+    addresses: [direction === 'in' ? from : to],
+    details: { durationSec },
+  }),
   getAttachments: ({ voicemail }) => (voicemail ? [voicemail] : []),
 });
 

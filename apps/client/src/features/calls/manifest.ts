@@ -28,5 +28,13 @@ export const callsFeature: Feature = {
     'conversation.actions': ConversationCallButton,
     'contact.actions': getCallsComponent('CallButton'),
   },
-  links: [defineLink({ kind: callKind, label: t('calls'), icon: Phone, getHref: () => '/calls' })],
+  screens: [{ label: t('dialer'), icon: Phone, href: '/calls/dialer' }],
+  links: [
+    defineLink({
+      kind: callKind,
+      label: t('calls'),
+      icon: Phone,
+      getHref: ({ id }) => `/calls?callId=${id}`,
+    }),
+  ],
 };

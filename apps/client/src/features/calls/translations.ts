@@ -91,4 +91,6 @@ export const t = defineTranslations('calls', {
   voicemailEmptyTitle: 'No voicemail',
   voicemailNew: 'New voicemail',
   withheldNumber: 'Withheld number',
+  itemTitle: 'Call with {{name}}',
+  showAllCalls: 'Show all calls',
 });

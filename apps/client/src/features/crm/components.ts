@@ -1,4 +1,3 @@
-export { AddressSummary } from './address-summary.tsx';
 export { ContactSummary } from './contact-summary.tsx';
 export { LogItemAction } from './log-item-action.tsx';
 export { OpenOpportunityLink } from './open-opportunity-link.tsx';

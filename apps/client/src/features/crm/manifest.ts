@@ -55,7 +55,6 @@ export const crmFeature: Feature = {
   ],
   slots: {
     'contact.summary': getCrmComponent('ContactSummary'),
-    'address.summary': getCrmComponent('AddressSummary'),
     'item.actions': ItemActions,
     'call.context': getCrmComponent('OpenOpportunityLink'),
   },

@@ -21,18 +21,10 @@ interface LinkCardProps {
   link: Link;
   /** At the start of the card, as a citation's number is. */
   marker?: string;
-  /** Defaults to the row's kind, state and time. */
-  detail?: string;
   onOpen?: () => void;
 }
 
-function RowCard({
-  target,
-  link,
-  marker,
-  detail,
-  onOpen,
-}: LinkCardProps & { target: LinkTarget }): ReactNode {
+function RowCard({ target, link, marker, onOpen }: LinkCardProps & { target: LinkTarget }): ReactNode {
   const styles = useStyles();
   const { row } = useRow(target.kind, link.id);
   const text = row && target.kind.getSearchText?.(row);
@@ -59,7 +51,7 @@ function RowCard({
           {truncateText(text.title, MAX_TITLE_LENGTH)}
         </Text>
         <Text variant="caption" color="text3" numberOfLines={1}>
-          {detail ?? [target.label, status, at && formatRecentTime(at)].filter(Boolean).join(' · ')}
+          {[target.label, status, at && formatRecentTime(at)].filter(Boolean).join(' · ')}
         </Text>
       </Column>
     </Touchable>

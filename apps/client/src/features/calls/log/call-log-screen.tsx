@@ -1,6 +1,6 @@
 import { markCallHeard } from '@atrium/domain/calls/commands';
 import { callKind, forwardRuleKind } from '@atrium/domain/calls/rows';
-import { router } from 'expo-router';
+import { router, useGlobalSearchParams } from 'expo-router';
 import Grip from 'lucide-react-native/icons/grip';
 import Phone from 'lucide-react-native/icons/phone';
 import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
@@ -10,7 +10,7 @@ import { useDispatch } from '#platform/data/client.ts';
 import { useRow, useRows } from '#platform/data/rows.ts';
 import { useUserId } from '#platform/data/viewer.ts';
 import { Screen } from '#platform/shell/screen.tsx';
-import { EmptyResult } from '#platform/shell/unavailable.tsx';
+import { EmptyResult, MissingRow } from '#platform/shell/unavailable.tsx';
 import { useIsOnScreen } from '#platform/shell/use-is-on-screen.ts';
 import { Button, IconButton } from '#ui/button.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
@@ -71,7 +71,24 @@ function CallList({ filter }: { filter: LogFilter }): ReactNode {
   );
 }
 
+/** The one call that a link opened. */
+function LinkedCall({ id }: { id: string }): ReactNode {
+  const result = useRow(callKind, id);
+
+  return (
+    <>
+      {result.row ? <CallRow call={result.row} /> : <MissingRow result={result} />}
+      <Button
+        variant="link"
+        label={t('showAllCalls')}
+        onPress={() => router.setParams({ callId: undefined })}
+      />
+    </>
+  );
+}
+
 export function CallLogScreen(): ReactNode {
+  const { callId } = useGlobalSearchParams<{ callId?: string }>();
   const { isPhone } = useTheme();
   const styles = useStyles();
   const rule = useRow(forwardRuleKind, useUserId()).row;
@@ -89,14 +106,16 @@ export function CallLogScreen(): ReactNode {
     >
       <Column gap={12} style={styles.toolbar}>
         <LineSummary />
-        <SegmentedControl
-          label={t('filter')}
-          options={FILTERS.map((value) => ({ value, label: t(value) }))}
-          value={filter}
-          onChange={setFilter}
-        />
+        {!callId && (
+          <SegmentedControl
+            label={t('filter')}
+            options={FILTERS.map((value) => ({ value, label: t(value) }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        )}
       </Column>
-      <CallList key={filter} filter={filter} />
+      {callId ? <LinkedCall id={callId} /> : <CallList key={filter} filter={filter} />}
       {isPhone && (
         <IconButton
           variant="primary"

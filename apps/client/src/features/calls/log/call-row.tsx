@@ -1,5 +1,5 @@
 import { markCallHeard } from '@atrium/domain/calls/commands';
-import { type Call, getRemoteNumber } from '@atrium/domain/calls/rows';
+import { type Call, callKind, getRemoteNumber } from '@atrium/domain/calls/rows';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing';
@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import { AudioAttachment } from '#platform/attachments/audio-attachment.tsx';
 import { useDispatch } from '#platform/data/client.ts';
+import { Slot } from '#platform/slot.tsx';
 import { formatDuration, formatRecentTime } from '#ui/format.ts';
 import type { Glyph } from '#ui/icon.tsx';
 import { ListRow } from '#ui/list-row.tsx';
@@ -42,12 +43,19 @@ export function CallRow({ call }: { call: Call }): ReactNode {
   const actions = usePartyActions(number, party);
   const forwardTarget = useParty(call.forwardedTo ?? '');
   const detail = call.forwardedTo ? t('forwardedTo', { name: forwardTarget.name }) : party.details[0];
+  const item = {
+    link: { kind: callKind.name, id: call.id },
+    title: t('itemTitle', { name: party.name }),
+    text: describeOutcome(call).join(' · '),
+    communication: { channel: 'call' as const, at: call.startedAt, address: number },
+  };
 
   return (
     <View>
       <Menu
         label={party.name}
         items={actions}
+        renderExtraRows={(onClose) => <Slot name="item.actions" item={item} onClose={onClose} />}
         renderTrigger={(trigger) => (
           <ListRow
             {...trigger}

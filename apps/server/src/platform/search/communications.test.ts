@@ -1,6 +1,7 @@
 import { companyCommands, contactCommands } from '@atrium/domain/contacts/commands';
 import { listTimeline } from '@atrium/domain/search/requests';
 import { askQuestion, configureLanguageModel } from '@atrium/test/assistant';
+import { insertCall } from '@atrium/test/calls';
 import { createOpportunity } from '@atrium/test/crm';
 import { connectTestMailbox, createMailClient, saveMailServers, waitForMail } from '@atrium/test/mail';
 import { buildMailSource } from '@atrium/test/mail-source';
@@ -75,4 +76,18 @@ test("a draft's prompt holds the mail's thread and no other mail", async () => {
   });
 
   expect(sources.map(({ id }) => id)).toEqual([mailIds.Offer, mailIds['Re: Offer']]);
+});
+
+test("a contact's timeline shows a call to its owner only, whatever the number's spelling", async () => {
+  const link = {
+    kind: 'contact',
+    id: await maya.createRow(contactCommands.create, {
+      name: 'Owen Castell',
+      phones: [{ value: '020 7946 0123' }],
+    }),
+  };
+  const id = await insertCall(workspace, maya, { from: '+442079460123' });
+
+  expect((await maya.sendRequest(listTimeline, link)).items).toMatchObject([{ id }]);
+  expect((await jonas.sendRequest(listTimeline, link)).items).toEqual([]);
 });
