@@ -84,6 +84,8 @@ export function CallBar(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: {
+    // Above other features' overlays, so that a call shows during a meeting.
+    zIndex: 1,
     minHeight: 56,
     paddingHorizontal: GUTTER,
     borderTopWidth: 1,

@@ -124,7 +124,8 @@ export function CallScreen({ call }: { call: PhoneCall }): ReactNode {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  screen: { backgroundColor: colors.panel },
+  // Above other features' overlays, so that a call shows during a meeting.
+  screen: { zIndex: 1, backgroundColor: colors.panel },
   header: { minHeight: 52, paddingStart: 6, paddingEnd: 50 },
   title: { flex: 1 },
   centered: { textAlign: 'center' },
