@@ -64,6 +64,7 @@ export const t = defineTranslations('files', {
   noPreviewMessage: 'Download the file to open it.',
   previewOfflineMessage: 'The preview will load when you are back online.',
   previewTruncated: 'This is the start of the file. Download it to read the rest.',
+  tryAgain: 'Try again',
   pdfTitle: 'PDF document',
   pdfMessage: "It opens in this device's viewer.",
   openPdf: 'Open PDF',

@@ -1,3 +1,4 @@
+import { ProblemError } from '@atrium/domain/engine/problem';
 import { noteCommands, shareNote } from '@atrium/domain/notes/commands';
 import { formatMarkdown } from '@atrium/domain/notes/markdown';
 import { type Note, noteKind } from '@atrium/domain/notes/rows';
@@ -38,7 +39,11 @@ export function NoteActions({ note, editor, canEdit }: NoteActionsProps): ReactN
   const [dialog, setDialog] = useState<'share' | 'history' | 'delete'>();
   const closeDialog = (): void => setDialog(undefined);
   const title = note.title || t('untitled');
-  const getMarkdown = (): string => formatMarkdown(note.title, editor.buffer.blocks);
+
+  function getMarkdown(): string {
+    if (!editor.buffer.isLoaded) throw new ProblemError('unavailable', t('notLoaded'));
+    return formatMarkdown(note.title, editor.buffer.blocks);
+  }
 
   async function copyMarkdown(): Promise<void> {
     if (await setStringAsync(getMarkdown())) showToast({ message: t('copied') });

@@ -22,6 +22,7 @@ export const t = defineTranslations('notes', {
   copyMarkdown: 'Copy as Markdown',
   copied: 'Copied.',
   exportMarkdown: 'Export as Markdown',
+  notLoaded: 'Part of this note is not on this device yet. Try again when it has loaded.',
   exported: 'Saved to Downloads.',
   delete: 'Delete note',
   deleteMessage: '{{title}} and its history will be deleted for everyone. This cannot be undone.',

@@ -4,6 +4,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 
 import { useAttachmentSource } from '#platform/attachments/use-attachment-source.ts';
 import { useClientState, useIsOffline } from '#platform/data/client.ts';
+import { Button } from '#ui/button.tsx';
 import { EmptyState, LoadingState } from '#ui/empty-state.tsx';
 import { Picture } from '#ui/picture.ts';
 
@@ -14,7 +15,7 @@ import { MediaPreview, PdfPreview } from './viewers';
 
 const VIEWERS = { text: TextPreview, audio: MediaPreview, video: MediaPreview, pdf: PdfPreview };
 
-export function FilePreview({ attachment }: { attachment: Attachment }): ReactNode {
+function PreviewAttempt({ attachment, onRetry }: { attachment: Attachment; onRetry: () => void }): ReactNode {
   const type = getPreviewType(attachment);
   const isOffline = useIsOffline();
   const isUploading = useClientState(({ replica }) => attachment.id in replica.state.files);
@@ -30,11 +31,20 @@ export function FilePreview({ attachment }: { attachment: Attachment }): ReactNo
   const isReady = source !== undefined && !isUploading;
   if (type === 'none' || failedAttemptKey === attemptKey || (isOffline && !isReady)) {
     const message = t(isOffline && type !== 'none' ? 'previewOfflineMessage' : 'noPreviewMessage');
-    return <EmptyState icon={FileGlyph} title={t('noPreviewTitle')} message={message} />;
+    const action = type !== 'none' && !isOffline && <Button label={t('tryAgain')} onPress={onRetry} />;
+    return <EmptyState icon={FileGlyph} title={t('noPreviewTitle')} message={message} action={action} />;
   }
 
   if (!isReady || type === 'image') return <LoadingState />;
 
   const Viewer = VIEWERS[type];
   return <Viewer attachment={attachment} uri={source.uri} onError={handleError} />;
+}
+
+/** A retry mounts the preview again, which replaces an expired URL. */
+export function FilePreview({ attachment }: { attachment: Attachment }): ReactNode {
+  const [retryCount, setRetryCount] = useState(0);
+  return (
+    <PreviewAttempt key={retryCount} attachment={attachment} onRetry={() => setRetryCount(retryCount + 1)} />
+  );
 }

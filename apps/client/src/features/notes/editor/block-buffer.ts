@@ -62,6 +62,12 @@ export class BlockBuffer {
     return this.store.getState().blocks;
   }
 
+  /** The device holds all of the note's blocks. */
+  get isLoaded(): boolean {
+    const { rows, isComplete } = this.blockQuery.getResult();
+    return isComplete || this.noteQuery.getResult().rows[0]?.blockCount === rows.length;
+  }
+
   /** Follows the note's rows until the returned function is called. */
   open(): () => void {
     const unsubscribers = [this.blockQuery, this.noteQuery].map((query) =>
@@ -133,15 +139,14 @@ export class BlockBuffer {
   }
 
   private publishBlocks(): void {
-    const { rows, isComplete } = this.blockQuery.getResult();
+    const { rows } = this.blockQuery.getResult();
     const changes = [...[...this.dispatchingBatches].flat(), ...this.unsentChanges.values()];
     const overlay = new Map(changes.map(({ id, next }) => [id, next]));
     const blocks = [...rows.filter(({ id }) => !overlay.has(id)), ...overlay.values()].filter(
       (block) => block !== undefined,
     );
 
-    const isLoaded = isComplete || this.noteQuery.getResult().rows[0]?.blockCount === 0;
-    if (blocks.length === 0 && isLoaded) blocks.push((this.placeholder ??= this.createPlaceholder()));
+    if (blocks.length === 0 && this.isLoaded) blocks.push((this.placeholder ??= this.createPlaceholder()));
 
     blocks.sort(compareBlocks);
     this.store.setState({ blocks, blocksById: new Map(blocks.map((block) => [block.id, block])) });
