@@ -84,5 +84,5 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
   },
   selected: { backgroundColor: colors.accentSoft },
   content: { minHeight: 32 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));
