@@ -20,11 +20,11 @@ import { Touchable } from '#ui/touchable.tsx';
 import { useClock } from '#ui/use-clock.ts';
 
 import { formatPlainDate } from './dates.ts';
-import { DueTaskRow } from './due-tasks.tsx';
+import { DueTaskRow, isOverdue } from './due-tasks.tsx';
 import { openOccurrence } from './navigation.ts';
 import { findOwnResponse } from './responses.tsx';
 import { t } from './translations.ts';
-import type { Day } from './use-days.ts';
+import { type Day, useDueTasks } from './use-days.ts';
 
 function describeTimes({ event, start, end }: Occurrence, date: string, timeZone: string): string[] {
   if (event.isAllDay) return [t('allDay')];
@@ -77,7 +77,9 @@ export function Agenda({ days, loadState, emptyAction }: AgendaProps): ReactNode
   const styles = useStyles();
   const today = useClock('date');
   const timeZone = useClock('timeZone');
+  const overdueTasks = useDueTasks().filter((task) => isOverdue(task, today));
   const items = days
+    .map((day) => (day.date === today ? { ...day, tasks: [...overdueTasks, ...day.tasks] } : day))
     .filter((day) => day.occurrences.length + day.tasks.length > 0)
     .map((day) => ({ ...day, id: day.date }));
 
@@ -118,7 +120,11 @@ export function Agenda({ days, loadState, emptyAction }: AgendaProps): ReactNode
           ))}
           <Column style={styles.tasks}>
             {tasks.map((task) => (
-              <DueTaskRow key={task.id} task={task} />
+              <DueTaskRow
+                key={task.id}
+                task={task}
+                badge={isOverdue(task, today) && <Badge label={t('overdue')} />}
+              />
             ))}
           </Column>
         </Column>
@@ -139,5 +145,5 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
     paddingVertical: 4,
   },
   times: { minWidth: 64 },
-  tasks: { paddingHorizontal: isPhone ? 4 : 8 },
+  tasks: { paddingStart: isPhone ? 4 : 8, paddingEnd: GUTTER },
 }));

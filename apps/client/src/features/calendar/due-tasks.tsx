@@ -21,7 +21,11 @@ export function openTask({ id }: Task): void {
   router.navigate(getLinkHref({ kind: taskKind.name, id }));
 }
 
-export function DueTaskRow({ task }: { task: Task }): ReactNode {
+export function isOverdue({ due }: Task, today: string): boolean {
+  return due !== null && due < today;
+}
+
+export function DueTaskRow({ task, badge }: { task: Task; badge?: ReactNode }): ReactNode {
   const styles = useStyles();
   const dispatch = useDispatch();
   const canEdit = useCanEdit(taskKind, task.id);
@@ -39,6 +43,7 @@ export function DueTaskRow({ task }: { task: Task }): ReactNode {
           {task.title}
         </Text>
       </Touchable>
+      {badge}
     </Row>
   );
 }
@@ -49,7 +54,7 @@ export const DueTasks = memo(function DueTasks(): ReactNode {
   const dueTasks = useDueTasks();
   const groups = [
     { title: t('tasksDueToday'), tasks: dueTasks.filter(({ due }) => due === today) },
-    { title: t('overdueTasks'), tasks: dueTasks.filter(({ due }) => due !== null && due < today) },
+    { title: t('overdueTasks'), tasks: dueTasks.filter((task) => isOverdue(task, today)) },
   ];
 
   return groups

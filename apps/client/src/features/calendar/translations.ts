@@ -18,6 +18,7 @@ export const t = defineTranslations('calendar', {
   emptyMessage: 'These four weeks have no events or due tasks.',
   tasksDueToday: 'Tasks due today',
   overdueTasks: 'Overdue tasks',
+  overdue: 'Overdue',
   taskDue: 'Task due: {{title}}',
   markDone: 'Done: {{title}}',
   importEvents: 'Import events',

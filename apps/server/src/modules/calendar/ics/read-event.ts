@@ -137,7 +137,8 @@ function readReminderMinutes(component: Component): number | null {
     const trigger = alarm.getFirstProperty('trigger');
     if (trigger?.type !== 'duration' || trigger.getParameter('related') === 'END') continue;
 
-    const text = String(trigger.toJSON()[3]);
+    // The jCal value is read as text, because decoding an invalid duration throws.
+    const text = String((trigger.toJSON() as unknown[])[3]);
     if (!ICAL.Duration.isValueString(text)) continue;
 
     const minutes = 0 - Math.round(ICAL.Duration.fromString(text).toSeconds() / 60);
