@@ -46,7 +46,10 @@ export function applyEvent(
 
   switch (event.type) {
     case 'answered':
-      return isRinging ? { ...call, status: 'active', answeredAt: event.at } : call;
+      // A transferrer who leaves while the target rings makes the call look missed until it is answered.
+      return isRinging || (call.status === 'missed' && !call.forwardedTo)
+        ? { ...call, status: 'active', answeredAt: event.at, heard: true }
+        : call;
     case 'forwarded':
       return isIncomingRinging ? { ...call, status: 'ended', forwardedTo: event.to } : call;
     case 'missed':
