@@ -45,6 +45,12 @@ jest.mock('expo-notifications', () => ({
   unregisterForNotificationsAsync: jest.fn(),
 }));
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
