@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { restrictToUsers, type RowAccess, WORKSPACE_KEY } from '../engine/access.ts';
+import { isEmailAddress } from '../engine/addresses.ts';
 import {
   createRequiredTextField,
   createTextField,
@@ -93,6 +94,11 @@ function getPartySearchText(party: Party, detail: string): SearchText {
   return { title: party.name, body: lines.filter(Boolean).join('\n') };
 }
 
+/** E-mail addresses, a company's mail domain, and phone numbers in full. */
+function listFacetAddresses(party: { lookupKeys: string[]; phones: { value: string }[] }): string[] {
+  return [...party.lookupKeys.filter(isEmailAddress), ...party.phones.map((phone) => phone.value)];
+}
+
 export const companyKind = defineKind({
   name: 'company',
   collection: 'companies',
@@ -101,7 +107,7 @@ export const companyKind = defineKind({
     .extend(companyFields)
     .overwrite((company) => deriveFields(company, getWebsiteDomainKey(company.website))),
   getAccess: () => SHARED_ACCESS,
-  getSearchFacets: (company) => ({ addresses: company.lookupKeys, details: company.custom }),
+  getSearchFacets: (company) => ({ addresses: listFacetAddresses(company), details: company.custom }),
   getSearchText: (company) => getPartySearchText(company, company.website),
 });
 
@@ -120,7 +126,7 @@ export const contactKind = defineKind({
   getAccess: () => SHARED_ACCESS,
   getSearchFacets: (contact) => ({
     relatedIds: [contact.companyId],
-    addresses: contact.lookupKeys,
+    addresses: listFacetAddresses(contact),
     details: contact.custom,
   }),
   getSearchText: (contact) => getPartySearchText(contact, contact.jobTitle),

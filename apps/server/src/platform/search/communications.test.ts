@@ -1,4 +1,5 @@
 import { companyCommands, contactCommands } from '@atrium/domain/contacts/commands';
+import { updateWorkspace } from '@atrium/domain/organisation/commands';
 import { listTimeline } from '@atrium/domain/search/requests';
 import { askQuestion, configureLanguageModel } from '@atrium/test/assistant';
 import { insertCall } from '@atrium/test/calls';
@@ -13,6 +14,7 @@ const server = await startTestServer();
 const workspace = await server.createWorkspace();
 const { maya, jonas } = workspace;
 
+await workspace.administrator.sendCommand(updateWorkspace, { country: 'GB' });
 await saveMailServers(workspace);
 await connectTestMailbox(maya);
 await createMailClient(server.platform.ports.mailbox, maya).appendMessages('INBOX', [
@@ -90,4 +92,14 @@ test("a contact's timeline shows a call to its owner only, whatever the number's
 
   expect((await maya.sendRequest(listTimeline, link)).items).toMatchObject([{ id }]);
   expect((await jonas.sendRequest(listTimeline, link)).items).toEqual([]);
+});
+
+test("a contact's timeline leaves out a number that only ends in the same digits", async () => {
+  const id = await maya.createRow(contactCommands.create, {
+    name: 'Ines Marlow',
+    phones: [{ value: '+1 202 555 0142' }],
+  });
+  await insertCall(workspace, maya, { from: '+13125550142' });
+
+  expect((await maya.sendRequest(listTimeline, { kind: 'contact', id })).items).toEqual([]);
 });

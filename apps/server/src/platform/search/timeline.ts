@@ -1,21 +1,29 @@
+import { isEmailAddress } from '@atrium/domain/engine/addresses';
 import type { Link } from '@atrium/domain/engine/kind';
+import { normalizeAddress } from '@atrium/domain/engine/normalize-address';
 import { createNoAccessError } from '@atrium/domain/engine/problem';
 import {
   listFilterKeys,
   listSearchableKinds,
-  listSubjectKeys,
+  listFacetKeys,
   type SearchDocument,
 } from '@atrium/domain/search/document';
 import { orderBy, uniqBy } from 'es-toolkit';
 
+import { queryBuilder } from '../db/connection.ts';
 import { loadDocuments, loadDocumentsById } from './documents.ts';
 import { findRareEntries, type SearchScope } from './entries.ts';
 import { matchAnyKey } from './index-tokens.ts';
 
 const MAX_MEMBER_COUNT = 500;
 
-/** The keys of `subject`, of its undated members such as a company's contacts, and its counterparts' addresses. */
-export async function collectSubjectKeys(scope: SearchScope, subject: SearchDocument): Promise<string[]> {
+interface Identifiers {
+  readonly ids: string[];
+  readonly addresses: string[];
+}
+
+/** Those of `subject` and its undated members, such as a company's contacts, and its counterparts' addresses. */
+async function collectIdentifiers(scope: SearchScope, subject: SearchDocument): Promise<Identifiers> {
   const relatedEntries = await findRareEntries(scope, {
     kinds: listSearchableKinds(scope.registry, scope.viewer).filter((kind) => !kind.paging),
     query: matchAnyKey([subject.id]),
@@ -29,10 +37,30 @@ export async function collectSubjectKeys(scope: SearchScope, subject: SearchDocu
     loadDocumentsById(scope, subject.facets.counterpartIds ?? []),
   ]);
 
-  return [
-    ...[subject, ...members].flatMap(listSubjectKeys),
-    ...counterparts.flatMap(({ facets }) => listFilterKeys([], facets.addresses)),
-  ];
+  return {
+    ids: [subject, ...members].map(({ id }) => id),
+    addresses: [subject, ...members, ...counterparts].flatMap(({ facets }) => facets.addresses ?? []),
+  };
+}
+
+/** Different phone numbers can share an index key, so each candidate's addresses are compared in full. */
+async function loadRelatedDocuments(
+  scope: SearchScope,
+  { ids, addresses }: Identifiers,
+  limit: number,
+): Promise<SearchDocument[]> {
+  const [entries, [workspace]] = await Promise.all([
+    findRareEntries(scope, { query: matchAnyKey(listFilterKeys(ids, addresses)), limit }),
+    scope.connection.query(queryBuilder.selectFrom('workspaces').select('country')),
+  ]);
+  const exactKeys = new Set(listFilterKeys(ids, addresses.filter(isEmailAddress)));
+  const fullAddresses = new Set(addresses.map((address) => normalizeAddress(address, workspace?.country)));
+
+  return (await loadDocuments(scope, entries)).filter(
+    ({ facets }) =>
+      listFacetKeys(facets).some((key) => exactKeys.has(key)) ||
+      facets.addresses?.some((address) => fullAddresses.has(normalizeAddress(address, workspace?.country))),
+  );
 }
 
 function expandHistory(document: SearchDocument): SearchDocument[] {
@@ -44,21 +72,15 @@ export async function loadTimeline(scope: SearchScope, link: Link, limit: number
   const [subject] = await loadDocuments(scope, [link]);
   if (!subject) throw createNoAccessError();
 
-  const entries = await findRareEntries(scope, {
-    query: matchAnyKey(await collectSubjectKeys(scope, subject)),
-    limit,
-  });
-  const parents = [subject, ...entries.filter((entry) => entry.at !== null)];
+  const related = await loadRelatedDocuments(scope, await collectIdentifiers(scope, subject), limit);
+  const parents = [subject, ...related.filter(({ facets }) => facets.at)];
   const children = await findRareEntries(scope, {
     kinds: listSearchableKinds(scope.registry, scope.viewer).filter((kind) => kind.parent),
     query: matchAnyKey(parents.map((parent) => parent.id)),
     limit,
   });
 
-  const documents = await loadDocuments(
-    scope,
-    uniqBy([...parents, ...children], ({ id }) => id),
-  );
+  const documents = uniqBy([...parents, ...(await loadDocuments(scope, children))], ({ id }) => id);
   const events = documents.flatMap(expandHistory).filter(({ facets }) => facets.at);
   return orderBy(events.reverse(), [({ facets }) => facets.at], ['desc']).slice(0, limit);
 }
