@@ -25,9 +25,10 @@ export function findChromium(): string {
     : [...COMMAND_NAMES.flatMap((name) => which.sync(name, { nothrow: true }) ?? []), ...INSTALL_PATHS];
 
   const path = candidates.find((candidate) => existsSync(candidate));
-  if (!path)
+  if (!path) {
     throw new ConfigurationError(
       'Cannot find Chromium or Chrome. Install one, or set CHROMIUM_PATH to its executable.',
     );
+  }
   return path;
 }

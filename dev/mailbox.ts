@@ -73,8 +73,9 @@ export function createMemoryMailbox(store: MailStore = new Map(), onStoreChange?
         for (const [uid, { modseq, ...message }] of listEntries(uids)) yield { ...message, uid };
       },
       async setFlag(uids, flag, isSet) {
-        for (const [uid, message] of listEntries(uids))
+        for (const [uid, message] of listEntries(uids)) {
           writeMessage(folder, uid, { ...message, [flag]: isSet });
+        }
       },
       async moveMessages(uids, targetPath) {
         const target = getFolder(address, targetPath);

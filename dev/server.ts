@@ -30,8 +30,9 @@ async function createFirstWorkspace(platform: Platform): Promise<string> {
   });
 
   await platform.runTransaction({ workspaceId, module: ORGANISATION }, async (transaction) => {
-    for (const colleague of DEVELOPMENT_COLLEAGUES)
+    for (const colleague of DEVELOPMENT_COLLEAGUES) {
       await insertUser(transaction, { id: createId(), ...colleague }, passwordHash);
+    }
   });
   await configureLanguageModel(platform, workspaceId);
   await connectMailboxes(platform, workspaceId);

@@ -98,8 +98,9 @@ export class Leg {
 
   async handleMessage(message: SipMessage): Promise<void> {
     const { method, statusCode, body } = message;
-    if (statusCode !== undefined)
+    if (statusCode !== undefined) {
       return method === 'INVITE' ? this.handleInviteResponse(statusCode, message) : undefined;
+    }
     if (method === 'ACK') return;
 
     this.device.socket.send(

@@ -77,8 +77,9 @@ export class RelayCall {
     const user = this.context.listUsers().find((candidate) => listUserNumbers(candidate).includes(number));
 
     if (user) return this.callUser(user, number);
-    if (number !== ECHO_NUMBER)
+    if (number !== ECHO_NUMBER) {
       return this.endCall('501 The development relay reaches only colleagues and 600');
+    }
 
     const { audio, device } = this.caller.leg;
     audio.onSamples = (samples) => this.caller.leg.audio.sendSamples(samples);

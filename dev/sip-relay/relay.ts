@@ -77,8 +77,9 @@ function connect(_workspaceId: string, settings: PbxSettings, listeners: PbxList
     const accountName = getUriUser(request.getHeader('To'));
     const user = findAccountOwner(accountName);
 
-    if (user && !devices.has(socket))
+    if (user && !devices.has(socket)) {
       devices.set(socket, { socket, accountName, userId: user.id, legs: new Map() });
+    }
     socket.send(
       buildResponse(request, user ? '200 OK' : '403 Forbidden', { Contact: request.getHeader('Contact') }),
     );
@@ -103,8 +104,9 @@ function connect(_workspaceId: string, settings: PbxSettings, listeners: PbxList
   return {
     async writeDirectory(directory) {
       users = directory.users;
-      for (const { socket, accountName } of devices.values())
+      for (const { socket, accountName } of devices.values()) {
         if (!findAccountOwner(accountName)) socket.close();
+      }
     },
     listCallEvents: async () => [...events],
     async deleteCallEvents(loggedEvents) {

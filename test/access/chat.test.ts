@@ -57,8 +57,9 @@ describe('a removed member', () => {
           senderId !== client.replica.viewer.userId && receivedIds.push(payload.conversationId),
       );
       // Signals arrive in order, so the second shows that the first was dropped.
-      for (const id of [conversationId, sharedId])
+      for (const id of [conversationId, sharedId]) {
         client.sendSignal(typingSignal, { conversationId: id, parentId: null, isTyping: true });
+      }
     }
 
     await waitUntil(() => receivedIds.filter((id) => id === sharedId).length === 2);

@@ -84,9 +84,9 @@ test('a message that fails three times offers Retry @both', async ({ page, works
     const serverSocket = socket.connectToServer();
     socket.onMessage((text) => {
       const { name, number, isAbandoned } = JSON.parse(text);
-      if (isFailing && name === 'message.send' && !isAbandoned)
+      if (isFailing && name === 'message.send' && !isAbandoned) {
         socket.send(JSON.stringify({ type: 'commandError', number }));
-      else serverSocket.send(text);
+      } else serverSocket.send(text);
     });
   });
   const conversationId = await createGroup(maya, [jonas]);

@@ -66,8 +66,9 @@ test('several people are invited by e-mail', async ({ page, server, workspace })
   await getButton(page, 'Invite').click();
   await getButton(page, 'Send 2 e-mails').click();
 
-  for (const person of people)
+  for (const person of people) {
     expect((await waitForMail(server, person)).subject).toBe('Join Larkspur on Atrium');
+  }
 });
 
 test('a first password has to be changed if the administrator asks for it', async ({ page, workspace }) => {

@@ -32,17 +32,20 @@ export function createExpoPushMock() {
   }
 
   function sendMessages(messages) {
-    if (messages.length > MAX_MESSAGES_PER_REQUEST)
+    if (messages.length > MAX_MESSAGES_PER_REQUEST) {
       return createRequestError(400, 'PUSH_TOO_MANY_NOTIFICATIONS');
+    }
 
     const tokensByProject = {};
     for (const { to } of messages) (tokensByProject[devices.get(to).project] ??= []).push(to);
-    if (Object.keys(tokensByProject).length > 1)
+    if (Object.keys(tokensByProject).length > 1) {
       return createRequestError(400, 'PUSH_TOO_MANY_EXPERIENCE_IDS', tokensByProject);
+    }
 
     acceptedTimes = acceptedTimes.filter((time) => time > Date.now() - 1000);
-    if (acceptedTimes.length + messages.length > MAX_MESSAGES_PER_SECOND)
+    if (acceptedTimes.length + messages.length > MAX_MESSAGES_PER_SECOND) {
       return createRequestError(429, 'TOO_MANY_REQUESTS');
+    }
 
     acceptedTimes.push(...messages.map(() => Date.now()));
     return { status: 200, body: { data: messages.map(issueTicket) } };

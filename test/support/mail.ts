@@ -64,8 +64,9 @@ export function createMailClient(mailbox, person, servers = STAND_IN_SERVERS) {
           isDraft: false,
           receivedAt: new Date().toISOString(),
         };
-        for (const source of sources)
+        for (const source of sources) {
           await folder.appendMessage({ ...defaults, ...fields, source: Buffer.from(await source) });
+        }
       });
     },
     listMessages: (path) =>
@@ -73,8 +74,9 @@ export function createMailClient(mailbox, person, servers = STAND_IN_SERVERS) {
         const messages = [];
         if (uids.length === 0) return messages;
 
-        for await (const message of folder.fetchMessages(uids))
+        for await (const message of folder.fetchMessages(uids)) {
           messages.push({ ...message, source: String(message.source) });
+        }
         return messages;
       }),
   };

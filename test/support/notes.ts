@@ -14,7 +14,8 @@ export async function addNote(owner, markdown, { editors = [], title = 'Depot ro
   }
 
   await owner.createRow(editNote, { noteId, blocks });
-  for (const { id } of editors)
+  for (const { id } of editors) {
     await owner.sendCommand(shareNote, { id: noteId, granteeId: id, level: 'edit' });
+  }
   return { noteId, blocks };
 }

@@ -39,8 +39,9 @@ function findTopic(notification: ExpoNotifications.Notification): string | null 
 async function dismissAlerts(shouldDismiss: (topic: string) => boolean, badgeCount: number): Promise<void> {
   for (const notification of await ExpoNotifications.getPresentedNotificationsAsync()) {
     const topic = findTopic(notification);
-    if (topic && shouldDismiss(topic))
+    if (topic && shouldDismiss(topic)) {
       await ExpoNotifications.dismissNotificationAsync(notification.request.identifier);
+    }
   }
   // Android counts the tray itself, and setting zero there would cancel every notification of the app.
   if (Platform.OS === 'ios') await ExpoNotifications.setBadgeCountAsync(badgeCount);
@@ -95,8 +96,9 @@ defineTask<ExpoNotifications.NotificationTaskPayload>(DISMISSAL_TASK, async ({ d
   if ('actionIdentifier' in message || !message.data.dataString) return;
 
   const payload = JSON.parse(message.data.dataString) as PushPayload;
-  if (payload.type === 'dismissal')
+  if (payload.type === 'dismissal') {
     await dismissAlerts((topic) => payload.topics.includes(topic), payload.badgeCount);
+  }
 });
 
 // A push that arrives in the foreground was sent before the app connected, so the app has not shown it.

@@ -112,8 +112,9 @@ export class SyncClient {
   }
 
   discardEntry(entryId: string): void {
-    if (this.replica.state.outbox[entryId]?.problem)
+    if (this.replica.state.outbox[entryId]?.problem) {
       this.replica.commit({ patch: { outbox: { [entryId]: null } } });
+    }
   }
 
   /**
@@ -198,8 +199,9 @@ export class SyncClient {
 
   private async enqueueCommand(name: string, input: unknown): Promise<void> {
     const json = JSON.stringify(input);
-    if (new TextEncoder().encode(json).length > MAX_INPUT_BYTES)
+    if (new TextEncoder().encode(json).length > MAX_INPUT_BYTES) {
       throw new ProblemError('too_large', 'This is too large to save.');
+    }
 
     const { replica } = this;
     for (;;) {

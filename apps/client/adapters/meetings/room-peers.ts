@@ -42,8 +42,9 @@ export class RoomPeers {
   async publishMedia(media: LocalMedia): Promise<void> {
     const tasks: Promise<void>[] = [];
     if (!this.peers.has('camera')) tasks.push(this.openPublisher('camera', ['microphone', 'camera'], media));
-    if (media.screen && !this.peers.has('screen'))
+    if (media.screen && !this.peers.has('screen')) {
       tasks.push(this.openPublisher('screen', ['screen'], media));
+    }
     if (!media.screen && this.peers.has('screen')) this.stopSharing();
 
     for (const [source, sender] of this.senders) {
@@ -85,8 +86,9 @@ export class RoomPeers {
       clearTimeout(disconnectTimer);
       if (peer.connectionState === 'connected') onConnected();
       if (peer.connectionState === 'failed') onFailure();
-      if (peer.connectionState === 'disconnected')
+      if (peer.connectionState === 'disconnected') {
         disconnectTimer = setTimeout(onFailure, DISCONNECT_TIMEOUT_MS);
+      }
     });
     this.peers.set(name, peer);
     return peer;

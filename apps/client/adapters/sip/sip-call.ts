@@ -49,8 +49,9 @@ export class SipCall implements PhoneCall {
     const session = agent.call(remoteNumber, { ...this.buildMediaOptions(microphone), extraHeaders });
     session.on('progress', ({ response }: OutgoingEvent) => {
       const { phase } = this.state;
-      if (phase === 'calling' || phase === 'ringing')
+      if (phase === 'calling' || phase === 'ringing') {
         this.store.setState({ phase: response.body ? 'earlyMedia' : 'ringing' });
+      }
     });
     this.attachSession(session);
   }
@@ -227,8 +228,9 @@ export class SipCall implements PhoneCall {
 
     clearTimeout(this.reconnectTimer);
     this.detachSession();
-    if (session && !session.isEnded())
+    if (session && !session.isEnded()) {
       session.terminate(phase === 'incoming' ? { status_code: BUSY_STATUS } : {});
+    }
 
     this.options.onEnd();
     this.store.setState({ ...outcome, phase: 'ended', localVideo: undefined, remoteVideo: undefined });

@@ -46,6 +46,7 @@ export async function putAccount(
 }
 
 export async function deleteAccount(settings: PbxSettings, name: string): Promise<void> {
-  for (const type of ['endpoint', 'aor', 'auth'])
+  for (const type of ['endpoint', 'aor', 'auth']) {
     await requestAri(settings, 'DELETE', getObjectPath(type, name));
+  }
 }

@@ -27,8 +27,9 @@ function connect(workspaceId: string, settings: PbxSettings, listeners: PbxListe
     const { ActionID = '', Uniqueid = '', Account = '', From = '' } = event;
 
     if (event.UserEvent === 'AtriumCall') listeners.onCallEvent();
-    if (event.UserEvent === 'AtriumWake')
+    if (event.UserEvent === 'AtriumWake') {
       listeners.onWakeRequest({ wakeKey: Uniqueid, accountName: Account, from: From });
+    }
     if (event.Event === 'OriginateResponse') {
       pendingInvites.get(ActionID)?.onOutcome(getInviteOutcome(event));
       pendingInvites.delete(ActionID);

@@ -20,8 +20,9 @@ async function ensureConference(ami: AmiConnection, accountName: string): Promis
   if (own?.Context === CONTEXT && own.Exten) return own.Exten;
 
   const peer = channels.find((channel) => channel !== own && channel.BridgeId === own?.BridgeId);
-  if (!own?.Channel || !peer?.Channel)
+  if (!own?.Channel || !peer?.Channel) {
     throw new ProblemError('conflict', 'Nobody can be added to this call.');
+  }
 
   const name = `atrium${randomUUID().replaceAll('-', '')}`;
   await ami.sendAction('Redirect', {

@@ -65,8 +65,9 @@ async function checkAri(settings: PbxSettings): Promise<void> {
 
   const loadedNames = moduleListSchema.parse(JSON.parse(body.toString())).map((module) => module.name);
   const missingNames = REQUIRED_MODULES.filter((name) => !loadedNames.includes(`${name}.so`));
-  if (missingNames.length > 0)
+  if (missingNames.length > 0) {
     throw new Error(`Load these modules in modules.conf: ${missingNames.join(', ')}.`);
+  }
 
   const probeAccount = { name: 'atrium-probe', password: randomUUID() };
   await explainFailure(putAccount(settings, probeAccount), "Can't create SIP accounts. Check sorcery.conf");

@@ -35,8 +35,9 @@ export async function openJanusSession(
 
       // Each publisher gets the talking events of the whole room.
       const eventName = plugindata?.data.id === feed ? plugindata.data.videoroom : undefined;
-      if (eventName === 'talking' || eventName === 'stopped-talking')
+      if (eventName === 'talking' || eventName === 'stopped-talking') {
         listener.onSpeaking(eventName === 'talking');
+      }
     }
 
     const handle = await client.attachPlugin(VIDEO_ROOM_PLUGIN, handleEvent);

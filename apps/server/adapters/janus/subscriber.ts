@@ -129,7 +129,8 @@ export class JanusSubscriber {
       changes.push({ mid: stream.mid, send: !isPaused, substream });
     }
 
-    if (changes.length > 0)
+    if (changes.length > 0) {
       await (await this.getHandle()).sendRequest({ request: 'configure', streams: changes });
+    }
   }
 }

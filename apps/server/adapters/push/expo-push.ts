@@ -35,8 +35,9 @@ function toExpoMessage({ token, payload }: PushMessage): ExpoPushMessage {
 }
 
 function toPushResult(outcome: ExpoPushTicket | ExpoPushReceipt): PushResult {
-  if (outcome.status === 'ok')
+  if (outcome.status === 'ok') {
     return { status: 'accepted', ...('id' in outcome && { receiptId: outcome.id }) };
+  }
 
   // `outcome.message` can quote the token, so it stays out of the log.
   const code = outcome.details?.error ?? 'ExpoError';

@@ -95,8 +95,9 @@ export const answerInvitation = defineCommand({
   input: z.strictObject({ id: requireEditable(invitationKind), response: responseField }),
   apply({ input: { id, response }, rows }) {
     const invitation = rows.get(invitationKind, id);
-    if (invitation.method !== 'REQUEST')
+    if (invitation.method !== 'REQUEST') {
       throw new ProblemError('conflict', 'This mail is not an invitation.');
+    }
 
     const answeredStarts = new Set(invitation.events.map((event) => event.originalStart));
     const events = mergeInvitation(rows, invitation).map((event) =>

@@ -23,8 +23,9 @@ export function getGroup(rows: RowReader, id: string): Conversation {
 
 export function getActiveConversation(rows: RowReader, id: string): Conversation {
   const conversation = rows.get(conversationKind, id);
-  if (conversation.isArchived)
+  if (conversation.isArchived) {
     throw new ProblemError('conflict', 'This group is archived. Restore it first.');
+  }
   return conversation;
 }
 

@@ -55,10 +55,11 @@ function resolveMentions(
   conversationId: string,
   { body, mentions }: { body: string; mentions?: string[] | undefined },
 ): string[] {
-  if (mentions)
+  if (mentions) {
     return [...new Set(mentions)].filter((userId) =>
       rows.find(memberKind, getMemberId(conversationId, userId)),
     );
+  }
   if (listAtSignIndexes(body).length === 0) return [];
 
   const members = rows
@@ -68,8 +69,9 @@ function resolveMentions(
 }
 
 function assertContent({ body, attachments }: Pick<Message, 'body' | 'attachments'>): void {
-  if (body === '' && attachments.length === 0)
+  if (body === '' && attachments.length === 0) {
     throw createFieldError('invalid_input', 'body', 'Write a message.');
+  }
 }
 
 function getChangeableMessage(rows: RowReader, id: string): Message {

@@ -62,8 +62,9 @@ function groupBySharedKeys<TItem>(items: readonly TItem[], listKeys: (item: TIte
  */
 export function findDuplicateContacts(contacts: readonly Contact[]): Contact[][] {
   const namesakesByKey = new Map<string, Contact[]>();
-  for (const contact of contacts)
+  for (const contact of contacts) {
     getOrCreate(namesakesByKey, getPersonKey(contact.name), () => []).push(contact);
+  }
 
   const nameKeysByContact = new Map<Contact, string[]>();
   for (const [nameKey, namesakes] of namesakesByKey) {

@@ -108,8 +108,9 @@ export const opportunityCommands = {
     input: z.strictObject({ id: requireEditable(opportunityKind), contactId: requireReadable(contactKind) }),
     apply({ input, rows }) {
       const contactIds = [...new Set([...rows.get(opportunityKind, input.id).contactIds, input.contactId])];
-      if (contactIds.length > MAX_CONTACT_COUNT)
+      if (contactIds.length > MAX_CONTACT_COUNT) {
         throw new ProblemError('conflict', TOO_MANY_CONTACTS_MESSAGE);
+      }
 
       return [updateRow(opportunityKind, input.id, { contactIds })];
     },

@@ -42,8 +42,9 @@ function resolveRequester(
   { rows, viewer }: CommandContext,
   requesterId: string,
 ): Pick<Ticket, 'requesterId' | 'companyId'> {
-  if (requesterId === viewer.userId || rows.find(userKind, requesterId))
+  if (requesterId === viewer.userId || rows.find(userKind, requesterId)) {
     return { requesterId, companyId: null };
+  }
 
   const contact = rows.getRecord(contactKind, requesterId);
   if (!canRead(viewer, CONTACTS, contact)) throw createNoAccessError();

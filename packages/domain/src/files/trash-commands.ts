@@ -20,8 +20,9 @@ function setContentsState(rows: RowReader, root: FileItem, trashState: FileItem[
 
 function getTrashedItem(rows: RowReader, id: string): FileItem {
   const item = rows.get(fileKind, id);
-  if (item.trashState !== 'direct')
+  if (item.trashState !== 'direct') {
     throw new ProblemError('conflict', `${item.name} is not listed in the trash.`);
+  }
   return item;
 }
 

@@ -17,8 +17,9 @@ export const noteCommands = defineCrudCommands(noteKind, {
     updatedAt: now,
   }),
   assertDeletable(note, { viewer }) {
-    if (note.ownerId !== viewer.userId)
+    if (note.ownerId !== viewer.userId) {
       throw new ProblemError('no_access', 'Only its owner can delete a note.');
+    }
   },
 });
 

@@ -31,8 +31,9 @@ export const updateUser = defineCommand({
   }),
   apply: ({ input, rows }) => {
     assertUniqueUserFields(rows, input, input.id);
-    if (input.roleIds)
+    if (input.roleIds) {
       assertAdministratorRemains(rows, { user: { ...rows.get(userKind, input.id), roleIds: input.roleIds } });
+    }
     return [updateRow(userKind, input.id, input)];
   },
 });

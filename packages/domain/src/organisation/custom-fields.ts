@@ -76,8 +76,9 @@ function parseNumber(field: CustomField, text: string): number {
   }
 
   const number = Number(digits.replace(',', '.'));
-  if (Math.abs(number) > Number.MAX_SAFE_INTEGER)
+  if (Math.abs(number) > Number.MAX_SAFE_INTEGER) {
     throw createValueError(field.key, 'This number is too large.');
+  }
   return number;
 }
 
@@ -102,8 +103,9 @@ export function parseCustomValue(field: CustomField, value: CustomValue | null):
     case 'number':
       return typeof value === 'number' ? value : parseNumber(field, text);
     case 'date':
-      if (!dateField.safeParse(text).success)
+      if (!dateField.safeParse(text).success) {
         throw createValueError(field.key, 'Enter a date such as 2027-03-31.');
+      }
       return text;
     case 'select':
       return parseOption(field, text);

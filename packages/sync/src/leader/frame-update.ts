@@ -54,8 +54,9 @@ function planCoverage(
   // A page extends the coverage only if the pages before it are still covered.
   const key = getCoverageKey(request.kind, request.query);
   const coveredUpTo = key in patch ? undefined : state.coverage[key]?.next;
-  if (request.after?.[1] === coveredUpTo?.[1])
+  if (request.after?.[1] === coveredUpTo?.[1]) {
     patch[key] = { kind: request.kind, query: request.query, next: frame.page.next };
+  }
   return patch;
 }
 

@@ -91,8 +91,9 @@ export class Leader {
       case 'reconnect':
         return this.connection.reconnect();
       case 'sendSignal':
-        if (this.sender)
+        if (this.sender) {
           this.connection.sendMessage({ type: 'signal', name: task.name, payload: task.payload });
+        }
     }
   }
 
@@ -108,8 +109,9 @@ export class Leader {
     if (message.type === 'frame') this.handleFrame(message);
     else if (message.type === 'signal') this.options.onSignal(message);
     else if (message.type === 'commandError') this.sender?.handleCommandError(message.number);
-    else if (message.type === 'response' && message.problem)
+    else if (message.type === 'response' && message.problem) {
       this.pager.handleProblem(message.id, message.problem);
+    }
   }
 
   private handleFrame(frame: Frame): void {

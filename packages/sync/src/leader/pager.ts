@@ -111,8 +111,9 @@ export class Pager {
   private sendRequest(key: string, { kind, query, limit }: PageDemand): void {
     const { registry, state, viewer } = this.replica;
     const after = state.coverage[key]?.next;
-    if (after === null || this.isInFlight(key) || !hasLevel(viewer, registry.getKind(kind).module, 'read'))
+    if (after === null || this.isInFlight(key) || !hasLevel(viewer, registry.getKind(kind).module, 'read')) {
       return;
+    }
 
     const request = { kind, query, limit, after: after ?? null };
     this.lastRequestId += 1;

@@ -14,8 +14,9 @@ export function planTrimUpdate(
   records: readonly RowRecord[],
 ): Update | undefined {
   const kind = registry.getKind(scope.kind);
-  if (!kind.paging || scope.partition === undefined || records.length <= kind.paging.cacheLimit)
+  if (!kind.paging || scope.partition === undefined || records.length <= kind.paging.cacheLimit) {
     return undefined;
+  }
 
   const newestFirst = completeQuery(kind, {});
   const oldRows = records

@@ -39,8 +39,9 @@ async function uploadMissingParts(
       signal,
       onProgress: (sentBytes) => onProgress(start + sentBytes),
     });
-    if (!response)
+    if (!response) {
       throw new ProblemError('not_found', 'The file is no longer on this device. Attach it again.');
+    }
     if (response.status !== PART_STORED_STATUS) throw toResponseError(response);
   }
 }

@@ -20,8 +20,9 @@ export function findPartition(kind: RowKind, filter: Filter): string | undefined
 
 /** The smallest part of storage that holds every row matching `filter`. */
 export function getRecordScope(kind: RowKind, filter: Filter): RecordScope {
-  if (kind.paging && filter.id !== undefined && !isRange(filter.id))
+  if (kind.paging && filter.id !== undefined && !isRange(filter.id)) {
     return { kind: kind.name, id: String(filter.id) };
+  }
   return { kind: kind.name, partition: findPartition(kind, filter) };
 }
 

@@ -46,8 +46,9 @@ export class OptimisticStore implements RecordSource {
 
     if (eviction) {
       const heldKeys = new Set(eviction.heldKeys);
-      for (const kind of allKinds)
+      for (const kind of allKinds) {
         this.deleteWhere(kind, ({ audience }) => !audience.some((key) => heldKeys.has(key)));
+      }
     }
     for (const { kind, id } of removals) this.setRecord(kind, id, undefined);
     for (const record of records) this.setRecord(record.kind, record.row.id, record);
@@ -60,8 +61,9 @@ export class OptimisticStore implements RecordSource {
   }
 
   private deleteWhere(kind: string, isDeleted: (record: RowRecord) => boolean): void {
-    for (const record of this.listRecords(kind, {}).filter(isDeleted))
+    for (const record of this.listRecords(kind, {}).filter(isDeleted)) {
       this.setRecord(kind, record.row.id, undefined);
+    }
   }
 
   private setRecord(kind: string, id: string, record: RowRecord | undefined): void {

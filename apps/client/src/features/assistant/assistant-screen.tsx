@@ -38,13 +38,14 @@ function ChatMenu({ chatId, canDelete, onSelect }: ChatMenuProps): ReactNode {
     isChecked: id === chatId,
     onSelect: () => onSelect(id),
   }));
-  if (canDelete)
+  if (canDelete) {
     items.unshift({
       label: t('deleteChat'),
       icon: Trash,
       isDestructive: true,
       onSelect: () => setIsDeleting(true),
     });
+  }
 
   return (
     <>

@@ -30,8 +30,9 @@ function describeTimes({ event, start, end }: Occurrence, date: string, timeZone
   if (event.isAllDay) return [t('allDay')];
 
   const endsOnDate = splitTimestamp(end, timeZone).date === date;
-  if (splitTimestamp(start, timeZone).date === date)
+  if (splitTimestamp(start, timeZone).date === date) {
     return (endsOnDate ? [start, end] : [start]).map(formatTime);
+  }
   return [endsOnDate ? t('untilTime', { time: formatTime(end) }) : t('allDay')];
 }
 

@@ -35,8 +35,9 @@ export function InvitationCard({ messageId }: { messageId: string }): ReactNode 
   const { id, method } = invitation;
   const details =
     method === 'REQUEST' ? [describeSpan(event, event.isAllDay), describeSeries(event), event.location] : [];
-  if (method === 'REPLY')
+  if (method === 'REPLY') {
     details.push(...Object.entries(event.responses).map(([email, response]) => `${email}: ${t(response)}`));
+  }
 
   return (
     <Column role="group" aria-label={HEADINGS[method]} gap={10} padding={12} style={styles.card}>

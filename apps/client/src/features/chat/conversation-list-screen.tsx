@@ -40,18 +40,21 @@ function matchesFilter(
   filter: Filter,
   isSelected: boolean,
 ): boolean {
-  if (conversation.isArchived || filter === 'archived')
+  if (conversation.isArchived || filter === 'archived') {
     return conversation.isArchived && filter === 'archived';
+  }
   return isSelected || { all: true, unread: unreadCount > 0, mentions: hasMention }[filter];
 }
 
 function EmptyList({ filter, action }: { filter: Filter; action: ReactNode }): ReactNode {
-  if (filter === 'all')
+  if (filter === 'all') {
     return (
       <EmptyState icon={MessageCircle} title={t('emptyTitle')} message={t('emptyMessage')} action={action} />
     );
-  if (filter === 'archived')
+  }
+  if (filter === 'archived') {
     return <EmptyState icon={Archive} title={t('noArchivedTitle')} message={t('noArchivedMessage')} />;
+  }
 
   return (
     <EmptyState

@@ -70,10 +70,11 @@ export function MembersDialog({ conversationId, onClose }: MembersDialogProps): 
   const [isAdding, setIsAdding] = useState(false);
   const [memberToRemove, setMemberToRemove] = useState<User>();
 
-  if (isAdding)
+  if (isAdding) {
     return (
       <AddPeopleDialog conversationId={conversationId} members={members} onClose={() => setIsAdding(false)} />
     );
+  }
   if (memberToRemove) {
     return (
       <ConfirmDialog

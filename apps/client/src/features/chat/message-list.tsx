@@ -64,8 +64,9 @@ export function MessageList({
   // Following the end any earlier would skip each newer page as it loads.
   const [hasReachedEnd, setHasReachedEnd] = useState(!hasNewer);
   const [initialIndex, setInitialIndex] = useState<number>();
-  if (isShown && initialIndex === undefined)
+  if (isShown && initialIndex === undefined) {
     setInitialIndex(items.findIndex((item) => item.message.sequence === anchor.sequence));
+  }
 
   function showLatest(): void {
     if (hasNewer) onMoveToEnd();

@@ -40,12 +40,12 @@ function useTypingUserIds(scope: TimelineScope): string[] {
 
     function setTyping(senderId: string, isTyping: boolean): void {
       clearTimeout(expiryTimers.get(senderId));
-      if (isTyping)
+      if (isTyping) {
         expiryTimers.set(
           senderId,
           setTimeout(() => setTyping(senderId, false), EXPIRY_MS),
         );
-      else expiryTimers.delete(senderId);
+      } else expiryTimers.delete(senderId);
       setUserIds([...expiryTimers.keys()]);
     }
 

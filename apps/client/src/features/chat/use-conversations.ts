@@ -41,8 +41,9 @@ export function useConversations(): LoadState & { summaries: ConversationSummary
   const summaries = useMemo(() => {
     const markersByConversation = new Map(markers.map((marker) => [marker.conversationId, marker]));
     const threadsByConversation = new Map<string, ThreadMarker[]>();
-    for (const thread of unreadThreads)
+    for (const thread of unreadThreads) {
       getOrCreate(threadsByConversation, thread.conversationId, () => []).push(thread);
+    }
 
     return conversations
       .map((conversation) => {

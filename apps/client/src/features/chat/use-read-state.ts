@@ -33,8 +33,9 @@ export function useReadState(
   const firstUnreadSequence = getFirstUnreadSequence(position);
   const [newLineSequence, setNewLineSequence] = useState(firstUnreadSequence);
   const [isKeptUnread, setIsKeptUnread] = useState(false);
-  if (!isSeen && unreadCount > 0 && newLineSequence !== firstUnreadSequence)
+  if (!isSeen && unreadCount > 0 && newLineSequence !== firstUnreadSequence) {
     setNewLineSequence(firstUnreadSequence);
+  }
 
   const shouldMark = isSeen && unreadCount > 0 && !isKeptUnread;
   useEffect(() => {

@@ -34,8 +34,9 @@ function filterItems(
     words.some((word) => sortKey.includes(word)),
   );
   // Reading the fields of every row is the slowest part of a scan, so it is skipped when it cannot match.
-  if (matchingCompanies.length === 0 && !words.some((word) => /^\+?\d+$/.test(word)))
+  if (matchingCompanies.length === 0 && !words.some((word) => /^\+?\d+$/.test(word))) {
     return filterEntries(entries, query);
+  }
 
   const companyNamesById = new Map<string | null, string>(
     matchingCompanies.map(({ row, sortKey }) => [row.id, sortKey]),

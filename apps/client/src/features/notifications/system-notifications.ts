@@ -25,8 +25,9 @@ function runIfGranted(action: () => Promise<unknown>): void {
 
 /** Android would allow a second prompt at the next launch. After the first, only Settings offers one. */
 async function promptOnce({ notifications, preferences }: Ports): Promise<void> {
-  if (notifications.requiresGesture || preferences.getItem(HAS_PROMPTED_KEY))
+  if (notifications.requiresGesture || preferences.getItem(HAS_PROMPTED_KEY)) {
     return refreshPermission(notifications);
+  }
 
   preferences.setItem(HAS_PROMPTED_KEY, 'true');
   await requestPermission(notifications);
@@ -51,8 +52,9 @@ export function startSystemNotifications(client: SyncClient, ports: Ports): () =
   }
 
   function synchronizeDevice(): void {
-    if (client.status.connection === 'online')
+    if (client.status.connection === 'online') {
       runIfGranted(() => Promise.all([registerDevice(), dismissReadAlerts()]));
+    }
   }
 
   // The person may have changed the permission in the system's settings meanwhile.

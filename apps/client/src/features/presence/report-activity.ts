@@ -16,8 +16,9 @@ import { useColleaguePresence, useShownItems } from '#platform/presence/activity
 const REPORT_DELAY_MS = 50;
 
 function getActivity(tabId: string): Activity {
-  if (AppState.currentState === 'background')
+  if (AppState.currentState === 'background') {
     return { tabId, isForeground: false, shownTopics: [], shownUserIds: [] };
+  }
 
   const { topics, userIds } = useShownItems.getState();
   return {

@@ -34,8 +34,9 @@ interface ChoicesProps {
 }
 
 function ChoiceList({ choices, query, onSelect }: ChoicesProps & { choices: Choice[] }): ReactNode {
-  if (choices.length === 0)
+  if (choices.length === 0) {
     return <EmptyState icon={Search} title={t('emptyTitle')} message={t('noChoiceMessage')} />;
+  }
 
   return (
     <IncrementalList

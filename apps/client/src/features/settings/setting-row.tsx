@@ -40,8 +40,9 @@ export function PendingRow({
   result: RequestResult<unknown>;
 }): ReactNode {
   const isOffline = useIsOffline();
-  if (isOffline || !problem)
+  if (isOffline || !problem) {
     return <SettingRow label={label} description={t(isOffline ? 'needsConnection' : 'loading')} />;
+  }
 
   return (
     <SettingRow label={label} description={translateMessage(problem.detail)}>

@@ -33,8 +33,9 @@ class DownloadUrlCache {
   }
 
   private async signUrl(id: string): Promise<string> {
-    if (!this.openBatch || this.openBatch.ids.length >= MAX_SIGNED_URL_COUNT)
+    if (!this.openBatch || this.openBatch.ids.length >= MAX_SIGNED_URL_COUNT) {
       this.openBatch = this.createBatch();
+    }
 
     const { ids, urls } = this.openBatch;
     const index = ids.push(id) - 1;

@@ -19,8 +19,9 @@ function formatCustomValue(field: CustomField, value: CustomValue): string {
   if (typeof value === 'number') return numberFormat.format(value);
   if (field.type === 'select') return getOptionLabel(field, value);
   // A date without a time parses as midnight in UTC.
-  if (field.type === 'date')
+  if (field.type === 'date') {
     return formatDate(value, { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' });
+  }
 
   return value;
 }

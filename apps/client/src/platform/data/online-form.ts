@@ -37,9 +37,9 @@ export function useOnlineForm<TInput extends FieldValues, TOutput extends FieldV
     const refusal = toProblem(error);
     const fieldError = refusal.errors?.find(({ field }) => field in defaultValues);
 
-    if (fieldError)
+    if (fieldError) {
       form.setError(fieldError.field as Path<TInput>, { message: fieldError.detail }, { shouldFocus: true });
-    else setProblem(refusal);
+    } else setProblem(refusal);
   }
 
   function submitForm(): void {

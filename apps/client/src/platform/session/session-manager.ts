@@ -140,8 +140,9 @@ export class SessionManager {
     status: Account['status'],
   ): void {
     const account = readAccount(this.ports.preferences);
-    if (account?.userId === userId && account.status === expectedStatus)
+    if (account?.userId === userId && account.status === expectedStatus) {
       writeAccount(this.ports.preferences, { ...account, status });
+    }
   }
 
   private createApi(account: Account): ApiClient {

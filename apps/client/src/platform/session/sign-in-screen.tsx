@@ -27,8 +27,9 @@ function createFlowState(
   { workspace, email, '#': linkCode }: SignInParameters,
   account: Account | undefined,
 ): FlowState {
-  if (workspace && email && linkCode)
+  if (workspace && email && linkCode) {
     return { input: { workspace, email, linkCode }, step: { name: 'newPassword' } };
+  }
 
   const lastEmail = account?.status === 'expired' ? account.email : '';
   return {
@@ -82,8 +83,9 @@ function SignInGate({
   const { next = '', email, '#': linkCode } = parameters;
   const [wasSignedIn] = useState(session.phase === 'signedIn');
 
-  if (session.phase === 'signedOut')
+  if (session.phase === 'signedOut') {
     return <SignInFlow parameters={parameters} endProblem={session.endProblem} />;
+  }
 
   if (wasSignedIn && email && linkCode) {
     return (

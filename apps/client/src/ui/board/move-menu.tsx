@@ -40,8 +40,9 @@ function listMenuItems({
   if (!isSorted) {
     if (index > 1) addItem(t('moveToTop'), ArrowUpToLine, describeMove(id, column, 0));
     if (index > 0) addItem(t('moveUp'), ArrowUp, describeMove(id, column, index - 1));
-    if (index < column.cards.length - 1)
+    if (index < column.cards.length - 1) {
       addItem(t('moveDown'), ArrowDown, describeMove(id, column, index + 2));
+    }
   }
   for (const target of columns.filter((other) => other !== column)) {
     const move = isSorted ? describeSortedMove(id, target) : describeMove(id, target, 0);

@@ -13,8 +13,9 @@ import type { MarkdownProps } from './types.ts';
 
 /** A browser gets a real anchor, whose address can be seen and copied. */
 function getLinkProps(url: string): object {
-  if (Platform.OS === 'web')
+  if (Platform.OS === 'web') {
     return { href: url, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } };
+  }
   return { onPress: () => Linking.openURL(url).catch(() => showToast({ message: t('linkFailed') })) };
 }
 

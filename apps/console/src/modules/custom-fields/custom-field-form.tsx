@@ -102,11 +102,12 @@ export function CustomFieldForm({ entity, field, onSaved }: CustomFieldFormProps
     const { options, optionLabels } = resolveOptionDrafts(type === 'select' ? drafts : [], field);
 
     if (field) update.mutate({ id, label, options, optionLabels }, { onSuccess: onSaved });
-    else
+    else {
       creation.mutate(
         { id, entity, key: deriveFieldKey(label, takenKeys), type, label, options },
         { onSuccess: onSaved },
       );
+    }
   });
 
   return (

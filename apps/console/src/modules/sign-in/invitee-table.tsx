@@ -17,12 +17,13 @@ interface InviteeTableProps {
 }
 
 function InvitationStatus({ linkExpiresAt, mailError }: SignInState): ReactNode {
-  if (mailError)
+  if (mailError) {
     return (
       <Text size="xs" c="var(--mantine-color-error)">
         {t('mailFailed', { reason: mailError })}
       </Text>
     );
+  }
 
   return (
     <Text size="xs" c="dimmed">

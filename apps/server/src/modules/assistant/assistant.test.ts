@@ -124,8 +124,9 @@ describe('the prompt', () => {
 
   test('stays within maxPromptLength', async () => {
     await configureLanguageModel(server.platform, workspace.id, { maxPromptLength: 2000 });
-    for (let index = 0; index < 8; index += 1)
+    for (let index = 0; index < 8; index += 1) {
       await postMessage(maya, conversationId, 'Inventory. '.repeat(500));
+    }
 
     await askQuestion(maya, 'What about the inventory?');
 

@@ -26,8 +26,9 @@ async function assertAnswerCapacity(connection: Connection, userId: string): Pro
     assistantTurnKind,
     sql`status = 'answering' and owner_id = ${userId}`,
   );
-  if (records.length >= MAX_RUNNING_ANSWERS_PER_USER)
+  if (records.length >= MAX_RUNNING_ANSWERS_PER_USER) {
     throw new ProblemError('rate_limited', t('tooManyAnswers'));
+  }
 }
 
 export const askHandler = handleRequest(

@@ -70,12 +70,13 @@ async function followOccurrence(transaction: Transaction, event: CalendarEvent, 
   await transaction.write(await transaction.read((rows) => planMeeting(rows, event, now)));
 
   const end = findCurrentOccurrence(event, now)?.end;
-  if (end)
+  if (end) {
     transaction.enqueueJob(
       concludeJob,
       { eventId: event.id, end },
       { runAt: new Date(end), key: `${event.id}/${end}` },
     );
+  }
 }
 
 /** Runs when an occurrence ends: it logs the contact with guests, and moves on to the next occurrence. */

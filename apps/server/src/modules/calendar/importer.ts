@@ -42,8 +42,9 @@ function createEntry(
 
       const readableEvents = storedIds.flatMap((id) => rows.find(eventKind, id) ?? []);
       const storedEvents = readableEvents.filter((event) => event.organiserId === viewer.userId);
-      if (readableEvents.length > 0 && storedEvents.length === 0)
+      if (readableEvents.length > 0 && storedEvents.length === 0) {
         return { outcome: 'unchanged', actions: [] };
+      }
 
       const { email } = rows.get(userKind, viewer.userId);
       const incomingEvents = events.map((event) =>

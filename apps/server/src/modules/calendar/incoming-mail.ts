@@ -65,8 +65,9 @@ function planCancellation(
   return copies
     .filter((copy) => copy.sequence <= sequence)
     .flatMap((copy) => {
-      if (originalStart === null || originalStart === copy.originalStart)
+      if (originalStart === null || originalStart === copy.originalStart) {
         return deleteRow(eventKind, copy.id);
+      }
       return copy.rule === null ? [] : planExclusion(copy, originalStart);
     });
 }
@@ -81,8 +82,9 @@ async function applyInvitation(
     transaction.write(await transaction.read(plan));
 
   if (invitation.method === 'REPLY') {
-    for (const event of invitation.events)
+    for (const event of invitation.events) {
       await writePlan((rows) => planReply(rows, invitation, event, sender));
+    }
     return;
   }
 
@@ -92,8 +94,9 @@ async function applyInvitation(
   if (invitation.method === 'REQUEST') {
     await writePlan((rows) => mergeInvitation(rows, invitation).map((event) => upsertRow(eventKind, event)));
   } else {
-    for (const event of invitation.events)
+    for (const event of invitation.events) {
       await writePlan((rows) => planCancellation(listCopies(rows, invitation), event));
+    }
   }
 }
 

@@ -74,8 +74,9 @@ async function sendMessage(
 
   const { method, to, subject, event, exceptions = [], meetingUrl } = message;
   const smtp = await readConnection(platform, workspaceId, mailerConnection);
-  if (!smtp)
+  if (!smtp) {
     return sendNotifications(context, [buildNotification(event, t('noMailer', { to }), [event.organiserId])]);
+  }
 
   const now = platform.ports.getCurrentTime().toISOString();
   const { sender, content } = await readRows(context, (rows) => ({

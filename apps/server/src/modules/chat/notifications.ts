@@ -31,8 +31,9 @@ function formatTitle(author: string, { title: group }: Conversation, { parentId 
 
 /** The markers of those who have yet to read `message`: members, or for a reply the thread's participants. */
 function listUnreadMarkers(rows: RowReader, { conversationId, parentId, sequence }: Message): ReadMarker[] {
-  if (!parentId)
+  if (!parentId) {
     return rows.list(readMarkerKind, { conversationId }).filter((marker) => marker.sequence < sequence);
+  }
 
   return rows
     .list(threadMarkerKind, { parentId })

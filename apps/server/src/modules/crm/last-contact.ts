@@ -18,8 +18,9 @@ export const updateLastContact = defineListener(
         advanceLastContact(opportunity, { channel, at: clampToPresent(at, now) });
 
       if (companyId) await updateMatchingRows(context, opportunityKind, { companyId }, buildWrites);
-      if (contactId)
+      if (contactId) {
         await updateMatchingRows(context, opportunityKind, { contactIds: contactId }, buildWrites);
+      }
     }
   },
 );

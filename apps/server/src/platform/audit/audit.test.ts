@@ -78,8 +78,9 @@ test.each(['actorId', 'targetId'])('entries are filtered by %s', async (field) =
 });
 
 test('a period includes its start and excludes its end', async () => {
-  for (const day of ['01', '02', '03'])
+  for (const day of ['01', '02', '03']) {
     await recordEntries(`2020-01-${day}T00:00:00Z`, [{ targetName: day }]);
+  }
 
   expect(await listEntries({ from: '2020-01-02T00:00:00Z', before: '2020-01-03T00:00:00Z' })).toMatchObject([
     { targetName: '02' },

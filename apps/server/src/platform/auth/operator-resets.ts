@@ -19,11 +19,12 @@ async function runReset(
   reset: (transaction: Transaction, userId: string) => Promise<void>,
 ): Promise<void> {
   const account = await findAccount(platform, parseInput(accountNameSchema, accountName));
-  if (!account)
+  if (!account) {
     throw new ProblemError(
       'not_found',
       `There is no account ${accountName.email} in ${accountName.workspace}.`,
     );
+  }
 
   await platform.runTransaction(
     { workspaceId: account.workspaceId, module: ORGANISATION },

@@ -79,8 +79,9 @@ describe('changing the password', () => {
   });
 
   test('is blocked after ten wrong current passwords', async () => {
-    for (let count = 0; count < 10; count += 1)
+    for (let count = 0; count < 10; count += 1) {
       await expectRefusal(submitChange('wrong'), 'invalid_credentials');
+    }
 
     await expectRefusal(submitChange(), 'rate_limited');
   });

@@ -59,8 +59,9 @@ async function announceEndedSessions(
   await transaction.write(
     sessions.map(({ id, userId }) => raiseEvent(sessionEnded, { sessionId: id, userId })),
   );
-  for (const userId of new Set(sessions.map((session) => session.userId)))
+  for (const userId of new Set(sessions.map((session) => session.userId))) {
     transaction.markAccessChanged(getUserKey(userId));
+  }
 }
 
 async function issueTokens(

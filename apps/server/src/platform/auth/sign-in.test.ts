@@ -17,8 +17,9 @@ function signIn(fields = {}, clientAddress = '198.51.100.1') {
 }
 
 async function exhaustAttempts() {
-  for (let count = 0; count < 10; count += 1)
+  for (let count = 0; count < 10; count += 1) {
     await expectRefusal(signIn({ password: 'wrong' }), 'invalid_credentials');
+  }
 }
 
 beforeEach(async () => {

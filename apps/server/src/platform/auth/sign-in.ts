@@ -50,14 +50,16 @@ async function hashNewPassword(
     );
   }
 
-  if (newPassword === undefined)
+  if (newPassword === undefined) {
     throw new ProblemError('password_change_required', 'Choose a new password to continue.');
-  if (newPassword === password)
+  }
+  if (newPassword === password) {
     throw createFieldError(
       'invalid_input',
       'newPassword',
       'Choose a password other than the one you were given.',
     );
+  }
   return hashPassword(newPassword);
 }
 
@@ -70,12 +72,14 @@ async function verifySecondFactor(
   const { isEnabled, isRequired } = await readTwoStepStatus(transaction, userId);
 
   if (isEnabled) {
-    if (code === undefined)
+    if (code === undefined) {
       throw new ProblemError('two_step_required', 'Enter the code from your authenticator app.');
+    }
     await consumeTwoStepCode(settings, transaction, userId, code);
   } else if (isRequired) {
-    if (code === undefined)
+    if (code === undefined) {
       throw new ProblemError('two_step_setup_required', 'Your workspace requires two-step sign-in.');
+    }
     await activatePendingKey(settings, transaction, userId, code);
   }
 }
@@ -135,8 +139,9 @@ export async function startRequiredSetup(
       await assertFirstFactorCurrent(platform, transaction, account, input);
 
       const { isEnabled, isRequired } = await readTwoStepStatus(transaction, account.id);
-      if (isEnabled || !isRequired)
+      if (isEnabled || !isRequired) {
         throw new ProblemError('conflict', 'Sign in first, then set up two-step sign-in in Settings.');
+      }
       return createPendingKey(platform.settings, transaction, account.id);
     },
   );

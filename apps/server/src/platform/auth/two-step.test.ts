@@ -63,8 +63,9 @@ test('a recovery code works once', async () => {
 });
 
 test('ten wrong codes block the right one', async () => {
-  for (let count = 0; count < 10; count += 1)
+  for (let count = 0; count < 10; count += 1) {
     await expectRefusal(signInWithCode('12345'), 'invalid_credentials');
+  }
 
   await expectRefusal(signInWithCode(generateNextCode(server, setup.key)), 'rate_limited');
 });

@@ -30,7 +30,8 @@ export async function verifyBlobToken(
   action: BlobClaims['action'],
 ): Promise<BlobClaims> {
   const claims = await getSigner(platform).verify(token);
-  if (claims?.action !== action)
+  if (claims?.action !== action) {
     throw new ProblemError('token_invalid', 'This link is invalid or has expired.');
+  }
   return claims;
 }

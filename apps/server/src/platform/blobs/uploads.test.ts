@@ -116,8 +116,9 @@ test('an expired upload URL is refused', async () => {
 test('a store that fills up during a part reports it to the client', async () => {
   const upload = await createUpload(PART_BYTES);
   vi.spyOn(server.platform.ports.blobStore, 'putObject').mockImplementationOnce(async (_key, source) => {
-    for await (const chunk of source)
+    for await (const chunk of source) {
       throw new ProblemError('storage_full', `No space for ${chunk.length} bytes.`);
+    }
   });
 
   const response = await putPart(maya, upload.parts[0], upload.bytes);

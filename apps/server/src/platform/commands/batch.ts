@@ -121,13 +121,15 @@ export async function runBatch(context: BatchContext, calls: readonly Call[]): P
 
     const { id: deviceId, commandNumber } = call.device;
     const expectedNumber = (lastNumbers.get(deviceId) ?? 0) + 1;
-    if (commandNumber !== expectedNumber)
+    if (commandNumber !== expectedNumber) {
       return { status: commandNumber < expectedNumber ? 'duplicate' : 'outOfOrder' };
+    }
 
     const outcome = await runCall(context, call, viewer);
     const refusals = getOrCreate(refusalsByDevice, deviceId, () => []);
-    if (outcome.status === 'refused')
+    if (outcome.status === 'refused') {
       refusals.push({ number: commandNumber, problem: toProblem(outcome.error) });
+    }
     lastNumbers.set(deviceId, commandNumber);
     return outcome;
   }

@@ -23,8 +23,9 @@ export function createCommandScheduler(platform: Platform, steps: readonly Comma
 
   async function recoverCall(scope: LockScope, call: Call, error: unknown): Promise<Outcome[]> {
     const refusal = findRefusal(error);
-    if (refusal && !(call.action instanceof ProblemError))
+    if (refusal && !(call.action instanceof ProblemError)) {
       return commitCalls(scope, [{ ...call, action: refusal }]);
+    }
 
     platform.logger.error({ err: error }, 'Command failed');
     return [{ status: 'failed', error }];

@@ -19,8 +19,9 @@ export function findRefusal(error: unknown): ProblemError | undefined {
   if (error instanceof ProblemError) return error;
 
   const state = getSqlState(error);
-  if (state === UNIQUE_VIOLATION)
+  if (state === UNIQUE_VIOLATION) {
     return new ProblemError('conflict', 'An item with this id or name already exists.');
+  }
   if (state === FOREIGN_KEY_VIOLATION) {
     return new ProblemError('conflict', 'The item is still in use, or refers to one that was removed.');
   }

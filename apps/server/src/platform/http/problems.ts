@@ -18,8 +18,9 @@ function translateFrameworkError(error: FastifyError): Error {
   if (error instanceof ProblemError) return error;
 
   const { statusCode = 500 } = error;
-  if (statusCode === 413)
+  if (statusCode === 413) {
     return new ProblemError('too_large', `The body is too large. JSON may have ${MAX_INPUT_BYTES} bytes.`);
+  }
   return statusCode < 500 ? new ProblemError('invalid_input', error.message) : error;
 }
 

@@ -53,8 +53,9 @@ function registerItemRoute(app: FastifyInstance, platform: Platform, kind: RowKi
 
         const link = { kind: kind.name, id: request.params.id };
         const [record] = await selectReadableRecords(connection, platform.registry, viewer, [link]);
-        if (!record)
+        if (!record) {
           throw new ProblemError('not_found', 'The item does not exist or is not shared with you.');
+        }
         return record.row;
       }),
     );

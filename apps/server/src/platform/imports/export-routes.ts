@@ -74,8 +74,9 @@ export function registerExportRoutes(
     .withTypeProvider<ZodTypeProvider>()
     .get(`${path}/download`, { schema: downloadSchema }, async (request, reply) => {
       const identity = await signer.verify(request.query.token);
-      if (!identity)
+      if (!identity) {
         throw new ProblemError('token_invalid', 'This link has expired. Start the export again.');
+      }
       return sendExport(reply, identity);
     });
 }

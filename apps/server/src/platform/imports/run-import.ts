@@ -98,8 +98,9 @@ async function commitEntries(
 function addResults(report: ImportReport, results: readonly EntryResult[]): void {
   for (const { row, outcome, reasons } of results) {
     if (outcome !== 'refused') report[outcome] += 1;
-    for (const reason of reasons)
+    for (const reason of reasons) {
       report[outcome === 'refused' ? 'refused' : 'warnings'].push({ row, reason });
+    }
   }
 }
 

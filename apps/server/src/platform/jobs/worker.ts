@@ -58,8 +58,9 @@ export async function startWorker(
   modules: readonly ServerModule[],
 ): Promise<Stop> {
   const taskList: TaskList = { [MAINTENANCE_TASK]: () => runMaintenance(platform, modules) };
-  for (const job of modules.flatMap((module) => module.jobs ?? []))
+  for (const job of modules.flatMap((module) => module.jobs ?? [])) {
     taskList[job.name] = createTask(platform, job);
+  }
 
   const runner = await run({
     pgPool: pool,

@@ -140,8 +140,9 @@ export class PresenceBroadcaster {
       if (!presence || presence === user.sentPresence) continue;
 
       user.sentPresence = presence;
-      for (const watcher of user.watchers)
+      for (const watcher of user.watchers) {
         getOrCreate(changesByWatcher, watcher, () => ({}))[user.userId] = presence;
+      }
     }
     for (const [watcher, changes] of changesByWatcher) watcher.sendPresence(changes);
   }

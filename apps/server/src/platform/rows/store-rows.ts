@@ -37,8 +37,9 @@ function buildKindStatements(kind: RowKind, changes: readonly RowChange[]): Stat
 
   // In this order, a unique value that one row gives up is free for the next.
   const statements: Statement[] = [];
-  if (deletedIds.length > 0)
+  if (deletedIds.length > 0) {
     statements.push(sql`delete from ${sql.id(getTable(kind).name)} where id = any(${deletedIds})`);
+  }
   if (updated.length > 0) statements.push(buildUpdate(kind, updated));
   if (inserted.length > 0) statements.push(buildInsert(kind, inserted));
   return statements;

@@ -39,8 +39,9 @@ function getColumnType(fieldSchema: z.core.$ZodType): string {
   if (schema instanceof z.ZodUUID) return 'uuid';
   if (schema instanceof z.ZodISODateTime) return 'timestamp with time zone';
   if (schema instanceof z.ZodISODate) return 'date';
-  if (schema instanceof z.ZodString || schema instanceof z.ZodStringFormat || schema instanceof z.ZodEnum)
+  if (schema instanceof z.ZodString || schema instanceof z.ZodStringFormat || schema instanceof z.ZodEnum) {
     return 'text';
+  }
   if (schema instanceof z.ZodBoolean) return 'boolean';
   if (schema instanceof z.ZodNumber) return schema.format === 'safeint' ? 'bigint' : 'double precision';
   if (!(schema instanceof z.ZodArray)) return 'jsonb';

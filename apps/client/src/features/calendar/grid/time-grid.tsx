@@ -109,8 +109,9 @@ export function TimeGrid({ days }: { days: readonly Day[] }): ReactNode {
   }
 
   function scrollToMorning(): void {
-    if (!hasScrolled.current)
+    if (!hasScrolled.current) {
       scrollView.current?.scrollTo({ y: FIRST_VISIBLE_HOUR * HOUR_HEIGHT, animated: false });
+    }
     hasScrolled.current = true;
   }
 

@@ -110,8 +110,9 @@ export function declineCall({ client }: CallServices, call: PhoneCall): void {
 
 /** Starts sending from the chosen device, in place of any current one. */
 export async function startInput({ ports }: CallServices, call: PhoneCall, kind: CaptureKind): Promise<void> {
-  if (kind === 'camera' && !useLineStore.getState().isVideoEnabled)
+  if (kind === 'camera' && !useLineStore.getState().isVideoEnabled) {
     return showToast({ message: t('videoDisabled') });
+  }
 
   const track = await requestTrack(ports, kind);
   if (!track) return;

@@ -31,12 +31,13 @@ export function ComposeScreen(): ReactNode {
   const draft = useRow(mailMessageKind, draftId);
   const source = useRow(mailMessageKind, sourceId);
 
-  if (!account.row)
+  if (!account.row) {
     return account.isComplete ? (
       <Redirect href="/mail" />
     ) : (
       renderPlaceholder(<MissingRow result={account} />)
     );
+  }
   if (!canWrite) return <Redirect href={`/mail/${draftId}`} />;
   if (!draft.row && !(mode && draft.isLoaded)) return renderPlaceholder(<MissingRow result={draft} />);
   if (!draft.row && sourceId && !source.row) return renderPlaceholder(<MissingRow result={source} />);

@@ -43,8 +43,9 @@ export function buildInitialFields(
   source: MailMessage | undefined,
 ): DraftFields {
   const signature = account.signature && `\n\n${account.signature}`;
-  if (!source || mode === 'new')
+  if (!source || mode === 'new') {
     return { to, cc: '', bcc: '', subject: '', text: signature, attachments: [], ancestorIds: [] };
+  }
 
   const response = buildResponse(source, mode, account.address);
   const heading = t(mode === 'forward' ? 'forwardHeading' : 'replyHeading', {

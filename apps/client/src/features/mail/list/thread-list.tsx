@@ -28,10 +28,12 @@ interface ThreadListProps {
 
 function EmptyList(): ReactNode {
   const { folder, search, result } = useMailView();
-  if (result.errorMessage)
+  if (result.errorMessage) {
     return <EmptyState icon={MailSearch} title={t('searchFailed')} message={result.errorMessage} />;
-  if (search || !folder)
+  }
+  if (search || !folder) {
     return <EmptyState icon={MailSearch} title={t('noResultsTitle')} message={t('noResultsMessage')} />;
+  }
 
   return (
     <EmptyState

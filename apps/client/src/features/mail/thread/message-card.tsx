@@ -109,8 +109,9 @@ export function MessageCard({ message, isProminent, onShowSender }: MessageCardP
   const isOwnAddress = useIsOwnAddress();
   const [isExpanded, setIsExpanded] = useState(!message.isRead);
   const isEditable = message.isDraft && !isBeingSent(message);
-  if (!isEditable && (isProminent || isExpanded || message.sendState !== null))
+  if (!isEditable && (isProminent || isExpanded || message.sendState !== null)) {
     return <ExpandedMessage message={message} onShowSender={onShowSender} />;
+  }
 
   const senderName = isOwnAddress(message.from) ? t('you') : getDisplayName(message.from);
 

@@ -34,8 +34,9 @@ function GuestFlow({ workspaceId, code }: RoomAddress): ReactNode {
 
   if (session) return <SessionView session={session} />;
   if (!lookup) return <LoadingState />;
-  if ('title' in lookup)
+  if ('title' in lookup) {
     return <GuestForm serverUrl={serverUrl} workspaceId={workspaceId} code={code} title={lookup.title} />;
+  }
 
   const isInvalidLink = lookup.code === 'not_found' || lookup.code === 'invalid_input';
   return (

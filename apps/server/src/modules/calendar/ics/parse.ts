@@ -72,11 +72,13 @@ function readGroup(uid: string, components: Component[], context: ReadContext): 
     isCancelled ? (event.originalStart ?? []) : [],
   );
   const events = exceptions.filter(({ isCancelled }) => !isCancelled).map(({ event }) => event);
-  if (series)
+  if (series) {
     events.unshift({ ...series.event, excludedStarts: [...series.event.excludedStarts, ...cancelledStarts] });
+  }
 
-  if (series?.isCancelled || events.length === 0)
+  if (series?.isCancelled || events.length === 0) {
     throw new ProblemError('invalid_input', 'The event is cancelled.');
+  }
   return events;
 }
 

@@ -39,8 +39,9 @@ export const contactImporter = defineTableImporter({
     // Phones and mail programs also export contacts that have no name.
     const name =
       readPersonName(cells) ?? party.emails[0]?.value ?? cells.getText('companyId') ?? party.phones[0]?.value;
-    if (!name)
+    if (!name) {
       throw new ProblemError('invalid_input', 'The row has no name, e-mail address or phone number.');
+    }
 
     return {
       ...party,

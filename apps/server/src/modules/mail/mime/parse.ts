@@ -115,8 +115,9 @@ export async function parseMessage(source: Buffer, storePart: StorePart): Promis
     );
 
     attachments.push(attachment);
-    if (part.contentId && isImageType(mime))
+    if (part.contentId && isImageType(mime)) {
       attachmentIdsByContentId.set(part.contentId.replaceAll(/[<>]/g, ''), attachment.id);
+    }
     if (mime === 'text/calendar') calendarText ??= toStorableText(content.toString(), MAX_HTML_LENGTH);
   }
 

@@ -46,14 +46,16 @@ async function pushMessages(context: SyncContext, ids: readonly string[]): Promi
     if (!isAccepted) for (const id of messageIds) refusedIds.add(id);
   }
 
-  for (const message of editedMessages)
+  for (const message of editedMessages) {
     await attemptPush([message.id], pushContent(context, folders, message));
+  }
 
   const copiesByFolder = groupBy(uneditedCopies, (copy) => copy.folder);
   for (const folder of folders) {
     const copyIds = copiesByFolder[folder.id]?.map(({ id }) => id);
-    if (copyIds)
+    if (copyIds) {
       await attemptPush(copyIds, pushFolderState(context, { folders, folder, copyIds, messagesById }));
+    }
   }
   return refusedIds;
 }

@@ -70,8 +70,9 @@ export function createRoomAccess(platform: Platform): RoomAccess {
     const meeting = await platform.database.readSnapshot(workspaceId, (connection) =>
       selectMeeting(connection, 'code', parseCode(code) ?? ''),
     );
-    if (!meeting)
+    if (!meeting) {
       throw createFieldError('not_found', 'code', 'No meeting has this code. Check it with the host.');
+    }
 
     await codeRateLimit.refund(rateLimitKey);
     return meeting;

@@ -80,9 +80,9 @@ export class LocalRoom {
 
     for (const connection of connections) {
       if (!room || !meeting) connection.transport.close('ended');
-      else if (!isStillAuthorized(connection.principal, meeting, getCaller))
+      else if (!isStillAuthorized(connection.principal, meeting, getCaller)) {
         connection.transport.close('removed');
-      else connection.applyRoom(room, meeting.row, this.speakers);
+      } else connection.applyRoom(room, meeting.row, this.speakers);
     }
 
     if (this.liveStream && this.liveStream.token !== room?.live?.token) {

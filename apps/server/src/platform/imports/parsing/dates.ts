@@ -40,8 +40,9 @@ function toIsoDate(year = '', month = '', day = ''): string | undefined {
 }
 
 function parseUnambiguousDate(text: string): string | undefined {
-  if (SERIAL_DATE.test(text))
+  if (SERIAL_DATE.test(text)) {
     return new Date(Date.UTC(1899, 11, 30 + Number(text))).toISOString().slice(0, 10);
+  }
 
   const parts = UNAMBIGUOUS_DATES.map((pattern) => pattern.exec(text)?.groups).find(Boolean);
   return parts && toIsoDate(parts.year, parts.month, parts.day);

@@ -46,8 +46,9 @@ function applyMapping(preview: ImportPreview, mapping: string): ImportPreview {
     throw createFieldError('invalid_input', 'mapping', detail);
   }
   const unknownKey = keys.find((key) => key && !fields.some((field) => field.key === key));
-  if (unknownKey)
+  if (unknownKey) {
     throw createFieldError('invalid_input', 'mapping', `There is no field named ${unknownKey}.`);
+  }
 
   return { ...preview, columns: columns.map((column, index) => ({ ...column, field: keys[index] || null })) };
 }
