@@ -11,5 +11,5 @@ create table search_entries (
 );
 create index on search_entries (workspace_id, kind, starts_at nulls first, row_id);
 
--- Flushing the pending list of a GIN index would stall a writer.
-create index on search_entries using gin (tokens) with (fastupdate = off);
+-- The pending list makes inserts cheaper. It is small, because a writer flushes it and every search scans it.
+create index on search_entries using gin (tokens) with (gin_pending_list_limit = 128);
