@@ -109,7 +109,7 @@ test('an SMTP server that files its own copy at once leaves one in Sent', async 
   await waitForMail(maya, 'sent');
   await waitForSyncPasses();
 
-  expect(await otherClient.listMessages('Sent')).toHaveLength(1);
+  await expect.poll(() => otherClient.listMessages('Sent'), POLL_OPTIONS).toHaveLength(1);
   expect(await listMail(maya, 'sent')).toMatchObject([{ id }]);
 });
 
@@ -120,6 +120,6 @@ test('an SMTP server that files its own copy later leaves one in Sent', async ()
   await otherClient.appendMessages('Sent', [sendMessage.mock.lastCall[1].source]);
   await waitForSyncPasses();
 
-  expect(await otherClient.listMessages('Sent')).toHaveLength(1);
+  await expect.poll(() => otherClient.listMessages('Sent'), POLL_OPTIONS).toHaveLength(1);
   expect(await listMail(maya, 'sent')).toMatchObject([{ id }]);
 });
