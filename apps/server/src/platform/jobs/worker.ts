@@ -68,6 +68,8 @@ export async function startWorker(
     concurrency: CONCURRENT_JOB_COUNT,
     pollInterval: POLL_INTERVAL_MS,
     noHandleSignals: true,
+    // Only batched results are awaited at stop. Unbatched, a failure to store one is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList,
     parsedCronItems: parseCronItems([{ task: MAINTENANCE_TASK, match: '17 * * * *' }]),
   });
