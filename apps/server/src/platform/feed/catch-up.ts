@@ -15,8 +15,7 @@ import { sql } from 'kysely';
 
 import type { AccessChange } from '../access/access-changes.ts';
 import { type Connection, queryBuilder } from '../db/connection.ts';
-import { buildAudienceCondition } from '../rows/conditions.ts';
-import { selectReadableRecords, selectRecords } from '../rows/select.ts';
+import { selectReadableRecords, selectRecordsByKeys } from '../rows/select.ts';
 import { fromItemsAfter, type LoggedRow, readLogHead } from './change-log.ts';
 import { BULK_ROW_COUNT } from './turn.ts';
 
@@ -97,12 +96,7 @@ async function readRevealedRows(
   );
   const groups = await Promise.all(
     kinds.map(async (kind) => {
-      const records = await selectRecords(
-        connection,
-        kind,
-        buildAudienceCondition(gainedKeys),
-        BULK_ROW_COUNT + 1,
-      );
+      const records = await selectRecordsByKeys(connection, kind, gainedKeys, BULK_ROW_COUNT + 1);
       return { kind, records, isBulk: records.length > BULK_ROW_COUNT };
     }),
   );

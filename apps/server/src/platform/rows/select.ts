@@ -32,6 +32,23 @@ export async function selectRecords<TRow extends Row>(
   return rows.map((row) => toRecord(kind, row));
 }
 
+/** Selects the rows whose audience has one of a few `keys`, through the audience indexes of `whole_row`. */
+export async function selectRecordsByKeys(
+  connection: Connection,
+  kind: RowKind,
+  keys: readonly string[],
+  limit: number,
+): Promise<RowRecord[]> {
+  // Unprepared, because only the keys tell the planner that few rows match.
+  const rows = await connection.query(
+    sql<StoredRow>`${getTable(kind).selectAll}
+      where (audience[1] = any(${keys}) or audience[2] is not null) and ${buildAudienceCondition(keys)}
+      limit ${limit}`,
+    { isPrepared: false },
+  );
+  return rows.map((row) => toRecord(kind, row));
+}
+
 /** Selects the rows whose `field` is one of `values`, or as an array contains one. Checks no access. */
 export function selectRecordsByField<TRow extends Row>(
   connection: Connection,
@@ -98,7 +115,7 @@ export async function selectPage(
   const conditions = [buildFilterCondition(kind, query.where), buildAudienceCondition(viewer.keys)];
   if (after) conditions.push(sql`(${sortExpression}, id) ${comparison} (${after[0]}, ${after[1]})`);
 
-  // Unprepared, because the audience index is right for rare keys and wrong for common ones.
+  // Unprepared, because the best index depends on the filter's values and on the limit.
   const rows = await connection.query(
     sql<StoredRow>`${getTable(kind).selectAll} where ${joinConditions(conditions)}
       order by ${sortExpression} ${direction}, id ${direction} limit ${limit + 1}`,

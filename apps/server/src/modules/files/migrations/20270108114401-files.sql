@@ -21,7 +21,6 @@ create index on files (owner_id, name, folder_id);
 create index on files (workspace_id, updated_at, id);
 create index on files (workspace_id) where is_shared;
 create index on files (owner_id) where trash_state = 'direct';
-create index on files using gin (audience) with (fastupdate = off);
 
 create table file_versions (
   like paged_row including all,

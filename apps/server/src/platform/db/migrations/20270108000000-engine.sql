@@ -17,7 +17,9 @@ create table paged_row (
 
 create table whole_row (like paged_row including all);
 create index on whole_row (workspace_id, id);
-create index on whole_row using gin (audience) with (fastupdate = off);
+-- Under row-level security the planner uses only leakproof operators in an index, and `&&` is not one.
+create index on whole_row (workspace_id, (audience[1]));
+create index on whole_row (workspace_id) where audience[2] is not null;
 
 create table log_heads (
   workspace_id uuid primary key default current_workspace_id() references tenants,
