@@ -14,6 +14,9 @@ const DATABASE_NAME = 'atrium_dev_check';
 /** The first page load waits for Metro to compile the whole app. */
 const TIMEOUT = { timeout: 400_000 };
 
+// A failed run leaves its database behind, and this check is of the first start.
+await dropDatabase(await findPostgresServer(), DATABASE_NAME);
+
 const options = {
   env: { PORT: String(await getPort()) },
   detached: true,
