@@ -156,7 +156,7 @@ test("a file attached to a comment shows on a colleague's open ticket", async ({
   await expect(jonasPage.getByRole('log', { name: 'Comments' })).toContainText('scanner.log');
 });
 
-test("a company's page lists its opportunities, but not a colleague's private one", async ({
+test("a company's list and timeline leave out a colleague's private opportunity", async ({
   page,
   workspace: { maya, jonas },
 }) => {
@@ -166,5 +166,8 @@ test("a company's page lists its opportunities, but not a colleague's private on
 
   await signIn(page, maya, `/link/company/${companyId}`);
 
-  await expect(page.getByRole('link', { name: /Kiosks|Renewal/ })).toHaveText([/^Kiosks/]);
+  await expect(page.getByRole('link', { name: /Kiosks|Renewal/ })).toHaveText([
+    /^KiosksLead/,
+    /^Kiosks.*→ Lead/,
+  ]);
 });

@@ -5,7 +5,10 @@ import { isPhone } from './actions.ts';
 const STEP_COUNT = 5;
 
 export const getColumn = (page, name) => page.getByRole('group', { name, exact: true });
-export const getCard = (scope, title) => scope.getByRole('link', { name: new RegExp(`^${title}\\b`) });
+
+/** The test id excludes other links with the same title, such as a timeline entry. */
+export const getCard = (scope, title) =>
+  scope.getByTestId('board-card').and(scope.getByRole('link', { name: new RegExp(`^${title}\\b`) }));
 
 /** From top to bottom on the screen, since a virtualised list reorders its elements only later. */
 export function listCardTitles(page, columnName) {

@@ -20,6 +20,7 @@ export function CardFrame({ title, isSelected, isRaised, onPress, children }: Ca
   return (
     <Touchable
       role="link"
+      testID="board-card"
       aria-current={isSelected}
       disabled={isRaised}
       style={[styles.card, isSelected && styles.selected, isRaised && styles.raised]}
