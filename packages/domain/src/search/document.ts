@@ -1,6 +1,6 @@
 import { getEmailDomainKey, getLookupKey } from '../contacts/lookup-keys.ts';
 import { hasLevel, type Viewer } from '../engine/access.ts';
-import { isEmailAddress } from '../engine/addresses.ts';
+import { type AddressNormalizer, isEmailAddress } from '../engine/addresses.ts';
 import type { Link, Row, RowKind, SearchFacets } from '../engine/kind.ts';
 import type { Registry } from '../engine/registry.ts';
 
@@ -39,9 +39,17 @@ export function listRelatedIds({ relatedIds = [] }: SearchFacets): string[] {
   return [...new Set(relatedIds)].filter((id) => id !== null);
 }
 
-/** What a filter looks for. An address such as `@acme.example` stands for its whole domain. */
+/** A phone number's key holds all its digits, so numbers that only end alike do not match. */
+export function getAddressFacetKey(address: string): string {
+  return isEmailAddress(address) ? getLookupKey(address) : address.replaceAll(/[^\d+]/g, '');
+}
+
+/**
+ * What a filter looks for. An address such as `@acme.example` stands for its whole domain.
+ * A phone number must be normalised, since calls hold theirs in E.164 form.
+ */
 export function listFilterKeys(ids: readonly string[], addresses: readonly string[] = []): string[] {
-  return [...ids, ...addresses.map(getLookupKey)].filter((key) => key !== '');
+  return [...ids, ...addresses.map(getAddressFacetKey)].filter((key) => key !== '');
 }
 
 /** What a row is found by, when a filter has one of these among its `listFilterKeys`. */
@@ -55,6 +63,6 @@ export function listFacetKeys(facets: SearchFacets): string[] {
 }
 
 /** The keys of the rows that concern `document`, such as a person's messages and mail. */
-export function listSubjectKeys({ id, facets }: SearchDocument): string[] {
-  return listFilterKeys([id], facets.addresses);
+export function listSubjectKeys({ id, facets }: SearchDocument, normalize: AddressNormalizer): string[] {
+  return listFilterKeys([id], facets.addresses?.map(normalize));
 }

@@ -1,6 +1,7 @@
 import { SEARCH_EXAMPLES } from '@atrium/test/search';
 import { expect, test } from 'vitest';
 
+import { normalizeAddress } from '../engine/normalize-address.ts';
 import { searchDocuments } from './local-search.ts';
 
 function searchTitles(rows, input) {
@@ -11,10 +12,14 @@ function searchTitles(rows, input) {
     facets: {},
     ...row,
   }));
-  const groups = searchDocuments(new Map(documents.map((document) => [document.id, document])), {
-    limit: 10,
-    ...input,
-  });
+  const groups = searchDocuments(
+    new Map(documents.map((document) => [document.id, document])),
+    {
+      limit: 10,
+      ...input,
+    },
+    (address) => normalizeAddress(address, 'US'),
+  );
   return groups.flatMap((group) => group.items.map((hit) => hit.title));
 }
 
@@ -42,5 +47,19 @@ test.each([{ conversationId: 'first' }, { to: '2027-01-05T00:00:00.000Z' }])(
     ];
 
     expect(searchTitles(rows, { q: 'audit', ...filter })).toEqual(['Audit planned']);
+  },
+);
+
+test.each([{ q: 'ines' }, { q: 'call', personId: 'ines' }])(
+  "finds only a contact's own call by %o",
+  (input) => {
+    const at = '2027-01-04T09:00:00.000Z';
+    const rows = [
+      { kind: 'contact', id: 'ines', title: 'Ines Marlow', facets: { addresses: ['(202) 555-0142'] } },
+      { kind: 'call', title: 'Missed call', facets: { at, addresses: ['+12025550142'] } },
+      { kind: 'call', title: 'Outgoing call', facets: { at, addresses: ['+13125550142'] } },
+    ];
+
+    expect(searchTitles(rows, { kind: 'call', ...input })).toEqual(['Missed call']);
   },
 );

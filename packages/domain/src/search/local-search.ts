@@ -1,8 +1,9 @@
-import { getDigits } from '../engine/addresses.ts';
+import { type AddressNormalizer, getDigits } from '../engine/addresses.ts';
 import { getOrCreate } from '../engine/collections.ts';
 import { getFullText, listFacetKeys, listSubjectKeys, type SearchDocument } from './document.ts';
 import { foldText } from './fold.ts';
 import { buildHit } from './hits.ts';
+import { addNumberOwners, collectNumberOwners, listOwnerIds } from './number-owners.ts';
 import { containsPhrases, type ParsedQuery, parseQuery } from './query.ts';
 import type { SearchGroup, SearchInput } from './requests.ts';
 import { normalizePhrase, tokenizeText } from './tokens.ts';
@@ -37,13 +38,15 @@ function matchesAnyKey({ facets }: SearchDocument, keys: readonly string[]): boo
 export function searchDocuments(
   documentsById: ReadonlyMap<string, SearchDocument>,
   input: SearchInput,
+  normalize: AddressNormalizer,
 ): SearchGroup[] {
   const { kind, personId, conversationId, limit } = input;
   const query = parseQuery(input.q);
   if (query.tokens.length === 0) return [];
 
   const person = personId && documentsById.get(personId);
-  const personKeys = person ? listSubjectKeys(person) : [];
+  const personKeys = person ? listSubjectKeys(person, normalize) : [];
+  const owners = collectNumberOwners(documentsById.values(), query, normalize);
   const matchesByKind = new Map<string, { document: SearchDocument; sortKey: string }[]>();
 
   for (const document of documentsById.values()) {
@@ -52,7 +55,7 @@ export function searchDocuments(
       matchesPeriod(document, input) &&
       (!personId || matchesAnyKey(document, personKeys)) &&
       (!conversationId || matchesAnyKey(document, [conversationId])) &&
-      matchesText(getFullText(document), query);
+      (matchesText(getFullText(document), query) || listOwnerIds(document, owners).length > 0);
     if (!isMatch) continue;
 
     const isExactName = normalizePhrase(document.title) === query.words.join(' ');
@@ -66,6 +69,8 @@ export function searchDocuments(
     items: matches
       .sort((left, right) => (left.sortKey < right.sortKey ? 1 : -1))
       .slice(0, limit)
-      .map(({ document }) => buildHit(document, query.words, (id) => documentsById.get(id)?.title)),
+      .map(({ document }) =>
+        buildHit(addNumberOwners(document, owners), query.words, (id) => documentsById.get(id)?.title),
+      ),
   }));
 }

@@ -6,6 +6,7 @@ import type { SyncClient } from '@atrium/sync/client';
 import { useEffect, useState } from 'react';
 
 import { useClient, useIsOffline } from '#platform/data/client.ts';
+import { loadAddressNormalizer } from '#platform/people/address-lookup.ts';
 
 const DEBOUNCE_MS = 80;
 
@@ -17,7 +18,9 @@ export interface SearchResults {
   readonly problem?: Problem;
 }
 
-async function searchDevice({ replica }: SyncClient, input: SearchInput): Promise<SearchResults> {
+async function searchDevice(client: SyncClient, input: SearchInput): Promise<SearchResults> {
+  const { replica } = client;
+  const normalize = await loadAddressNormalizer(client);
   const documentsById = new Map<string, SearchDocument>();
 
   for (const kind of listSearchableKinds(replica.registry, replica.viewer)) {
@@ -28,7 +31,7 @@ async function searchDevice({ replica }: SyncClient, input: SearchInput): Promis
       if (document) documentsById.set(row.id, document);
     }
   }
-  return { input, groups: searchDocuments(documentsById, input), isLocal: true };
+  return { input, groups: searchDocuments(documentsById, input, normalize), isLocal: true };
 }
 
 async function searchServer(client: SyncClient, input: SearchInput): Promise<SearchResults> {

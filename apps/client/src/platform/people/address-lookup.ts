@@ -1,4 +1,4 @@
-import type { AddressOwner } from '@atrium/domain/engine/addresses';
+import type { AddressNormalizer, AddressOwner } from '@atrium/domain/engine/addresses';
 import { createRowReader } from '@atrium/domain/engine/row-reader';
 import { userKind, workspaceKind } from '@atrium/domain/organisation/rows';
 import { findUserByAddress } from '@atrium/domain/organisation/user-lookup';
@@ -35,15 +35,21 @@ async function prepareLookup(client: SyncClient): Promise<Normalizer> {
   return normalizeAddress;
 }
 
+function bindCountry({ replica }: SyncClient, normalizeAddress: Normalizer): AddressNormalizer {
+  const country = createRowReader(replica.store).find(workspaceKind, replica.viewer.workspaceId)?.country;
+  return (address) => normalizeAddress(address, country);
+}
+
+export async function loadAddressNormalizer(client: SyncClient): Promise<AddressNormalizer> {
+  return bindCountry(client, await prepareLookup(client));
+}
+
 function findLoadedOwner(
   { replica }: SyncClient,
   address: string,
-  normalizeAddress: Normalizer,
+  normalize: AddressNormalizer,
 ): AddressOwner | undefined {
   const rows = createRowReader(replica.store);
-  const country = rows.find(workspaceKind, replica.viewer.workspaceId)?.country;
-  const normalize = (text: string): string => normalizeAddress(text, country);
-
   const user = findUserByAddress(rows, address, normalize);
   if (user) return { kind: userKind.name, id: user.id, name: user.name };
 
@@ -65,7 +71,9 @@ export function useAddressOwner(address: string | null | undefined): AddressOwne
 
   return useClientState(
     useShallow(() =>
-      address && normalizeAddress ? findLoadedOwner(client, address, normalizeAddress) : undefined,
+      address && normalizeAddress
+        ? findLoadedOwner(client, address, bindCountry(client, normalizeAddress))
+        : undefined,
     ),
   );
 }
@@ -75,5 +83,5 @@ export async function findAddressOwner(
   client: SyncClient,
   address: string,
 ): Promise<AddressOwner | undefined> {
-  return findLoadedOwner(client, address, await prepareLookup(client));
+  return findLoadedOwner(client, address, await loadAddressNormalizer(client));
 }

@@ -2,8 +2,9 @@ import type { Attachment } from '@atrium/domain/attachments/attachment';
 import { type Call, callKind, CALLS, getRemoteNumber } from '@atrium/domain/calls/rows';
 import { communicationLogged } from '@atrium/domain/contacts/events';
 import { idField } from '@atrium/domain/engine/fields';
+import { parseDialNumber } from '@atrium/domain/engine/normalize-address';
 import { raiseEvent, upsertRow } from '@atrium/domain/engine/writes';
-import { userKind } from '@atrium/domain/organisation/rows';
+import { userKind, workspaceKind } from '@atrium/domain/organisation/rows';
 import { chunk, isEqual, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -54,12 +55,15 @@ async function recordEvent(
   event: CallEvent,
   voicemail?: Attachment,
 ): Promise<void> {
-  const { user, previous } = await transaction.read((rows) => ({
+  const { user, previous, country } = await transaction.read((rows) => ({
     // After a restore from a backup, the PBX can name a user who does not exist.
     user: rows.find(userKind, event.userId),
     previous: rows.find(callKind, getRecordId(event)),
+    country: rows.get(workspaceKind, transaction.workspaceId).country,
   }));
-  const call = applyEvent(previous, event, voicemail);
+  // A trunk can give the caller's number in national form, and search compares the E.164 form.
+  const from = parseDialNumber(event.from, country) ?? event.from;
+  const call = applyEvent(previous, { ...event, from }, voicemail);
   if (!user || !call || isEqual(call, previous)) return;
 
   await transaction.write([upsertRow(callKind, call)]);

@@ -1,6 +1,6 @@
 import { companyCommands, contactCommands } from '@atrium/domain/contacts/commands';
 import { updateWorkspace } from '@atrium/domain/organisation/commands';
-import { listTimeline } from '@atrium/domain/search/requests';
+import { listTimeline, searchWorkspace } from '@atrium/domain/search/requests';
 import { askQuestion, configureLanguageModel } from '@atrium/test/assistant';
 import { insertCall } from '@atrium/test/calls';
 import { createOpportunity } from '@atrium/test/crm';
@@ -8,7 +8,7 @@ import { connectTestMailbox, createMailClient, saveMailServers, waitForMail } fr
 import { buildMailSource } from '@atrium/test/mail-source';
 import { searchIds } from '@atrium/test/search';
 import { startTestServer } from '@atrium/test/server';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 const server = await startTestServer();
 const workspace = await server.createWorkspace();
@@ -94,12 +94,33 @@ test("a contact's timeline shows a call to its owner only, whatever the number's
   expect((await jonas.sendRequest(listTimeline, link)).items).toEqual([]);
 });
 
-test("a contact's timeline leaves out a number that only ends in the same digits", async () => {
-  const id = await maya.createRow(contactCommands.create, {
-    name: 'Ines Marlow',
-    phones: [{ value: '+1 202 555 0142' }],
-  });
-  await insertCall(workspace, maya, { from: '+13125550142' });
+describe('two numbers that end in the same digits', async () => {
+  const ownCallId = await insertCall(workspace, maya, { from: '+12025550142' });
+  const otherCallId = await insertCall(workspace, maya, { from: '+13125550142' });
+  const id = await maya.createRow(contactCommands.create, { name: 'Ines Marlow', phone: '+1 202 555 0142' });
 
-  expect((await maya.sendRequest(listTimeline, { kind: 'contact', id })).items).toEqual([]);
+  test("the timeline shows only the contact's own call", async () => {
+    expect((await maya.sendRequest(listTimeline, { kind: 'contact', id })).items).toMatchObject([
+      { id: ownCallId },
+    ]);
+  });
+
+  test("a person filter finds only the contact's own call", async () => {
+    expect(await searchIds(maya, 'call', { personId: id })).toEqual([ownCallId]);
+  });
+
+  test("the contact's name finds their own call, and shows on the hit", async () => {
+    const { groups } = await maya.sendRequest(searchWorkspace, { q: 'marl', kind: 'call' });
+
+    expect(groups).toMatchObject([{ items: [{ id: ownCallId, context: 'Ines Marlow' }] }]);
+  });
+
+  test("the assistant retrieves only the contact's own call", async () => {
+    await configureLanguageModel(server.platform, workspace.id);
+
+    const { sources } = await askQuestion(maya, 'When did Ines ring?');
+
+    expect(sources).toContainEqual({ kind: 'call', id: ownCallId });
+    expect(sources).not.toContainEqual({ kind: 'call', id: otherCallId });
+  });
 });

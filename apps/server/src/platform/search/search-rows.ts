@@ -1,3 +1,4 @@
+import type { AddressNormalizer } from '@atrium/domain/engine/addresses';
 import {
   getFullText,
   listSearchableKinds,
@@ -5,12 +6,20 @@ import {
   type SearchDocument,
 } from '@atrium/domain/search/document';
 import { buildHit } from '@atrium/domain/search/hits';
+import { addNumberOwners, type NumberOwners } from '@atrium/domain/search/number-owners';
 import { containsPhrases, type ParsedQuery, parseQuery } from '@atrium/domain/search/query';
 import type { SearchGroup, SearchInput } from '@atrium/domain/search/requests';
 import { chunk, groupBy, uniqBy } from 'es-toolkit';
 
+import { findNumberOwners, loadAddressNormalizer } from './addresses.ts';
 import { loadContextTitles, loadDocuments, loadDocumentsById } from './documents.ts';
-import { findEntries, findRareEntries, type FoundEntry, type SearchScope } from './entries.ts';
+import {
+  type EntryCriteria,
+  findEntries,
+  findRareEntries,
+  type FoundEntry,
+  type SearchScope,
+} from './entries.ts';
 import { matchAll, matchAnyKey, matchName, matchPrefixes, type TokenQuery } from './index-tokens.ts';
 
 /** The index has no positions or occurrences, so phrases and dates are checked against this many rows of each kind. */
@@ -20,12 +29,29 @@ const DOCUMENTS_PER_READ = 100;
 async function buildFilters(
   scope: SearchScope,
   { personId, conversationId }: SearchInput,
+  normalize: AddressNormalizer,
 ): Promise<TokenQuery[]> {
   const filters = conversationId ? [matchAnyKey([conversationId])] : [];
   if (!personId) return filters;
 
   const [person] = await loadDocumentsById(scope, [personId]);
-  return [...filters, matchAnyKey(person ? listSubjectKeys(person) : [personId])];
+  return [...filters, matchAnyKey(person ? listSubjectKeys(person, normalize) : [personId])];
+}
+
+/** The history, such as calls, that involves the numbers of `owners`. */
+async function findEntriesByNumber(
+  scope: SearchScope,
+  criteria: EntryCriteria,
+  owners: NumberOwners,
+  filters: readonly TokenQuery[],
+): Promise<FoundEntry[]> {
+  if (owners.size === 0) return [];
+
+  return findRareEntries(scope, {
+    ...criteria,
+    kinds: criteria.kinds?.filter((kind) => kind.paging),
+    query: matchAll([matchAnyKey([...owners.keys()]), ...filters]),
+  });
 }
 
 /** Stops reading once it has more than `input.limit` documents. */
@@ -57,7 +83,9 @@ export async function searchRows(scope: SearchScope, input: SearchInput): Promis
   const kinds = listSearchableKinds(scope.registry, scope.viewer).filter(
     ({ name }) => !input.kind || name === input.kind,
   );
-  const filters = await buildFilters(scope, input);
+  const normalize = await loadAddressNormalizer(scope);
+  const filters = await buildFilters(scope, input, normalize);
+  const owners = await findNumberOwners(scope, query, normalize);
   const criteria = {
     kinds,
     from,
@@ -67,12 +95,14 @@ export async function searchRows(scope: SearchScope, input: SearchInput): Promis
   const entries = await Promise.all([
     findRareEntries(scope, { ...criteria, query: matchAll([matchName(query.words), ...filters]) }),
     findEntries(scope, { ...criteria, query: matchAll([matchPrefixes(query.tokens), ...filters]) }),
+    findEntriesByNumber(scope, criteria, owners, filters),
   ]);
 
   const groups = await Promise.all(
     Object.entries(groupBy(entries.flat(), (entry) => entry.kind)).map(async ([kind, entriesOfKind]) => {
       const matches = await loadMatches(scope, entriesOfKind, query, input);
-      return { kind, documents: matches.slice(0, limit), hasMore: matches.length > limit };
+      const documents = matches.slice(0, limit).map((document) => addNumberOwners(document, owners));
+      return { kind, documents, hasMore: matches.length > limit };
     }),
   );
   const findTitle = await loadContextTitles(

@@ -1,16 +1,9 @@
-import { isEmailAddress } from '@atrium/domain/engine/addresses';
 import type { Link } from '@atrium/domain/engine/kind';
-import { normalizeAddress } from '@atrium/domain/engine/normalize-address';
 import { createNoAccessError } from '@atrium/domain/engine/problem';
-import {
-  listFilterKeys,
-  listSearchableKinds,
-  listFacetKeys,
-  type SearchDocument,
-} from '@atrium/domain/search/document';
+import { listFilterKeys, listSearchableKinds, type SearchDocument } from '@atrium/domain/search/document';
 import { orderBy, uniqBy } from 'es-toolkit';
 
-import { queryBuilder } from '../db/connection.ts';
+import { loadAddressNormalizer } from './addresses.ts';
 import { loadDocuments, loadDocumentsById } from './documents.ts';
 import { findRareEntries, type SearchScope } from './entries.ts';
 import { matchAnyKey } from './index-tokens.ts';
@@ -43,24 +36,14 @@ async function collectIdentifiers(scope: SearchScope, subject: SearchDocument): 
   };
 }
 
-/** Different phone numbers can share an index key, so each candidate's addresses are compared in full. */
 async function loadRelatedDocuments(
   scope: SearchScope,
   { ids, addresses }: Identifiers,
   limit: number,
 ): Promise<SearchDocument[]> {
-  const [entries, [workspace]] = await Promise.all([
-    findRareEntries(scope, { query: matchAnyKey(listFilterKeys(ids, addresses)), limit }),
-    scope.connection.query(queryBuilder.selectFrom('workspaces').select('country')),
-  ]);
-  const exactKeys = new Set(listFilterKeys(ids, addresses.filter(isEmailAddress)));
-  const fullAddresses = new Set(addresses.map((address) => normalizeAddress(address, workspace?.country)));
-
-  return (await loadDocuments(scope, entries)).filter(
-    ({ facets }) =>
-      listFacetKeys(facets).some((key) => exactKeys.has(key)) ||
-      facets.addresses?.some((address) => fullAddresses.has(normalizeAddress(address, workspace?.country))),
-  );
+  const normalize = await loadAddressNormalizer(scope);
+  const query = matchAnyKey(listFilterKeys(ids, addresses.map(normalize)));
+  return loadDocuments(scope, await findRareEntries(scope, { query, limit }));
 }
 
 function expandHistory(document: SearchDocument): SearchDocument[] {

@@ -1,8 +1,10 @@
+import type { AddressNormalizer } from '@atrium/domain/engine/addresses';
 import type { Link, RowKind } from '@atrium/domain/engine/kind';
 import { listSearchableKinds, listSubjectKeys } from '@atrium/domain/search/document';
 import { splitWords } from '@atrium/domain/search/tokens';
 import { groupBy, orderBy, sumBy, uniqBy } from 'es-toolkit';
 
+import { loadAddressNormalizer } from '#platform/search/addresses';
 import { loadDocuments } from '#platform/search/documents';
 import { filterEntryIds, findEntries, type FoundEntry, type SearchScope } from '#platform/search/entries';
 import {
@@ -32,7 +34,11 @@ function isInCategory(kind: RowKind, { categories }: Topic): boolean {
 }
 
 /** A term that names a person, company or other record also matches the rows that belong to it. */
-async function expandTerm(scope: SearchScope, term: string): Promise<TokenQuery> {
+async function expandTerm(
+  scope: SearchScope,
+  term: string,
+  normalize: AddressNormalizer,
+): Promise<TokenQuery> {
   const query = matchPrefixes([term]);
   const kinds = listSearchableKinds(scope.registry, scope.viewer).filter((kind) => !kind.paging);
   const documents = await loadDocuments(
@@ -41,7 +47,7 @@ async function expandTerm(scope: SearchScope, term: string): Promise<TokenQuery>
   );
   const keys = documents
     .filter(({ title }) => splitWords(title).some((word) => word.startsWith(term)))
-    .flatMap(listSubjectKeys);
+    .flatMap((document) => listSubjectKeys(document, normalize));
 
   return keys.length > 0 ? matchAny([query, matchAnyKey(keys)]) : query;
 }
@@ -74,7 +80,8 @@ export async function rankLinks(scope: SearchScope, topic: Topic): Promise<Link[
   const { registry, viewer } = scope;
   const kinds = listSearchableKinds(registry, viewer);
   const requestedKinds = kinds.filter((kind) => isInCategory(kind, topic));
-  const termQueries = await Promise.all(topic.terms.map((term) => expandTerm(scope, term)));
+  const normalize = await loadAddressNormalizer(scope);
+  const termQueries = await Promise.all(topic.terms.map((term) => expandTerm(scope, term, normalize)));
   const queries = listCandidateQueries(termQueries);
 
   const isPeriodListing = topic.period !== undefined && queries.length === 0;
