@@ -127,7 +127,8 @@ export class Connection {
     // The jitter spreads the reconnects of a whole office after a server restart.
     const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** this.failureCount, MAX_RECONNECT_DELAY_MS);
     this.failureCount += 1;
-    this.setTimer(() => void this.connect(), delayMs * (0.5 + Math.random()));
+    const requestedDelayMs = (problem?.retryAfterSeconds ?? 0) * 1000;
+    this.setTimer(() => void this.connect(), requestedDelayMs + delayMs * (0.5 + Math.random()));
     this.options.onDisconnect();
   }
 

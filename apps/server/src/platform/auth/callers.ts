@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 
 import type { WorkspaceConnection } from '../db/database.ts';
 import type { Foundation } from '../platform.ts';
+import { limitReads } from '../user-concurrency.ts';
 import type { Identity } from './tokens.ts';
 
 export type CallerLookup = (identity: Identity) => Viewer | ProblemError;
@@ -65,7 +66,9 @@ export function readAsCaller<TResult>(
   identity: Identity,
   read: (connection: WorkspaceConnection, viewer: Viewer) => Promise<TResult>,
 ): Promise<TResult> {
-  return foundation.database.readSnapshot(identity.workspaceId, async (connection) =>
-    read(connection, await loadCaller(foundation, connection, identity)),
+  return limitReads(identity.userId, () =>
+    foundation.database.readSnapshot(identity.workspaceId, async (connection) =>
+      read(connection, await loadCaller(foundation, connection, identity)),
+    ),
   );
 }

@@ -4,12 +4,13 @@ import type { OnlineRequest } from '@atrium/domain/engine/request';
 import type { z } from 'zod';
 
 import { auditRequest } from '../audit/operations.ts';
-import { loadCaller } from '../auth/callers.ts';
+import { loadCaller, readAsCaller } from '../auth/callers.ts';
 import type { Identity } from '../auth/tokens.ts';
 import type { WorkspaceConnection } from '../db/database.ts';
 import type { Platform } from '../platform.ts';
 import { RecordCache } from '../rows/record-cache.ts';
 import type { Transaction } from '../rows/transaction.ts';
+import { limitWrites } from '../user-concurrency.ts';
 
 export interface RequestContext<TInput = unknown> {
   readonly platform: Platform;
@@ -48,8 +49,7 @@ export async function runRequest(
   const { request } = handler;
   const { workspaceId } = identity;
 
-  async function authorizeCaller(connection: WorkspaceConnection): Promise<Viewer> {
-    const viewer = await loadCaller(platform, connection, identity);
+  async function authorizeCaller(connection: WorkspaceConnection, viewer: Viewer): Promise<Viewer> {
     const cache = new RecordCache(connection, platform.registry);
     await cache.evaluate((source) => authorizeOperation(request, input, viewer, source));
     return viewer;
@@ -59,15 +59,21 @@ export async function runRequest(
     platform,
     identity,
     input,
-    viewer: await platform.database.readSnapshot(workspaceId, authorizeCaller),
+    viewer: await readAsCaller(platform, identity, authorizeCaller),
     runTransaction: (work) =>
-      platform.runTransaction({ workspaceId, module: request.module }, async (transaction) => {
-        const viewer = await authorizeCaller(transaction);
-        transaction.caller = viewer;
-        const workResult = await work(transaction);
-        if (request.level === 'admin') await auditRequest(transaction, { operation: request, input, viewer });
-        return workResult;
-      }),
+      limitWrites(identity.userId, () =>
+        platform.runTransaction({ workspaceId, module: request.module }, async (transaction) => {
+          const viewer = await authorizeCaller(
+            transaction,
+            await loadCaller(platform, transaction, identity),
+          );
+          transaction.caller = viewer;
+          const workResult = await work(transaction);
+          if (request.level === 'admin')
+            await auditRequest(transaction, { operation: request, input, viewer });
+          return workResult;
+        }),
+      ),
   });
 
   // Parsing strips every property that the output schema does not declare.

@@ -1,8 +1,9 @@
 import { ProblemError } from '@atrium/domain/engine/problem';
 
-import { findRefusal } from '../db/errors.ts';
+import { DatabaseUnavailableError, findRefusal } from '../db/errors.ts';
 import type { Platform } from '../platform.ts';
 import { getLaneName, type LockScope } from '../rows/locks.ts';
+import { limitWrites } from '../user-concurrency.ts';
 import { runBatch } from './batch.ts';
 import type { Call, Outcome } from './call.ts';
 import type { CommandStep } from './steps.ts';
@@ -45,6 +46,9 @@ export function createCommandScheduler(platform: Platform, steps: readonly Comma
     } catch (error) {
       // The transaction can fail before it starts.
       onStart?.();
+      // No call caused it, and the commit may have succeeded.
+      if (error instanceof DatabaseUnavailableError) return calls.map(() => ({ status: 'failed', error }));
+
       const [firstCall] = calls;
       if (firstCall && calls.length === 1) return recoverCall(scope, firstCall, error);
 
@@ -52,6 +56,12 @@ export function createCommandScheduler(platform: Platform, steps: readonly Comma
       const firstOutcomes = await commitCalls(scope, calls.slice(0, middleIndex));
       return [...firstOutcomes, ...(await commitCalls(scope, calls.slice(middleIndex)))];
     }
+  }
+
+  function commitAlone(scope: LockScope, call: Call): Promise<Outcome[]> {
+    return limitWrites(call.identity.userId, () => commitCalls(scope, [call])).catch((error: unknown) => [
+      { status: 'failed', error },
+    ]);
   }
 
   function openBatch(scope: LockScope, lane: string): OpenBatch {
@@ -66,7 +76,7 @@ export function createCommandScheduler(platform: Platform, steps: readonly Comma
   }
 
   return async (scope, calls) => {
-    if (scope.batchKey === undefined) return commitCalls(scope, calls);
+    if (scope.batchKey === undefined && calls[0]) return commitAlone(scope, calls[0]);
 
     const lane = getLaneName(scope);
     const currentBatch = openBatches.get(lane);

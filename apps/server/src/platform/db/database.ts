@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type pg from 'pg';
 
 import { type Connection, createConnection, queryBuilder, type Statement } from './connection.ts';
+import { DatabaseUnavailableError, isServerStateError } from './errors.ts';
 
 declare module './tables.ts' {
   interface Tables {
@@ -40,7 +41,9 @@ export function createDatabase(pool: pg.Pool): Database {
     begin: Statement,
     run: (connection: OpenTransaction) => Promise<TResult>,
   ): Promise<TResult> {
-    const client = await pool.connect();
+    const client = await pool.connect().catch((error: unknown) => {
+      throw new DatabaseUnavailableError(error);
+    });
     const connection = createConnection(client);
     let commitResult: Promise<unknown> | undefined;
     let isOpen = true;
@@ -67,11 +70,12 @@ export function createDatabase(pool: pg.Pool): Database {
       return result;
     } catch (error) {
       isOpen = false;
-      await client.query('rollback').then(
-        () => client.release(),
-        () => client.release(true),
+      const isUnavailable = await client.query('rollback').then(
+        () => isServerStateError(error),
+        () => true,
       );
-      throw error;
+      client.release(isUnavailable);
+      throw isUnavailable ? new DatabaseUnavailableError(error) : error;
     }
   }
 

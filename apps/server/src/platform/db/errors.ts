@@ -5,6 +5,15 @@ const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
 const DEADLOCK_DETECTED = '40P01';
 const DATA_EXCEPTION_CLASS = '22';
+const READ_ONLY_TRANSACTION = '25006';
+const INSUFFICIENT_RESOURCES_CLASS = '53';
+
+/** The database is unreachable, full or read-only. The operation may have committed, and can be retried. */
+export class DatabaseUnavailableError extends Error {
+  constructor(cause: unknown) {
+    super(`PostgreSQL is unavailable: ${String(cause)}`);
+  }
+}
 
 function getSqlState(error: unknown): string | undefined {
   return error instanceof pg.DatabaseError ? error.code : undefined;
@@ -12,6 +21,12 @@ function getSqlState(error: unknown): string | undefined {
 
 export function isDeadlock(error: unknown): boolean {
   return getSqlState(error) === DEADLOCK_DETECTED;
+}
+
+/** PostgreSQL has run out of disk space or memory, or is a standby after a failover. */
+export function isServerStateError(error: unknown): boolean {
+  const state = getSqlState(error) ?? '';
+  return state === READ_ONLY_TRANSACTION || state.startsWith(INSUFFICIENT_RESOURCES_CLASS);
 }
 
 /** Returns the refusal for an error that the caller's input caused, and `undefined` for a fault of ours. */

@@ -2,7 +2,7 @@ import type { Viewer } from '@atrium/domain/engine/access';
 import { ProblemError } from '@atrium/domain/engine/problem';
 import type { FeedCursor, Frame, PageRequest } from '@atrium/domain/engine/protocol';
 
-import { loadCaller } from '../auth/callers.ts';
+import { readAsCaller } from '../auth/callers.ts';
 import type { Identity } from '../auth/tokens.ts';
 import { readAcknowledgement } from '../commands/devices.ts';
 import type { WorkspaceConnection } from '../db/database.ts';
@@ -125,10 +125,9 @@ export class Subscription implements FeedMember {
 
   private async sendCatchUp(pageRequest?: IdentifiedPageRequest): Promise<void> {
     const { identity, deviceId } = this.subscriber;
-    const { database, registry } = this.platform;
+    const { registry } = this.platform;
 
-    const [viewer, frame] = await database.readSnapshot(identity.workspaceId, async (connection) => {
-      const caller = await loadCaller(this.platform, connection, identity);
+    const [viewer, frame] = await readAsCaller(this.platform, identity, async (connection, caller) => {
       const [catchUp, acknowledgement, page] = await Promise.all([
         readCatchUpFrame(
           { connection, registry, viewer: caller },

@@ -4,10 +4,23 @@ import { MAX_INPUT_BYTES } from '@atrium/domain/engine/limits';
 import { type Problem, ProblemError, toProblem } from '@atrium/domain/engine/problem';
 import type { FastifyBaseLogger, FastifyError, FastifyReply } from 'fastify';
 
-import { findRefusal } from '../db/errors.ts';
+import { DatabaseUnavailableError, findRefusal } from '../db/errors.ts';
+
+const UNAVAILABLE_ERROR = new ProblemError(
+  'unavailable',
+  'The server is unavailable. Try again in a moment.',
+  {
+    retryAfterSeconds: 1,
+  },
+);
 
 /** Returns what the caller is told, and logs the error if it is not the caller's fault. */
 export function reportError(logger: FastifyBaseLogger, error: unknown): Problem {
+  if (error instanceof DatabaseUnavailableError) {
+    logger.warn(error.message);
+    return UNAVAILABLE_ERROR.problem;
+  }
+
   const refusal = findRefusal(error);
   if (!refusal) logger.error({ err: error }, 'Unexpected error');
   return toProblem(refusal);

@@ -6,6 +6,7 @@ import { takeWhile } from 'es-toolkit';
 
 import { type Call, getLockScope, parseCommand } from '../commands/call.ts';
 import type { Gateway } from '../commands/gateway.ts';
+import { DatabaseUnavailableError } from '../db/errors.ts';
 import type { Subscriber } from '../feed/subscription.ts';
 import { getLaneName } from '../rows/locks.ts';
 
@@ -68,7 +69,10 @@ export class CommandQueue {
     if (failure?.status !== 'failed') return;
 
     this.calls = [];
-    if (failure.error instanceof ProblemError) throw failure.error;
+    // A device parks a command after three errors, so one that the command did not cause closes the socket.
+    if (failure.error instanceof ProblemError || failure.error instanceof DatabaseUnavailableError) {
+      throw failure.error;
+    }
 
     const number = group[failedIndex]?.device?.commandNumber ?? 0;
     this.subscriber.sendText(JSON.stringify({ type: 'commandError', number } satisfies ServerMessage));
