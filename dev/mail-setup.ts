@@ -13,6 +13,11 @@ import type { Mailbox } from '@atrium/server/ports/mailbox';
 
 import { createMemoryMailbox, type MailStore } from './mailbox.ts';
 
+export const STAND_IN_MAIL_SERVERS = mailConnection.settings.parse({
+  imapHost: 'localhost',
+  smtpHost: 'localhost',
+});
+
 /** Keeps the stand-in's messages in a file, since the sync would follow an emptied server after a restart. */
 export function createPersistentMailbox(dataDirectory: string): Mailbox {
   const path = join(dataDirectory, 'mailboxes.bin');
@@ -27,15 +32,13 @@ export function createPersistentMailbox(dataDirectory: string): Mailbox {
 
 /** Connects everyone in the workspace to the stand-in, which ignores the hosts and the password. */
 export async function connectMailboxes(platform: Platform, workspaceId: string): Promise<void> {
-  const servers = mailConnection.settings.parse({ imapHost: 'localhost', smtpHost: 'localhost' });
-
   await platform.runTransaction({ workspaceId, module: MAIL }, async (transaction) => {
-    await writeConnection(platform, transaction, mailConnection, servers);
+    await writeConnection(platform, transaction, mailConnection, STAND_IN_MAIL_SERVERS);
 
     for (const { id: ownerId, email } of await transaction.read((rows) => rows.list(userKind))) {
       await writeAccount(transaction, ownerId, email);
       await writeLogin({ platform, workspaceId, ownerId }, transaction, {
-        servers,
+        servers: STAND_IN_MAIL_SERVERS,
         username: email,
         password: crypto.randomUUID(),
       });

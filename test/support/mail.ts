@@ -4,13 +4,12 @@ import { getRoleFolderId, mailAccountKind, mailMessageKind } from '@atrium/domai
 import { saveConnection } from '@atrium/domain/organisation/connections';
 import { noop } from 'es-toolkit';
 
+import { STAND_IN_MAIL_SERVERS } from '../../dev/mail-setup.ts';
 import { waitUntil } from './wait.ts';
 
 export const MAILBOX_PASSWORD = 'a-mailbox-password';
 
-const STAND_IN_SERVERS = mailConnection.settings.parse({ imapHost: 'localhost', smtpHost: 'localhost' });
-
-export function saveMailServers({ administrator }, servers = STAND_IN_SERVERS) {
+export function saveMailServers({ administrator }, servers = STAND_IN_MAIL_SERVERS) {
   return administrator.api.sendRequest(saveConnection, { name: mailConnection.name, settings: servers });
 }
 
@@ -36,7 +35,7 @@ export function waitForMail(person, role, count = 1) {
 }
 
 /** Acts on a person's mailbox as another mail program does. Each call has a connection of its own. */
-export function createMailClient(mailbox, person, servers = STAND_IN_SERVERS) {
+export function createMailClient(mailbox, person, servers = STAND_IN_MAIL_SERVERS) {
   async function runInSession(work) {
     const session = await mailbox.openSession(
       { servers, username: person.email, password: MAILBOX_PASSWORD },

@@ -4,9 +4,9 @@ import { parseSettings } from '@atrium/server/platform/settings';
 import { createServer } from '@atrium/server/server';
 import getPort from 'get-port';
 
+import { createAdjustableClock } from '../../dev/clock.ts';
 import { createDevelopmentPorts } from '../../dev/ports.ts';
 import { ensureDatabase } from '../../dev/postgres.ts';
-import { createTestClock } from './clock.ts';
 import { createTestEnvironment, getTestRun } from './settings.ts';
 import { createRecordingMailer } from './sign-in.ts';
 import { createTestWorkspace } from './workspace.ts';
@@ -27,7 +27,7 @@ export function findFreePort() {
 
 /** Starts a real server on a database of its own. Another server's `databaseUrl` makes it a second process of that one. */
 export async function openTestServer({ databaseUrl, ports, environment, ...options } = {}) {
-  const clock = createTestClock();
+  const clock = createAdjustableClock();
   const baseEnvironment = createTestEnvironment(databaseUrl ?? (await createTestDatabase()));
   const port = await findFreePort();
   const settings = parseSettings({

@@ -71,7 +71,10 @@ async function recordEvent(
 }
 
 /** Moves the PBX's stored events into the log. They are deleted only after the commit. */
-export async function importCallEvents(context: JobContext, client: PbxClient): Promise<void> {
+export async function importCallEvents(
+  context: JobContext,
+  client: Pick<PbxClient, 'listCallEvents' | 'findRecording' | 'deleteCallEvents'>,
+): Promise<void> {
   const events = sortBy(await client.listCallEvents(), [
     'at',
     (event) => CALL_EVENT_TYPES.indexOf(event.type),
