@@ -11,11 +11,13 @@ import { createDatabase } from './db/database.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { createPool, resolvePoolAddress } from './db/pool.ts';
 import { Feed } from './feed/feed.ts';
+import { EventOutbox } from './jobs/event-outbox.ts';
 import { JOB_POOL_SIZE, migrateJobQueue } from './jobs/worker.ts';
 import type { ServerModule, Stop } from './module.ts';
 import type { Foundation, Platform } from './platform.ts';
 import { ActivityTracker } from './presence/activity-tracker.ts';
 import { createTransactionRunner } from './rows/transaction-runner.ts';
+import { createIndexMerger } from './search/index-merger.ts';
 import type { Settings } from './settings.ts';
 
 const MAIN_POOL_SIZE = 12;
@@ -57,7 +59,9 @@ export async function openPlatform(
   };
   const feed = new Feed(foundation);
   const jobs = modules.flatMap((module) => module.jobs ?? []);
-  const runTransaction = createTransactionRunner(foundation, feed, jobs);
+  const eventOutbox = new EventOutbox(foundation, jobs);
+  const indexMerger = createIndexMerger(foundation);
+  const runTransaction = createTransactionRunner(foundation, { feed, eventOutbox, indexMerger, jobs });
   const activity = new ActivityTracker(foundation, runTransaction);
 
   return {
@@ -65,6 +69,7 @@ export async function openPlatform(
     platform: {
       ...foundation,
       feed,
+      eventOutbox,
       recurrences: modules.flatMap((module) => module.recurrences ?? []),
       tokens: createTokenService(settings, ports),
       getConnectionHandler: createLookup(
@@ -77,6 +82,7 @@ export async function openPlatform(
     async close() {
       feed.close();
       await activity.close();
+      await Promise.all([eventOutbox.close(), indexMerger.close()]);
       await Promise.all([foundation.channels.close(), pool.end(), jobPool.end()]);
     },
   };

@@ -9,6 +9,7 @@ import type { ConnectionHandler } from './connections/handler.ts';
 import type { Channels } from './db/channels.ts';
 import type { Database } from './db/database.ts';
 import type { Feed } from './feed/feed.ts';
+import type { EventOutbox } from './jobs/event-outbox.ts';
 import type { ActivityTracker } from './presence/activity-tracker.ts';
 import type { TransactionRunner } from './rows/transaction-runner.ts';
 import type { Recurrence } from './search/recurrence.ts';
@@ -29,6 +30,7 @@ export interface Foundation {
 export interface Platform extends Foundation {
   readonly recurrences: readonly Recurrence[];
   readonly feed: Feed;
+  readonly eventOutbox: EventOutbox;
   readonly activity: ActivityTracker;
   readonly tokens: TokenService;
   readonly getConnectionHandler: (name: string) => ConnectionHandler;

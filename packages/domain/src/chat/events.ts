@@ -5,8 +5,17 @@ import { idField } from '../engine/fields.ts';
 import { defineSignal } from '../engine/signal.ts';
 import { CHAT, getConversationKey } from './rows.ts';
 
-/** It holds only the id, so that no text outlives an edit or deletion in the job queue. */
-export const messageSent = defineEvent('message.sent', z.object({ id: idField }));
+const sentMessageSchema = z.object({
+  id: idField,
+  conversationId: idField,
+  parentId: idField.nullable(),
+  sequence: z.int(),
+});
+
+export type SentMessage = z.infer<typeof sentMessageSchema>;
+
+/** It holds no text, which would outlive an edit or deletion in the job queue. */
+export const messageSent = defineEvent('message.sent', sentMessageSchema);
 
 export const typingSignal = defineSignal({
   name: 'conversation.typing',

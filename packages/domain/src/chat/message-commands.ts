@@ -82,17 +82,29 @@ function getChangeableMessage(rows: RowReader, id: string): Message {
 }
 
 export function createMessage(
-  input: z.output<typeof sendInput>,
-  fields: Pick<Message, 'sequence' | 'authorId' | 'mentions' | 'createdAt'>,
+  { id, conversationId, parentId, body, attachments }: z.output<typeof sendInput>,
+  {
+    sequence,
+    authorId,
+    mentions,
+    createdAt,
+  }: Pick<Message, 'sequence' | 'authorId' | 'mentions' | 'createdAt'>,
 ): Message {
   return {
-    ...input,
-    ...fields,
-    mentionsAll: hasEveryoneMention(input.body),
+    id,
+    conversationId,
+    parentId,
+    sequence,
+    authorId,
+    body,
+    mentions,
+    mentionsAll: hasEveryoneMention(body),
+    attachments,
     isPinned: false,
     replyCount: 0,
     replierIds: [],
     lastReplyAt: null,
+    createdAt,
     editedAt: null,
     deletedAt: null,
   };
@@ -140,7 +152,12 @@ export const sendMessage = defineCommand({
       ? planThreadUpdate(rows, parent, message)
       : [...planConversationUpdate(message), ...planMentionMarks(rows, message)];
 
-    return [insertRow(messageKind, message), ...updates, raiseEvent(messageSent, { id: message.id })];
+    const { id, conversationId, parentId, sequence } = message;
+    return [
+      insertRow(messageKind, message),
+      ...updates,
+      raiseEvent(messageSent, { id, conversationId, parentId, sequence }),
+    ];
   },
 });
 

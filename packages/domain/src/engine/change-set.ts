@@ -22,8 +22,11 @@ export interface ChangeSet {
 const NO_ACCESS: RowAccess = { audience: [], editors: [] };
 
 function mergeFields(row: Row, fields: object): Row {
-  const definedFields = Object.entries(fields).filter(([, value]) => value !== undefined);
-  return { ...row, ...Object.fromEntries(definedFields), id: row.id };
+  const merged: Record<string, unknown> & Pick<Row, 'id'> = { ...row };
+  for (const [field, value] of Object.entries(fields)) {
+    if (value !== undefined && field !== 'id') merged[field] = value;
+  }
+  return merged;
 }
 
 /** Applies writes on top of a source without changing it. */

@@ -3,10 +3,12 @@ import { z } from 'zod';
 /** Lower case, because ids are compared as strings and PostgreSQL returns them in lower case. */
 export const idField = z.uuid().toLowerCase();
 
+const NORMALIZED_TIMESTAMP_END = /\.\d{3}Z$/;
+
 /** Normalised to UTC with milliseconds, so that string order equals time order. */
 export const timestampField = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => (NORMALIZED_TIMESTAMP_END.test(value) ? value : new Date(value).toISOString()));
 
 export const emailField = z
   .string()

@@ -1,4 +1,4 @@
-import { messageSent } from '@atrium/domain/chat/events';
+import { messageSent, type SentMessage } from '@atrium/domain/chat/events';
 import { getMessagePreview } from '@atrium/domain/chat/preview';
 import {
   type Conversation,
@@ -11,11 +11,12 @@ import {
 } from '@atrium/domain/chat/rows';
 import { isMentioned } from '@atrium/domain/chat/unread';
 import { defineTranslations } from '@atrium/domain/engine/i18n';
-import { createRowReader, type RowReader } from '@atrium/domain/engine/row-reader';
+import type { Link } from '@atrium/domain/engine/kind';
+import type { RowReader } from '@atrium/domain/engine/row-reader';
 import { userKind } from '@atrium/domain/organisation/rows';
 
 import { defineListener } from '#platform/jobs/job';
-import { type Notification, sendNotifications } from '#platform/notify/send-notifications';
+import { type Notification, selectReachable, sendNotifications } from '#platform/notify/send-notifications';
 import { RecordCache } from '#platform/rows/record-cache';
 
 const t = defineTranslations('chatNotifications', {
@@ -24,13 +25,22 @@ const t = defineTranslations('chatNotifications', {
   inGroupThread: '{{author}} in a thread of {{group}}',
 });
 
+interface Candidate {
+  readonly link: Link;
+  readonly topic: Link;
+  readonly recipients: readonly ReadMarker[];
+}
+
 function formatTitle(author: string, { title: group }: Conversation, { parentId }: Message): string {
   if (group) return t(parentId ? 'inGroupThread' : 'inGroup', { author, group });
   return parentId ? t('inThread', { author }) : author;
 }
 
-/** The markers of those who have yet to read `message`: members, or for a reply the thread's participants. */
-function listUnreadMarkers(rows: RowReader, { conversationId, parentId, sequence }: Message): ReadMarker[] {
+/** The markers of those who have yet to read the message: members, or for a reply the thread's participants. */
+function listUnreadMarkers(
+  rows: RowReader,
+  { conversationId, parentId, sequence }: SentMessage,
+): ReadMarker[] {
   if (!parentId) {
     return rows.list(readMarkerKind, { conversationId }).filter((marker) => marker.sequence < sequence);
   }
@@ -41,40 +51,58 @@ function listUnreadMarkers(rows: RowReader, { conversationId, parentId, sequence
     .flatMap(({ memberId }) => rows.find(readMarkerKind, memberId) ?? []);
 }
 
-/** It returns early for a missing row, and does not throw, so that one pass finds what the whole batch lacks. */
-function buildNotification(rows: RowReader, id: string): Notification | undefined {
-  const message = rows.find(messageKind, id);
-  if (!message || message.deletedAt) return undefined;
-
-  const { conversationId, parentId, authorId } = message;
-  const conversation = rows.find(conversationKind, conversationId);
-  const author = rows.find(userKind, authorId);
-  const markers = listUnreadMarkers(rows, message).filter(({ userId }) => userId !== authorId);
-  if (!conversation || !author) return undefined;
+function buildCandidate(rows: RowReader, sentMessage: SentMessage): Candidate {
+  const { id, conversationId, parentId } = sentMessage;
 
   return {
     link: { kind: messageKind.name, id },
     topic: parentId
       ? { kind: messageKind.name, id: parentId }
       : { kind: conversationKind.name, id: conversationId },
-    title: formatTitle(author.name, conversation, message),
-    text: getMessagePreview(message),
-    recipients: markers.map(({ userId, notificationLevel }) => ({
-      userId,
-      level: notificationLevel,
-      isMentioned: isMentioned(message, userId),
-    })),
+    recipients: listUnreadMarkers(rows, sentMessage),
   };
 }
 
-export const notifyOfMessages = defineListener('chat.notify', messageSent, async (context, events) => {
-  const { database, registry } = context.platform;
-  const notifications = await database.readSnapshot(context.workspaceId, (connection) =>
-    new RecordCache(connection, registry).evaluate((source) => {
-      const rows = createRowReader(source);
-      return events.flatMap(({ id }) => buildNotification(rows, id) ?? []);
-    }),
-  );
+/** It returns early for a missing row, and does not throw, so that one pass finds what the whole batch lacks. */
+function buildNotification(
+  rows: RowReader,
+  { link, topic, recipients }: Candidate,
+): Notification | undefined {
+  const message = rows.find(messageKind, link.id);
+  if (!message || message.deletedAt) return undefined;
+
+  const conversation = rows.find(conversationKind, message.conversationId);
+  const author = rows.find(userKind, message.authorId);
+  if (!conversation || !author) return undefined;
+
+  return {
+    link,
+    topic,
+    title: formatTitle(author.name, conversation, message),
+    text: getMessagePreview(message),
+    recipients: recipients
+      .filter(({ userId }) => userId !== author.id)
+      .map(({ userId, notificationLevel }) => ({
+        userId,
+        level: notificationLevel,
+        isMentioned: isMentioned(message, userId),
+      })),
+  };
+}
+
+/** A message that everyone has read or has on screen, as in a lively conversation, is never loaded. */
+export const notifyOfMessages = defineListener('chat.notify', messageSent, async (context, sentMessages) => {
+  const { database, registry, ports } = context.platform;
+
+  const notifications = await database.readSnapshot(context.workspaceId, async (connection) => {
+    const cache = new RecordCache(connection, registry);
+    const candidates = await cache.read((rows) =>
+      sentMessages.map((message) => buildCandidate(rows, message)),
+    );
+    const { reachable } = await selectReachable(connection, candidates, ports.getCurrentTime().toISOString());
+
+    return cache.read((rows) => reachable.flatMap((candidate) => buildNotification(rows, candidate) ?? []));
+  });
 
   await sendNotifications(context, notifications);
 });

@@ -11,8 +11,8 @@ export type CallerLookup = (identity: Identity) => Viewer | ProblemError;
 
 interface SessionState {
   readonly id: string;
-  readonly expiresAt: string;
-  readonly revokedAt: string | null;
+  readonly isExpired: boolean;
+  readonly isRevoked: boolean;
 }
 
 export function createDisabledError(): ProblemError {
@@ -29,24 +29,25 @@ export async function loadCallers(
   connection: WorkspaceConnection,
   identities: readonly Identity[],
 ): Promise<CallerLookup> {
+  const now = foundation.ports.getCurrentTime().toISOString();
   const [viewers, sessions] = await Promise.all([
     foundation.loadViewers(
       connection,
       identities.map((identity) => identity.userId),
     ),
     connection.query(sql<SessionState>`
-      select id, expires_at, revoked_at from sessions where id = any(${identities.map((identity) => identity.sessionId)})`),
+      select id, expires_at <= ${now} as is_expired, revoked_at is not null as is_revoked
+      from sessions where id = any(${identities.map((identity) => identity.sessionId)})`),
   ]);
   const sessionsById = new Map(sessions.map((session) => [session.id, session]));
-  const now = foundation.ports.getCurrentTime().toISOString();
 
   return ({ userId, sessionId }) => {
     const session = sessionsById.get(sessionId);
     const viewer = viewers.get(userId);
 
     if (!viewer) return createDisabledError();
-    if (session?.revokedAt) return new ProblemError('session_revoked', 'You were signed out on this device.');
-    return session && session.expiresAt > now ? viewer : createExpiredError();
+    if (session?.isRevoked) return new ProblemError('session_revoked', 'You were signed out on this device.');
+    return session && !session.isExpired ? viewer : createExpiredError();
   };
 }
 

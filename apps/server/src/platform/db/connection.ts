@@ -32,7 +32,7 @@ export const queryBuilder = new Kysely<Tables>({
 
 export type Statement<TResult = unknown> = Compilable<TResult> | RawBuilder<TResult>;
 
-interface QueryOptions {
+export interface QueryOptions {
   /** Pass `false` when the best plan depends on the parameter values. */
   readonly isPrepared?: boolean;
 }
@@ -55,7 +55,7 @@ function toObjects({ fields, rows }: QueryArrayResult<unknown[]>): unknown[] {
 
   return rows.map((values) => {
     const object: Record<string, unknown> = {};
-    for (const [index, property] of properties.entries()) object[property] = values[index];
+    properties.forEach((property, index) => (object[property] = values[index]));
     return object;
   });
 }

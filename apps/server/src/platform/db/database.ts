@@ -35,6 +35,14 @@ export interface Database extends Connection {
   ): Promise<TResult>;
 }
 
+/** Holds back writes until the current run of microtasks ends, so that its statements share one system call. */
+function coalesceWrites({ stream }: pg.Connection): void {
+  if (stream.writableCorked > 0) return;
+
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
 export function createDatabase(pool: pg.Pool): Database {
   async function runInWorkspace<TResult>(
     workspaceId: string,
@@ -50,11 +58,13 @@ export function createDatabase(pool: pg.Pool): Database {
 
     const transaction: OpenTransaction = {
       workspaceId,
-      // A statement that outlived its transaction would run inside another workspace's.
-      query: (statement, options) =>
-        isOpen
-          ? connection.query(statement, options)
-          : Promise.reject(new Error('The transaction has ended')),
+      query(statement, options) {
+        // A statement that outlived its transaction would run inside another workspace's.
+        if (!isOpen) return Promise.reject(new Error('The transaction has ended'));
+
+        coalesceWrites(client.connection);
+        return connection.query(statement, options);
+      },
       commit: () => (commitResult ??= transaction.query(sql`commit`)),
     };
 

@@ -38,6 +38,7 @@ test('only the known tables lack forced row-level security', async () => {
     where relkind = 'r' and relnamespace = 'public'::regnamespace and not relforcerowsecurity order by relname`);
 
   expect(tables.map((table) => table.relname)).toEqual([
+    'event_outbox',
     'migrations',
     'rate_limits',
     'search_entries',

@@ -39,7 +39,7 @@ export function defineJob<TPayload>(job: Job<TPayload>): Job<TPayload> {
   return job;
 }
 
-/** `run` gets the payloads of all such events of one commit. */
+/** `run` gets the payloads of all such events of one or more commits, oldest first. */
 export function defineListener<TPayload>(
   name: string,
   event: DomainEvent<TPayload>,

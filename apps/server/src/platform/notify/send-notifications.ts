@@ -45,23 +45,35 @@ function buildAlert({ link, topic = link, title, text }: Notification): Alert {
   };
 }
 
+/** Keeps the candidates with a recipient who can be reached and does not have the topic on screen. */
+export async function selectReachable<TCandidate extends Pick<Notification, 'link' | 'topic' | 'recipients'>>(
+  connection: WorkspaceConnection,
+  candidates: readonly TCandidate[],
+  now: string,
+): Promise<{ reachable: TCandidate[]; routesByUser: Map<string, UserRoutes> }> {
+  const userIds = new Set(candidates.flatMap(({ recipients }) => recipients.map(({ userId }) => userId)));
+  const routesByUser = await selectUserRoutes(connection, [...userIds], now);
+
+  const reachable = candidates.filter(({ link, topic = link, recipients }) => {
+    const topicName = formatTopic(topic);
+    return recipients.some(
+      ({ userId }) => routesByUser.get(userId)?.shownTopics.includes(topicName) === false,
+    );
+  });
+  return { reachable, routesByUser };
+}
+
 async function planDeliveries(
   platform: Platform,
   connection: WorkspaceConnection,
   notifications: readonly Notification[],
   now: string,
 ): Promise<Delivery[]> {
-  const candidateIds = new Set(
-    notifications.flatMap(({ recipients }) => recipients.map(({ userId }) => userId)),
-  );
-  const routesByUser = await selectUserRoutes(connection, [...candidateIds], now);
-  const deliverables = notifications.filter(({ recipients }) =>
-    recipients.some(({ userId }) => routesByUser.has(userId)),
-  );
-  if (deliverables.length === 0) return [];
+  const { reachable, routesByUser } = await selectReachable(connection, notifications, now);
+  if (reachable.length === 0) return [];
 
   const userIds = [...routesByUser.keys()];
-  const links = deliverables.map((notification) => notification.link);
+  const links = reachable.map((notification) => notification.link);
   const [canReadLink, doNotDisturbIds, settings] = await Promise.all([
     loadLinkAccess(platform, connection, userIds, links),
     selectDoNotDisturbUserIds(connection, userIds),
@@ -69,7 +81,7 @@ async function planDeliveries(
   ]);
   const disabledModulesByUser = new Map(settings.map(({ row }) => [row.id, row.disabledModules]));
 
-  return deliverables.map((notification) => {
+  return reachable.map((notification) => {
     const alert = buildAlert(notification);
     const subject = { module: platform.registry.getKind(alert.link.kind).module, topic: alert.topic };
 

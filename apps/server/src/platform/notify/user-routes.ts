@@ -1,7 +1,7 @@
 import { groupBy, uniq } from 'es-toolkit';
 
 import type { Connection } from '../db/connection.ts';
-import { selectLiveLeases, type TabLease } from '../presence/queries.ts';
+import { selectLiveLeases, type LiveLease } from '../presence/queries.ts';
 import { type PushTarget, selectPushTargets } from './push-tokens.ts';
 
 /** How a user can be reached now. An alert takes one route per session: the first that the session has. */
@@ -18,7 +18,7 @@ export interface UserRoutes {
   readonly omitSessions: (sessionIds: readonly string[]) => UserRoutes;
 }
 
-function listSocketIds(leases: readonly TabLease[]): string[] {
+function listSocketIds(leases: readonly LiveLease[]): string[] {
   return uniq(leases.map((lease) => lease.socketId));
 }
 
@@ -31,7 +31,7 @@ function excludeSessions<TRoute extends { readonly sessionId: string }>(
 
 function buildRoutes(
   userId: string,
-  leases: readonly TabLease[] = [],
+  leases: readonly LiveLease[] = [],
   targets: readonly PushTarget[] = [],
 ): UserRoutes {
   const foregroundLeases = leases.filter((lease) => lease.isForeground);

@@ -5,10 +5,10 @@ import { topicShown } from '@atrium/domain/presence/events';
 import type { Activity } from '@atrium/domain/presence/signals';
 import { chunk } from 'es-toolkit';
 
+import { BatchQueue } from '../batch-queue.ts';
 import { buildBatchPublishStatement } from '../db/channels.ts';
 import type { Foundation } from '../platform.ts';
 import type { TransactionRunner } from '../rows/transaction-runner.ts';
-import { BatchQueue } from './batch-queue.ts';
 import { buildInvalidationStatement, PresenceBroadcaster } from './broadcaster.ts';
 import { buildLeaseStatement } from './queries.ts';
 import { serializeSignal } from './serialize-signal.ts';

@@ -3,10 +3,10 @@ import { type PresenceState, resolvePresence } from '@atrium/domain/presence/res
 import type { Presence } from '@atrium/domain/presence/rows';
 import { chunk } from 'es-toolkit';
 
+import { BatchQueue } from '../batch-queue.ts';
 import { buildBatchPublishStatement } from '../db/channels.ts';
 import type { Statement } from '../db/connection.ts';
 import type { Foundation } from '../platform.ts';
-import { BatchQueue } from './batch-queue.ts';
 import { selectPresenceStates } from './queries.ts';
 
 const INVALIDATION_TOPIC = 'presence';

@@ -16,6 +16,8 @@ export interface TabLease {
   readonly expiresAt: string;
 }
 
+export type LiveLease = Omit<TabLease, 'tabId' | 'activeAt' | 'expiresAt'>;
+
 /** Of several `leases` of one tab, the last is stored. */
 export function buildLeaseStatement(leases: readonly TabLease[]): Statement {
   const latestLeases = new Map(leases.map((lease) => [`${lease.socketId}/${lease.tabId}`, lease]));
@@ -34,9 +36,9 @@ export function selectLiveLeases(
   connection: Connection,
   userIds: readonly string[],
   now: string,
-): Promise<TabLease[]> {
-  return connection.query(sql<TabLease>`
-    select user_id, socket_id, tab_id, session_id, is_foreground, shown_topics, active_at, expires_at
+): Promise<LiveLease[]> {
+  return connection.query(sql<LiveLease>`
+    select user_id, socket_id, session_id, is_foreground, to_json(shown_topics) as shown_topics
     from tab_leases where user_id = any(${userIds}) and expires_at > ${now}`);
 }
 

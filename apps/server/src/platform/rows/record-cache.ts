@@ -3,6 +3,7 @@ import type { Link, RowRecord } from '@atrium/domain/engine/kind';
 import { type Filter, isRange } from '@atrium/domain/engine/query';
 import { type RecordSource, RecordStore } from '@atrium/domain/engine/record-store';
 import type { Registry } from '@atrium/domain/engine/registry';
+import { createRowReader, type RowReader } from '@atrium/domain/engine/row-reader';
 import { groupBy } from 'es-toolkit';
 
 import type { Connection } from '../db/connection.ts';
@@ -62,6 +63,11 @@ export class RecordCache implements RecordSource {
       }
       await this.loadMissing();
     }
+  }
+
+  /** `select` must be pure. */
+  read<TResult>(select: (rows: RowReader) => TResult): Promise<TResult> {
+    return this.evaluate((source) => select(createRowReader(source)));
   }
 
   async loadMissing(): Promise<void> {

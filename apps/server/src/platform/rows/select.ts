@@ -5,9 +5,9 @@ import type { Page, PageRequest } from '@atrium/domain/engine/protocol';
 import { completeQuery, getPageCursor } from '@atrium/domain/engine/query';
 import type { Registry } from '@atrium/domain/engine/registry';
 import { groupBy } from 'es-toolkit';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
-import type { Connection } from '../db/connection.ts';
+import type { Connection, QueryOptions } from '../db/connection.ts';
 import {
   buildAudienceCondition,
   buildFilterCondition,
@@ -16,37 +16,50 @@ import {
   getComparableColumn,
   joinConditions,
 } from './conditions.ts';
-import { getTable, type StoredRow, toRecord } from './table.ts';
+import { getTable } from './table.ts';
+
+/** `clauses` start with `where`. The subquery keeps PostgreSQL from building JSON for rows past the limit. */
+async function queryRecords<TRow extends Row>(
+  connection: Connection,
+  kind: RowKind<TRow>,
+  clauses: RawBuilder<unknown>,
+  options?: QueryOptions,
+): Promise<RowRecord<TRow>[]> {
+  const { name, recordExpression } = getTable(kind);
+  const rows = await connection.query(
+    sql<{ record: RowRecord<TRow> }>`
+      select ${recordExpression} as record from (select * from ${sql.id(name)} ${clauses}) as selected`,
+    options,
+  );
+  return rows.map((row) => row.record);
+}
 
 /** Checks no access. */
-export async function selectRecords<TRow extends Row>(
+export function selectRecords<TRow extends Row>(
   connection: Connection,
   kind: RowKind<TRow>,
   condition: Condition,
   limit?: number,
 ): Promise<RowRecord<TRow>[]> {
   const limitClause = limit === undefined ? sql`` : sql`limit ${limit}`;
-  const rows = await connection.query(
-    sql<StoredRow>`${getTable(kind).selectAll} where ${condition} ${limitClause}`,
-  );
-  return rows.map((row) => toRecord(kind, row));
+  return queryRecords(connection, kind, sql`where ${condition} ${limitClause}`);
 }
 
 /** Selects the rows whose audience has one of a few `keys`, through the audience indexes of `whole_row`. */
-export async function selectRecordsByKeys(
+export function selectRecordsByKeys(
   connection: Connection,
   kind: RowKind,
   keys: readonly string[],
   limit: number,
 ): Promise<RowRecord[]> {
   // Unprepared, because only the keys tell the planner that few rows match.
-  const rows = await connection.query(
-    sql<StoredRow>`${getTable(kind).selectAll}
-      where (audience[1] = any(${keys}) or audience[2] is not null) and ${buildAudienceCondition(keys)}
+  return queryRecords(
+    connection,
+    kind,
+    sql`where (audience[1] = any(${keys}) or audience[2] is not null) and ${buildAudienceCondition(keys)}
       limit ${limit}`,
     { isPrepared: false },
   );
-  return rows.map((row) => toRecord(kind, row));
 }
 
 /** Selects the rows whose `field` is one of `values`, or as an array contains one. Checks no access. */
@@ -116,15 +129,20 @@ export async function selectPage(
   if (after) conditions.push(sql`(${sortExpression}, id) ${comparison} (${after[0]}, ${after[1]})`);
 
   // Unprepared, because the best index depends on the filter's values and on the limit.
-  const rows = await connection.query(
-    sql<StoredRow>`${getTable(kind).selectAll} where ${joinConditions(conditions)}
+  const candidates = await queryRecords(
+    connection,
+    kind,
+    sql`where ${joinConditions(conditions)}
       order by ${sortExpression} ${direction}, id ${direction} limit ${limit + 1}`,
     { isPrepared: false },
   );
 
-  const records = rows.slice(0, limit).map((row) => toRecord(kind, row));
+  const records = candidates.slice(0, limit);
   const lastRecord = records.at(-1);
-  return { records, next: lastRecord && rows.length > limit ? getPageCursor(lastRecord.row, query) : null };
+  return {
+    records,
+    next: lastRecord && candidates.length > limit ? getPageCursor(lastRecord.row, query) : null,
+  };
 }
 
 /** Selects the readable children of `parents` whose kind is declared with `loadsWithParent`. */

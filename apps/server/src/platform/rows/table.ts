@@ -1,5 +1,5 @@
 import { getOrCreate } from '@atrium/domain/engine/collections';
-import type { Row, RowKind, RowRecord } from '@atrium/domain/engine/kind';
+import type { RowKind } from '@atrium/domain/engine/kind';
 import { snakeCase } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
@@ -16,11 +16,9 @@ export interface Column {
 export interface Table {
   readonly name: string;
   readonly columns: readonly Column[];
-  /** Selects what `toRecord` needs. */
-  readonly selectAll: RawBuilder<StoredRow>;
+  /** The `RowRecord` of the row in scope. One JSON value parses several times faster than its columns do. */
+  readonly recordExpression: RawBuilder<unknown>;
 }
-
-export type StoredRow = Row & { audience: string[]; editors: string[] };
 
 const tables = new Map<RowKind, Table>();
 
@@ -50,6 +48,12 @@ function getColumnType(fieldSchema: z.core.$ZodType): string {
   return elementType === 'uuid' || elementType === 'text' ? `${elementType}[]` : 'jsonb';
 }
 
+/** Timestamps and exact decimals take the text form that their schemas give them. */
+function formatJsonValue({ name, type }: Column): string {
+  if (type === 'timestamp with time zone') return `to_char("${name}", 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  return type === 'numeric' ? `"${name}"::text` : `"${name}"`;
+}
+
 function describeTable(kind: RowKind): Table {
   const name = snakeCase(kind.collection);
   const columns = Object.entries<z.core.$ZodType>(kind.schema.shape).map(([field, schema]) => ({
@@ -58,18 +62,13 @@ function describeTable(kind: RowKind): Table {
     type: getColumnType(schema),
     isNullable: z.safeParse(schema, null).success,
   }));
-  const columnList = columns.map((column) => `"${column.name}"`).join(', ');
+  const fields = columns.map((column) => `'${column.field}', ${formatJsonValue(column)}`).join(', ');
+  const recordExpression = sql.raw(`json_build_object(
+    'kind', '${kind.name}', 'row', json_build_object(${fields}), 'audience', audience, 'editors', editors)`);
 
-  return { name, columns, selectAll: sql.raw(`select ${columnList}, audience, editors from "${name}"`) };
+  return { name, columns, recordExpression };
 }
 
 export function getTable(kind: RowKind): Table {
   return getOrCreate(tables, kind, () => describeTable(kind));
-}
-
-export function toRecord<TRow extends Row>(
-  kind: RowKind<TRow>,
-  { audience, editors, ...row }: StoredRow,
-): RowRecord<TRow> {
-  return { kind: kind.name, row: row as TRow, audience, editors };
 }

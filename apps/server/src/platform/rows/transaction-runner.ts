@@ -9,10 +9,12 @@ import { isDeadlock } from '../db/errors.ts';
 import { appendLogEntry } from '../feed/change-log.ts';
 import type { Feed } from '../feed/feed.ts';
 import { type Commit, summarizeChanges } from '../feed/turn.ts';
-import { buildJobStatements, listChangeListenerJobs, listListenerJobs } from '../jobs/enqueue.ts';
+import { buildJobStatements, listChangeListenerJobs } from '../jobs/enqueue.ts';
+import type { EventOutbox } from '../jobs/event-outbox.ts';
 import type { Job } from '../jobs/job.ts';
 import type { Foundation } from '../platform.ts';
 import { listAttachmentIndexJobs } from '../search/index-attachments.ts';
+import type { ThrottledTask } from '../throttled-task.ts';
 import { buildLockStatement, getLaneName, type LockScope } from './locks.ts';
 import { StagedTransaction } from './transaction.ts';
 
@@ -27,10 +29,17 @@ export type TransactionRunner = <TResult>(
   work: (transaction: StagedTransaction) => Promise<TResult>,
 ) => Promise<TResult>;
 
+/** The parts that act on each commit. */
+interface CommitConsumers {
+  readonly feed: Feed;
+  readonly eventOutbox: EventOutbox;
+  readonly indexMerger: ThrottledTask;
+  readonly jobs: readonly Job[];
+}
+
 export function createTransactionRunner(
   foundation: Foundation,
-  feed: Feed,
-  jobs: readonly Job[],
+  { feed, eventOutbox, indexMerger, jobs }: CommitConsumers,
 ): TransactionRunner {
   const { database, registry, ports } = foundation;
   // Waiting here, and not for the advisory lock, keeps a busy lane from occupying the whole pool.
@@ -45,7 +54,6 @@ export function createTransactionRunner(
     const access = planAccessChanges(rowChanges, transaction.accessChanges);
     const queuedJobs = [
       ...transaction.jobs,
-      ...listListenerJobs(jobs, transaction.events),
       ...listAttachmentIndexJobs(rowChanges),
       ...listChangeListenerJobs(jobs, rowChanges),
     ];
@@ -60,6 +68,7 @@ export function createTransactionRunner(
       ...transaction.takeUnflushedStatements(),
       ...access.statements,
       ...buildAcknowledgementStatements(transaction.acknowledgements),
+      ...eventOutbox.buildInsertStatements(transaction.events),
       ...buildJobStatements(connection.workspaceId, queuedJobs),
       ...(isLogged
         ? [sql`set constraints all immediate`, feed.buildWakeStatement(connection.workspaceId)]
@@ -80,6 +89,8 @@ export function createTransactionRunner(
 
       const commit = await commitTransaction(connection, transaction);
       if (commit) feed.publishCommit(scope.workspaceId, commit);
+      if (transaction.events.length > 0) eventOutbox.requestDispatch(scope.workspaceId);
+      if (transaction.changes.size > 0) indexMerger.requestRun();
       return result;
     });
 

@@ -4,7 +4,7 @@ import { type ChangeSet, mergeChange, planChanges, type RowChange } from '@atriu
 import { executeCommand, type Invocation } from '@atrium/domain/engine/execute';
 import { ProblemError } from '@atrium/domain/engine/problem';
 import type { Registry } from '@atrium/domain/engine/registry';
-import { createRowReader, type RowReader } from '@atrium/domain/engine/row-reader';
+import type { RowReader } from '@atrium/domain/engine/row-reader';
 import type { RaisedEvent, Write } from '@atrium/domain/engine/writes';
 
 import type { AccessChange } from '../access/access-changes.ts';
@@ -58,7 +58,7 @@ export class StagedTransaction implements Transaction {
   }
 
   read<TResult>(select: (rows: RowReader) => TResult): Promise<TResult> {
-    return this.cache.evaluate((source) => select(createRowReader(source)));
+    return this.cache.read(select);
   }
 
   async write(writes: readonly Write[]): Promise<void> {

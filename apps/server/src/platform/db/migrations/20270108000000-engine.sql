@@ -41,6 +41,15 @@ create table change_log (
   primary key (workspace_id, sequence)
 );
 
+-- The events of each commit, until they become jobs. Like the job queue, it is read across workspaces.
+create table event_outbox (
+  tenant_id uuid not null default current_workspace_id(),
+  id bigint generated always as identity,
+  events json not null,
+  primary key (tenant_id, id)
+);
+alter table event_outbox alter events set storage external;
+
 create table access_keys (
   workspace_id uuid not null default current_workspace_id(),
   user_id uuid not null,

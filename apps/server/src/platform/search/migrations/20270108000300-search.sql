@@ -11,5 +11,4 @@ create table search_entries (
 );
 create index on search_entries (workspace_id, kind, starts_at nulls first, row_id);
 
--- The pending list makes inserts cheaper. It is small, because a writer flushes it and every search scans it.
-create index on search_entries using gin (tokens) with (gin_pending_list_limit = 128);
+create index search_entries_tokens on search_entries using gin (tokens);

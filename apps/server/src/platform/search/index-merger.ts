@@ -1,0 +1,18 @@
+import { sql } from 'kysely';
+
+import type { Foundation } from '../platform.ts';
+import { ThrottledTask } from '../throttled-task.ts';
+
+const MERGE_INTERVAL_MS = 200;
+
+/**
+ * New tokens wait in the GIN index's pending list, which every search scans.
+ * Merging it in the background keeps it short, and spares a commit the pause of merging a full one.
+ */
+export function createIndexMerger({ database, logger }: Foundation): ThrottledTask {
+  return new ThrottledTask(MERGE_INTERVAL_MS, () =>
+    database.query(sql`select gin_clean_pending_list('search_entries_tokens')`).catch((error: unknown) => {
+      logger.error({ err: error }, 'Merging the pending list of the search index failed');
+    }),
+  );
+}
