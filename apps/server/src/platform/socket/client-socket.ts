@@ -11,6 +11,7 @@ import type { WebSocket } from 'ws';
 
 import type { Gateway } from '../commands/gateway.ts';
 import { reportError } from '../http/problems.ts';
+import { assertProtocolVersion } from './protocol-version.ts';
 import { authenticateSocket, SocketSession, type Transport } from './socket-session.ts';
 
 const HELLO_TIMEOUT_MS = 10_000;
@@ -22,6 +23,8 @@ const CLOSE_CODE_BASE = 4000;
 function parseMessage(data: Buffer): ClientMessage {
   const [syntaxError, json] = attempt((): unknown => JSON.parse(data.toString()));
   if (syntaxError) throw new ProblemError('invalid_input', 'The message is not valid JSON.');
+
+  assertProtocolVersion(json);
 
   const result = clientMessageSchema.safeParse(json);
   if (!result.success) throw toValidationError(result.error);

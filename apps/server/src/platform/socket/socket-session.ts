@@ -1,11 +1,9 @@
 import { hasLevel } from '@atrium/domain/engine/access';
 import { parseInput } from '@atrium/domain/engine/input';
-import { ProblemError } from '@atrium/domain/engine/problem';
 import {
   type ClientMessage,
   type Hello,
   pageRequestSchema,
-  PROTOCOL_VERSION,
   type ServerMessage,
 } from '@atrium/domain/engine/protocol';
 import { activitySignal } from '@atrium/domain/presence/signals';
@@ -26,13 +24,6 @@ export async function authenticateSocket(
   transport: Transport,
   hello: Hello,
 ): Promise<Subscriber> {
-  if (hello.protocolVersion !== PROTOCOL_VERSION) {
-    throw new ProblemError(
-      'client_outdated',
-      'This version of Atrium cannot talk to the server. Update the app.',
-    );
-  }
-
   const identity = await verifyAccessToken(platform.tokens, hello.accessToken);
   await userRateLimit.consume(identity.userId);
 

@@ -103,6 +103,8 @@ test.each([
 test.each([
   [{ accessToken: 'forged' }, 'token_invalid'],
   [{ protocolVersion: 0 }, 'client_outdated'],
+  [{ protocolVersion: 0, cursor: 'in an older shape' }, 'client_outdated'],
+  [{ protocolVersion: 1000 }, 'client_outdated'],
 ])('a hello with %o is refused as %s', async (fields, code) => {
   expect(await client.sendHello(workspace.maya, fields)).toMatchObject({
     type: 'closing',
