@@ -7,6 +7,7 @@ import { resetPasswordAsOperator, resetTwoStepAsOperator } from '#platform/auth/
 import { openPlatform } from '#platform/open-platform';
 import { createWorkspace } from '#platform/organisation/workspaces';
 import type { Platform } from '#platform/platform';
+import { markRestored } from '#platform/restore/recovery';
 import { parseSettings } from '#platform/settings';
 
 import { createProductionPorts } from './adapters/ports.ts';
@@ -78,6 +79,16 @@ addAccountCommand('reset-two-step')
     runWithPlatform(async (platform) => {
       await resetTwoStepAsOperator(platform, { workspace: domain, email });
       console.log(`Removed two-step sign-in from ${email}.`);
+    }),
+  );
+
+program
+  .command('mark-restored')
+  .description('After restoring a snapshot or a point in time, run this before any server starts.')
+  .action(() =>
+    runWithPlatform(async ({ database }) => {
+      await markRestored(database);
+      console.log('The next start ends all sessions and sends no queued mail.');
     }),
   );
 

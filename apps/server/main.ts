@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { ConfigurationError, parseSettings } from '#platform/settings';
 
 import { createProductionPorts } from './adapters/ports.ts';
-import { runProgram, stopOnSignal } from './src/process.ts';
+import { logUncaughtErrors, runProgram, stopOnSignal } from './src/process.ts';
 import { createServer } from './src/server.ts';
 
 const webRoots = {
@@ -19,5 +19,6 @@ await runProgram(async () => {
   }
 
   const server = await createServer({ settings, ports: createProductionPorts(settings), webRoots });
+  logUncaughtErrors(server.platform.logger);
   stopOnSignal(server.close);
 });

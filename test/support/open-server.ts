@@ -11,12 +11,14 @@ import { createTestEnvironment, getTestRun } from './settings.ts';
 import { createRecordingMailer } from './sign-in.ts';
 import { createTestWorkspace } from './workspace.ts';
 
-export function createTestDatabase({ isMigrated = true } = {}) {
+/** `sourceUrl` names a database to copy, which must have no open connection. */
+export function createTestDatabase({ isMigrated = true, sourceUrl } = {}) {
   const { serverUrl, templateName } = getTestRun();
+  const sourceName = sourceUrl ? new URL(sourceUrl).pathname.slice(1) : templateName;
   return ensureDatabase(
     serverUrl,
     `${templateName}_${randomBytes(4).toString('hex')}`,
-    isMigrated ? templateName : undefined,
+    isMigrated ? sourceName : undefined,
   );
 }
 

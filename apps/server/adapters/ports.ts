@@ -1,5 +1,7 @@
 import { join } from 'node:path';
 
+import { destination } from 'pino';
+
 import type { Settings } from '#platform/settings';
 import type { Ports } from '#ports/ports';
 
@@ -15,6 +17,7 @@ import { smtpMailer } from './smtp-mailer.ts';
 export function createProductionPorts(settings: Settings): Ports {
   return {
     getCurrentTime: () => new Date(),
+    logDestination: destination(),
     blobStore: createDiskBlobStore(join(settings.dataDirectory, 'blobs')),
     languageModel: openAiModel,
     mailbox: imapSmtpMailbox,

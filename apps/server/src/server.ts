@@ -1,9 +1,11 @@
 import { createHttpApp } from '#platform/http/app';
+import { drainHttpApp } from '#platform/http/drain';
 import type { WebRoots } from '#platform/http/web-apps';
 import { startWorker } from '#platform/jobs/worker';
 import type { ServerModule, Stop } from '#platform/module';
 import { openPlatform } from '#platform/open-platform';
 import type { Platform } from '#platform/platform';
+import { recoverIfRestored } from '#platform/restore/recovery';
 import type { Settings } from '#platform/settings';
 import type { Ports } from '#ports/ports';
 
@@ -40,13 +42,14 @@ export async function createServer({
   }
 
   try {
+    await recoverIfRestored(platform, jobPool, modules);
     stops.push(await startWorker(platform, jobPool, modules));
     for (const { start } of modules) {
       if (start) stops.push(await start(platform));
     }
 
     const app = await createHttpApp(platform, modules, webRoots);
-    stops.push(() => app.close());
+    stops.push(() => drainHttpApp(app));
     return {
       url: await app.listen({ port: settings.port, host: settings.host, backlog: 4096 }),
       platform,

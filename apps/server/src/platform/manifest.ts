@@ -7,10 +7,12 @@ import { pruneLog } from './feed/change-log.ts';
 import { importsModule } from './imports/manifest.ts';
 import { mailerModule } from './mailer/manifest.ts';
 import type { ServerModule } from './module.ts';
+import { monitoringModule } from './monitoring/manifest.ts';
 import { notifyModule } from './notify/manifest.ts';
 import { organisationModule } from './organisation/manifest.ts';
 import { presenceModule } from './presence/manifest.ts';
 import { remindersModule } from './reminders/manifest.ts';
+import { restoreModule } from './restore/recovery.ts';
 import { searchModule } from './search/manifest.ts';
 import { addDays } from './time.ts';
 
@@ -41,4 +43,6 @@ export const platformModules: readonly ServerModule[] = [
   presenceModule,
   notifyModule,
   remindersModule,
+  restoreModule,
+  monitoringModule,
 ];

@@ -5,11 +5,18 @@ import type { RequestHandler } from './commands/requests.ts';
 import type { CommandStep } from './commands/steps.ts';
 import type { ConnectionHandler } from './connections/handler.ts';
 import type { Importer } from './imports/importer.ts';
-import type { Job } from './jobs/job.ts';
+import type { Job, JobContext } from './jobs/job.ts';
 import type { Platform } from './platform.ts';
 import type { Recurrence } from './search/recurrence.ts';
 
 export type Stop = () => Promise<void>;
+
+/** What a module does at the first start on a restored database. It runs again if that start is interrupted. */
+interface Recovery {
+  /** Jobs with an external effect, which may have run since the backup. */
+  readonly discardedJobs?: readonly Job[];
+  readonly recoverWorkspace?: (context: JobContext) => Promise<void>;
+}
 
 /** The manifest of a module, or of a part of the platform. */
 export interface ServerModule {
@@ -27,6 +34,7 @@ export interface ServerModule {
   readonly registerRoutes?: (app: FastifyInstance, platform: Platform) => void | Promise<void>;
   /** Runs hourly for each workspace, on one process. */
   readonly runMaintenance?: (platform: Platform, workspaceId: string) => Promise<void>;
+  readonly afterRestore?: Recovery;
   /** Starts work that lasts as long as the process. */
   readonly start?: (platform: Platform) => Stop | Promise<Stop>;
 }

@@ -1,6 +1,6 @@
 import { createLookup, createRegistry } from '@atrium/domain/engine/registry';
 import type pg from 'pg';
-import { pino } from 'pino';
+import { Registry as MetricsRegistry } from 'prom-client';
 
 import type { Ports } from '#ports/ports';
 
@@ -14,6 +14,7 @@ import { Feed } from './feed/feed.ts';
 import { EventOutbox } from './jobs/event-outbox.ts';
 import { JOB_POOL_SIZE, migrateJobQueue } from './jobs/worker.ts';
 import type { ServerModule, Stop } from './module.ts';
+import { createLogger } from './monitoring/logger.ts';
 import type { Foundation, Platform } from './platform.ts';
 import { ActivityTracker } from './presence/activity-tracker.ts';
 import { createTransactionRunner } from './rows/transaction-runner.ts';
@@ -35,8 +36,7 @@ export async function openPlatform(
   ports: Ports,
   modules: readonly ServerModule[],
 ): Promise<OpenPlatform> {
-  // PostgreSQL quotes the offending values in these properties of its errors.
-  const logger = pino({ level: settings.logLevel, redact: ['err.detail', 'err.where'] });
+  const logger = createLogger(settings.logLevel, ports.logDestination);
   const registry = createRegistry(modules.flatMap((module) => module.domain ?? []));
 
   const address = await resolvePoolAddress(settings.databaseUrl);
@@ -52,6 +52,7 @@ export async function openPlatform(
     settings,
     ports,
     logger,
+    metrics: new MetricsRegistry(),
     registry,
     database: createDatabase(pool),
     channels: await openChannels(settings.databaseUrl, logger),

@@ -1,5 +1,6 @@
 import type { Registry } from '@atrium/domain/engine/registry';
 import type { Logger } from 'pino';
+import type { Registry as MetricsRegistry } from 'prom-client';
 
 import type { Ports } from '#ports/ports';
 
@@ -20,6 +21,7 @@ export interface Foundation {
   readonly settings: Settings;
   readonly ports: Ports;
   readonly logger: Logger;
+  readonly metrics: MetricsRegistry;
   readonly registry: Registry;
   readonly database: Database;
   readonly channels: Channels;

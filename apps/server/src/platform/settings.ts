@@ -3,13 +3,17 @@ import { z } from 'zod';
 const MIN_SECRET_LENGTH = 32;
 const SECRET_HINT = `must be at least ${MIN_SECRET_LENGTH} random characters; create one with: openssl rand -base64 32`;
 
+const portSchema = z.coerce.number('must be a port number').int().min(0).max(65_535);
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string('is required, such as postgres://atrium:PASSWORD@localhost/atrium')
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   SECRET_KEY: z.string(SECRET_HINT).min(MIN_SECRET_LENGTH, SECRET_HINT),
-  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
   HOST: z.string().min(1).default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
+  METRICS_HOST: z.string().min(1).default('127.0.0.1'),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),
   DATA_DIR: z.string().min(1).default('data'),
   TRUSTED_PROXIES: z.string().default('loopback'),
@@ -41,6 +45,9 @@ export interface Settings {
   readonly secretKey: string;
   readonly port: number;
   readonly host: string;
+  /** Without it, metrics are not served. */
+  readonly metricsPort: number | undefined;
+  readonly metricsHost: string;
   /** An origin, without a trailing slash. */
   readonly publicUrl: string;
   readonly dataDirectory: string;
@@ -75,6 +82,8 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     secretKey: values.SECRET_KEY,
     port: values.PORT,
     host: values.HOST,
+    metricsPort: values.METRICS_PORT,
+    metricsHost: values.METRICS_HOST,
     publicUrl: new URL(values.PUBLIC_URL ?? `http://localhost:${values.PORT}`).origin,
     dataDirectory: values.DATA_DIR,
     trustedProxies: values.TRUSTED_PROXIES,

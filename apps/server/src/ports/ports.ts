@@ -1,3 +1,5 @@
+import type { DestinationStream } from 'pino';
+
 import type { BlobStore } from './blob-store.ts';
 import type { LanguageModel } from './language-model.ts';
 import type { Mailbox } from './mailbox.ts';
@@ -10,6 +12,7 @@ import type { VoipPush } from './voip-push.ts';
 /** The server's interfaces to the outside. An entry point supplies the adapters. */
 export interface Ports {
   readonly getCurrentTime: () => Date;
+  readonly logDestination: DestinationStream;
   readonly blobStore: BlobStore;
   readonly languageModel: LanguageModel;
   readonly mailbox: Mailbox;

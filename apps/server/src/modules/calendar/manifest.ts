@@ -18,6 +18,7 @@ export const calendarModule: ServerModule = {
   steps: [...followUpSteps, ...replySteps],
   requests: rangeHandlers,
   jobs: [...followUpJobs, ...outgoingMailJobs, receiveCalendarParts, notifyAttendees, handOverEvents],
+  afterRestore: { discardedJobs: outgoingMailJobs },
   recurrences: [{ kind: eventKind, findOccurrence: findCurrentOccurrence }],
   importers: [eventImporter],
 };

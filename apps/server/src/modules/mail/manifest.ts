@@ -10,7 +10,7 @@ import type { ServerModule } from '#platform/module';
 import { accountHandlers, accountListeners } from './accounts.ts';
 import { notifyOwner } from './notify.ts';
 import { searchHandler } from './search.ts';
-import { deliverMail, scheduleDelivery } from './send.ts';
+import { deliverMail, scheduleDelivery, withholdQueuedMail } from './send.ts';
 import { queueChanges } from './sync/changes.ts';
 import { startSupervisor } from './sync/supervisor.ts';
 
@@ -40,5 +40,6 @@ export const mailModule: ServerModule = {
       platform.ports.mailbox.checkServers(settings),
     ),
   ],
+  afterRestore: { recoverWorkspace: withholdQueuedMail },
   start: startSupervisor,
 };

@@ -3,12 +3,13 @@ import { updateRow } from '@atrium/domain/engine/writes';
 import { parseAddress } from '@atrium/domain/mail/addresses';
 import { sendMail } from '@atrium/domain/mail/draft-commands';
 import { describeFailure } from '@atrium/domain/mail/failures';
-import { getRoleFolderId, type MailMessage, mailMessageKind } from '@atrium/domain/mail/rows';
+import { getRoleFolderId, MAIL, type MailMessage, mailMessageKind } from '@atrium/domain/mail/rows';
 import { uniq } from 'es-toolkit';
+import { sql } from 'kysely';
 import { z } from 'zod';
 
 import { extendCommand } from '#platform/commands/steps';
-import { defineJob } from '#platform/jobs/job';
+import { defineJob, type JobContext } from '#platform/jobs/job';
 import type { Transaction } from '#platform/rows/transaction';
 import { addSeconds } from '#platform/time';
 
@@ -88,6 +89,16 @@ export const deliverMail = defineJob({
     await runOwnerTransaction(context, (transaction) => recordOutcome(transaction, id, outcome));
   },
 });
+
+/** After a restore, a queued message may already have been sent. Its owner decides whether to send it again. */
+export function withholdQueuedMail({ platform, workspaceId }: JobContext): Promise<void> {
+  return platform.runTransaction({ workspaceId, module: MAIL }, async (transaction) => {
+    const messages = await transaction.query(
+      sql<{ id: string }>`select id from mail_messages where send_state = 'queued'`,
+    );
+    for (const { id } of messages) await recordOutcome(transaction, id, UNKNOWN_OUTCOME);
+  });
+}
 
 export const scheduleDelivery = extendCommand(
   sendMail,

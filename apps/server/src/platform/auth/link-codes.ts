@@ -84,6 +84,10 @@ export async function deleteLinkCodes(connection: Connection, userIds: readonly 
   await connection.query(sql`delete from link_codes where user_id = any(${userIds})`);
 }
 
+export async function deleteAllLinkCodes(connection: Connection): Promise<void> {
+  await connection.query(queryBuilder.deleteFrom('linkCodes'));
+}
+
 export async function markMailPending(connection: Connection, userIds: readonly string[]): Promise<void> {
   await connection.query(
     sql`update link_codes set is_mail_pending = true where user_id = any(${userIds}) and issuer = 'administrator'`,

@@ -197,20 +197,27 @@ export async function revokeOtherSessions(
   await announceEndedSessions(transaction, sessions);
 }
 
-/** Their devices keep drafts and unsent changes for the next sign-in. */
+/** The device of an expired session keeps drafts and unsent changes for the next sign-in. */
+function buildExpiry(now: string): UpdateQueryBuilder<Tables, 'sessions', 'sessions', EndedSession> {
+  return queryBuilder
+    .updateTable('sessions')
+    .set({ expiresAt: now })
+    .where('revokedAt', 'is', null)
+    .where('expiresAt', '>', now)
+    .returning(['id', 'userId']);
+}
+
+export async function expireAllSessions(transaction: Transaction): Promise<void> {
+  await announceEndedSessions(transaction, await transaction.query(buildExpiry(transaction.now)));
+}
+
 export async function expireSessionsWithoutTwoStep(transaction: Transaction): Promise<void> {
   const sessions = await transaction.query(
-    queryBuilder
-      .updateTable('sessions')
-      .set({ expiresAt: transaction.now })
-      .where('revokedAt', 'is', null)
-      .where('expiresAt', '>', transaction.now)
-      .where(
-        'userId',
-        'not in',
-        queryBuilder.selectFrom('twoStepKeys').select('userId').where('state', '=', 'active'),
-      )
-      .returning(['id', 'userId']),
+    buildExpiry(transaction.now).where(
+      'userId',
+      'not in',
+      queryBuilder.selectFrom('twoStepKeys').select('userId').where('state', '=', 'active'),
+    ),
   );
   await announceEndedSessions(transaction, sessions);
 }

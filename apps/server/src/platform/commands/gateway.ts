@@ -1,6 +1,7 @@
 import { createLookup } from '@atrium/domain/engine/registry';
 
 import type { ServerModule } from '../module.ts';
+import { measureCommands } from '../monitoring/metrics.ts';
 import type { Platform } from '../platform.ts';
 import { createLocalRateLimit, type RateLimit } from '../rate-limits.ts';
 import type { RequestHandler } from './requests.ts';
@@ -18,13 +19,11 @@ export interface Gateway {
 
 export function createGateway(platform: Platform, modules: readonly ServerModule[]): Gateway {
   const requestHandlers = modules.flatMap((module) => module.requests ?? []);
+  const steps = modules.flatMap((module) => module.steps ?? []);
 
   return {
     platform,
-    scheduleCommands: createCommandScheduler(
-      platform,
-      modules.flatMap((module) => module.steps ?? []),
-    ),
+    scheduleCommands: measureCommands(platform.metrics, createCommandScheduler(platform, steps)),
     requestHandlers,
     getRequestHandler: createLookup('request', requestHandlers),
     userRateLimit: createLocalRateLimit({ points: 10_000, durationSeconds: 10 }),

@@ -29,6 +29,10 @@ export function isServerStateError(error: unknown): boolean {
   return state === READ_ONLY_TRANSACTION || state.startsWith(INSUFFICIENT_RESOURCES_CLASS);
 }
 
+export function isDataException(error: unknown): boolean {
+  return getSqlState(error)?.startsWith(DATA_EXCEPTION_CLASS) ?? false;
+}
+
 /** Returns the refusal for an error that the caller's input caused, and `undefined` for a fault of ours. */
 export function findRefusal(error: unknown): ProblemError | undefined {
   if (error instanceof ProblemError) return error;
@@ -40,7 +44,7 @@ export function findRefusal(error: unknown): ProblemError | undefined {
   if (state === FOREIGN_KEY_VIOLATION) {
     return new ProblemError('conflict', 'The item is still in use, or refers to one that was removed.');
   }
-  if (state?.startsWith(DATA_EXCEPTION_CLASS)) {
+  if (isDataException(error)) {
     return new ProblemError('invalid_input', 'A value has the wrong format or is out of range.');
   }
   return undefined;

@@ -41,6 +41,7 @@ test('only the known tables lack forced row-level security', async () => {
     'event_outbox',
     'migrations',
     'rate_limits',
+    'restore_marker',
     'search_entries',
     'tenants',
   ]);

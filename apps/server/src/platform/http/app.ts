@@ -14,13 +14,13 @@ import {
   LogController,
 } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 import type { z } from 'zod';
 
 import { type Identity, verifyAccessToken } from '../auth/tokens.ts';
 import { createGateway, type Gateway } from '../commands/gateway.ts';
 import { registerImportRoutes } from '../imports/routes.ts';
 import type { ServerModule } from '../module.ts';
+import { measureRequests } from '../monitoring/metrics.ts';
 import type { Platform } from '../platform.ts';
 import { registerSocketRoute } from '../socket/route.ts';
 import { registerCommandRoutes } from './command-routes.ts';
@@ -97,18 +97,19 @@ export async function createHttpApp(
   });
 
   app.setErrorHandler<FastifyError>((error, _request, reply) => sendError(reply, error));
+  measureRequests(app, platform.metrics);
   configureSchemas(app);
   configureAuthentication(app, gateway);
-  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_SECURITY_DIRECTIVES } });
+  await app.register(helmet, {
+    contentSecurityPolicy: { directives: CONTENT_SECURITY_DIRECTIVES },
+    // Served at the organisation's own domain, the default would force HTTPS on all its other hosts.
+    strictTransportSecurity: { includeSubDomains: false },
+  });
   await app.register(cookie);
   await registerSocketRoute(app, gateway);
   await registerWebApps(app, webRoots);
   await registerOpenApi(app);
 
-  app.get('/healthz', { schema: { hide: true } }, async () => {
-    await platform.database.query(sql`select`);
-    return { status: 'ok' };
-  });
   registerCommandRoutes(app, gateway);
   registerRowRoutes(app, platform);
   await registerImportRoutes(app, platform, modules);

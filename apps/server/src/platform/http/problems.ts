@@ -47,5 +47,6 @@ export function sendProblem(reply: FastifyReply, problem: Problem): FastifyReply
 }
 
 export function sendError(reply: FastifyReply, error: FastifyError): FastifyReply {
-  return sendProblem(reply, reportError(reply.log, translateFrameworkError(error)));
+  const logger = reply.log.child({ route: reply.request.routeOptions.url });
+  return sendProblem(reply, reportError(logger, translateFrameworkError(error)));
 }

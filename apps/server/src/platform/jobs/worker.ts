@@ -1,4 +1,5 @@
 import {
+  type Job as WorkerJob,
   Logger as WorkerLogger,
   parseCronItems,
   run,
@@ -25,8 +26,12 @@ export const JOB_POOL_SIZE = 4;
 const envelopeSchema = z.object({ workspaceId: z.uuid(), payload: z.unknown() });
 
 function adaptLogger(logger: Logger): WorkerLogger {
-  return new WorkerLogger(() => (level: string, message: string) => {
-    if (level === 'error') logger.error(message);
+  return new WorkerLogger(() => (level: string, message: string, meta) => {
+    // The message of a failed job quotes its error, which must pass through the serializer.
+    if (meta?.failure) {
+      const { task_identifier: jobName, attempts } = meta.job as WorkerJob;
+      logger.error({ err: meta.error, jobName, attempts }, 'Job failed');
+    } else if (level === 'error') logger.error(message);
     else logger.debug(message);
   });
 }

@@ -25,6 +25,7 @@ export const notifyModule: ServerModule = {
   domain: notificationsDomain,
   migrations: new URL('./migrations/', import.meta.url),
   requests: notificationHandlers,
+  afterRestore: { discardedJobs: [sendPushesJob] },
   jobs: [
     sendPushesJob,
     checkReceiptsJob,
