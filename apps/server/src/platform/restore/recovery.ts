@@ -17,6 +17,8 @@ async function runRecoveries(platform: Platform, modules: readonly ServerModule[
   const recoveries = modules.flatMap((module) => module.afterRestore ?? []);
   const jobNames = recoveries.flatMap((recovery) => recovery.discardedJobs ?? []).map((job) => job.name);
 
+  // A restored event can become a job that must be discarded.
+  await platform.eventOutbox.dispatchAllEvents();
   await database.query(sql`select graphile_worker.force_unlock_workers(
     array(select distinct locked_by from graphile_worker.jobs where locked_by is not null))`);
   const discardedJobs = await database.query(sql`select id from graphile_worker.complete_jobs(
