@@ -18,7 +18,7 @@ import {
 } from './conditions.ts';
 import { getTable } from './table.ts';
 
-/** `clauses` start with `where`. The subquery keeps PostgreSQL from building JSON for rows past the limit. */
+/** `clauses` start with `where`. The subquery keeps its order, and spares building JSON for rows past its limit. */
 async function queryRecords<TRow extends Row>(
   connection: Connection,
   kind: RowKind<TRow>,

@@ -40,6 +40,7 @@ export class ClientSocket implements Transport {
   constructor(
     private readonly gateway: Gateway,
     private readonly socket: WebSocket,
+    private readonly prepareWrite: () => void,
   ) {
     this.helloTimer = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS);
 
@@ -54,7 +55,10 @@ export class ClientSocket implements Transport {
   sendText(text: string): void {
     // A slow reader is dropped. It reconnects and catches up from its cursor.
     if (this.socket.bufferedAmount > MAX_SEND_BUFFER_BYTES) this.socket.terminate();
-    else if (this.isOpen()) this.socket.send(text);
+    if (!this.isOpen()) return;
+
+    this.prepareWrite();
+    this.socket.send(text);
   }
 
   sendAndDrain(text: string): Promise<void> {

@@ -5,11 +5,13 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Gateway } from '../commands/gateway.ts';
 import { ClientSocket } from './client-socket.ts';
+import { WriteScheduler } from './write-scheduler.ts';
 
 const LIVENESS_INTERVAL_MS = 45_000;
 
 export async function registerSocketRoute(app: FastifyInstance, gateway: Gateway): Promise<void> {
   const clients = new Set<ClientSocket>();
+  const writeScheduler = new WriteScheduler();
   const livenessTimer = setInterval(() => {
     for (const client of clients) client.checkLiveness();
   }, LIVENESS_INTERVAL_MS).unref();
@@ -26,12 +28,16 @@ export async function registerSocketRoute(app: FastifyInstance, gateway: Gateway
     },
   });
 
-  app.get(SOCKET_PATH, { websocket: true, helmet: false, schema: { hide: true } }, (socket) => {
-    const client = new ClientSocket(gateway, socket);
-    clients.add(client);
-    socket.on('close', () => {
-      clients.delete(client);
-      void client.release();
-    });
-  });
+  app.get(
+    SOCKET_PATH,
+    { websocket: true, helmet: false, schema: { hide: true } },
+    (socket, { socket: stream }) => {
+      const client = new ClientSocket(gateway, socket, () => writeScheduler.prepareWrite(stream));
+      clients.add(client);
+      socket.on('close', () => {
+        clients.delete(client);
+        void client.release();
+      });
+    },
+  );
 }
