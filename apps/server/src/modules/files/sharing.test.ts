@@ -1,11 +1,12 @@
-import { moveFile, renameFile, shareFile } from '@atrium/domain/files/commands';
+import { moveFile, renameFile, shareFile, uploadFile } from '@atrium/domain/files/commands';
 import { fileKind } from '@atrium/domain/files/rows';
 import { trashFile } from '@atrium/domain/files/trash-commands';
 import { disableUser } from '@atrium/domain/organisation/commands';
 import { teamCommands } from '@atrium/domain/organisation/team-commands';
-import { signDownloadUrl } from '@atrium/test/attachments';
+import { signDownloadUrl, uploadAttachment } from '@atrium/test/attachments';
 import { addFile, addFolder } from '@atrium/test/files';
 import { waitForJobs } from '@atrium/test/jobs';
+import { searchIds } from '@atrium/test/search';
 import { startTestServer } from '@atrium/test/server';
 import { expectRefusal, verifyCommand } from '@atrium/test/verify-command';
 import { beforeEach, expect, test } from 'vitest';
@@ -37,6 +38,16 @@ test.each([
   await verifyCommand(server, { sender: maya, reader: jonas, outsider: priya }, command, getInput());
 
   expect((await fetch(url)).status).toBe(404);
+});
+
+test('sharing a folder makes the text of its files searchable at once', async () => {
+  const attachment = await uploadAttachment(maya, { name: 'terms.txt', bytes: Buffer.from('Warranty') });
+  const id = await maya.createRow(uploadFile, { folderId: subfolderId, attachment });
+  await waitForJobs(server);
+
+  await setLevel(folderId, jonas, 'view');
+
+  expect(await searchIds(jonas, 'warranty')).toEqual([id]);
 });
 
 test('a team share ends for a member who leaves the team', async () => {

@@ -2,9 +2,12 @@ import { buffer } from 'node:stream/consumers';
 
 import type { Attachment } from '@atrium/domain/attachments/attachment';
 import type { RowChange } from '@atrium/domain/engine/change-set';
+import type { Link } from '@atrium/domain/engine/kind';
 import { MAX_INDEXED_TEXT_LENGTH } from '@atrium/domain/search/document';
 import { linkSchema } from '@atrium/domain/search/requests';
+import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
+import { z } from 'zod';
 
 import { readAttachment } from '../blobs/attachments.ts';
 import { parseInSubprocess } from '../imports/parsing/subprocess.ts';
@@ -13,11 +16,12 @@ import { defineJob, type JobContext, type QueuedJob } from '../jobs/job.ts';
 import { selectLinkedRecords } from '../rows/select.ts';
 import { findTextFormat, listTextAttachments } from './attachment-formats.ts';
 import { buildDocuments, selectAttachmentTexts } from './documents.ts';
-import { affectsIndex, buildIndexUpsert } from './index-rows.ts';
+import { affectsDocument, buildIndexUpsert } from './index-rows.ts';
 
 const EXTRACTOR_SCRIPT = new URL('./extract-text.process.ts', import.meta.url);
 const MAX_PLAIN_TEXT_BYTES = 4 * MAX_INDEXED_TEXT_LENGTH;
 const UTF8_CONTINUATION_PREFIX = 0b10;
+const ROWS_PER_JOB = 50;
 
 async function readPlainText({ platform }: JobContext, attachment: Attachment): Promise<string> {
   const end = Math.min(attachment.size, MAX_PLAIN_TEXT_BYTES);
@@ -53,41 +57,50 @@ async function storeText(context: JobContext, attachment: Attachment): Promise<v
   );
 }
 
+async function indexRow(context: JobContext, link: Link): Promise<void> {
+  const { platform, workspaceId } = context;
+  const { registry, database } = platform;
+  const kind = registry.getKind(link.kind);
+
+  const unreadAttachments = await database.readSnapshot(workspaceId, async (connection) => {
+    const records = await selectLinkedRecords(connection, registry, [link]);
+    const attachments = records.flatMap(({ row }) => listTextAttachments(kind, row));
+    const textsById = await selectAttachmentTexts(connection, attachments);
+    return attachments.filter(({ id }) => !textsById.has(id));
+  });
+  for (const attachment of unreadAttachments) await storeText(context, attachment);
+
+  // The row is read again under its module's lock, so that an older text or audience cannot win.
+  await platform.runTransaction({ workspaceId, module: kind.module }, async (transaction) => {
+    const [record] = await selectLinkedRecords(transaction, registry, [link]);
+    if (!record) return;
+
+    const documents = await buildDocuments(transaction, registry, [record]);
+    await transaction.query(
+      buildIndexUpsert(documents.map((document) => ({ document, audience: record.audience }))),
+    );
+  });
+}
+
 export const indexAttachments = defineJob({
   name: 'search.indexAttachments',
-  payload: linkSchema,
+  payload: z.array(linkSchema),
   maxAttempts: 5,
   isSerial: true,
 
-  async run(context, link) {
-    const { platform, workspaceId } = context;
-    const { registry, database } = platform;
-    const kind = registry.getKind(link.kind);
-
-    const unreadAttachments = await database.readSnapshot(workspaceId, async (connection) => {
-      const records = await selectLinkedRecords(connection, registry, [link]);
-      const attachments = records.flatMap(({ row }) => listTextAttachments(kind, row));
-      const textsById = await selectAttachmentTexts(connection, attachments);
-      return attachments.filter(({ id }) => !textsById.has(id));
-    });
-    for (const attachment of unreadAttachments) await storeText(context, attachment);
-
-    // The row is read again under its module's lock, so that an older text or audience cannot win.
-    await platform.runTransaction({ workspaceId, module: kind.module }, async (transaction) => {
-      const [record] = await selectLinkedRecords(transaction, registry, [link]);
-      if (!record) return;
-
-      const documents = await buildDocuments(transaction, registry, [record]);
-      await transaction.query(
-        buildIndexUpsert(documents.map((document) => ({ document, audience: record.audience }))),
-      );
-    });
+  async run(context, links) {
+    // One unavailable blob must not keep the other rows from being indexed.
+    const errors: unknown[] = [];
+    for (const link of links) await indexRow(context, link).catch((error: unknown) => errors.push(error));
+    if (errors.length > 0) throw errors[0];
   },
 });
 
 export function listAttachmentIndexJobs(changes: readonly RowChange[]): QueuedJob[] {
-  return changes
+  const links = changes
     .filter(({ kind, next }) => next && listTextAttachments(kind, next.row).length > 0)
-    .filter(affectsIndex)
-    .map(({ kind, id }) => ({ job: indexAttachments, payload: { kind: kind.name, id } }));
+    .filter(affectsDocument)
+    .map(({ kind, id }) => ({ kind: kind.name, id }));
+
+  return chunk(links, ROWS_PER_JOB).map((payload) => ({ job: indexAttachments, payload }));
 }

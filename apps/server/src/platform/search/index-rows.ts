@@ -1,7 +1,8 @@
+import { areKeysEqual } from '@atrium/domain/engine/access';
 import type { RowChange } from '@atrium/domain/engine/change-set';
 import type { RowKind, RowRecord } from '@atrium/domain/engine/kind';
 import { type SearchDocument, toSearchDocument } from '@atrium/domain/search/document';
-import { isEqual } from 'es-toolkit';
+import { groupBy, isEqual, partition } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { Statement } from '../db/connection.ts';
@@ -18,12 +19,12 @@ function toIndexEntry(kind: RowKind, record: RowRecord | undefined): IndexEntry 
   return document && { document, audience: record.audience };
 }
 
-export function affectsIndex({ kind, previous, next }: RowChange): boolean {
+export function affectsDocument({ kind, previous, next }: RowChange): boolean {
   if (!('getSearchText' in kind)) return false;
   if (!previous || !next) return true;
 
   return (
-    !isEqual(toIndexEntry(kind, previous), toIndexEntry(kind, next)) ||
+    !isEqual(toSearchDocument(kind, previous.row), toSearchDocument(kind, next.row)) ||
     !isEqual(listTextAttachments(kind, previous.row), listTextAttachments(kind, next.row))
   );
 }
@@ -47,17 +48,34 @@ export function buildIndexUpsert(entries: readonly IndexEntry[]): Statement {
     set starts_at = excluded.starts_at, ends_at = excluded.ends_at, audience = excluded.audience, tokens = excluded.tokens`;
 }
 
+/** Keeps the stored tokens, which include those of attachments. */
+function buildAudienceUpdates(changes: readonly RowChange[]): Statement[] {
+  const records = changes.flatMap(({ kind, previous, next }) =>
+    'getSearchText' in kind && previous && next && !areKeysEqual(previous.audience, next.audience)
+      ? next
+      : [],
+  );
+
+  return Object.values(groupBy(records, ({ kind, audience }) => [kind, ...audience].join())).map(
+    (group) => sql`
+      update search_entries set audience = ${group[0]?.audience}
+      where row_id = any(${group.map(({ row }) => row.id)}) and kind = ${group[0]?.kind}`,
+  );
+}
+
 /** Indexes the rows' own text. The `search.indexAttachments` job adds that of their attachments. */
 export function buildSearchStatements(changes: readonly RowChange[]): Statement[] {
-  const updates = changes
-    .filter(affectsIndex)
-    .map((change) => ({ change, entry: toIndexEntry(change.kind, change.next) }));
+  const [documentChanges, otherChanges] = partition(changes, affectsDocument);
+  const updates = documentChanges.map((change) => ({
+    change,
+    entry: toIndexEntry(change.kind, change.next),
+  }));
   const entries = updates.flatMap(({ entry }) => entry ?? []);
   const removed = updates
     .filter(({ change, entry }) => change.previous && !entry)
     .map(({ change }) => ({ kind: change.kind.name, id: change.id }));
 
-  const statements: Statement[] = [];
+  const statements = buildAudienceUpdates(otherChanges);
   if (removed.length > 0) {
     statements.push(sql`
       delete from search_entries
