@@ -110,7 +110,7 @@ export function createMessage(
   };
 }
 
-function planConversationUpdate(message: Message): Write[] {
+export function planConversationUpdate(message: Message): Write[] {
   const { conversationId, authorId, sequence } = message;
 
   return [
