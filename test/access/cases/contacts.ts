@@ -1,5 +1,7 @@
 import { companyCommands, contactCommands } from '@atrium/domain/contacts/commands';
 import { setContactFavourite } from '@atrium/domain/contacts/favourite-commands';
+import { partyLogCommands } from '@atrium/domain/contacts/log-commands';
+import { partyLogKind } from '@atrium/domain/contacts/log-rows';
 import { companyKind, contactKind, favouriteKind, getFavouriteId } from '@atrium/domain/contacts/rows';
 
 function definePartyCase(kind, commands) {
@@ -16,6 +18,15 @@ function definePartyCase(kind, commands) {
 export const cases = [
   definePartyCase(contactKind, contactCommands),
   definePartyCase(companyKind, companyCommands),
+  {
+    kind: partyLogKind,
+    audience: 'workspace',
+    async create({ owner, secret }) {
+      const partyId = await owner.createRow(contactCommands.create, { name: 'Elena Varga' });
+      const id = await owner.createRow(partyLogCommands.create, { partyId, channel: 'call', note: secret });
+      return { id, edit: (person) => person.sendCommand(partyLogCommands.delete, { id }) };
+    },
+  },
   {
     kind: favouriteKind,
     audience: 'owner',

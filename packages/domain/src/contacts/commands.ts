@@ -10,6 +10,7 @@ import { deleteRow, insertRow, raiseEvent, updateRow } from '../engine/writes.ts
 import { type CustomPatch, customPatchField, mergeCustomValues } from '../organisation/custom-fields.ts';
 import { teamKind } from '../organisation/teams.ts';
 import { companyDeleted, contactDeleted } from './events.ts';
+import { deletePartyLogs } from './log-commands.ts';
 import {
   companyFields,
   companyKind,
@@ -138,7 +139,7 @@ export const contactCommands = {
     input: z.strictObject({ id: requireEditable(contactKind) }),
     apply({ input: { id }, viewer, rows }) {
       assertDeletable(viewer, rows.get(contactKind, id));
-      return [deleteRow(contactKind, id), raiseEvent(contactDeleted, { id })];
+      return [...deletePartyLogs(rows, id), deleteRow(contactKind, id), raiseEvent(contactDeleted, { id })];
     },
   }),
 };
@@ -181,6 +182,7 @@ export const companyCommands = {
       const contacts = rows.list(contactKind, { companyId: id });
       return [
         ...contacts.map((contact) => updateRow(contactKind, contact.id, { companyId: null })),
+        ...deletePartyLogs(rows, id),
         deleteRow(companyKind, id),
         raiseEvent(companyDeleted, { id }),
       ];

@@ -10,6 +10,7 @@ import { deleteRow, raiseEvent, updateRow, type Write } from '../engine/writes.t
 import { assertDeletable } from './commands.ts';
 import { companyMerged, contactMerged } from './events.ts';
 import { buildFavouriteWrite } from './favourite-commands.ts';
+import { movePartyLogs } from './log-commands.ts';
 import { mergeCompanyRows, mergeContactRows } from './merge.ts';
 import { companyKind, contactKind, CONTACTS, favouriteKind, type Party } from './rows.ts';
 
@@ -54,6 +55,7 @@ function defineMergeCommand<TParty extends Party>(
         updateRow(kind, id, mergeRows(rows.get(kind, id), duplicates)),
         ...duplicates.flatMap((duplicate) => [
           ...moveReferences(rows, duplicate.id, id),
+          ...movePartyLogs(rows, duplicate.id, id),
           deleteRow(kind, duplicate.id),
           raiseEvent(event, { id, duplicateId: duplicate.id }),
         ]),

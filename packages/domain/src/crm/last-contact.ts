@@ -1,23 +1,11 @@
 import { z } from 'zod';
 
 import { contactMade } from '../contacts/events.ts';
+import { clampToPresent, type ContactLog, contactLogInputFields } from '../contacts/log-rows.ts';
 import { defineCommand } from '../engine/command.ts';
-import { timestampField } from '../engine/fields.ts';
-import { newId, requireEditable } from '../engine/references.ts';
+import { requireEditable } from '../engine/references.ts';
 import { deleteRow, insertRow, raiseEvent, updateRow, type Write } from '../engine/writes.ts';
-import {
-  type ContactLog,
-  contactLogFields,
-  contactLogKind,
-  CRM,
-  type Opportunity,
-  opportunityKind,
-} from './rows.ts';
-
-/** A future time would hide every real contact until then. */
-export function clampToPresent(at: string, now: string): string {
-  return at < now ? at : now;
-}
+import { contactLogKind, CRM, type Opportunity, opportunityKind } from './rows.ts';
 
 /** Writes nothing unless the contact is newer than the opportunity's last one. */
 export function advanceLastContact(
@@ -34,12 +22,7 @@ export const contactLogCommands = {
     name: 'opportunityContactLog.create',
     summary: 'Logs a call, mail or meeting on one opportunity, with a note.',
     module: CRM,
-    input: z.strictObject({
-      id: newId,
-      opportunityId: requireEditable(opportunityKind),
-      ...contactLogFields,
-      at: timestampField.optional(),
-    }),
+    input: z.strictObject({ ...contactLogInputFields, opportunityId: requireEditable(opportunityKind) }),
     apply({ input, rows, viewer: { userId }, now }) {
       const opportunity = rows.get(opportunityKind, input.opportunityId);
       const contact = { channel: input.channel, at: clampToPresent(input.at ?? now, now) };

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { channelField } from '../contacts/events.ts';
+import { contactLogSchema, getLogSearchText } from '../contacts/log-rows.ts';
 import { getAdminKey, getUserKey, type RowAccess, WORKSPACE_KEY } from '../engine/access.ts';
 import { createRequiredTextField, createTextField, idField, timestampField } from '../engine/fields.ts';
-import { defineTranslations } from '../engine/i18n.ts';
 import { defineKind, type RowOf } from '../engine/kind.ts';
 import { customValuesField } from '../organisation/custom-fields.ts';
 import { ORGANISATION } from '../organisation/rows.ts';
@@ -85,36 +85,15 @@ export function getAuthoredAccess(
   return { audience: getParentAccess().audience, editors: [getUserKey(authorId), getAdminKey(CRM)] };
 }
 
-const getLogTitle = defineTranslations('contactLogTitles', {
-  call: 'Logged call',
-  mail: 'Logged mail',
-  meeting: 'Logged meeting',
-});
-
-export const MAX_LOG_NOTE_LENGTH = 10_000;
-
-export const contactLogFields = {
-  channel: channelField,
-  note: createTextField(MAX_LOG_NOTE_LENGTH).default(''),
-};
-
-/** A call, mail or meeting that a user logged by hand. */
 export const contactLogKind = defineKind({
   name: 'opportunityContactLog',
   collection: 'opportunityContactLogs',
   module: CRM,
-  schema: z.object({
-    id: idField,
-    opportunityId: idField,
-    ...contactLogFields,
-    authorId: idField,
-    at: timestampField,
-  }),
+  schema: contactLogSchema.extend({ opportunityId: idField }),
   parent: { kind: opportunityKind.name, field: 'opportunityId' },
   getAccess: (log, getParentAccess) => getAuthoredAccess(log, getParentAccess),
-  getSearchText: ({ channel, note }) => ({ title: getLogTitle(channel), body: note }),
+  getSearchText: (log) => getLogSearchText(log),
   getSearchFacets: ({ at, authorId, opportunityId }) => ({ at, relatedIds: [authorId, opportunityId] }),
 });
 
 export type Opportunity = RowOf<typeof opportunityKind>;
-export type ContactLog = RowOf<typeof contactLogKind>;

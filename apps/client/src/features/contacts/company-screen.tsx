@@ -1,4 +1,4 @@
-import { type Company, companyKind, contactKind, CONTACTS } from '@atrium/domain/contacts/rows';
+import { type Company, contactKind, CONTACTS } from '@atrium/domain/contacts/rows';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -11,7 +11,7 @@ import { Button } from '#ui/button.tsx';
 import { CompanyForm } from './company-form.tsx';
 import { companyLink } from './links.ts';
 import { PartyScreen } from './party-screen.tsx';
-import { getActionTarget, PartyAddresses, PartyDetails } from './party-sections.tsx';
+import { getActionTarget, PartyActivity, PartyAddresses, PartyDetails } from './party-sections.tsx';
 import { companyType } from './party-types.ts';
 import { PROFILE_PICTURE_SIZE, ProfileSection, RelatedSection } from './profile.tsx';
 import { t } from './translations.ts';
@@ -39,7 +39,7 @@ function CompanyPage({ party: company }: { party: Company }): ReactNode {
         action={canWrite && <Button variant="link" label={t('addContact')} onPress={addContact} />}
       />
       <Slot name="contact.summary" {...actionTarget} contactId={null} companyId={company.id} />
-      <Slot name="timeline" link={{ kind: companyKind.name, id: company.id }} />
+      <PartyActivity entity="company" id={company.id} />
       <PartyDetails entity="company" party={company} />
     </>
   );

@@ -1,5 +1,5 @@
 import { setContactFavourite } from '@atrium/domain/contacts/favourite-commands';
-import { companyKind, type Contact, contactKind } from '@atrium/domain/contacts/rows';
+import { companyKind, type Contact } from '@atrium/domain/contacts/rows';
 import { teamKind } from '@atrium/domain/organisation/teams';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -12,7 +12,7 @@ import { PropertyRow } from '#ui/section.tsx';
 import { ContactForm } from './contact-form.tsx';
 import { FavouriteButton } from './favourites.tsx';
 import { PartyScreen } from './party-screen.tsx';
-import { getActionTarget, PartyAddresses, PartyDetails } from './party-sections.tsx';
+import { getActionTarget, PartyActivity, PartyAddresses, PartyDetails } from './party-sections.tsx';
 import { contactType } from './party-types.ts';
 import { PROFILE_PICTURE_SIZE, ProfileSection, RelatedSection } from './profile.tsx';
 import { t } from './translations.ts';
@@ -34,7 +34,7 @@ function ContactPage({ party: contact }: { party: Contact }): ReactNode {
       </ProfileSection>
       {company && <RelatedSection title={t('company')} items={[company]} />}
       <Slot name="contact.summary" {...actionTarget} contactId={contact.id} companyId={contact.companyId} />
-      <Slot name="timeline" link={{ kind: contactKind.name, id: contact.id }} />
+      <PartyActivity entity="contact" id={contact.id} />
       <PartyDetails entity="contact" party={contact}>
         {team && <PropertyRow label={t('responsibleTeam')}>{team.name}</PropertyRow>}
       </PartyDetails>

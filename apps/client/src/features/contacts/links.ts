@@ -1,3 +1,4 @@
+import { partyLogKind } from '@atrium/domain/contacts/log-rows';
 import { companyKind, contactKind } from '@atrium/domain/contacts/rows';
 import { userKind } from '@atrium/domain/organisation/rows';
 import { teamKind } from '@atrium/domain/organisation/teams';
@@ -7,6 +8,7 @@ import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 
 import { defineLink } from '#platform/feature.ts';
+import { getLinkHref } from '#platform/links/link-href.ts';
 
 import { t } from './translations.ts';
 
@@ -36,4 +38,11 @@ export const teamLink = defineLink({
   label: t('teams'),
   icon: Users,
   getHref: ({ id }) => `/contacts/teams/${id}`,
+});
+
+export const logLink = defineLink({
+  kind: partyLogKind,
+  label: t('contactLogs'),
+  icon: Contact,
+  getHref: ({ partyKind, partyId }) => getLinkHref({ kind: partyKind, id: partyId }),
 });

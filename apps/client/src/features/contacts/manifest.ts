@@ -2,7 +2,8 @@ import { contactsDomain } from '@atrium/domain/contacts/module';
 
 import type { Feature } from '#platform/feature.ts';
 
-import { colleagueLink, companyLink, contactLink, teamLink } from './links.ts';
+import { ItemActions } from './item-actions.tsx';
+import { colleagueLink, companyLink, contactLink, logLink, teamLink } from './links.ts';
 import { t } from './translations.ts';
 
 export const contactsFeature: Feature = {
@@ -13,5 +14,6 @@ export const contactsFeature: Feature = {
     { label: t('newContact'), icon: contactLink.icon, href: '/contacts/new' },
     { label: t('newCompany'), icon: companyLink.icon, href: '/contacts/companies/new' },
   ],
-  links: [colleagueLink, contactLink, companyLink, teamLink],
+  links: [colleagueLink, contactLink, companyLink, teamLink, logLink],
+  slots: { 'item.actions': ItemActions },
 };

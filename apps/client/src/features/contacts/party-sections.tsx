@@ -1,13 +1,17 @@
-import type { Party } from '@atrium/domain/contacts/rows';
+import { CONTACTS, type Party } from '@atrium/domain/contacts/rows';
 import type { ReactNode } from 'react';
 
+import { ContactLogSection } from '#platform/contact-log/lazy.ts';
 import { CustomFieldValues } from '#platform/custom-fields/custom-field-values.tsx';
+import { useHasLevel } from '#platform/data/viewer.ts';
 import { useUserName } from '#platform/people/directory.ts';
 import type { SlotProps } from '#platform/slot-props.ts';
+import { Slot } from '#platform/slot.tsx';
 import { formatDay } from '#ui/format.ts';
 import { PropertyRow, Section } from '#ui/section.tsx';
 import { Text } from '#ui/text.tsx';
 
+import { partyLogType } from './log-type.ts';
 import type { PartyType } from './party-types.ts';
 import { AddressRow } from './profile.tsx';
 import { t } from './translations.ts';
@@ -28,6 +32,17 @@ export function PartyAddresses({ party }: { party: Party }): ReactNode {
         value={value}
       />
     )),
+  );
+}
+
+export function PartyActivity({ entity, id }: { entity: PartyType['entity']; id: string }): ReactNode {
+  const canWrite = useHasLevel(CONTACTS, 'write');
+
+  return (
+    <>
+      <ContactLogSection type={partyLogType} recordId={id} canEdit={canWrite} />
+      <Slot name="timeline" link={{ kind: entity, id }} />
+    </>
   );
 }
 

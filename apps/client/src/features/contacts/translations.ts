@@ -114,4 +114,9 @@ export const t = defineTranslations('contacts', {
   droppedValues: 'Not kept: {{values}}',
   mergeRefusedTitle: 'You cannot remove {{name}}.',
   mergeRefusedMessage: 'Keep that one, or ask its owner or a Contacts admin.',
+
+  contactLogs: 'Contact logs',
+  logToContact: 'Log to a contact',
+  logToCompany: 'Log to a company',
+  logReaders: 'Everyone who uses Contacts can then read it',
 });

@@ -1,5 +1,4 @@
 export { ContactSummary } from './contact-summary.tsx';
-export { LogItemAction } from './log-item-action.tsx';
 export { OpenOpportunityLink } from './open-opportunity-link.tsx';
 export { OpportunityScreen } from './opportunity/opportunity-screen.tsx';
 export { PipelineScreen } from './pipeline/pipeline-screen.tsx';

@@ -22,11 +22,9 @@ export const t = defineTranslations('crm', {
   pending: 'Pending',
   solved: 'Solved',
   closed: 'Closed',
-  contactLogs: 'Logged contacts',
+  contactLogs: 'Opportunity logs',
   makeTicket: 'Make a ticket',
   logItem: 'Log to an opportunity',
   sharesWithEveryone: 'Everyone who uses the CRM can then read it',
   sharesWithOwner: 'Its owner and CRM admins can then read it',
-  itemLogged: 'Logged to the opportunity.',
-  undoLog: 'Undo',
 });

@@ -47,6 +47,7 @@ interface RowChoiceProps<TRow extends Row> {
 /** A searchable list from which one row is chosen. It calls `onClose` after a choice too. */
 export function RowPickerDialog<TRow extends Row>({
   title,
+  initialQuery = '',
   kind,
   selectedId,
   excludedId,
@@ -56,11 +57,11 @@ export function RowPickerDialog<TRow extends Row>({
   onSelect,
   onClear,
   onClose,
-}: RowChoiceProps<TRow> & { title: string; onClose: () => void }): ReactNode {
+}: RowChoiceProps<TRow> & { title: string; initialQuery?: string; onClose: () => void }): ReactNode {
   const { isPhone } = useTheme();
   const dispatch = useDispatch();
   const canCreate = useHasLevel(kind.module, 'write') && createCommand !== undefined;
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(initialQuery);
   const { entries, ...loadState } = useFilterIndex(kind);
   const rows = useMemo(
     () => filterEntries(entries, query).filter((row) => row.id !== excludedId),

@@ -1,5 +1,6 @@
 import { contactMade } from '@atrium/domain/contacts/events';
-import { advanceLastContact, clampToPresent } from '@atrium/domain/crm/last-contact';
+import { clampToPresent } from '@atrium/domain/contacts/log-rows';
+import { advanceLastContact } from '@atrium/domain/crm/last-contact';
 import { type Opportunity, opportunityKind } from '@atrium/domain/crm/rows';
 import type { Write } from '@atrium/domain/engine/writes';
 

@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { ContactLogSection } from '#platform/contact-log/lazy.ts';
 import { useRow } from '#platform/data/rows.ts';
 import { getLinkHref } from '#platform/links/link-href.ts';
 import { useUserName } from '#platform/people/directory.ts';
@@ -20,9 +21,9 @@ import { GUTTER } from '#ui/tokens.ts';
 import { useFormatAmount } from '../amounts.ts';
 import { ContactActions } from '../contact-actions.tsx';
 import { CustomFieldSection } from '../custom-field-section.tsx';
+import { opportunityLogType } from '../log-type.ts';
 import { RecordLink } from '../record-link.tsx';
 import { ChangeStageButton } from './change-stage-button.tsx';
-import { ContactLogSection } from './contact-log-section.tsx';
 import { ContactsSection } from './contacts-section.tsx';
 import { formatFullDate, formatPastDate } from './dates.ts';
 import { StageHistory } from './stage-history.tsx';
@@ -126,7 +127,7 @@ export function OpportunityRecord({
           </Section>
         )}
         <ContactsSection opportunity={opportunity} canEdit={canEdit} />
-        <ContactLogSection opportunityId={opportunity.id} canEdit={canEdit} />
+        <ContactLogSection type={opportunityLogType} recordId={opportunity.id} canEdit={canEdit} />
         <Slot
           key={opportunity.id}
           name="timeline"

@@ -10,8 +10,8 @@ import { useCanEdit } from '#platform/data/viewer.ts';
 import { returnTo, Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
 import { IconButton } from '#ui/button.tsx';
+import { DeleteButton } from '#ui/delete-button.tsx';
 
-import { DeleteButton } from '../delete-button.tsx';
 import { useHasOwnerRights } from '../use-has-owner-rights.ts';
 import { OpportunityForm, type OpportunityPresets } from './opportunity-form.tsx';
 import { OpportunityRecord } from './opportunity-record.tsx';

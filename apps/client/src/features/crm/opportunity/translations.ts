@@ -42,17 +42,7 @@ export const t = defineTranslations('crmOpportunity', {
 
   lastContact: 'Last contact',
   noContactYet: 'None yet',
-  contactLog: 'Contact log',
-  emptyContactLog: 'Calls, mail and meetings in Atrium count as contact by themselves. Log any others here.',
-  logContact: 'Log contact',
-  channel: 'Kind of contact',
   call: 'Call',
   mail: 'Mail',
   meeting: 'Meeting',
-  date: 'Date',
-  futureDate: 'Choose today or an earlier date.',
-  note: 'Note',
-  deleteLog: 'Delete entry',
-  deleteLogTitle: 'Delete this entry?',
-  deleteLogMessage: 'Its note will be gone for everyone. The date of the last contact stays.',
 });

@@ -9,12 +9,12 @@ import { useRows } from '#platform/data/rows.ts';
 import { useCanEdit } from '#platform/data/viewer.ts';
 import { useUserName } from '#platform/people/directory.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
+import { DeleteButton } from '#ui/delete-button.tsx';
 import { formatShortDate, formatTime } from '#ui/format.ts';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
-import { DeleteButton } from '../delete-button.tsx';
 import { t } from './translations.ts';
 
 function CommentRow({ comment, isPending }: { comment: TicketComment; isPending: boolean }): ReactNode {

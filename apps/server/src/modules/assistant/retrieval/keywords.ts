@@ -21,7 +21,7 @@ const CATEGORIES_BY_STEM = new Map(
     agenda: AGENDA_MODULES,
     appointment: ['calendar'],
     calendar: ['calendar', 'meetings'],
-    call: ['calls', 'opportunityContactLog'],
+    call: ['calls', 'contactLog', 'opportunityContactLog'],
     chat: ['chat'],
     colleague: ['user'],
     company: ['company'],

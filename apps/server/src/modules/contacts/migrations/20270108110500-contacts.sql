@@ -48,6 +48,17 @@ create table contact_favourites (
 );
 create index on contact_favourites (contact_id);
 
+create table contact_logs (
+  like whole_row including all,
+  party_id uuid not null,
+  party_kind text not null,
+  channel text not null,
+  note text not null,
+  author_id uuid not null references users initially deferred,
+  at timestamptz not null
+);
+create index on contact_logs (party_id);
+
 -- An index over `lookup_keys` of both tables. Row-level security would keep the planner from a GIN index.
 create table contact_lookup_keys (
   workspace_id uuid not null default current_workspace_id(),

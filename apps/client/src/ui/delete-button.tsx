@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
-import { IconButton } from '#ui/button.tsx';
-import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
+import { IconButton } from './button.tsx';
+import { ConfirmDialog } from './confirm-dialog.tsx';
 
 interface DeleteButtonProps {
   label: string;

@@ -1,20 +1,20 @@
 import { channelField } from '@atrium/domain/contacts/events';
-import { contactLogCommands } from '@atrium/domain/crm/last-contact';
-import { contactLogFields } from '@atrium/domain/crm/rows';
+import { contactLogFields } from '@atrium/domain/contacts/log-rows';
 import { createId } from '@atrium/domain/engine/ids';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useDispatch } from '#platform/data/client.ts';
-import { useDraftForm } from '#platform/data/draft-form.ts';
 import { Button } from '#ui/button.tsx';
 import { DateTimeField } from '#ui/date-time-field.ts';
 import { Dialog } from '#ui/dialog.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
 import { SegmentedControl } from '#ui/segmented-control.tsx';
 
+import { useDispatch } from '../data/client.ts';
+import { useDraftForm } from '../data/draft-form.ts';
 import { t } from './translations.ts';
+import type { LogType } from './types.ts';
 
 const MS_PER_MINUTE = 60_000;
 
@@ -35,22 +35,24 @@ const formSchema = z.object({
 });
 
 export function LogContactDialog({
-  opportunityId,
+  type,
+  recordId,
   onClose,
 }: {
-  opportunityId: string;
+  type: LogType;
+  recordId: string;
   onClose: () => void;
 }): ReactNode {
   const dispatch = useDispatch();
   const { control, saveForm } = useDraftForm({
-    draftKey: `contactLog/${opportunityId}`,
+    draftKey: `contactLog/${recordId}`,
     schema: formSchema,
     values: { channel: 'call', note: '', date: getToday() },
     onSave: ({ date, ...values }) =>
-      dispatch(contactLogCommands.create, {
+      dispatch(type.commands.create, {
         ...values,
         id: createId(),
-        opportunityId,
+        [type.recordField]: recordId,
         at: toContactTime(date),
       }),
     onSaved: onClose,

@@ -1,26 +1,26 @@
-import { contactLogCommands } from '@atrium/domain/crm/last-contact';
-import { type ContactLog, contactLogKind } from '@atrium/domain/crm/rows';
+import type { ContactLog } from '@atrium/domain/contacts/log-rows';
 import { type ReactNode, useState } from 'react';
 
-import { useDispatch } from '#platform/data/client.ts';
-import { useRows } from '#platform/data/rows.ts';
-import { useCanEdit } from '#platform/data/viewer.ts';
-import { useUserName } from '#platform/people/directory.ts';
 import { Button } from '#ui/button.tsx';
-import { formatTime } from '#ui/format.ts';
+import { DeleteButton } from '#ui/delete-button.tsx';
+import { formatDay } from '#ui/format.ts';
 import { Section } from '#ui/section.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 
-import { DeleteButton } from '../delete-button.tsx';
-import { formatPastDate } from './dates.ts';
+import { useDispatch } from '../data/client.ts';
+import { useRows } from '../data/rows.ts';
+import { useCanEdit } from '../data/viewer.ts';
+import { useUserName } from '../people/directory.ts';
 import { LogContactDialog } from './log-contact-dialog.tsx';
 import { t } from './translations.ts';
+import type { LogType } from './types.ts';
 
-function LogEntry({ log: { id, channel, note, authorId, at } }: { log: ContactLog }): ReactNode {
+function LogEntry({ type, log }: { type: LogType; log: ContactLog }): ReactNode {
+  const { id, channel, note, authorId, at } = log;
   const dispatch = useDispatch();
   const authorName = useUserName(authorId);
-  const canDelete = useCanEdit(contactLogKind, id);
+  const canDelete = useCanEdit(type.kind, id);
 
   return (
     <Row align="flex-start">
@@ -34,7 +34,7 @@ function LogEntry({ log: { id, channel, note, authorId, at } }: { log: ContactLo
           </Text>
         )}
         <Text variant="caption" color="text3">
-          {`${authorName} · ${formatPastDate(at, formatTime)}`}
+          {`${authorName} · ${formatDay(at)}`}
         </Text>
       </Column>
       {canDelete && (
@@ -42,7 +42,7 @@ function LogEntry({ log: { id, channel, note, authorId, at } }: { log: ContactLo
           label={t('deleteLog')}
           title={t('deleteLogTitle')}
           message={t('deleteLogMessage')}
-          onConfirm={() => void dispatch(contactLogCommands.delete, { id })}
+          onConfirm={() => void dispatch(type.commands.delete, { id })}
         />
       )}
     </Row>
@@ -50,15 +50,17 @@ function LogEntry({ log: { id, channel, note, authorId, at } }: { log: ContactLo
 }
 
 export function ContactLogSection({
-  opportunityId,
+  type,
+  recordId,
   canEdit,
 }: {
-  opportunityId: string;
+  type: LogType;
+  recordId: string;
   canEdit: boolean;
 }): ReactNode {
   const [isLogging, setIsLogging] = useState(false);
-  const { rows: logs } = useRows(contactLogKind, {
-    where: { opportunityId },
+  const { rows: logs } = useRows(type.kind, {
+    where: { [type.recordField]: recordId },
     orderBy: 'at',
     direction: 'desc',
   });
@@ -74,9 +76,9 @@ export function ContactLogSection({
         </Text>
       )}
       {logs.map((log) => (
-        <LogEntry key={log.id} log={log} />
+        <LogEntry key={log.id} type={type} log={log} />
       ))}
-      {isLogging && <LogContactDialog opportunityId={opportunityId} onClose={() => setIsLogging(false)} />}
+      {isLogging && <LogContactDialog type={type} recordId={recordId} onClose={() => setIsLogging(false)} />}
     </Section>
   );
 }
