@@ -37,15 +37,16 @@ export function BlockList({ note, editor, canEdit }: BlockListProps): ReactNode 
   const alwaysRender = useMemo(() => ({ keys: activeBlockId ? [activeBlockId] : [] }), [activeBlockId]);
 
   const listRef = useRef<LegendListRef>(null);
-  const hasActiveBlock = activeBlockId !== undefined && ids.includes(activeBlockId);
+  const targetId = useStore(editor.store, (state) => state.selection?.headId ?? state.activeBlockId);
+  const hasTarget = targetId !== undefined && ids.includes(targetId);
   const revealActiveBlock = useCallback(() => {
     const list = listRef.current;
-    if (!list || !hasActiveBlock) return;
+    if (!list || !hasTarget) return;
 
-    const index = editor.getBlockIndex(activeBlockId);
+    const index = editor.getBlockIndex(targetId);
     const { start, end } = list.getState();
     if (index < start || index > end) void list.scrollIndexIntoView({ index, animated: false });
-  }, [editor, activeBlockId, hasActiveBlock]);
+  }, [editor, targetId, hasTarget]);
   useEffect(() => revealActiveBlock(), [revealActiveBlock]);
 
   return (

@@ -1,5 +1,5 @@
 import { memo, type ReactNode, use } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useUserName } from '#platform/people/directory.ts';
@@ -7,6 +7,7 @@ import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { Checkbox } from '#ui/checkbox.tsx';
 import { Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
+import { Touchable } from '#ui/touchable.tsx';
 
 import { PresenceContext } from '../presence.ts';
 import { t } from '../translations.ts';
@@ -38,13 +39,15 @@ export const BlockRow = memo(({ id, ordinal, editor, canEdit }: BlockRowProps): 
   const caretRequest = useStore(editor.store, (state) =>
     state.caretRequest?.blockId === id ? state.caretRequest : undefined,
   );
+  const isSelected = useStore(editor.store, (state) => state.selection?.ids.has(id) === true);
+  const extendsByTap = useStore(editor.store, (state) => state.selection?.extendsByTap === true);
   if (!block) return null;
 
   const { type, text, isChecked } = block;
   const userIds = Object.keys(presence).filter((userId) => presence[userId] === id);
 
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, isSelected && styles.selectedLine]}>
       {(type === 'bullet' || type === 'numbered') && (
         <Text color="text2" style={styles.marker}>
           {type === 'bullet' ? '•' : `${ordinal}.`}
@@ -75,6 +78,14 @@ export const BlockRow = memo(({ id, ordinal, editor, canEdit }: BlockRowProps): 
         ]}
         onFocus={() => editor.setActiveBlock(id)}
       />
+      {extendsByTap && (
+        <Touchable
+          aria-label={t('selectUpTo', { text })}
+          style={StyleSheet.absoluteFill}
+          activeStyle={StyleSheet.absoluteFill}
+          onPress={() => editor.selectBlocks(editor.getBlockIndex(id), true)}
+        />
+      )}
       {userIds.length > 0 && (
         <Row style={styles.presence}>
           {userIds.map((userId) => (

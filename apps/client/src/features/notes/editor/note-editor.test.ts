@@ -54,6 +54,39 @@ test.each([
   expect(getMarkdown(editor)).toBe(expected);
 });
 
+async function openWithSelection() {
+  const { editors } = await openEditors('a\n- b\n- c\nd');
+  editors[0].focusBlockAt(2, 0);
+  editors[0].selectBlocks(1);
+  return editors;
+}
+
+test('selected blocks are copied as Markdown, in their order', async () => {
+  const [editor] = await openWithSelection();
+
+  expect(editor.getSelectedMarkdown()).toBe('- b\n- c\n');
+});
+
+test('a paste replaces the selected blocks, and one undo brings them back', async () => {
+  const [editor] = await openWithSelection();
+
+  editor.replaceSelection('# 1\n2');
+  expect(getMarkdown(editor)).toBe('a\n\n# 1\n\n2\n\nd\n');
+
+  editor.revertEdit('undo');
+  expect(getMarkdown(editor)).toBe('a\n\n- b\n- c\n\nd\n');
+});
+
+test('deleting a selection keeps a block that a colleague has since added inside it', async () => {
+  const [editor, colleagueEditor] = await openWithSelection();
+  insertText(colleagueEditor, 1, 1, '\n- new');
+  await sendChanges(colleagueEditor);
+
+  editor.replaceSelection('');
+
+  expect(getMarkdown(editor)).toBe('a\n\n- new\n\nd\n');
+});
+
 test('undo removes one word at a time', async () => {
   const [editor] = (await openEditors('')).editors;
   'one two'.split('').forEach((character, offset) => insertText(editor, 0, offset, character));

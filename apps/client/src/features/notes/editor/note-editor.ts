@@ -1,4 +1,5 @@
 import { createId } from '@atrium/domain/engine/ids';
+import { formatMarkdown } from '@atrium/domain/notes/markdown';
 import { createPositionGenerator } from '@atrium/domain/notes/positions';
 import type { BlockType, NoteRevision } from '@atrium/domain/notes/rows';
 import type { SyncClient } from '@atrium/sync/client';
@@ -13,17 +14,27 @@ import {
   insertBlocks,
   joinBackward,
   joinForward,
+  replaceBlocks,
   replaceText,
   updateBlock,
 } from './operations.ts';
 import { diffText, type TextChange } from './text-change.ts';
 import { UndoHistory } from './undo-history.ts';
 
+/** Whole blocks, from the active one to `headId`. A block that a colleague then adds between them is not part of it. */
+interface BlockSelection {
+  readonly headId: string;
+  readonly ids: ReadonlySet<string>;
+  /** A tap on a block extends the selection, since a touch screen has no Shift key. */
+  readonly extendsByTap: boolean;
+}
+
 interface EditorState {
   /** The block that has the focus, or had it last. */
   readonly activeBlockId?: string;
   /** Set until the input of that block has taken the caret. */
   readonly caretRequest?: Caret;
+  readonly selection?: BlockSelection;
 }
 
 /** Turns input into block changes, with undo. It has no React and no platform code. */
@@ -46,11 +57,13 @@ export class NoteEditor {
   setActiveBlock(activeBlockId: string | undefined): void {
     // An input that is removed during a composition never reports its end.
     if (this.buffer.isComposing) this.buffer.setComposing(false);
-    this.store.setState({ activeBlockId });
+    if (activeBlockId !== this.store.getState().activeBlockId) {
+      this.store.setState({ activeBlockId, selection: undefined });
+    }
   }
 
   requestCaret(caretRequest: Caret): void {
-    this.store.setState({ caretRequest, activeBlockId: caretRequest.blockId });
+    this.store.setState({ caretRequest, activeBlockId: caretRequest.blockId, selection: undefined });
   }
 
   clearCaretRequest(): void {
@@ -67,10 +80,53 @@ export class NoteEditor {
     return this.buffer.blocks.findIndex(({ id }) => id === blockId);
   }
 
+  get selection(): BlockSelection | undefined {
+    return this.store.getState().selection;
+  }
+
+  /** Selects from the active block to the one at `headIndex`, if there is one. */
+  selectBlocks(headIndex: number, extendsByTap = false): void {
+    const { blocks } = this.buffer;
+    const anchorIndex = this.getBlockIndex(this.store.getState().activeBlockId ?? '');
+    const head = blocks[headIndex];
+    if (anchorIndex < 0 || !head) return;
+
+    const selectedBlocks = blocks.slice(
+      Math.min(anchorIndex, headIndex),
+      Math.max(anchorIndex, headIndex) + 1,
+    );
+    const ids = new Set(selectedBlocks.map(({ id }) => id));
+    this.store.setState({ selection: { headId: head.id, ids, extendsByTap } });
+  }
+
+  selectAllBlocks(): void {
+    this.focusBlockAt(0, 0);
+    this.selectBlocks(this.buffer.blocks.length - 1);
+  }
+
+  clearSelection(): void {
+    this.store.setState({ selection: undefined });
+  }
+
+  getSelectedMarkdown(): string {
+    return formatMarkdown(
+      '',
+      this.buffer.blocks.filter(({ id }) => this.selection?.ids.has(id)),
+    );
+  }
+
+  replaceSelection(text: string): void {
+    const { activeBlockId, selection } = this.store.getState();
+    if (!activeBlockId || !selection) return;
+
+    this.editBlock(activeBlockId, (context, block) => replaceBlocks(context, block, selection.ids, text));
+  }
+
   /** Takes the whole text of an input after the user changed it. */
   setText(blockId: string, text: string): void {
     const block = this.buffer.store.getState().blocksById.get(blockId);
-    if (block) this.replaceText(blockId, diffText(block.text, text));
+    if (this.selection && !this.selection.extendsByTap) this.replaceSelection(text);
+    else if (block) this.replaceText(blockId, diffText(block.text, text));
   }
 
   replaceText(blockId: string, change: TextChange): void {
@@ -126,6 +182,7 @@ export class NoteEditor {
   }
 
   private applyEdit({ changes, caret }: Edit): void {
+    if (this.selection) this.clearSelection();
     if (caret) this.setActiveBlock(caret.blockId);
     this.buffer.applyChanges(changes);
     if (caret) this.requestCaret(caret);

@@ -150,3 +150,28 @@ export function joinForward({ blocks }: EditContext, block: Block): Edit | undef
     updateBlock(block, { text: block.text + next.text }, block.text.length),
   );
 }
+
+/** Replaces the blocks `ids` with `text`, which goes into `block`, the one of them that has the caret. */
+export function replaceBlocks(
+  context: EditContext,
+  block: Block,
+  ids: ReadonlySet<string>,
+  text: string,
+): Edit {
+  const { changes, caret } = replaceText(
+    context,
+    { ...block, ...EMPTY_PARAGRAPH },
+    { start: 0, end: 0, insertedText: text },
+  );
+  const deletions = context.blocks
+    .filter(({ id }) => ids.has(id) && id !== block.id)
+    .map((previous) => ({ id: previous.id, previous, next: undefined }));
+
+  return {
+    changes: [
+      ...changes.map((change) => (change.id === block.id ? { ...change, previous: block } : change)),
+      ...deletions,
+    ],
+    caret,
+  };
+}

@@ -7,6 +7,7 @@ import ListGlyph from 'lucide-react-native/icons/list';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import Redo from 'lucide-react-native/icons/redo-2';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import TextQuote from 'lucide-react-native/icons/text-quote';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -20,6 +21,7 @@ import { createStyleHook } from '#ui/theme.tsx';
 import { t } from '../translations.ts';
 import { KEEPS_FOCUS } from './input/block-input';
 import type { NoteEditor } from './note-editor.ts';
+import { SelectionActions } from './selection-actions.tsx';
 
 const TYPE_BUTTONS: readonly (readonly [BlockType, Glyph])[] = [
   ['checklist', ListTodo],
@@ -32,12 +34,52 @@ const TYPE_BUTTONS: readonly (readonly [BlockType, Glyph])[] = [
   ['code', Code],
 ];
 
-export function Toolbar({ editor }: { editor: NoteEditor }): ReactNode {
+function EditButtons({ editor }: { editor: NoteEditor }): ReactNode {
   const styles = useStyles();
   const canUndo = useStore(editor.history.store, (state) => state.canUndo);
   const canRedo = useStore(editor.history.store, (state) => state.canRedo);
   const blockId = useStore(editor.store, (state) => state.activeBlockId ?? '');
   const activeType = useStore(editor.buffer.store, ({ blocksById }) => blocksById.get(blockId)?.type);
+
+  return (
+    <>
+      <IconButton
+        icon={Undo}
+        label={t('undo')}
+        isDisabled={!canUndo}
+        onPress={() => editor.revertEdit('undo')}
+      />
+      <IconButton
+        icon={Redo}
+        label={t('redo')}
+        isDisabled={!canRedo}
+        onPress={() => editor.revertEdit('redo')}
+      />
+      <IconButton
+        icon={SquareDashed}
+        label={t('select')}
+        isDisabled={activeType === undefined}
+        onPress={() => editor.selectBlocks(editor.getBlockIndex(blockId), true)}
+      />
+      {TYPE_BUTTONS.map(([type, glyph]) => (
+        <IconButton
+          key={type}
+          icon={glyph}
+          label={t(type)}
+          variant={type === activeType ? 'link' : 'quiet'}
+          aria-pressed={type === activeType}
+          isDisabled={activeType === undefined}
+          style={type === activeType && styles.selected}
+          onPress={() => editor.toggleType(blockId, type)}
+        />
+      ))}
+    </>
+  );
+}
+
+export function Toolbar({ editor }: { editor: NoteEditor }): ReactNode {
+  const styles = useStyles();
+  const selectedCount = useStore(editor.store, (state) => state.selection?.ids.size ?? 0);
 
   return (
     <View {...KEEPS_FOCUS} role="toolbar" aria-label={t('formatting')} style={styles.toolbar}>
@@ -47,30 +89,11 @@ export function Toolbar({ editor }: { editor: NoteEditor }): ReactNode {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.buttons}
       >
-        <IconButton
-          icon={Undo}
-          label={t('undo')}
-          isDisabled={!canUndo}
-          onPress={() => editor.revertEdit('undo')}
-        />
-        <IconButton
-          icon={Redo}
-          label={t('redo')}
-          isDisabled={!canRedo}
-          onPress={() => editor.revertEdit('redo')}
-        />
-        {TYPE_BUTTONS.map(([type, glyph]) => (
-          <IconButton
-            key={type}
-            icon={glyph}
-            label={t(type)}
-            variant={type === activeType ? 'link' : 'quiet'}
-            aria-pressed={type === activeType}
-            isDisabled={activeType === undefined}
-            style={type === activeType && styles.selected}
-            onPress={() => editor.toggleType(blockId, type)}
-          />
-        ))}
+        {selectedCount > 0 ? (
+          <SelectionActions editor={editor} count={selectedCount} />
+        ) : (
+          <EditButtons editor={editor} />
+        )}
       </ScrollView>
     </View>
   );

@@ -5,6 +5,7 @@ import { TextInput } from '#ui/text-input.tsx';
 
 import { diffText, mapOffset } from '../text-change.ts';
 import { findKeyAction } from './key-actions.ts';
+import { startMouseSelection } from './mouse-selection.ts';
 import type { BlockInputProps } from './types.ts';
 
 const CONTENT_SIZED = { fieldSizing: 'content' } as TextStyle;
@@ -40,14 +41,24 @@ export function BlockInput({ editor, block, caretRequest, style, ...props }: Blo
   }, [editor, block, caretRequest]);
 
   useEffect(() => {
+    const input = inputRef.current;
+    if (!input) return undefined;
+
     const controller = new AbortController();
-    const { signal } = controller;
-    inputRef.current?.addEventListener('compositionstart', () => editor.buffer.setComposing(true), {
-      signal,
-    });
-    inputRef.current?.addEventListener('compositionend', () => editor.buffer.setComposing(false), { signal });
+    const options = { signal: controller.signal };
+    // What is typed or pasted over selected blocks replaces this one's text, and the editor then deletes the others.
+    const selectReplacedText = (): void => {
+      if (editor.selection?.extendsByTap === false) input.select();
+    };
+
+    input.setAttribute('data-block-id', block.id);
+    input.addEventListener('mousedown', (event) => startMouseSelection(editor, block.id, event), options);
+    input.addEventListener('compositionstart', () => editor.buffer.setComposing(true), options);
+    input.addEventListener('compositionend', () => editor.buffer.setComposing(false), options);
+    for (const type of ['beforeinput', 'compositionstart'])
+      input.addEventListener(type, selectReplacedText, options);
     return () => controller.abort();
-  }, [editor]);
+  }, [editor, block.id]);
 
   return (
     <TextInput
@@ -58,7 +69,7 @@ export function BlockInput({ editor, block, caretRequest, style, ...props }: Blo
       onChangeText={(text) => editor.setText(block.id, text)}
       onKeyPress={(event) => {
         const runAction = findKeyAction(editor, block, event.nativeEvent as unknown as KeyboardEvent);
-        if (!runAction || props.readOnly) return;
+        if (!runAction) return;
 
         event.preventDefault();
         runAction();

@@ -1,8 +1,16 @@
 import type { Block } from '../block-buffer.ts';
+import { copySelection, cutSelection } from '../clipboard.ts';
 import type { NoteEditor } from '../note-editor.ts';
 
 /** Safari reports the key that ends a composition with this code, after `isComposing` has become false. */
 const INPUT_METHOD_KEY_CODE = 229;
+
+const ARROW_STEPS: Readonly<Record<string, number>> = {
+  ArrowUp: -1,
+  ArrowLeft: -1,
+  ArrowDown: 1,
+  ArrowRight: 1,
+};
 
 type KeyAction = (() => void) | undefined;
 
@@ -37,18 +45,55 @@ function findBoundaryAction(
   return undefined;
 }
 
-/** Returns what the editor does for a key in a browser, or `undefined` to leave the key to the textarea. */
-export function findKeyAction(editor: NoteEditor, block: Block, event: KeyboardEvent): KeyAction {
+/** The lower-case key that is pressed with Ctrl or Command. */
+function getShortcutKey({ key, ctrlKey, metaKey, altKey }: KeyboardEvent): string | undefined {
+  return (ctrlKey || metaKey) && !altKey ? key.toLowerCase() : undefined;
+}
+
+/** The keys that select and copy blocks, which readers have too. */
+function findSelectionAction(editor: NoteEditor, block: Block, event: KeyboardEvent): KeyAction {
+  const { selection } = editor;
+  const { selectionStart, selectionEnd } = event.target as HTMLTextAreaElement;
+  const isAtStart = selection !== undefined || selectionStart === 0;
+  const isAtEnd = selection !== undefined || selectionEnd === block.text.length;
+  const getHeadIndex = (): number => editor.getBlockIndex(selection?.headId ?? block.id);
+  const step = ARROW_STEPS[event.key];
+
+  if (getShortcutKey(event) === 'a' && isAtStart && isAtEnd) return () => editor.selectAllBlocks();
+  if (step && event.shiftKey && (step < 0 ? isAtStart : isAtEnd)) {
+    return () => editor.selectBlocks(getHeadIndex() + step);
+  }
+  if (!selection) return undefined;
+
+  if (step) return () => editor.focusBlockAt(getHeadIndex(), step < 0 ? 0 : Infinity);
+  if (event.key === 'Escape') return () => editor.clearSelection();
+  return getShortcutKey(event) === 'c' ? () => void copySelection(editor) : undefined;
+}
+
+function findEditAction(editor: NoteEditor, block: Block, event: KeyboardEvent): KeyAction {
   const { key, shiftKey } = event;
   const input = event.target as HTMLTextAreaElement;
   const { selectionStart: start, selectionEnd: end } = input;
-  if (event.isComposing || event.keyCode === INPUT_METHOD_KEY_CODE) return undefined;
+  const shortcutKey = getShortcutKey(event);
 
-  const hasModifier = (event.ctrlKey || event.metaKey) && !event.altKey;
-  if (hasModifier && key.toLowerCase() === 'z') return () => editor.revertEdit(shiftKey ? 'redo' : 'undo');
-  if (hasModifier && key === 'y') return () => editor.revertEdit('redo');
+  if (shortcutKey === 'z') return () => editor.revertEdit(shiftKey ? 'redo' : 'undo');
+  if (shortcutKey === 'y') return () => editor.revertEdit('redo');
+  if (editor.selection) {
+    if (shortcutKey === 'x') return () => void cutSelection(editor);
+    return ['Backspace', 'Delete', 'Enter'].includes(key) ? () => editor.replaceSelection('') : undefined;
+  }
   if (key === 'Enter' && block.type !== 'code') {
     return () => editor.replaceText(block.id, { start, end, insertedText: '\n' });
   }
   return start === end && !shiftKey ? findBoundaryAction(editor, block, key, input) : undefined;
+}
+
+/** Returns what the editor does for a key in a browser, or `undefined` to leave the key to the textarea. */
+export function findKeyAction(editor: NoteEditor, block: Block, event: KeyboardEvent): KeyAction {
+  if (event.isComposing || event.keyCode === INPUT_METHOD_KEY_CODE) return undefined;
+
+  const { readOnly } = event.target as HTMLTextAreaElement;
+  return (
+    findSelectionAction(editor, block, event) ?? (readOnly ? undefined : findEditAction(editor, block, event))
+  );
 }
