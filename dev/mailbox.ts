@@ -97,11 +97,22 @@ export function createMemoryMailbox(store: MailStore = new Map(), onStoreChange?
       listFolders: async () =>
         [...getFolders(address)].map(([path, { uidValidity, modseq }]) => ({
           path,
-          name: path,
+          name: path.replaceAll('/', ' / '),
           role: FOLDER_ROLES.find((role) => role === path.toLowerCase()) ?? null,
           version: `${uidValidity},${modseq}`,
         })),
-      createFolder: async (path) => void getOrCreate(getFolders(address), path, createFolder),
+      async createFolder(path) {
+        getOrCreate(getFolders(address), [path].flat().join('/'), createFolder);
+        onStoreChange?.();
+      },
+      async renameFolder(path, newPath) {
+        getFolders(address).set(newPath.join('/'), getFolder(address, path));
+        await this.deleteFolder(path);
+      },
+      async deleteFolder(path) {
+        getFolders(address).delete(path);
+        onStoreChange?.();
+      },
       async openFolder(path) {
         const folder = getFolder(address, path);
         openFoldersByListener.set(listener, folder);

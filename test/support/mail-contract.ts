@@ -1,7 +1,12 @@
 import { createId } from '@atrium/domain/engine/ids';
 import { deleteMessages, flagMessages, moveMessages } from '@atrium/domain/mail/commands';
 import { saveDraft, sendMail } from '@atrium/domain/mail/draft-commands';
-import { disconnectMailbox } from '@atrium/domain/mail/requests';
+import {
+  createMailFolder,
+  deleteMailFolder,
+  disconnectMailbox,
+  renameMailFolder,
+} from '@atrium/domain/mail/requests';
 import { getRoleFolderId, mailFolderKind, mailMessageKind } from '@atrium/domain/mail/rows';
 import { range } from 'es-toolkit';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
@@ -9,6 +14,7 @@ import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { downloadAttachment, uploadAttachment } from './attachments.ts';
 import { buildMailSource, DANA } from './mail-source.ts';
 import { connectTestMailbox, createMailClient, listMail, waitForMail } from './mail.ts';
+import { waitUntil } from './wait.ts';
 
 export const POLL_OPTIONS = { timeout: 30_000 };
 
@@ -36,6 +42,7 @@ export function defineMailContract({ server, workspace, servers }) {
 
   const expectRemoteMessages = (path) => expect.poll(() => otherClient.listMessages(path), POLL_OPTIONS);
   const expectRows = (role) => expect.poll(() => listMail(maya, role), POLL_OPTIONS);
+  const findFolder = async (name) => (await maya.listRows(mailFolderKind, { name }))[0];
 
   test('new mail arrives unread, and is counted', async () => {
     const message = await receiveMail();
@@ -105,6 +112,30 @@ export function defineMailContract({ server, workspace, servers }) {
 
     await expectRows('inbox').toEqual([]);
     await expectRows('archive').toMatchObject([{ id }]);
+  });
+
+  test('a new folder keeps its mail when it is renamed', async () => {
+    const { id } = await receiveMail();
+    await maya.sendRequest(createMailFolder, { name: 'Kunden/Müller' });
+    const folder = await waitUntil(() => findFolder('Kunden / Müller'));
+    await maya.sendCommand(moveMessages, { ids: [id], folder: folder.id });
+    await expectRemoteMessages(folder.path).toHaveLength(1);
+
+    await maya.sendRequest(renameMailFolder, { id: folder.id, name: 'Müller' });
+
+    await expect.poll(() => findFolder('Kunden / Müller'), POLL_OPTIONS).toBeUndefined();
+    expect(await maya.listRows(mailMessageKind)).toMatchObject([
+      { id, folder: (await findFolder('Müller')).id },
+    ]);
+  });
+
+  test('an empty folder is deleted', async () => {
+    await maya.sendRequest(createMailFolder, { name: 'Typo' });
+    const { id } = await waitUntil(() => findFolder('Typo'));
+
+    await maya.sendRequest(deleteMailFolder, { id });
+
+    await expect.poll(() => findFolder('Typo'), POLL_OPTIONS).toBeUndefined();
   });
 
   test('a deletion reaches the server', async () => {

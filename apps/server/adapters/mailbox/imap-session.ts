@@ -97,6 +97,12 @@ export async function openImapSession(
     async createFolder(path) {
       await requireSuccess(client, client.mailboxCreate(path));
     },
+    async renameFolder(path, newPath) {
+      await requireSuccess(client, client.mailboxRename(path, newPath));
+    },
+    async deleteFolder(path) {
+      await requireSuccess(client, client.mailboxDelete(path));
+    },
     openFolder: (path) => openImapFolder(client, path),
     close: () => client.close(),
   };

@@ -67,8 +67,10 @@ export interface OpenFolder {
 export interface MailboxSession {
   /** Lists the folders that can hold messages. At most one has each role. */
   listFolders(): Promise<RemoteFolder[]>;
-  /** Does nothing if the folder exists. */
-  createFolder(path: string): Promise<void>;
+  /** Does nothing if the folder exists. An array holds the names from the top level down. */
+  createFolder(path: string | string[]): Promise<void>;
+  renameFolder(path: string, newPath: string[]): Promise<void>;
+  deleteFolder(path: string): Promise<void>;
   openFolder(path: string): Promise<OpenFolder>;
   close(): void;
 }

@@ -4,12 +4,21 @@ import { attachmentsField } from '../attachments/attachment.ts';
 import { type CommandContext, defineCommand } from '../engine/command.ts';
 import { createTextField } from '../engine/fields.ts';
 import { createNoAccessError, ProblemError } from '../engine/problem.ts';
-import { newId, requireEditable } from '../engine/references.ts';
+import { newId, requireEditable, uncheckedId } from '../engine/references.ts';
+import type { RowReader } from '../engine/row-reader.ts';
 import { updateRow, type Write } from '../engine/writes.ts';
 import { isValidAddress } from './addresses.ts';
 import { isBeingSent, MAIL_COMMAND } from './commands.ts';
 import { buildPreview, planMessageWrites } from './message-writes.ts';
-import { getRoleFolderId, getThreadId, mailAccountKind, type MailMessage, mailMessageKind } from './rows.ts';
+import { buildQuote } from './quotes.ts';
+import {
+  getRoleFolderId,
+  getThreadId,
+  mailAccountKind,
+  type MailMessage,
+  mailMessageKind,
+  type MailQuote,
+} from './rows.ts';
 
 export const MAX_RECIPIENT_COUNT = 500;
 export const MAX_ADDRESS_LENGTH = 500;
@@ -43,6 +52,7 @@ const draftSchema = z.strictObject({
     .max(2 * MAX_TEXT_LENGTH, 'The text is too long.')
     .default(''),
   attachments: attachmentsField.default([]),
+  quotedId: uncheckedId.nullable().default(null).describe('A mail with `html` to quote under the text.'),
   ancestorIds: z
     .array(
       z
@@ -55,6 +65,16 @@ const draftSchema = z.strictObject({
 });
 
 export type DraftContent = Omit<z.output<typeof draftSchema>, 'id'>;
+
+function readQuote(rows: RowReader, ownerId: string, quotedId: string | null): MailQuote | null {
+  if (quotedId === null) return null;
+
+  const original = rows.find(mailMessageKind, quotedId);
+  if (original?.ownerId !== ownerId) {
+    throw new ProblemError('conflict', 'The quoted mail is no longer in your mailbox. Remove the quote.');
+  }
+  return buildQuote(original);
+}
 
 function writeDraft(
   { input, rows, viewer: { userId }, now }: CommandContext<z.output<typeof draftSchema>>,
@@ -78,6 +98,7 @@ function writeDraft(
     from: account.address,
     replyTo: [],
     html: '',
+    quote: previous?.quote?.id === input.quotedId ? previous.quote : readQuote(rows, userId, input.quotedId),
     preview: buildPreview(input.text),
     hasAttachments: input.attachments.length > 0,
     hasInvitation: false,

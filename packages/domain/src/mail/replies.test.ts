@@ -10,7 +10,8 @@ const ORIGINAL = {
   replyTo: [],
   subject: 'Quote',
   text: 'One\nTwo',
-  attachments: [{ name: 'quote.pdf' }],
+  html: '',
+  attachments: [{ id: 'file-id', name: 'quote.pdf' }],
   internetId: '<2@x>',
   ancestorIds: ['<1@x>'],
 };
@@ -48,6 +49,16 @@ test('a forward keeps the attachments and has no recipient', () => {
     subject: 'Fwd: Quote',
     attachments: ORIGINAL.attachments,
   });
+});
+
+test('a forward of HTML quotes it by id, and does not attach its images again', () => {
+  const response = respond('forward', {
+    id: 'original-id',
+    html: '<img data-attachment-id="logo-id">',
+    attachments: [{ id: 'logo-id' }],
+  });
+
+  expect(response).toMatchObject({ quotedId: 'original-id', text: '', attachments: [] });
 });
 
 test('a long thread keeps its root and the parent', () => {

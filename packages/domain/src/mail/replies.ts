@@ -2,6 +2,7 @@ import type { Attachment } from '../attachments/attachment.ts';
 import { truncateText } from '../engine/text.ts';
 import { getAddressKey } from './addresses.ts';
 import { type DraftContent, MAX_ANCESTOR_COUNT, MAX_HEADER_LENGTH } from './draft-commands.ts';
+import { quoteText } from './quotes.ts';
 import type { MailMessage } from './rows.ts';
 
 export type ResponseMode = 'reply' | 'replyAll' | 'forward';
@@ -30,11 +31,13 @@ function prefixSubject(prefix: 'Re' | 'Fwd', subject: string): string {
   return truncateText(hasPrefix ? subject : `${prefix}: ${subject}`, MAX_HEADER_LENGTH);
 }
 
-/** `text` is the quoted original. */
+/** A plain original is quoted in `text`. One with HTML is quoted by its id, which keeps its layout. */
 export function buildResponse(original: MailMessage, mode: ResponseMode, ownAddress: string): DraftContent {
+  const hasHtml = original.html !== '';
   const common = {
     bcc: [],
-    text: original.text.trimEnd().replace(/^/gm, '> '),
+    text: hasHtml ? '' : quoteText(original.text),
+    quotedId: hasHtml ? original.id : null,
     ancestorIds: limitAncestorIds([...original.ancestorIds, original.internetId]),
   };
   if (mode === 'forward') {
@@ -43,7 +46,7 @@ export function buildResponse(original: MailMessage, mode: ResponseMode, ownAddr
       to: [],
       cc: [],
       subject: prefixSubject('Fwd', original.subject),
-      attachments: original.attachments,
+      attachments: listFileAttachments(original),
     };
   }
 

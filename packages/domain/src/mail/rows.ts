@@ -29,6 +29,8 @@ export const mailAccountKind = defineKind({
     status: z.enum(['syncing', 'ready', 'disconnected', ...CONNECTION_FAILURES]),
     /** The number of messages that are still to be downloaded. */
     pendingCount: z.int(),
+    /** The mail server's answer to a change that it refuses, for as long as that change is retried. */
+    refusal: z.string().nullable(),
     connectedAt: timestampField,
   }),
   getAccess: (account) => restrictToUsers(account.id),
@@ -72,6 +74,14 @@ export const mailSummarySchema = z.object({
   receivedAt: timestampField,
 });
 
+/** A copy of the HTML mail that a draft answers or forwards, which outlives that mail. */
+const quoteSchema = z.object({
+  id: idField,
+  html: z.string(),
+  text: z.string(),
+  images: z.array(attachmentSchema),
+});
+
 export const mailMessageKind = defineKind({
   name: 'mailMessage',
   collection: 'mailMessages',
@@ -86,6 +96,8 @@ export const mailMessageKind = defineKind({
     /** For a message written here, its Markdown source. */
     text: z.string(),
     attachments: z.array(attachmentSchema),
+    /** It follows a draft's text, and becomes part of the body when the draft is sent. */
+    quote: quoteSchema.nullable(),
     hasInvitation: z.boolean(),
     /** The message exceeds a limit or could not be parsed, so only the mail server has all of it. */
     isIncomplete: z.boolean(),
@@ -114,6 +126,7 @@ export const mailMessageKind = defineKind({
 export type MailAccount = RowOf<typeof mailAccountKind>;
 export type MailFolder = RowOf<typeof mailFolderKind>;
 export type MailMessage = RowOf<typeof mailMessageKind>;
+export type MailQuote = z.infer<typeof quoteSchema>;
 export type MailSummary = z.infer<typeof mailSummarySchema>;
 
 /** Independent of the folder's path, so that a device can address a folder that the server has yet to create. */

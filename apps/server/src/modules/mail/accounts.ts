@@ -60,6 +60,7 @@ export async function writeAccount(
       address: isValidAddress(username) ? username : user.email,
       status: 'syncing',
       pendingCount: 0,
+      refusal: null,
     }),
     ...(account ? [] : FOLDER_ROLES.map((role) => insertRow(mailFolderKind, buildRoleFolder(ownerId, role)))),
   ]);

@@ -8,10 +8,12 @@ import { handleConnection } from '#platform/connections/handler';
 import type { ServerModule } from '#platform/module';
 
 import { accountHandlers, accountListeners } from './accounts.ts';
+import { folderHandlers } from './folder-handlers.ts';
 import { notifyOwner } from './notify.ts';
 import { searchHandler } from './search.ts';
 import { deliverMail, scheduleDelivery, withholdQueuedMail } from './send.ts';
 import { queueChanges } from './sync/changes.ts';
+import { undoRefusedChangesHandler } from './sync/refusals.ts';
 import { startSupervisor } from './sync/supervisor.ts';
 
 function queuePush({
@@ -33,7 +35,7 @@ export const mailModule: ServerModule = {
     extendCommand(cancelSend, queuePush),
     scheduleDelivery,
   ],
-  requests: [...accountHandlers, searchHandler],
+  requests: [...accountHandlers, ...folderHandlers, searchHandler, undoRefusedChangesHandler],
   jobs: [...accountListeners, deliverMail, notifyOwner],
   connections: [
     handleConnection(mailConnection, ({ platform, settings }) =>

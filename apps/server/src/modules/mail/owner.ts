@@ -3,11 +3,16 @@ import { updateRow } from '@atrium/domain/engine/writes';
 import { type MessageChange, planMessageWrites } from '@atrium/domain/mail/message-writes';
 import { MAIL, type MailAccount, mailAccountKind } from '@atrium/domain/mail/rows';
 
+import type { RequestContext } from '#platform/commands/requests';
 import type { JobContext } from '#platform/jobs/job';
 import type { Transaction } from '#platform/rows/transaction';
 
 export interface OwnerContext extends JobContext {
   readonly ownerId: string;
+}
+
+export function getOwnerContext({ platform, viewer }: RequestContext<unknown>): OwnerContext {
+  return { platform, workspaceId: viewer.workspaceId, ownerId: viewer.userId };
 }
 
 /** Excludes the owner's commands, which have the same batch key. */

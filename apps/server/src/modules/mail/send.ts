@@ -16,7 +16,8 @@ import { addSeconds } from '#platform/time';
 import { listCommunicationEvents } from './communications.ts';
 import { getConnectionFailure, hasReason } from './failures.ts';
 import { findLogin } from './logins.ts';
-import { buildSource, renderBody } from './mime/build.ts';
+import { renderDraft } from './mime/body.ts';
+import { buildSource } from './mime/build.ts';
 import { notifyOwner } from './notify.ts';
 import { type OwnerContext, runOwnerTransaction, writeMessages } from './owner.ts';
 import { queueChanges } from './sync/changes.ts';
@@ -57,7 +58,7 @@ async function recordOutcome(transaction: Transaction, id: string, outcome: Outc
   const isSent = outcome.sendState === null || outcome.sendState === 'partial';
   const sentFields = isSent && {
     folder: getRoleFolderId(previous.ownerId, 'sent'),
-    html: renderBody(previous.text),
+    ...renderDraft(previous),
     isDraft: false,
     revision: previous.revision + 1,
   };

@@ -1,8 +1,6 @@
-import { COLORS, type Colors } from '#ui/tokens.ts';
+import { resolveInlineImages, resolveRemoteImages } from '@atrium/domain/mail/html-images';
 
-// The server puts these attributes first, and escapes `<` everywhere but in tags.
-const REMOTE_IMAGE = '<img data-remote-src=';
-const INLINE_IMAGE = /<img data-attachment-id="([\da-f-]+)"/g;
+import { COLORS, type Colors } from '#ui/tokens.ts';
 
 const COLOR_DECLARATION = /(color|background)\s*[:=]/i;
 
@@ -13,14 +11,6 @@ interface MailDocumentOptions {
   readonly serverUrl: string;
   readonly inlineImageUrls: Readonly<Record<string, string>>;
   readonly showsRemoteImages: boolean;
-}
-
-export function hasRemoteImages(html: string): boolean {
-  return html.includes(REMOTE_IMAGE);
-}
-
-export function listInlineImageIds(html: string): string[] {
-  return Array.from(html.matchAll(INLINE_IMAGE), ([, id = '']) => id);
 }
 
 /** Wraps sanitised HTML in a document whose policy allows only inline styles and the given images. */
@@ -36,9 +26,9 @@ export function buildMailDocument({
   const hasOwnColors = COLOR_DECLARATION.test(html);
   const { surface, text, text2, line, accent } = hasOwnColors ? COLORS.light : colors;
   const policy = `default-src 'none'; style-src 'unsafe-inline'; img-src 'self' data: ${serverUrl} ${showsRemoteImages ? 'https:' : ''}`;
-  const body = (showsRemoteImages ? html.replaceAll(REMOTE_IMAGE, '<img src=') : html).replace(
-    INLINE_IMAGE,
-    (tag, id: string) => (id in inlineImageUrls ? `<img src="${inlineImageUrls[id]}"` : tag),
+  const body = resolveInlineImages(
+    showsRemoteImages ? resolveRemoteImages(html) : html,
+    (id) => inlineImageUrls[id],
   );
 
   return `<!doctype html>

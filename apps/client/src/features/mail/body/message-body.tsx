@@ -1,3 +1,4 @@
+import { hasRemoteImages, listInlineImageIds } from '@atrium/domain/mail/html-images';
 import type { MailMessage } from '@atrium/domain/mail/rows';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -13,7 +14,7 @@ import { useTheme } from '#ui/theme.tsx';
 
 import { t } from '../translations.ts';
 import { HtmlFrame } from './frame';
-import { buildMailDocument, hasRemoteImages, listInlineImageIds } from './mail-document.ts';
+import { buildMailDocument } from './mail-document.ts';
 
 /** With its one group, `split` yields the URLs at the odd indexes. */
 const WEB_URL = /(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)\]])/;
@@ -87,6 +88,10 @@ function HtmlBody({ html }: { html: string }): ReactNode {
   );
 }
 
-export function MessageBody({ message: { html, text } }: { message: MailMessage }): ReactNode {
+export function MessageBody({
+  message: { html, text },
+}: {
+  message: Pick<MailMessage, 'html' | 'text'>;
+}): ReactNode {
   return html ? <HtmlBody html={html} /> : <PlainBody text={text} />;
 }

@@ -23,6 +23,7 @@ import { ROLE_ICONS } from '../folders.ts';
 import { t } from '../translations.ts';
 import { BodyField } from './body-field.tsx';
 import { type DraftFields, type RecipientFieldName, toDraftContent } from './draft-fields.ts';
+import { QuotePreview } from './quote-preview.tsx';
 import { RecipientField } from './recipient-field.tsx';
 import { SendStateBanner, useUndoSend } from './send-state-banner.tsx';
 import { useDraftEditor } from './use-draft-editor.ts';
@@ -149,6 +150,9 @@ export function ComposeForm({ id, draft, storedFields, sourceId }: ComposeFormPr
             actions={<AttachButtons draft={pickedFiles} />}
             onChange={(text) => changeFields({ text })}
           />
+          {fields.quotedId !== null && (
+            <QuotePreview fields={fields} savedQuote={draft?.quote} onChange={changeFields} />
+          )}
         </FormScrollView>
       </FileDropZone>
       {confirmation}

@@ -53,7 +53,9 @@ export function ComposeScreen(): ReactNode {
       id={draftId}
       draft={draft.row}
       storedFields={
-        draft.row ? toDraftFields(draft.row) : buildInitialFields(account.row, parameters, source.row)
+        draft.row
+          ? toDraftFields({ ...draft.row, quotedId: draft.row.quote?.id ?? null })
+          : buildInitialFields(account.row, parameters, source.row)
       }
       sourceId={sourceId}
     />

@@ -21,6 +21,7 @@ export function toDraftFields({
   text,
   attachments,
   ancestorIds,
+  quotedId,
 }: DraftContent): DraftFields {
   return {
     to: to.join(', '),
@@ -30,6 +31,7 @@ export function toDraftFields({
     text,
     attachments,
     ancestorIds,
+    quotedId,
   };
 }
 
@@ -44,7 +46,16 @@ export function buildInitialFields(
 ): DraftFields {
   const signature = account.signature && `\n\n${account.signature}`;
   if (!source || mode === 'new') {
-    return { to, cc: '', bcc: '', subject: '', text: signature, attachments: [], ancestorIds: [] };
+    return {
+      to,
+      cc: '',
+      bcc: '',
+      subject: '',
+      text: signature,
+      attachments: [],
+      ancestorIds: [],
+      quotedId: null,
+    };
   }
 
   const response = buildResponse(source, mode, account.address);

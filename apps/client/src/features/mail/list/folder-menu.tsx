@@ -10,11 +10,13 @@ import { SettingsDialog } from '../account/settings-dialog.tsx';
 import { getBadgeCount, getFolderIcon, getFolderName, useFolders } from '../folders.ts';
 import { useMailView } from '../mail-view.ts';
 import { t } from '../translations.ts';
+import { useFolderActions } from './use-folder-actions.tsx';
 
 /** Takes the place of the folder pane on phones and tablets. */
 export function FolderMenu({ account }: { account: MailAccount }): ReactNode {
   const view = useMailView();
   const folders = useFolders();
+  const { actions, dialog } = useFolderActions();
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
 
   function buildItem(folder: MailFolder): MenuItem {
@@ -35,10 +37,12 @@ export function FolderMenu({ account }: { account: MailAccount }): ReactNode {
         label={t('folders')}
         items={[
           ...folders.map(buildItem),
+          ...actions,
           { label: t('settings'), icon: Settings, onSelect: () => setIsSettingsOpen(true) },
         ]}
         renderTrigger={(trigger) => <IconButton {...trigger} icon={Folders} label={t('folders')} />}
       />
+      {dialog}
       {isSettingsOpen && <SettingsDialog account={account} onClose={() => setIsSettingsOpen(false)} />}
     </>
   );

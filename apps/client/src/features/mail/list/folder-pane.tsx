@@ -7,7 +7,7 @@ import { useIsOffline } from '#platform/data/client.ts';
 import { IconButton } from '#ui/button.tsx';
 import { Header } from '#ui/header.tsx';
 import { Icon } from '#ui/icon.tsx';
-import { Column } from '#ui/stack.tsx';
+import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
 import { GUTTER, RADIUS } from '#ui/tokens.ts';
@@ -18,6 +18,7 @@ import { ComposeButton } from '../compose/compose-buttons.tsx';
 import { getBadgeCount, getFolderIcon, getFolderName, useFolders } from '../folders.ts';
 import { useMailView } from '../mail-view.ts';
 import { t } from '../translations.ts';
+import { useFolderActions } from './use-folder-actions.tsx';
 
 function FolderRow({ folder }: { folder: MailFolder }): ReactNode {
   const styles = useStyles();
@@ -61,6 +62,7 @@ export function FolderPane({ account }: { account: MailAccount }): ReactNode {
   const styles = useStyles();
   const isOffline = useIsOffline();
   const folders = useFolders();
+  const { actions, dialog } = useFolderActions();
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
   const ownFolders = folders.filter(({ role }) => role === null);
   const renderFolder = (folder: MailFolder): ReactNode => <FolderRow key={folder.id} folder={folder} />;
@@ -75,11 +77,14 @@ export function FolderPane({ account }: { account: MailAccount }): ReactNode {
       <ScrollView contentContainerStyle={styles.content}>
         <ComposeButton variant="primary" style={styles.compose} />
         {folders.filter(({ role }) => role !== null).map(renderFolder)}
-        {ownFolders.length > 0 && (
-          <Text variant="caption" weight={600} color="text3" style={styles.heading}>
+        <Row style={styles.heading}>
+          <Text variant="caption" weight={600} color="text3" style={styles.name}>
             {t('folders')}
           </Text>
-        )}
+          {actions.map(({ label, icon, onSelect }) => (
+            <IconButton key={label} icon={icon} label={label} onPress={onSelect} />
+          ))}
+        </Row>
         {ownFolders.map(renderFolder)}
       </ScrollView>
       <Column padding={GUTTER}>
@@ -90,6 +95,7 @@ export function FolderPane({ account }: { account: MailAccount }): ReactNode {
           {isOffline ? t('offline') : describeStatus(account)}
         </Text>
       </Column>
+      {dialog}
       {isSettingsOpen && <SettingsDialog account={account} onClose={() => setIsSettingsOpen(false)} />}
     </Column>
   );
@@ -99,7 +105,7 @@ const useStyles = createStyleHook(({ colors, targetSize }) => ({
   pane: { width: 200, borderEndWidth: 1, borderColor: colors.line, backgroundColor: colors.panel },
   content: { gap: 2, padding: 8 },
   compose: { marginTop: 4, marginBottom: 8 },
-  heading: { marginTop: 16, marginBottom: 4, paddingHorizontal: 8 },
+  heading: { marginTop: 12, paddingStart: 8 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

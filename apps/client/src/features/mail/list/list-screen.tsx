@@ -10,6 +10,7 @@ import { Button, IconButton } from '#ui/button.tsx';
 import { Row } from '#ui/stack.tsx';
 import { createStyleHook, useTheme } from '#ui/theme.tsx';
 
+import { RefusalBanner } from '../account/refusal-banner.tsx';
 import { SyncBanner } from '../account/sync-banner.tsx';
 import { ActionButtons } from '../actions/action-buttons.tsx';
 import { useShortcuts } from '../actions/use-shortcuts.ts';
@@ -74,6 +75,7 @@ function FolderScreen({ account }: { account: MailAccount }): ReactNode {
       actions={checkedIds ? selectionActions : folderActions}
     >
       <SyncBanner account={account} />
+      {account.refusal !== null && <RefusalBanner refusal={account.refusal} />}
       <ThreadList checkedIds={checkedIds} onToggle={canWrite ? toggleThread : undefined} />
       {checkedThreads.length > 0 && (
         <Row justify="space-around" padding={6} style={styles.actions}>

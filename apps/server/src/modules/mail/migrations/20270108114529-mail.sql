@@ -5,6 +5,7 @@ create table mail_accounts (
   signature text not null,
   status text not null,
   pending_count bigint not null,
+  refusal text,
   connected_at timestamptz not null
 );
 
@@ -34,6 +35,7 @@ create table mail_messages (
   html text not null,
   text text not null,
   attachments jsonb not null,
+  quote jsonb,
   has_attachments boolean not null,
   has_invitation boolean not null,
   is_incomplete boolean not null,
@@ -93,5 +95,6 @@ create table mail_changes (
   workspace_id uuid not null default current_workspace_id(),
   owner_id uuid not null,
   message_id uuid not null,
+  is_refused boolean not null default false,
   primary key (owner_id, position)
 );

@@ -1,30 +1,22 @@
 import { buffer } from 'node:stream/consumers';
 
 import { isValidAddress, type NamedAddress, parseAddress } from '@atrium/domain/mail/addresses';
+import {
+  listInlineImageIds,
+  resolveInlineImages,
+  resolveRemoteImages,
+} from '@atrium/domain/mail/html-images';
 import type { MailMessage } from '@atrium/domain/mail/rows';
 import { userKind } from '@atrium/domain/organisation/rows';
-import MarkdownIt from 'markdown-it';
 import MailComposer from 'nodemailer/lib/mail-composer';
 
 import { readAttachment } from '#platform/blobs/attachments';
 
 import { type OwnerContext, readOwnerRows } from '../owner.ts';
+import { renderDraft } from './body.ts';
 
-// Only what people type on purpose: a signature's dashes must not become a heading, nor an indent a code block.
-const markdown = new MarkdownIt('zero', { breaks: true, linkify: true }).enable([
-  'backticks',
-  'blockquote',
-  'emphasis',
-  'fence',
-  'link',
-  'linkify',
-  'list',
-  'newline',
-  'strikethrough',
-]);
-
-export function renderBody(text: string): string {
-  return markdown.render(text);
+function getContentId(attachmentId: string): string {
+  return `${attachmentId}@atrium.invalid`;
 }
 
 function parseRecipients(recipients: readonly string[]): NamedAddress[] {
@@ -34,11 +26,15 @@ function parseRecipients(recipients: readonly string[]): NamedAddress[] {
 /** Builds a message that was written here. It includes `bcc`, so pass none for the copy that recipients get. */
 export async function buildSource(context: OwnerContext, message: MailMessage): Promise<Buffer> {
   const owner = await readOwnerRows(context, (rows) => rows.get(userKind, context.ownerId));
+  const content = message.isDraft ? renderDraft(message) : message;
+  const imageIds = listInlineImageIds(content.html);
   const attachments = await Promise.all(
-    message.attachments.map(async (attachment) => ({
+    content.attachments.map(async (attachment) => ({
       filename: attachment.name,
       contentType: attachment.mime,
-      contentDisposition: 'attachment' as const,
+      ...(imageIds.includes(attachment.id)
+        ? { contentDisposition: 'inline' as const, cid: getContentId(attachment.id) }
+        : { contentDisposition: 'attachment' as const }),
       content: await buffer(await readAttachment(context.platform, attachment)),
     })),
   );
@@ -53,8 +49,8 @@ export async function buildSource(context: OwnerContext, message: MailMessage): 
     messageId: message.internetId,
     inReplyTo: message.ancestorIds.at(-1),
     references: message.ancestorIds,
-    text: message.text,
-    html: renderBody(message.text),
+    text: content.text,
+    html: resolveInlineImages(resolveRemoteImages(content.html), (id) => `cid:${getContentId(id)}`),
     attachments,
     newline: 'windows',
   }).compile();

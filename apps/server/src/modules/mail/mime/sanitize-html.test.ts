@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { sanitizeMailHtml } from './sanitize-html.ts';
+import { sanitizeMailHtml, scopeMailHtml } from './sanitize-html.ts';
 
 test.each([
   '<script>alert(1)</script>',
@@ -50,4 +50,13 @@ test('a selector keeps the conditions that limit what it hides', () => {
   const html = sanitizeMailHtml('<style>* img[tabindex="0"] + div {display:none}</style><div>Text</div>');
 
   expect(html).toBe('<style>* img[tabindex="0"]+div{display:none}</style><div>Text</div>');
+});
+
+test.each([
+  ['p,.note{color:red}', '.q p,.q .note{color:red}'],
+  ['html>body{color:red}', '.q {color:red}'],
+  ['body~p{display:none}', '.q p{display:none}'],
+  ['@media print{p{color:red}}', '@media print{.q p{color:red}}'],
+])('the rule %s of a quote stays within it', (css, expected) => {
+  expect(scopeMailHtml(`<style>${css}</style>`, '.q')).toBe(`<style>${expected}</style>`);
 });

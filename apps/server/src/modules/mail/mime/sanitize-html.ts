@@ -1,7 +1,7 @@
 import { attempt, memoize, omit } from 'es-toolkit';
 import sanitizeHtml, { type Attributes } from 'sanitize-html';
 
-import { sanitizeCss } from './sanitize-css.ts';
+import { sanitizeCss, scopeCss } from './sanitize-css.ts';
 
 const LAYOUT_ATTRIBUTES =
   'align bgcolor border cellpadding cellspacing class color colspan dir face height id lang role rowspan size start style title valign width'.split(
@@ -73,4 +73,11 @@ export function sanitizeMailHtml(
     STYLE_ELEMENT,
     (_element, css: string) => `<style>${sanitizeCss(css, 'stylesheet')}</style>`,
   );
+}
+
+/** Prepares sanitised HTML for the element that `selector` matches, so that its styles cannot change the text around it. */
+export function scopeMailHtml(html: string, selector: string): string {
+  return html
+    .replaceAll(/<(\/?)body\b/g, '<$1div')
+    .replaceAll(STYLE_ELEMENT, (_element, css: string) => `<style>${scopeCss(css, selector)}</style>`);
 }

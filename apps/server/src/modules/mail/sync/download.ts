@@ -54,6 +54,7 @@ async function buildNewMessage(
       revision: 0,
       sendState: null,
       sendDetail: '',
+      quote: null,
       receivedAt: remote.receivedAt,
     },
   };

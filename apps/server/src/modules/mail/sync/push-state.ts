@@ -1,5 +1,5 @@
 import type { MailMessage } from '@atrium/domain/mail/rows';
-import { groupBy, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { runStatement, type SyncContext } from './context.ts';
@@ -17,6 +17,8 @@ interface FolderPush {
   readonly folders: readonly ListedFolder[];
   /** The folder that holds the copies. */
   readonly folder: ListedFolder;
+  /** The folder that their messages are in now, which can be the same. */
+  readonly targetId: string;
   readonly copyIds: readonly string[];
   /** A copy without an entry is deleted. */
   readonly messagesById: ReadonlyMap<string, MailMessage>;
@@ -29,27 +31,20 @@ function listUids(copies: readonly AttachedCopy[]): number[] {
 /** Pushes the deletions, flags and moves of one folder, with one command per kind of change. */
 export async function pushFolderState(
   context: SyncContext,
-  { folders, folder, copyIds, messagesById }: FolderPush,
+  { folders, folder, targetId, copyIds, messagesById }: FolderPush,
 ): Promise<void> {
-  const idsByTarget = groupBy(copyIds, (id) => messagesById.get(id)?.folder ?? folder.id);
-  const targets: ListedFolder[] = [];
-  for (const targetId of Object.keys(idsByTarget).filter((id) => id !== folder.id)) {
-    const target = await ensureFolder(context, folders, targetId);
-    // Records the UID scope of the UIDs that the move returns.
-    await openFolder(context, target);
-    targets.push(target);
-  }
+  const target = targetId === folder.id ? undefined : await ensureFolder(context, folders, targetId);
+  // Records the UID scope of the UIDs that the move returns.
+  if (target) await openFolder(context, target);
 
   // Copies are read after opening, which can detach them. Those are queued again when they are found.
   const remote = await openFolder(context, folder);
-  const selectCopies = (ids: readonly string[] = []): Promise<AttachedCopy[]> =>
+  const selectCopies = (): Promise<AttachedCopy[]> =>
     runStatement(
       context,
-      sql<AttachedCopy>`select * from mail_copies where id = any(${ids}) and uid is not null`,
+      sql<AttachedCopy>`select * from mail_copies where id = any(${copyIds}) and uid is not null`,
     );
-  const [keptCopies, deletedCopies] = partition(await selectCopies(copyIds), ({ id }) =>
-    messagesById.has(id),
-  );
+  const [keptCopies, deletedCopies] = partition(await selectCopies(), ({ id }) => messagesById.has(id));
 
   if (deletedCopies.length > 0) {
     await remote.deleteMessages(listUids(deletedCopies));
@@ -71,16 +66,14 @@ export async function pushFolderState(
     }
   }
 
-  for (const target of targets) {
-    const copies = await selectCopies(idsByTarget[target.id]);
-    if (copies.length === 0) continue;
+  if (!target || keptCopies.length === 0) return;
 
-    const newUids = await remote.moveMessages(listUids(copies), target.path);
-    await runStatement(
-      context,
-      buildCopyUpsert(
-        copies.map((copy) => ({ ...copy, folder: target.id, uid: newUids.get(copy.uid) ?? null })),
-      ),
-    );
-  }
+  const copies = await selectCopies();
+  const newUids = await remote.moveMessages(listUids(copies), target.path);
+  await runStatement(
+    context,
+    buildCopyUpsert(
+      copies.map((copy) => ({ ...copy, folder: target.id, uid: newUids.get(copy.uid) ?? null })),
+    ),
+  );
 }

@@ -1,14 +1,17 @@
 import { type MailMessage, mailMessageKind } from '@atrium/domain/mail/rows';
-import { groupBy, uniq } from 'es-toolkit';
+import { groupBy, partition, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { selectRecordsByField } from '#platform/rows/select';
 
-import { runStatement, skipRefusal, type SyncContext } from './context.ts';
+import { hasReason } from '../failures.ts';
+import { runOwnerTransaction } from '../owner.ts';
+import { runStatement, type SyncContext } from './context.ts';
 import type { Copy } from './copies.ts';
 import { pullFolders } from './folders.ts';
 import { pushContent } from './push-content.ts';
 import { pushFolderState } from './push-state.ts';
+import { writeRefusal } from './refusals.ts';
 
 const CHANGES_PER_BATCH = 200;
 
@@ -17,8 +20,8 @@ interface Change {
   readonly messageId: string;
 }
 
-/** Returns the ids of the messages that the server refused. */
-async function pushMessages(context: SyncContext, ids: readonly string[]): Promise<Set<string>> {
+/** Returns the server's answer for each message id that it refused. */
+async function pushMessages(context: SyncContext, ids: readonly string[]): Promise<Map<string, string>> {
   const folders = await pullFolders(context);
   const [records, copies] = await context.platform.database.readSnapshot(context.workspaceId, (connection) =>
     Promise.all([
@@ -36,14 +39,15 @@ async function pushMessages(context: SyncContext, ids: readonly string[]): Promi
     ({ id, revision }) => revision > 0 && revision !== revisionsById.get(id),
   );
   const uneditedCopies = copies.filter((copy) => !editedMessages.some(({ id }) => id === copy.id));
-  const refusedIds = new Set<string>();
+  const refusals = new Map<string, string>();
 
   async function attemptPush(messageIds: readonly string[], push: Promise<void>): Promise<void> {
-    const isAccepted = await skipRefusal(
-      context,
-      push.then(() => true),
-    );
-    if (!isAccepted) for (const id of messageIds) refusedIds.add(id);
+    try {
+      await push;
+    } catch (error) {
+      if (!hasReason(error, 'refused')) throw error;
+      for (const id of messageIds) refusals.set(id, (error as Error).message);
+    }
   }
 
   for (const message of editedMessages) {
@@ -52,17 +56,25 @@ async function pushMessages(context: SyncContext, ids: readonly string[]): Promi
 
   const copiesByFolder = groupBy(uneditedCopies, (copy) => copy.folder);
   for (const folder of folders) {
-    const copyIds = copiesByFolder[folder.id]?.map(({ id }) => id);
-    if (copyIds) {
-      await attemptPush(copyIds, pushFolderState(context, { folders, folder, copyIds, messagesById }));
+    // Each target is pushed by itself, so that a folder that takes no mail holds up no other change.
+    const idsByTarget = groupBy(
+      copiesByFolder[folder.id]?.map(({ id }) => id) ?? [],
+      (id) => messagesById.get(id)?.folder ?? folder.id,
+    );
+    for (const [targetId, copyIds] of Object.entries(idsByTarget)) {
+      await attemptPush(
+        copyIds,
+        pushFolderState(context, { folders, folder, targetId, copyIds, messagesById }),
+      );
     }
   }
-  return refusedIds;
+  return refusals;
 }
 
 /** Applies the queued changes to the server. A refused change stays queued for the next pass. */
 export async function pushChanges(context: SyncContext): Promise<void> {
   let lastPosition = 0;
+  let refusal: string | undefined;
 
   for (;;) {
     const changes = await runStatement(
@@ -71,16 +83,23 @@ export async function pushChanges(context: SyncContext): Promise<void> {
         where owner_id = ${context.ownerId} and position > ${lastPosition} order by position limit ${CHANGES_PER_BATCH}`,
     );
     const lastChange = changes.at(-1);
-    if (!lastChange) return;
+    if (!lastChange) break;
 
-    const refusedIds = await pushMessages(context, uniq(changes.map(({ messageId }) => messageId)));
-    const positions = changes
-      .filter(({ messageId }) => !refusedIds.has(messageId))
-      .map(({ position }) => position);
+    const refusals = await pushMessages(context, uniq(changes.map(({ messageId }) => messageId)));
+    const [refusedPositions, pushedPositions] = partition(changes, ({ messageId }) =>
+      refusals.has(messageId),
+    ).map((group) => group.map(({ position }) => position));
     await runStatement(
       context,
-      sql`delete from mail_changes where owner_id = ${context.ownerId} and position = any(${positions})`,
+      sql`
+        with pushed as (delete from mail_changes where owner_id = ${context.ownerId} and position = any(${pushedPositions}))
+        update mail_changes set is_refused = true where owner_id = ${context.ownerId} and position = any(${refusedPositions})`,
     );
+    refusal ??= [...refusals.values()][0];
     lastPosition = lastChange.position;
   }
+
+  await runOwnerTransaction(context, (transaction) =>
+    writeRefusal(transaction, context.ownerId, refusal ?? null),
+  );
 }
