@@ -2,10 +2,11 @@ import { z } from 'zod';
 
 import { getUserKey, type RowAccess } from '../engine/access.ts';
 import { type Command, defineCommand } from '../engine/command.ts';
+import { defineEvent, type DomainEvent } from '../engine/event.ts';
 import { idField } from '../engine/fields.ts';
 import type { Row, RowKind } from '../engine/kind.ts';
 import { requireEditable, uncheckedId } from '../engine/references.ts';
-import { updateRow } from '../engine/writes.ts';
+import { raiseEvent, updateRow } from '../engine/writes.ts';
 import { userKind } from '../organisation/rows.ts';
 import { getTeamKey, teamKind } from '../organisation/teams.ts';
 
@@ -38,6 +39,13 @@ const shareInput = z.strictObject({
 export type ShareLevel = z.output<typeof shareInput>['level'];
 export type ShareCommand = Command<typeof shareInput>;
 
+const grantSchema = z.object({ id: idField, granteeId: idField, actorId: idField });
+
+/** A user or team got a share of a row of `kind`, and had none before. */
+export function defineSharedEvent(kind: RowKind): DomainEvent<z.output<typeof grantSchema>> {
+  return defineEvent(`${kind.name}.shared`, grantSchema);
+}
+
 export function createPrivateSharing(ownerId: string): Sharing {
   return { ownerId, sharedWith: [], editorIds: [], teamIds: [], isShared: false };
 }
@@ -60,12 +68,14 @@ function setMembership(ids: readonly string[], id: string, isMember: boolean): s
 
 /** Derives `<kind>.share`. Only editors may run it, so no one grants more than they hold. */
 export function defineShareCommand(kind: RowKind<SharedRow>): ShareCommand {
+  const sharedEvent = defineSharedEvent(kind);
+
   return defineCommand({
     name: `${kind.name}.share`,
     summary: `Sets the access of the user or team \`granteeId\` to one ${kind.name}.`,
     module: kind.module,
     input: shareInput.extend({ id: requireEditable(kind) }),
-    apply({ input: { id, granteeId, level }, rows }) {
+    apply({ input: { id, granteeId, level }, rows, viewer }) {
       const row = rows.get(kind, id);
       const isGranted = level !== 'none';
       const isTeam = rows.find(teamKind, granteeId) !== undefined;
@@ -80,6 +90,9 @@ export function defineShareCommand(kind: RowKind<SharedRow>): ShareCommand {
           teamIds: setMembership(row.teamIds, granteeId, isGranted && isTeam),
           isShared: sharedWith.length > 0,
         }),
+        ...(sharedWith.length > row.sharedWith.length
+          ? [raiseEvent(sharedEvent, { id, granteeId, actorId: viewer.userId })]
+          : []),
       ];
     },
   });

@@ -5,24 +5,14 @@ import { defineTranslations } from '@atrium/domain/engine/i18n';
 import type { RowReader } from '@atrium/domain/engine/row-reader';
 import { userKind } from '@atrium/domain/organisation/rows';
 
-import { defineListener, type JobContext } from '#platform/jobs/job';
-import { type Notification, sendNotifications } from '#platform/notify/send-notifications';
+import { defineListener } from '#platform/jobs/job';
+import { notifyFromRows } from '#platform/notify/notify-from-rows';
+import type { Notification } from '#platform/notify/send-notifications';
 
 const t = defineTranslations('ticketNotifications', {
   assigned: '{{name}} assigned this ticket to you.',
   commented: '{{name}}: {{text}}',
 });
-
-async function notifyFromRows(
-  context: JobContext,
-  build: (rows: RowReader) => Notification[],
-): Promise<void> {
-  const scope = { workspaceId: context.workspaceId, module: CRM };
-  await sendNotifications(
-    context,
-    await context.platform.runTransaction(scope, (transaction) => transaction.read(build)),
-  );
-}
 
 function describeAssignment(
   rows: RowReader,
@@ -67,9 +57,11 @@ function describeComment(rows: RowReader, commentId: string): Notification[] {
 
 export const ticketNotificationListeners = [
   defineListener('crm.notifyAssignment', ticketAssigned, (context, events) =>
-    notifyFromRows(context, (rows) => events.flatMap((event) => describeAssignment(rows, event))),
+    notifyFromRows(context, CRM, (rows) => events.flatMap((event) => describeAssignment(rows, event))),
   ),
   defineListener('crm.notifyComment', ticketCommented, (context, events) =>
-    notifyFromRows(context, (rows) => events.flatMap(({ commentId }) => describeComment(rows, commentId))),
+    notifyFromRows(context, CRM, (rows) =>
+      events.flatMap(({ commentId }) => describeComment(rows, commentId)),
+    ),
   ),
 ];

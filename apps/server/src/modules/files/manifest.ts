@@ -1,11 +1,13 @@
 import { filesDomain } from '@atrium/domain/files/module';
+import { fileKind } from '@atrium/domain/files/rows';
 
 import type { ServerModule } from '#platform/module';
+import { defineShareNotifier } from '#platform/sharing/notifications';
 
 import { handOverFiles } from './hand-over.ts';
 
 export const filesModule: ServerModule = {
   domain: filesDomain,
   migrations: new URL('./migrations/', import.meta.url),
-  jobs: [handOverFiles],
+  jobs: [handOverFiles, defineShareNotifier(fileKind)],
 };

@@ -4,6 +4,7 @@ import { noteKind } from '@atrium/domain/notes/rows';
 
 import type { ServerModule } from '#platform/module';
 import { defineSharedRowHandOver } from '#platform/sharing/hand-over';
+import { defineShareNotifier } from '#platform/sharing/notifications';
 
 import { reportFocusHandler } from './presence.ts';
 
@@ -15,5 +16,5 @@ export const notesModule: ServerModule = {
   domain: notesDomain,
   migrations: new URL('./migrations/', import.meta.url),
   requests: [reportFocusHandler],
-  jobs: [handOverNotes],
+  jobs: [handOverNotes, defineShareNotifier(noteKind)],
 };

@@ -3,11 +3,12 @@ import { tasksDomain } from '@atrium/domain/tasks/module';
 import type { ServerModule } from '#platform/module';
 
 import { handOverTasks } from './hand-over.ts';
+import { assignmentSteps, notifyAssignee } from './notifications.ts';
 import { reminderJob, reminderSteps } from './reminders.ts';
 
 export const tasksModule: ServerModule = {
   domain: tasksDomain,
   migrations: new URL('./migrations/', import.meta.url),
-  steps: reminderSteps,
-  jobs: [handOverTasks, reminderJob],
+  steps: [...reminderSteps, ...assignmentSteps],
+  jobs: [handOverTasks, reminderJob, notifyAssignee],
 };

@@ -1,0 +1,46 @@
+import { idField } from '@atrium/domain/engine/fields';
+import { defineTranslations } from '@atrium/domain/engine/i18n';
+import { userKind } from '@atrium/domain/organisation/rows';
+import { taskCommands } from '@atrium/domain/tasks/commands';
+import { taskKind } from '@atrium/domain/tasks/rows';
+import { z } from 'zod';
+
+import { extendCommand, type StepContext } from '#platform/commands/steps';
+import { defineJob } from '#platform/jobs/job';
+import { notifyFromRows } from '#platform/notify/notify-from-rows';
+
+const t = defineTranslations('taskNotifications', { assigned: '{{name}} assigned this task to you.' });
+
+export const notifyAssignee = defineJob({
+  name: 'tasks.notifyAssignee',
+  payload: z.object({ id: idField, assigneeId: idField, actorId: idField }),
+  run: (context, { id, assigneeId, actorId }) =>
+    notifyFromRows(context, taskKind.module, (rows) => {
+      const task = rows.find(taskKind, id);
+      if (task?.assigneeId !== assigneeId) return [];
+
+      return [
+        {
+          link: { kind: taskKind.name, id },
+          title: task.title,
+          text: t('assigned', { name: rows.get(userKind, actorId).name }),
+          recipients: [{ userId: assigneeId }],
+        },
+      ];
+    }),
+});
+
+function queueNotification({
+  transaction,
+  viewer: { userId },
+  input: { id, assigneeId },
+}: StepContext<{ id: string; assigneeId?: string | undefined }>): void {
+  if (assigneeId && assigneeId !== userId) {
+    transaction.enqueueJob(notifyAssignee, { id, assigneeId, actorId: userId });
+  }
+}
+
+export const assignmentSteps = [
+  extendCommand(taskCommands.create, queueNotification),
+  extendCommand(taskCommands.update, queueNotification),
+];

@@ -1,0 +1,34 @@
+import { defineTranslations } from '@atrium/domain/engine/i18n';
+import type { RowKind } from '@atrium/domain/engine/kind';
+import { userKind } from '@atrium/domain/organisation/rows';
+import { teamMemberKind } from '@atrium/domain/organisation/teams';
+import { defineSharedEvent, type SharedRow } from '@atrium/domain/sharing/shares';
+
+import { defineListener, type Job } from '../jobs/job.ts';
+import { notifyFromRows } from '../notify/notify-from-rows.ts';
+
+const t = defineTranslations('shareNotifications', {
+  untitled: 'Untitled',
+  shared: '{{name}} shared this with you.',
+});
+
+export function defineShareNotifier(kind: RowKind<SharedRow>): Job {
+  return defineListener(`${kind.module}.notifyShare`, defineSharedEvent(kind), (context, events) =>
+    notifyFromRows(context, kind.module, (rows) =>
+      events.flatMap(({ id, granteeId, actorId }) => {
+        const row = rows.find(kind, id);
+        if (!row?.sharedWith.includes(granteeId)) return [];
+
+        const grantees = row.teamIds.includes(granteeId)
+          ? rows.list(teamMemberKind, { teamId: granteeId })
+          : [{ userId: granteeId }];
+        return {
+          link: { kind: kind.name, id },
+          title: kind.getSearchText?.(row)?.title || t('untitled'),
+          text: t('shared', { name: rows.get(userKind, actorId).name }),
+          recipients: grantees.filter(({ userId }) => userId !== actorId && userId !== row.ownerId),
+        };
+      }),
+    ),
+  );
+}
