@@ -18,10 +18,18 @@ export const taskFields = {
     .overwrite((items) => items.filter((item) => item.text !== ''))
     .max(200, 'Use at most 200 items.')
     .default([]),
-  /** A date without a time zone, so that it is the same day everywhere. */
-  due: z.iso.date().nullable().default(null),
+  /** A date without a time zone, which is the same day everywhere, or an instant. */
+  due: z
+    .union([z.iso.date(), timestampField], 'Enter a date, or a date and a time.')
+    .meta({ columnType: 'text' })
+    .nullable()
+    .default(null),
   reminderAt: timestampField.nullable().default(null),
 };
+
+export function hasDueTime(due: string): boolean {
+  return due.includes('T');
+}
 
 export const taskKind = defineKind({
   name: 'task',
@@ -45,7 +53,7 @@ export const taskKind = defineKind({
   },
   getSearchFacets: ({ due, column, assigneeId, teamId }) => ({
     // Noon in UTC is the same day in nearly every zone.
-    at: due && `${due}T12:00:00.000Z`,
+    at: due === null || hasDueTime(due) ? due : `${due}T12:00:00.000Z`,
     relatedIds: [assigneeId, teamId],
     details: { due, status: column },
   }),

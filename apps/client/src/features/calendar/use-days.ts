@@ -1,6 +1,7 @@
 import { compareOccurrences, listOccurrences, type Occurrence } from '@atrium/domain/calendar/occurrences';
 import { type CalendarEvent, eventKind } from '@atrium/domain/calendar/rows';
 import { joinTimestamp, shiftDate } from '@atrium/domain/engine/wall-clock';
+import { splitDue } from '@atrium/domain/tasks/due';
 import { type Task, taskKind } from '@atrium/domain/tasks/rows';
 import { useMemo } from 'react';
 
@@ -35,10 +36,18 @@ function listNearbyOccurrences(
     .sort(compareOccurrences);
 }
 
-/** The person's open tasks that have a due date. */
+/** The person's open tasks that are due, each with `due` as a date in the device's zone. */
 export function useDueTasks(): readonly Task[] {
   const { rows } = useRows(taskKind, { where: { assigneeId: useUserId() } });
-  return useMemo(() => rows.filter((task) => task.due !== null && task.column !== 'done'), [rows]);
+  const timeZone = useClock('timeZone');
+
+  return useMemo(
+    () =>
+      rows
+        .filter((task) => task.due !== null && task.column !== 'done')
+        .map((task) => ({ ...task, due: splitDue(task.due, timeZone).date })),
+    [rows, timeZone],
+  );
 }
 
 export function useDays(firstDate: string, dayCount: number): LoadState & { days: Day[] } {

@@ -14,7 +14,6 @@ import { RowPickerField } from '#platform/pickers/row-picker.tsx';
 import { returnTo } from '#platform/shell/screen.tsx';
 import { Slot } from '#platform/slot.tsx';
 import { Button } from '#ui/button.tsx';
-import { DateTimeField } from '#ui/date-time-field.ts';
 import { FormTextField } from '#ui/form-text-field.tsx';
 import { FormScrollView } from '#ui/keyboard.ts';
 import { SelectField } from '#ui/select-field.tsx';
@@ -22,9 +21,10 @@ import { Column } from '#ui/stack.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
 import { ChecklistField } from './checklist-field.tsx';
-import { ReminderField } from './reminder-field.tsx';
+import { DueField } from './due-field.tsx';
 import { t } from './translations.ts';
 
+const DEFAULT_REMINDER_TIME = '09:00';
 const COLUMN_OPTIONS = TASK_COLUMNS.map((value) => ({ value, label: t(value) }));
 
 const formSchema = taskCommands.create.input.omit({ id: true });
@@ -104,11 +104,10 @@ export function TaskForm({ task }: { task?: Task }): ReactNode {
           control={control}
           name="due"
           render={({ field }) => (
-            <DateTimeField
-              mode="date"
-              label={t('due')}
+            <DueField
+              dateLabel={t('due')}
+              timeLabel={t('dueTime')}
               value={field.value ?? null}
-              isClearable
               isDisabled={isReadOnly}
               onChange={field.onChange}
             />
@@ -118,8 +117,11 @@ export function TaskForm({ task }: { task?: Task }): ReactNode {
           control={control}
           name="reminderAt"
           render={({ field }) => (
-            <ReminderField
-              reminderAt={field.value ?? null}
+            <DueField
+              dateLabel={t('reminder')}
+              timeLabel={t('reminderTime')}
+              defaultTime={DEFAULT_REMINDER_TIME}
+              value={field.value ?? null}
               isDisabled={isReadOnly}
               onChange={field.onChange}
             />

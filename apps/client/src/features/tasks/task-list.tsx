@@ -1,3 +1,4 @@
+import { splitDue } from '@atrium/domain/tasks/due';
 import type { Task } from '@atrium/domain/tasks/rows';
 import type { ReactNode } from 'react';
 
@@ -13,18 +14,21 @@ import { t } from './translations.ts';
 const GROUPS = ['overdue', 'dueToday', 'upcoming', 'noDueDate', 'done'] as const;
 const HEADING_STYLE = { paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 4 };
 
-function getGroup({ column, due }: Task, today: string): (typeof GROUPS)[number] {
+function getGroup({ column, due }: Task, today: string, timeZone: string): (typeof GROUPS)[number] {
+  const { date } = splitDue(due, timeZone);
   if (column === 'done') return 'done';
-  if (due === null) return 'noDueDate';
-  if (due === today) return 'dueToday';
-  return due < today ? 'overdue' : 'upcoming';
+  if (date === null) return 'noDueDate';
+  if (date === today) return 'dueToday';
+  return date < today ? 'overdue' : 'upcoming';
 }
 
 export function TaskList({ tasks, selectedId }: { tasks: readonly Task[]; selectedId?: string }): ReactNode {
   const today = useClock('date');
+  const timeZone = useClock('timeZone');
+  const groupsByIndex = tasks.map((task) => getGroup(task, today, timeZone));
   const items = GROUPS.flatMap((group) => {
     const members = tasks
-      .filter((task) => getGroup(task, today) === group)
+      .filter((_task, index) => groupsByIndex[index] === group)
       .sort((left, right) => compareText(left.due ?? '', right.due ?? ''));
     return members.length > 0 ? [{ id: group }, ...members] : [];
   });

@@ -1,3 +1,5 @@
+import { getDeviceTimeZone } from '@atrium/domain/engine/wall-clock';
+import { splitDue } from '@atrium/domain/tasks/due';
 import type { Task } from '@atrium/domain/tasks/rows';
 import Bell from 'lucide-react-native/icons/bell';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -5,7 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode } from 'react';
 
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
-import { formatShortDate } from '#ui/format.ts';
+import { formatShortDate, formatTime } from '#ui/format.ts';
 import { Icon } from '#ui/icon.tsx';
 import { Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
@@ -14,12 +16,14 @@ import type { ColorName } from '#ui/tokens.ts';
 import { t } from './translations.ts';
 
 function describeDue(due: string, today: string, isDone: boolean): { text: string; color: ColorName } {
-  const date = formatShortDate(`${due}T12:00:00`);
-  if (isDone || due > today) return { text: date, color: 'text3' };
+  const { date, time } = splitDue(due, getDeviceTimeZone());
+  const timeSuffix = time === null ? '' : `, ${formatTime(due)}`;
+  const text = `${formatShortDate(`${date}T12:00:00`)}${timeSuffix}`;
+  if (isDone || date === null || date > today) return { text, color: 'text3' };
 
-  return due === today
-    ? { text: t('dueToday'), color: 'warning' }
-    : { text: t('overdueSince', { date }), color: 'danger' };
+  return date === today
+    ? { text: `${t('dueToday')}${timeSuffix}`, color: 'warning' }
+    : { text: t('overdueSince', { date: text }), color: 'danger' };
 }
 
 /** The due date, the checklist's progress and the assignee, for a row or a card. */

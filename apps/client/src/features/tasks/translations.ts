@@ -25,6 +25,7 @@ export const t = defineTranslations('tasks', {
   noDueDate: 'No due date',
   status: 'Status',
   due: 'Due date',
+  dueTime: 'Due time',
   reminder: 'Reminder',
   reminderTime: 'Reminder time',
   team: 'Shared with team',

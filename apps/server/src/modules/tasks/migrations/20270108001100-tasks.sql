@@ -4,7 +4,7 @@ create table tasks (
   description text not null,
   "column" text not null check ("column" in ('todo', 'doing', 'done')),
   checklist jsonb not null,
-  due date,
+  due text collate "C",
   reminder_at timestamptz,
   creator_id uuid not null references users initially deferred,
   assignee_id uuid not null references users initially deferred,
