@@ -47,6 +47,8 @@ export interface Feature {
   /** For the search palette, which offers them to people who may write. */
   readonly createActions?: readonly Shortcut[];
   readonly links?: readonly LinkTarget[];
+  /** Gives the module a toggle in Settings. */
+  readonly sendsNotifications?: boolean;
   readonly slots?: SlotFills;
   /** Runs outside React from sign-in until the returned function is called. */
   readonly start?: (client: SyncClient, ports: Ports) => () => void;

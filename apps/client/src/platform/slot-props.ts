@@ -49,6 +49,8 @@ export interface SlotProps {
   'item.actions': { item: Item; onClose: () => void };
   /** `IconButton`s that write into a composer. `context` is its conversation, or a row of its thread. */
   'composer.tools': { context?: Link; onInsert: (text: string) => void };
+  /** `Button`s that open a composer with `text` in it. */
+  'draft.targets': { text: string };
   /** `Section`s with the activity that concerns a contact, company or opportunity. */
   timeline: { link: Link };
   /** `Section`s on a contact's page, and on a company's, where `contactId` is null. */

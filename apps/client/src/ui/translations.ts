@@ -5,6 +5,8 @@ export const t = defineTranslations('ui', {
   cancel: 'Cancel',
   clear: 'Clear {{label}}',
   close: 'Close',
+  copied: 'Copied.',
+  copyFailed: 'Could not copy. Allow access to the clipboard and try again.',
   hidePassword: 'Hide password',
   linkFailed: 'No app on this device can open the link.',
   loading: 'Loading',

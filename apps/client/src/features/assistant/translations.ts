@@ -22,8 +22,6 @@ export const t = defineTranslations('assistant', {
   stopped: 'Stopped',
   retry: 'Try again',
   copy: 'Copy',
-  copied: 'Copied.',
-  copyFailed: "Can't copy here.",
   insert: 'Insert',
   draftWithAssistant: 'Draft with the assistant',
   draftReply: 'Draft a reply',

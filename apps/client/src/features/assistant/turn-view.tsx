@@ -2,7 +2,6 @@ import { listCitedNumbers, removeCitations } from '@atrium/domain/assistant/cita
 import { stopAnswer } from '@atrium/domain/assistant/commands';
 import type { AssistantTurn } from '@atrium/domain/assistant/rows';
 import { translateMessage } from '@atrium/domain/engine/i18n';
-import { setStringAsync } from 'expo-clipboard';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Copy from 'lucide-react-native/icons/copy';
 import Square from 'lucide-react-native/icons/square';
@@ -10,12 +9,13 @@ import type { ReactNode } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';
 import { LinkCard } from '#platform/links/link-card.tsx';
+import { Slot } from '#platform/slot.tsx';
 import { Banner } from '#ui/banner.tsx';
 import { Button } from '#ui/button.tsx';
+import { copyText } from '#ui/clipboard.ts';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
-import { showToast } from '#ui/toast.tsx';
 import { RADIUS } from '#ui/tokens.ts';
 
 import { t } from './translations.ts';
@@ -23,10 +23,6 @@ import { t } from './translations.ts';
 export interface TurnHandlers {
   onInsert?: (text: string) => void;
   onOpenSource?: () => void;
-}
-
-async function copyText(text: string): Promise<void> {
-  showToast({ message: t((await setStringAsync(text)) ? 'copied' : 'copyFailed') });
 }
 
 function TurnActions({ turn, onInsert }: TurnHandlers & { turn: AssistantTurn }): ReactNode {
@@ -43,6 +39,7 @@ function TurnActions({ turn, onInsert }: TurnHandlers & { turn: AssistantTurn })
       {text !== '' && onInsert && (
         <Button variant="primary" label={t('insert')} onPress={() => onInsert(text)} />
       )}
+      {text !== '' && !onInsert && turn.mode === 'draft' && <Slot name="draft.targets" text={text} />}
       {text !== '' && <Button icon={Copy} label={t('copy')} onPress={() => void copyText(text)} />}
       {turn.status === 'stopped' && (
         <Text variant="label" color="text3">
@@ -88,7 +85,7 @@ export function TurnView({
           action={onRetry && <Button variant="link" label={t('retry')} onPress={onRetry} />}
         />
       )}
-      <Row gap={8}>
+      <Row gap={8} style={styles.actions}>
         <TurnActions turn={turn} onInsert={onInsert} />
       </Row>
     </Column>
@@ -96,6 +93,7 @@ export function TurnView({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  actions: { flexWrap: 'wrap' },
   question: {
     alignSelf: 'flex-end',
     maxWidth: '85%',

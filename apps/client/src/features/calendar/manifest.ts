@@ -17,6 +17,7 @@ const t = defineTranslations('calendarManifest', {
 export const calendarFeature: Feature = {
   module: calendarDomain.name,
   domain: calendarDomain,
+  sendsNotifications: true,
   destination: { label: t('calendar'), icon: Calendar, href: '/calendar', placement: 'more' },
   createActions: [{ label: t('newEvent'), icon: Calendar, href: '/calendar/new' }],
   links: [

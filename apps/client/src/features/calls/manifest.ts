@@ -13,6 +13,7 @@ import { t } from './translations.ts';
 export const callsFeature: Feature = {
   module: callsDomain.name,
   domain: callsDomain,
+  sendsNotifications: true,
   destination: {
     label: t('calls'),
     icon: Phone,

@@ -1,1 +1,2 @@
 export { ConversationScreen } from './conversation-screen.tsx';
+export { InsertDraftButton } from './insert-draft-button.tsx';

@@ -42,6 +42,7 @@ function StatusMark({ label, glyph, color }: { label: string; glyph: Glyph; colo
 
 interface ConversationRowProps extends ConversationSummary {
   isSelected: boolean;
+  onOpen?: (conversationId: string) => void;
 }
 
 export const ConversationRow = memo(function ConversationRow({
@@ -51,11 +52,17 @@ export const ConversationRow = memo(function ConversationRow({
   hasMention,
   notificationLevel,
   isSelected,
+  onOpen,
 }: ConversationRowProps): ReactNode {
   const userId = useUserId();
   const title = useConversationTitle(conversation);
   const preview = usePreview(conversation);
   const otherUserId = conversation.previewMemberIds.find((id) => id !== userId) ?? userId;
+
+  function openConversation(): void {
+    onOpen?.(conversation.id);
+    router.navigate(`/chat/${conversation.id}`);
+  }
 
   return (
     <ListRow
@@ -82,7 +89,7 @@ export const ConversationRow = memo(function ConversationRow({
       isUnread={badgeCount > 0}
       isSelected={isSelected}
       hasDivider
-      onPress={() => router.navigate(`/chat/${conversation.id}`)}
+      onPress={openConversation}
     />
   );
 });

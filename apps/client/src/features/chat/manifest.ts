@@ -7,6 +7,7 @@ import { defineLink, type Feature } from '#platform/feature.ts';
 
 import { ChatButton } from './chat-button.tsx';
 import { getMessageHref } from './hrefs.ts';
+import { getChatComponent } from './lazy.ts';
 import { prefetchRecentMessages } from './prefetch-messages.ts';
 import { t } from './translations.ts';
 import { UnreadBadge } from './unread-badge.tsx';
@@ -14,6 +15,7 @@ import { UnreadBadge } from './unread-badge.tsx';
 export const chatFeature: Feature = {
   module: chatDomain.name,
   domain: chatDomain,
+  sendsNotifications: true,
   destination: {
     label: t('chat'),
     icon: MessageCircle,
@@ -24,7 +26,7 @@ export const chatFeature: Feature = {
   },
   createActions: [{ label: t('newConversation'), icon: MessageCircle, href: '/chat?create=conversation' }],
   start: prefetchRecentMessages,
-  slots: { 'contact.actions': ChatButton },
+  slots: { 'contact.actions': ChatButton, 'draft.targets': getChatComponent('InsertDraftButton') },
   links: [
     defineLink({
       kind: conversationKind,

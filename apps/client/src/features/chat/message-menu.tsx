@@ -1,9 +1,7 @@
 import { setPinned } from '@atrium/domain/chat/message-commands';
 import { getMessagePreview } from '@atrium/domain/chat/preview';
 import { messageKind } from '@atrium/domain/chat/rows';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
-import Link from 'lucide-react-native/icons/link';
 import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -12,12 +10,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
-import { useClient, useDispatch } from '#platform/data/client.ts';
+import { useDispatch } from '#platform/data/client.ts';
 import { useUserId } from '#platform/data/viewer.ts';
+import { useCopyLinkItem } from '#platform/links/copy-link.tsx';
 import { Slot } from '#platform/slot.tsx';
+import { copyText } from '#ui/clipboard.ts';
 import { type MenuItem, MenuOverlay } from '#ui/menu.tsx';
 import { Row } from '#ui/stack.tsx';
-import { showToast } from '#ui/toast.tsx';
 
 import { useOpenThread } from './hrefs.ts';
 import { type MessageOverlay, useMessageActions } from './message-actions.ts';
@@ -25,10 +24,6 @@ import { QuickReactions } from './reactions.tsx';
 import type { TimelineScope } from './timeline.ts';
 import { t } from './translations.ts';
 import { useEditDraft } from './use-message-draft.ts';
-
-async function copyText(text: string): Promise<void> {
-  showToast({ message: t((await setStringAsync(text)) ? 'copied' : 'copyFailed') });
-}
 
 interface MessageMenuProps extends MessageOverlay {
   scope: TimelineScope;
@@ -38,7 +33,7 @@ interface MessageMenuProps extends MessageOverlay {
 export function MessageMenu({ item, anchor, scope, onMarkUnread }: MessageMenuProps): ReactNode {
   const { id, body, sequence, parentId, authorId, isPinned, deletedAt } = item.message;
   const { canWrite, isInThread, showOverlay } = useMessageActions();
-  const { serverUrl } = useClient().api;
+  const copyLinkItem = useCopyLinkItem(messageKind, id);
   const dispatch = useDispatch();
   const openThread = useOpenThread(scope.conversationId);
   const [, setEditDraft] = useEditDraft(scope);
@@ -56,11 +51,7 @@ export function MessageMenu({ item, anchor, scope, onMarkUnread }: MessageMenuPr
       !isInThread && { label: t('replyInThread'), icon: MessageSquareText, onSelect: () => openThread(id) },
     canEdit && { label: t('edit'), icon: Pencil, onSelect: () => setEditDraft({ id, body }) },
     body !== '' && { label: t('copyText'), icon: Copy, onSelect: () => void copyText(body) },
-    {
-      label: t('copyLink'),
-      icon: Link,
-      onSelect: () => void copyText(`${serverUrl}/link/${messageKind.name}/${id}`),
-    },
+    copyLinkItem,
     parentId === scope.parentId && {
       label: t('markUnread'),
       icon: MessageSquareDot,

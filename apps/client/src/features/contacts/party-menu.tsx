@@ -8,6 +8,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useClientState, useDispatch } from '#platform/data/client.ts';
 import { useRow } from '#platform/data/rows.ts';
+import { useCopyLinkItem } from '#platform/links/copy-link.tsx';
 import { RowPickerDialog } from '#platform/pickers/row-picker.tsx';
 import { returnTo } from '#platform/shell/screen.tsx';
 import { IconButton } from '#ui/button.tsx';
@@ -27,6 +28,7 @@ export function PartyMenu({ type, party }: { type: PartyType; party: Contact | C
   const closeDialog = (): void => setDialog(undefined);
 
   const items: MenuItem[] = [
+    useCopyLinkItem(type.link.kind, party.id),
     { label: t('mergeWith'), icon: Merge, onSelect: () => setDialog('pickDuplicate') },
   ];
   if (canDelete) {

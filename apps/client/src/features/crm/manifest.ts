@@ -14,6 +14,7 @@ import { t } from './translations.ts';
 export const crmFeature: Feature = {
   module: crmDomain.name,
   domain: crmDomain,
+  sendsNotifications: true,
   destination: {
     label: t('crm'),
     icon: Handshake,

@@ -11,6 +11,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';
 import { useCanEdit, useUserId } from '#platform/data/viewer.ts';
+import { useCopyLinkItem } from '#platform/links/copy-link.tsx';
 import { useUserName } from '#platform/people/directory.ts';
 import { ShareSheet } from '#platform/sharing/lazy.ts';
 import { IconButton } from '#ui/button.tsx';
@@ -28,6 +29,7 @@ export function ItemMenu({ item }: { item: FileItem }): ReactNode {
   const canEdit = useCanEdit(fileKind, id);
   const isOwner = useUserId() === item.ownerId;
   const owner = useUserName(item.ownerId);
+  const copyLinkItem = useCopyLinkItem(fileKind, id);
   const [dialog, setDialog] = useState<'share' | 'rename' | 'move' | 'trash' | 'delete'>();
   const closeDialog = (): void => setDialog(undefined);
   if (item.trashState === 'inherited') return null;
@@ -48,10 +50,11 @@ export function ItemMenu({ item }: { item: FileItem }): ReactNode {
     }
 
     const shareItem: MenuItem = { label: t('share'), icon: UserPlus, onSelect: () => setDialog('share') };
-    if (!canEdit) return [shareItem];
+    if (!canEdit) return [shareItem, copyLinkItem];
 
     return [
       shareItem,
+      copyLinkItem,
       { label: t('rename'), icon: Pencil, onSelect: () => setDialog('rename') },
       { label: t('move'), icon: FolderInput, onSelect: () => setDialog('move') },
       // Only the owner can undo it, so everyone else is asked first.

@@ -9,6 +9,7 @@ import { DownloadButton } from '#platform/attachments/download-button.tsx';
 import { useRow } from '#platform/data/rows.ts';
 import { useCanEdit } from '#platform/data/viewer.ts';
 import { useUserName } from '#platform/people/directory.ts';
+import { useShownRow } from '#platform/presence/use-shown-row.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
 import { Banner } from '#ui/banner.tsx';
@@ -58,6 +59,7 @@ function LoadedItemScreen({ item }: { item: FileItem }): ReactNode {
   const ownership = t('ownedBy', { name: useUserName(item.ownerId) });
   const { row: folder } = useRow(fileKind, item.folderId);
   const parentHref = folder ? `/files/${folder.id}` : '/files';
+  useShownRow(fileKind, item.id);
 
   return (
     <Screen

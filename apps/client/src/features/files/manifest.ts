@@ -12,6 +12,7 @@ const t = defineTranslations('filesManifest', { files: 'Files' });
 export const filesFeature: Feature = {
   module: filesDomain.name,
   domain: filesDomain,
+  sendsNotifications: true,
   destination: { label: t('files'), icon: Folder, href: '/files', placement: 'more' },
   slots: { 'attachment.actions': SaveToFilesButton, 'attachment.sources': AttachFromFiles },
   links: [

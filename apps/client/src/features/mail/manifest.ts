@@ -15,6 +15,7 @@ const t = defineTranslations('mailManifest', { mail: 'Mail', newMail: 'New mail'
 export const mailFeature: Feature = {
   module: mailDomain.name,
   domain: mailDomain,
+  sendsNotifications: true,
   destination: {
     label: t('mail'),
     icon: Mail,
@@ -23,7 +24,10 @@ export const mailFeature: Feature = {
     Badge: UnreadBadge,
     isFullScreen: (pathname) => pathname !== '/mail',
   },
-  slots: { 'contact.actions': getMailComponent('MailButton') },
+  slots: {
+    'contact.actions': getMailComponent('MailButton'),
+    'draft.targets': getMailComponent('InsertDraftButton'),
+  },
   createActions: [{ label: t('newMail'), icon: Mail, href: '/mail/new' }],
   links: [defineLink({ kind: mailMessageKind, label: t('mail'), icon: Mail, getHref: getMessageHref })],
 };

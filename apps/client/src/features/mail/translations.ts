@@ -136,6 +136,7 @@ export const t = defineTranslations('mail', {
   italic: 'Italic',
   list: 'Bulleted list',
   textPlaceholder: 'Write your mail',
+  insertDraft: 'Insert into a mail',
   quotedMail: 'Quoted mail',
   editQuote: 'Edit as text',
   removeQuote: 'Remove',

@@ -18,6 +18,7 @@ const t = defineTranslations('meetingsNavigation', {
 export const meetingsFeature: Feature = {
   module: meetingsDomain.name,
   domain: meetingsDomain,
+  sendsNotifications: true,
   destination: { label: t('meetings'), icon: Video, href: '/meetings', placement: 'tab' },
   screens: [{ label: t('joinMeeting'), icon: Video, href: '/meetings/join' }],
   createActions: [{ label: t('newMeeting'), icon: Video, href: '/meetings/new' }],

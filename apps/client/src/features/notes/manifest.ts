@@ -14,6 +14,7 @@ const t = defineTranslations('notesManifest', {
 export const notesFeature: Feature = {
   module: notesDomain.name,
   domain: notesDomain,
+  sendsNotifications: true,
   destination: {
     label: t('notes'),
     icon: NotebookPen,

@@ -2,7 +2,6 @@ import { ProblemError } from '@atrium/domain/engine/problem';
 import { noteCommands, shareNote } from '@atrium/domain/notes/commands';
 import { formatMarkdown } from '@atrium/domain/notes/markdown';
 import { type Note, noteKind } from '@atrium/domain/notes/rows';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -15,9 +14,11 @@ import { useAppServices } from '#platform/app.ts';
 import { useDispatch } from '#platform/data/client.ts';
 import { useUserId } from '#platform/data/viewer.ts';
 import { showError } from '#platform/errors.ts';
+import { useCopyLinkItem } from '#platform/links/copy-link.tsx';
 import { ShareSheet } from '#platform/sharing/lazy.ts';
 import { returnTo } from '#platform/shell/screen.tsx';
 import { HeaderButton, IconButton } from '#ui/button.tsx';
+import { copyText } from '#ui/clipboard.ts';
 import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
 import { Menu, type MenuItem } from '#ui/menu.tsx';
 import { showToast } from '#ui/toast.tsx';
@@ -46,7 +47,7 @@ export function NoteActions({ note, editor, canEdit }: NoteActionsProps): ReactN
   }
 
   async function copyMarkdown(): Promise<void> {
-    if (await setStringAsync(getMarkdown())) showToast({ message: t('copied') });
+    await copyText(getMarkdown());
   }
 
   async function exportMarkdown(): Promise<void> {
@@ -60,6 +61,7 @@ export function NoteActions({ note, editor, canEdit }: NoteActionsProps): ReactN
   }
 
   const items: MenuItem[] = [
+    useCopyLinkItem(noteKind, note.id),
     { label: t('copyMarkdown'), icon: Copy, onSelect: () => void copyMarkdown().catch(showError) },
     { label: t('exportMarkdown'), icon: Download, onSelect: () => void exportMarkdown().catch(showError) },
   ];

@@ -9,6 +9,7 @@ import { useRow } from '#platform/data/rows.ts';
 import { useCanEdit } from '#platform/data/viewer.ts';
 import { showError } from '#platform/errors.ts';
 import { getFirstName, useUserNames } from '#platform/people/directory.ts';
+import { useShownRow } from '#platform/presence/use-shown-row.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult, MissingRow } from '#platform/shell/unavailable.tsx';
 import { KeyboardAvoidingArea } from '#ui/keyboard.ts';
@@ -50,6 +51,7 @@ function LoadedNoteScreen({ note }: { note: Note }): ReactNode {
   const presence = useNotePresence(note.id, editor, canEdit);
   const names = useUserNames(Object.keys(presence)).map(getFirstName).join(', ');
   const details = [!canEdit && t('viewOnly'), useSharingSummary(note), names && t('editingNow', { names })];
+  useShownRow(noteKind, note.id);
   const toolbar = canEdit && <Toolbar editor={editor} />;
 
   return (

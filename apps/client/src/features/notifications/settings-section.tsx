@@ -1,10 +1,9 @@
-import { listSwitchableModules } from '@atrium/domain/engine/registry';
 import { setModuleNotifications } from '@atrium/domain/notifications/commands';
 import { notificationSettingKind } from '@atrium/domain/notifications/rows';
 import { getModuleLabel } from '@atrium/domain/organisation/module-labels';
 import type { ReactNode } from 'react';
 
-import { useClient, useDispatch } from '#platform/data/client.ts';
+import { useDispatch } from '#platform/data/client.ts';
 import { useRow } from '#platform/data/rows.ts';
 import { useUserId, useVisibleFeatures } from '#platform/data/viewer.ts';
 import { useOwnPresence } from '#platform/presence/use-presence.ts';
@@ -16,15 +15,9 @@ import { Text } from '#ui/text.tsx';
 import { PermissionBanner } from './permission-banner.tsx';
 import { t } from './translations.ts';
 
-function useVisibleModules(): string[] {
-  const switchableModules = listSwitchableModules(useClient().replica.registry);
-  const modules = new Set(useVisibleFeatures().map((feature) => feature.module));
-  return [...modules].filter((module) => switchableModules.includes(module));
-}
-
 export function NotificationSection(): ReactNode {
   const dispatch = useDispatch();
-  const modules = useVisibleModules();
+  const features = useVisibleFeatures().filter((feature) => feature.sendsNotifications);
   const isPaused = useOwnPresence() === 'doNotDisturb';
   const { row: setting } = useRow(notificationSettingKind, useUserId());
 
@@ -35,7 +28,7 @@ export function NotificationSection(): ReactNode {
         {isPaused ? t('pausedByDoNotDisturb') : t('appliesEverywhere')}
       </Text>
       <Column>
-        {modules.map((module) => (
+        {features.map(({ module }) => (
           <SwitchRow
             key={module}
             label={getModuleLabel(module)}

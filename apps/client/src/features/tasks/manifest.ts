@@ -10,6 +10,7 @@ import { t } from './translations.ts';
 export const tasksFeature: Feature = {
   module: tasksDomain.name,
   domain: tasksDomain,
+  sendsNotifications: true,
   destination: { label: t('tasks'), icon: SquareCheck, href: '/tasks', placement: 'more' },
   createActions: [{ label: t('newTask'), icon: SquareCheck, href: '/tasks/new' }],
   slots: { 'item.actions': MakeTaskAction },

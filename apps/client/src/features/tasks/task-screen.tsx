@@ -1,24 +1,22 @@
 import { taskCommands } from '@atrium/domain/tasks/commands';
 import { type Task, taskKind } from '@atrium/domain/tasks/rows';
 import { useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';
 import { useRow } from '#platform/data/rows.ts';
 import { useCanEdit } from '#platform/data/viewer.ts';
+import { CopyLinkButton } from '#platform/links/copy-link.tsx';
 import { useShownRow } from '#platform/presence/use-shown-row.ts';
 import { returnTo, Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
-import { IconButton } from '#ui/button.tsx';
-import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
+import { DeleteButton } from '#ui/delete-button.tsx';
 
 import { TaskForm } from './task-form.tsx';
 import { t } from './translations.ts';
 
-function DeleteTaskButton({ task }: { task: Task }): ReactNode {
+function TaskActions({ task }: { task: Task }): ReactNode {
   const dispatch = useDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function deleteTask(): Promise<void> {
     if (await dispatch(taskCommands.delete, { id: task.id })) returnTo('/tasks');
@@ -26,16 +24,13 @@ function DeleteTaskButton({ task }: { task: Task }): ReactNode {
 
   return (
     <>
-      <IconButton icon={Trash} label={t('delete')} onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('deleteTitle')}
-          message={t('deleteMessage', { title: task.title })}
-          confirmLabel={t('delete')}
-          onConfirm={() => void deleteTask()}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      <CopyLinkButton kind={taskKind} id={task.id} />
+      <DeleteButton
+        label={t('delete')}
+        title={t('deleteTitle')}
+        message={t('deleteMessage', { title: task.title })}
+        onConfirm={() => void deleteTask()}
+      />
     </>
   );
 }
@@ -52,7 +47,7 @@ export function TaskScreen(): ReactNode {
       title={t(isNew ? 'newTask' : 'task')}
       parentHref="/tasks"
       isDetailPane
-      actions={task && canEdit && <DeleteTaskButton task={task} />}
+      actions={task && canEdit && <TaskActions task={task} />}
     >
       {isNew || task ? <TaskForm key={taskId} task={task} /> : <MissingRow result={result} />}
     </Screen>

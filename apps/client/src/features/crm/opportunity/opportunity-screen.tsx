@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useDispatch } from '#platform/data/client.ts';
 import { useRow } from '#platform/data/rows.ts';
 import { useCanEdit } from '#platform/data/viewer.ts';
+import { CopyLinkButton } from '#platform/links/copy-link.tsx';
 import { returnTo, Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
 import { IconButton } from '#ui/button.tsx';
@@ -42,6 +43,7 @@ function ExistingOpportunity({ opportunity }: { opportunity: Opportunity }): Rea
       title={t('opportunity')}
       actions={
         <>
+          <CopyLinkButton kind={opportunityKind} id={opportunity.id} />
           {canEdit && <IconButton icon={Pencil} label={t('edit')} onPress={() => setIsEditing(true)} />}
           {canDelete && (
             <DeleteButton

@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useDispatch } from '#platform/data/client.ts';
 import { useRow } from '#platform/data/rows.ts';
 import { useCanEdit } from '#platform/data/viewer.ts';
+import { CopyLinkButton } from '#platform/links/copy-link.tsx';
 import { returnTo, Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
 import { IconButton } from '#ui/button.tsx';
@@ -29,6 +30,7 @@ function TicketActions({ ticket, onEdit }: { ticket: Ticket; onEdit: () => void 
 
   return (
     <>
+      <CopyLinkButton kind={ticketKind} id={ticket.id} />
       <IconButton icon={Pencil} label={t('edit')} onPress={onEdit} />
       {canDelete && (
         <DeleteButton

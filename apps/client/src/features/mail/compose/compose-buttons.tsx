@@ -1,13 +1,18 @@
+import { createId } from '@atrium/domain/engine/ids';
+import { saveDraft } from '@atrium/domain/mail/draft-commands';
 import { MAIL } from '@atrium/domain/mail/rows';
+import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { type ReactNode, use } from 'react';
 
+import { useDispatch } from '#platform/data/client.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
 import type { SlotProps } from '#platform/slot-props.ts';
 import { Button, type ButtonProps } from '#ui/button.tsx';
 
-import { startDraft } from '../hrefs.ts';
+import { useAccount } from '../account/use-account.ts';
+import { getDraftHref, startDraft } from '../hrefs.ts';
 import { MailViewContext } from '../mail-view.ts';
 import { t } from '../translations.ts';
 
@@ -26,4 +31,22 @@ export function MailButton({ emails: [to] }: SlotProps['contact.actions']): Reac
   if (use(MailViewContext) || !to) return null;
 
   return <ComposeButton icon={Mail} label={t('mail')} style={FILL_ROW} onPress={() => startDraft({ to })} />;
+}
+
+export function InsertDraftButton({ text }: SlotProps['draft.targets']): ReactNode {
+  const dispatch = useDispatch();
+  const account = useAccount();
+
+  async function openDraft(signature: string): Promise<void> {
+    const id = createId();
+    if (await dispatch(saveDraft, { id, text: `${text}\n\n${signature}`.trimEnd() })) {
+      router.navigate(getDraftHref(id));
+    }
+  }
+
+  return (
+    account && (
+      <ComposeButton icon={Mail} label={t('insertDraft')} onPress={() => void openDraft(account.signature)} />
+    )
+  );
 }

@@ -1,14 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
+import { copyText } from '#ui/clipboard.ts';
 
-import { showToast } from '#ui/toast.tsx';
-
-import { t } from '../translations.ts';
 import type { NoteEditor } from './note-editor.ts';
 
-export async function copySelection(editor: NoteEditor): Promise<boolean> {
-  const isCopied = await setStringAsync(editor.getSelectedMarkdown());
-  showToast({ message: t(isCopied ? 'copied' : 'copyFailed') });
-  return isCopied;
+export function copySelection(editor: NoteEditor): Promise<boolean> {
+  return copyText(editor.getSelectedMarkdown());
 }
 
 /** Deletes the blocks only once the clipboard holds them. */
