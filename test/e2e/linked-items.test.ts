@@ -1,9 +1,10 @@
 import { messageKind } from '@atrium/domain/chat/rows';
-import { companyCommands } from '@atrium/domain/contacts/commands';
+import { companyCommands, contactCommands } from '@atrium/domain/contacts/commands';
 import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
 import { contactLogKind } from '@atrium/domain/crm/rows';
 
 import { uploadAttachment } from '../support/attachments.ts';
+import { insertCall } from '../support/calls.ts';
 import { createGroup, postMessage } from '../support/chat.ts';
 import { createOpportunity } from '../support/crm.ts';
 import { buildMailSource } from '../support/mail-source.ts';
@@ -36,11 +37,7 @@ test('a link shows as a card only if its item is readable', async ({
     await createOpportunity(jonas, { title: 'Takeover', isPrivate: true }),
     await createOpportunity(jonas),
   ];
-  await postMessage(
-    jonas,
-    conversationId,
-    `See ${ids.map((id) => `${server.url}/link/opportunity/${id}`).join(' ')}`,
-  );
+  await postMessage(jonas, conversationId, `See ${ids.map((id) => `${server.url}/crm/${id}`).join(' ')}`);
 
   await signIn(page, maya, `/chat/${conversationId}`);
 
@@ -99,4 +96,23 @@ test("a mail that is logged to an opportunity reaches the opportunity's readers"
   await expect
     .poll(() => jonas.listRows(contactLogKind))
     .toMatchObject([{ opportunityId, channel: 'mail', note: 'Depot rollout\nHello' }]);
+});
+
+test("a call that is logged to its contact shows on the contact's page", async ({ page, workspace }) => {
+  const { maya } = workspace;
+  const id = await maya.createRow(contactCommands.create, { name: 'Dana Reyes', phone: '+12025550142' });
+  await insertCall(workspace, maya, { from: '+12025550142' });
+  await signIn(page, maya, '/calls');
+
+  await page.getByRole('button', { name: /^Dana Reyes/ }).click();
+  await page.getByRole('menuitem', { name: 'Log to a contact' }).click();
+  await page
+    .getByRole('dialog', { name: 'Log to a contact' })
+    .getByRole('button', { name: 'Dana Reyes' })
+    .click();
+  await expect(getButton(page, 'Undo')).toBeVisible();
+  await page.goto(`/contacts/${id}`);
+
+  await expect(page.getByRole('group', { name: 'Timeline' })).toContainText('Logged call');
+  await expect(getButton(page, 'Delete entry')).toBeVisible();
 });

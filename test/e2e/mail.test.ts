@@ -228,3 +228,26 @@ test("a colleague's Mail button starts a mail to them", async ({ page, openInbox
 
   await expect(getField(page, 'To')).toHaveValue(jonas.email);
 });
+
+test('a folder is created from the folder menu @phone', async ({ page, openInbox }) => {
+  await openInbox();
+
+  await getButton(page, 'Folders').click();
+  await page.getByRole('menuitem', { name: 'New folder' }).click();
+  await getField(page, 'Folder name').fill('Customers');
+  await getButton(page, 'Create folder').click();
+  await getButton(page, 'Folders').click();
+
+  await expect(page.getByRole('menuitem', { name: 'Customers' })).toBeVisible();
+});
+
+test('a forward shows the HTML that it quotes, until that is edited as text', async ({ page, openInbox }) => {
+  await openInbox({ text: 'Doors', html: '<table><tr><td>Doors</td></tr></table>' });
+  await getRow(page, 'Depot rollout').click();
+
+  await getButton(page, 'Forward').click();
+  await expect(getBody(page.getByRole('group', { name: 'Quoted mail' })).locator('td')).toHaveText('Doors');
+
+  await getButton(page, 'Edit as text').click();
+  await expect(getField(page, 'Message')).toHaveValue(/\n> Doors$/);
+});

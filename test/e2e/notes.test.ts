@@ -161,3 +161,35 @@ test('a link to a block opens the note at that block', async ({ page, workspace:
 
   await expect(getField(page, 'Quote')).toBeInViewport();
 });
+
+test('blocks that are selected by a drag are cut, and pasted over others', async ({
+  page,
+  context,
+  workspace,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openNote(page, workspace.maya, '# One\n- Two\n> Three\nFour');
+  await getField(page, 'Heading 1').hover();
+  await page.mouse.down();
+  await getField(page, 'Bulleted list').hover();
+  await page.mouse.up();
+
+  await page.keyboard.press('ControlOrMeta+x');
+  await expectBlocks(page, ['', 'Three', 'Four']);
+
+  await focusBlockEnd(page, 'Quote');
+  await page.keyboard.press('Shift+ArrowDown');
+  await page.keyboard.press('ControlOrMeta+v');
+  await expectBlocks(page, ['', 'One', 'Two']);
+});
+
+test('typing replaces a note that is selected whole', async ({ page, workspace }) => {
+  await openNote(page, workspace.maya, '# One\nTwo');
+  await focusBlockEnd(page, 'Text');
+
+  await page.keyboard.press('ControlOrMeta+a');
+  await page.keyboard.press('ControlOrMeta+a');
+  await page.keyboard.type('New');
+
+  await expectBlocks(page, ['New']);
+});

@@ -4,7 +4,7 @@ import { taskCommands } from '@atrium/domain/tasks/commands';
 
 import { createGroup, postMessage } from '../support/chat.ts';
 import { expectAccessible, getButton, getField, goOffline, signIn } from './support/actions.ts';
-import { getMessage } from './support/chat.ts';
+import { getMessage, selectMenuItem } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const getPalette = (page) => page.getByRole('dialog', { name: 'Search everything' });
@@ -76,6 +76,31 @@ test('a person filter narrows the results', async ({ page, workspace: { maya, jo
   await page.getByRole('dialog', { name: 'Person' }).getByRole('button', { name: 'Jonas Lind' }).click();
 
   await expect(getPalette(page).getByRole('link')).toHaveText([/Forklift is back/]);
+});
+
+test('a conversation filter narrows the results', async ({ page, workspace: { maya, jonas } }) => {
+  await postMessage(maya, await createGroup(maya, [jonas], 'East depot'), 'Forklift is broken');
+  await postMessage(maya, await createGroup(maya, [jonas], 'West depot'), 'Forklift is back');
+  await signIn(page, maya, '/tasks');
+  await searchFor(page, 'fork');
+
+  await getButton(page, 'Conversation').click();
+  await page.getByRole('button', { name: 'West depot' }).click();
+
+  await expect(getPalette(page).getByRole('link')).toHaveText([/Forklift is back/]);
+});
+
+test('a range of dates narrows the results @phone', async ({ page, workspace: { maya } }) => {
+  await maya.createRow(taskCommands.create, { title: 'Forklift service', due: '2026-03-02' });
+  await maya.createRow(taskCommands.create, { title: 'Forklift lease', due: '2026-06-01' });
+  await signIn(page, maya, '/chat');
+  await searchFor(page, 'fork');
+
+  await selectMenuItem(page, 'Date', 'Choose dates');
+  await page.getByLabel('To', { exact: true }).fill('2026-03-31');
+  await getButton(page, 'Apply').click();
+
+  await expect(getPalette(page).getByRole('link')).toHaveText([/Forklift service/]);
 });
 
 test('offline it searches the device and says so @offline', async ({ page, workspace: { maya, jonas } }) => {
