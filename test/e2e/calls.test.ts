@@ -89,7 +89,7 @@ test('declining stops the ringing on every device, and the voicemail can be play
   await pressCallButton(maya, 'Hang up');
 
   await expectCallLog(workspace.jonas, [{ status: 'voicemail', heard: false }]);
-  await jonas.getByRole('button', { name: /^Play/ }).click();
+  await jonas.getByRole('button', { name: 'New voicemail' }).click();
   await expectCallLog(workspace.jonas, [{ status: 'voicemail', heard: true }]);
 });
 

@@ -59,6 +59,7 @@ export const t = defineTranslations('calls', {
   missed: 'Missed',
   missedEmptyMessage: "Calls that you didn't answer appear here.",
   missedEmptyTitle: 'No missed calls',
+  moreActions: 'More actions',
   mute: 'Mute',
   noAnswer: 'When not answered',
   noMatches: 'Nobody with a phone number matches.',

@@ -9,21 +9,11 @@ import { usePlayback } from './use-playback.ts';
 interface AudioAttachmentProps {
   attachment: Attachment;
   label?: string;
-  onPlay?: () => void;
 }
 
 /** In a recycling list, give it the attachment's id as its `key`. */
-export function AudioAttachment({
-  attachment,
-  label = t('voiceClip'),
-  onPlay,
-}: AudioAttachmentProps): ReactNode {
+export function AudioAttachment({ attachment, label = t('voiceClip') }: AudioAttachmentProps): ReactNode {
   const { isPlaying, positionSeconds, togglePlayback, seekTo } = usePlayback(attachment.id);
-
-  function handleToggle(): void {
-    if (!isPlaying) onPlay?.();
-    togglePlayback();
-  }
 
   return (
     <AudioPlayer
@@ -32,7 +22,7 @@ export function AudioAttachment({
       durationSeconds={attachment.durationSec ?? 0}
       positionSeconds={positionSeconds}
       isPlaying={isPlaying}
-      onToggle={handleToggle}
+      onToggle={togglePlayback}
       onSeek={seekTo}
     />
   );

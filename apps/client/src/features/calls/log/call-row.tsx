@@ -1,19 +1,24 @@
+import type { Attachment } from '@atrium/domain/attachments/attachment';
 import { markCallHeard } from '@atrium/domain/calls/commands';
 import { type Call, callKind, getRemoteNumber } from '@atrium/domain/calls/rows';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing';
 import Voicemail from 'lucide-react-native/icons/voicemail';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
-import { AudioAttachment } from '#platform/attachments/audio-attachment.tsx';
+import { usePlayback } from '#platform/attachments/use-playback.ts';
 import { useDispatch } from '#platform/data/client.ts';
 import { Slot } from '#platform/slot.tsx';
+import { AudioPlayer } from '#ui/audio-player.tsx';
+import { IconButton } from '#ui/button.tsx';
 import { formatDuration, formatRecentTime } from '#ui/format.ts';
 import type { Glyph } from '#ui/icon.tsx';
 import { ListRow } from '#ui/list-row.tsx';
 import { Menu } from '#ui/menu.tsx';
+import { Column, Row } from '#ui/stack.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
@@ -35,14 +40,13 @@ function describeOutcome(call: Call): string[] {
   return [t(call.direction), call.answeredAt ? formatDuration(call.durationSec) : t('notAnswered')];
 }
 
-export function CallRow({ call }: { call: Call }): ReactNode {
-  const styles = useStyles();
-  const dispatch = useDispatch();
+function CallMenu({
+  call,
+  renderTrigger,
+}: { call: Call } & Pick<ComponentProps<typeof Menu>, 'renderTrigger'>): ReactNode {
   const number = getRemoteNumber(call);
   const party = useParty(number);
   const actions = usePartyActions(number, party);
-  const forwardTarget = useParty(call.forwardedTo ?? '');
-  const detail = call.forwardedTo ? t('forwardedTo', { name: forwardTarget.name }) : party.details[0];
   const item = {
     link: { kind: callKind.name, id: call.id },
     title: t('itemTitle', { name: party.name }),
@@ -51,37 +55,74 @@ export function CallRow({ call }: { call: Call }): ReactNode {
   };
 
   return (
+    <Menu
+      label={party.name}
+      items={actions}
+      renderExtraRows={(onClose) => <Slot name="item.actions" item={item} onClose={onClose} />}
+      renderTrigger={renderTrigger}
+    />
+  );
+}
+
+function CallSummary({ call, ...props }: { call: Call; ref?: Ref<View>; onPress: () => void }): ReactNode {
+  const party = useParty(getRemoteNumber(call));
+  const forwardTarget = useParty(call.forwardedTo ?? '');
+  const detail = call.forwardedTo ? t('forwardedTo', { name: forwardTarget.name }) : party.details[0];
+
+  return (
+    <ListRow
+      {...props}
+      leading={<PartyAvatar owner={party.owner} />}
+      title={party.name}
+      preview={[...describeOutcome(call), detail].filter(Boolean).join(' · ')}
+      previewIcon={getCallIcon(call)}
+      time={formatRecentTime(call.startedAt)}
+      tone={call.status === 'missed' ? 'danger' : undefined}
+      isUnread={!call.heard}
+      hasDivider={!call.voicemail}
+    />
+  );
+}
+
+/** A tap plays it, so its menu has a button of its own. */
+function VoicemailRow({ call, voicemail }: { call: Call; voicemail: Attachment }): ReactNode {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const { isPlaying, positionSeconds, togglePlayback, seekTo } = usePlayback(voicemail.id);
+
+  function handleToggle(): void {
+    if (!call.heard) void dispatch(markCallHeard, { id: call.id });
+    togglePlayback();
+  }
+
+  return (
     <View>
-      <Menu
-        label={party.name}
-        items={actions}
-        renderExtraRows={(onClose) => <Slot name="item.actions" item={item} onClose={onClose} />}
-        renderTrigger={(trigger) => (
-          <ListRow
-            {...trigger}
-            leading={<PartyAvatar owner={party.owner} />}
-            title={party.name}
-            preview={[...describeOutcome(call), detail].filter(Boolean).join(' · ')}
-            previewIcon={getCallIcon(call)}
-            time={formatRecentTime(call.startedAt)}
-            tone={call.status === 'missed' ? 'danger' : undefined}
-            isUnread={!call.heard}
-            hasDivider={!call.voicemail}
-            disabled={actions.length === 0}
-          />
-        )}
-      />
-      {call.voicemail && (
-        <View style={styles.player}>
-          <AudioAttachment
-            attachment={call.voicemail}
+      <CallSummary call={call} onPress={handleToggle} />
+      <Row gap={4} style={styles.player}>
+        <Column isFlexible>
+          <AudioPlayer
             label={t('voicemail')}
-            onPlay={call.heard ? undefined : () => void dispatch(markCallHeard, { id: call.id })}
+            waveform={voicemail.waveform}
+            durationSeconds={voicemail.durationSec ?? 0}
+            positionSeconds={positionSeconds}
+            isPlaying={isPlaying}
+            onToggle={handleToggle}
+            onSeek={seekTo}
           />
-        </View>
-      )}
+        </Column>
+        <CallMenu
+          call={call}
+          renderTrigger={(trigger) => <IconButton {...trigger} icon={Ellipsis} label={t('moreActions')} />}
+        />
+      </Row>
     </View>
   );
+}
+
+export function CallRow({ call }: { call: Call }): ReactNode {
+  if (call.voicemail) return <VoicemailRow key={call.id} call={call} voicemail={call.voicemail} />;
+
+  return <CallMenu call={call} renderTrigger={(trigger) => <CallSummary {...trigger} call={call} />} />;
 }
 
 const useStyles = createStyleHook(({ colors, isPhone }) => ({
