@@ -16,7 +16,7 @@ export interface TabLease {
   readonly expiresAt: string;
 }
 
-export type LiveLease = Omit<TabLease, 'tabId' | 'activeAt' | 'expiresAt'>;
+export type LiveLease = Omit<TabLease, 'activeAt' | 'expiresAt'>;
 
 /** Of several `leases` of one tab, the last is stored. */
 export function buildLeaseStatement(leases: readonly TabLease[]): Statement {
@@ -38,7 +38,7 @@ export function selectLiveLeases(
   now: string,
 ): Promise<LiveLease[]> {
   return connection.query(sql<LiveLease>`
-    select user_id, socket_id, session_id, is_foreground, to_json(shown_topics) as shown_topics
+    select user_id, socket_id, tab_id, session_id, is_foreground, to_json(shown_topics) as shown_topics
     from tab_leases where user_id = any(${userIds}) and expires_at > ${now}`);
 }
 
