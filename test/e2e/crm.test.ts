@@ -116,7 +116,7 @@ test('removing a stage in the console asks where its cards go', async ({
 
 test('a ticket is opened, commented on and solved @both', async ({ page, workspace: { maya, jonas } }) => {
   await signIn(page, maya, '/crm');
-  await page.getByRole('tab', { name: 'Tickets' }).click();
+  await openModule(page, 'Tickets');
   await expect(page.getByText('No tickets yet')).toBeVisible();
 
   await getButton(page, 'New ticket').last().click();

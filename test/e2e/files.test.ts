@@ -60,7 +60,7 @@ test('several files upload into a new folder and are previewed', async ({ page, 
   await expect(page.getByText('<b>Dock 4</b>')).toBeVisible();
   await expectAccessible(page);
 
-  await getButton(page, 'Back to Depot').click();
+  await getButton(page, 'Back').click();
   await getItem(page, 'site.png').click();
   await expect(page.getByRole('heading', { name: 'site.png' })).toBeVisible();
   await expect(page.getByRole('main').locator('img')).toHaveJSProperty('naturalWidth', 64);

@@ -30,7 +30,11 @@
       }
       :where(:focus-visible) {
         outline: 2px solid light-dark(#2650cf, #92adff);
-        outline-offset: -1px;
+        outline-offset: -2px;
+      }
+      /* Separates the ring from a button of the same colour. */
+      :where(button:focus-visible) {
+        box-shadow: inset 0 0 0 4px light-dark(#ffffff, #17191d);
       }
     </style>
   </head>

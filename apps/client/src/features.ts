@@ -3,8 +3,9 @@ import { calendarFeature } from '#features/calendar/manifest.ts';
 import { callsFeature } from '#features/calls/manifest.ts';
 import { chatFeature } from '#features/chat/manifest.ts';
 import { contactsFeature } from '#features/contacts/manifest.ts';
-import { crmFeature } from '#features/crm/manifest.ts';
+import { crmFeature, ticketsFeature } from '#features/crm/manifest.ts';
 import { filesFeature } from '#features/files/manifest.ts';
+import { hotkeysFeature } from '#features/hotkeys/manifest.ts';
 import { mailFeature } from '#features/mail/manifest.ts';
 import { meetingsFeature } from '#features/meetings/manifest.ts';
 import { notesFeature } from '#features/notes/manifest.ts';
@@ -27,10 +28,12 @@ export const features: readonly Feature[] = [
   tasksFeature,
   contactsFeature,
   crmFeature,
+  ticketsFeature,
   filesFeature,
   notesFeature,
   assistantFeature,
   searchFeature,
+  hotkeysFeature,
   profilePhotoFeature,
   presenceFeature,
   notificationsFeature,

@@ -48,11 +48,12 @@ export async function seedCalls(context: DemoContext): Promise<void> {
   const events = listCalls().flatMap(([startedAt, person, outcome, remoteNumber, durationSeconds = 0]) => {
     const ownNumber = PEOPLE[person].phoneExtension;
     const [from, to] = outcome === 'outgoing' ? [ownNumber, remoteNumber] : [remoteNumber, ownNumber];
-    const call = { callId: createId(), userId: context.users[person].id, from, to };
+    const call = { callId: createId(), userId: context.users[person].id, from };
 
     return EVENT_TYPES_BY_OUTCOME[outcome].map((type): CallEvent => {
       const at = type === 'ended' ? shiftTimestamp(startedAt, durationSeconds * 1000) : startedAt;
-      return { ...call, id: createId(), type, at };
+      // The `to` of a missed call names a forwarding target.
+      return { ...call, id: createId(), type, at, to: type === 'missed' ? '' : to };
     });
   });
 

@@ -26,7 +26,7 @@ const NOTES: { title: string; owner: PersonKey; teams: TeamKey[]; day: number; l
     teams: ['sales', 'operations'],
     day: -1,
     lines: [
-      'One depot at a time, so that Northwind never has more than **one site** in transition.',
+      'One depot at a time, so that Northwind never has more than one site in transition.',
       '## Order',
       '1. East depot, with the pilot crew',
       '2. North depot, two weeks later',

@@ -22,6 +22,7 @@ const TEAMS: [key: TeamKey, name: string, members: PersonKey[]][] = [
 const INDUSTRIES = uniq(Object.values(COMPANIES).map((company) => company.industry));
 
 const CUSTOM_FIELDS: Omit<z.input<typeof customFieldCommands.create.input>, 'id'>[] = [
+  { entity: 'contact', key: 'language', label: 'Preferred language', type: 'text' },
   { entity: 'company', key: 'industry', label: 'Industry', type: 'select', options: INDUSTRIES },
   {
     entity: 'opportunity',

@@ -39,8 +39,11 @@ export async function goOffline(page) {
   await expect(page.getByRole('alert').filter({ hasText: 'Offline.' })).toBeVisible();
 }
 
-export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+/** `options` are axe's. */
+export async function expectAccessible(page, options = {}) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'], ...options })
+    .analyze();
   const seriousViolations = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
 
   expect(

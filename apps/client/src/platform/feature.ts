@@ -15,6 +15,8 @@ export interface Destination {
   readonly href: string;
   /** On phones: a tab, a row of More, or its last row. The rail shows them all. */
   readonly placement: 'tab' | 'more' | 'footer';
+  /** The letter that opens it after `g`. */
+  readonly hotkey?: string;
   /** A count on the tab or rail icon. */
   readonly Badge?: ComponentType;
   /** A few words at the end of its row in More. */
@@ -44,7 +46,7 @@ export interface Feature {
   readonly destination?: Destination;
   /** For the search palette, besides `destination`. */
   readonly screens?: readonly Shortcut[];
-  /** For the search palette, which offers them to people who may write. */
+  /** For the search palette, which offers them to people who may write. The key `c` runs the first. */
   readonly createActions?: readonly Shortcut[];
   readonly links?: readonly LinkTarget[];
   /** Gives the module a toggle in Settings. */

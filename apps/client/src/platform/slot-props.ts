@@ -24,6 +24,8 @@ export interface SlotProps {
   /** Before a screen's own actions, in headers on phones. */
   'header.actions': NoProps;
   'topBar.center': NoProps;
+  /** `IconButton`s before the person's status. */
+  'topBar.actions': NoProps;
   /** Beside the person's own avatar, in the top bar and in More. */
   'account.status': NoProps;
   /** A link of at most two lines about the company on the line, in the call bar and the call screen. */

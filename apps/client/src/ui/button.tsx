@@ -41,11 +41,11 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactNode {
-  const { colors, isPhone } = useTheme();
+  const { colors, isPhone, iconSize } = useTheme();
   const styles = useStyles();
   const contentColor = isDisabled ? 'text3' : CONTENT_COLORS[variant];
   const isSolid = variant === 'primary' || variant === 'danger' || variant === 'hangUp';
-  const iconOnlySize = isPhone && !isSolid ? 24 : 20;
+  const iconOnlySize = isPhone && isSolid ? 20 : iconSize;
 
   return (
     <Touchable
@@ -59,7 +59,7 @@ export function Button({
         styles[variant],
         isIconOnly && styles.iconOnly,
         isLarge && styles.large,
-        isDisabled && isSolid && styles.disabled,
+        isDisabled && (isSolid ? styles.disabled : styles.faded),
         style,
       ]}
     >
@@ -103,6 +103,7 @@ const useStyles = createStyleHook(({ colors, isPhone, targetSize, fieldHeight, c
   label: { flexShrink: 1 },
   iconOnly: { paddingHorizontal: 0 },
   large: { minHeight: fieldHeight },
+  faded: { opacity: 0.6 },
   dimmed: { opacity: 0.9 },
   disabled: { backgroundColor: colors.fill },
   primary: { backgroundColor: colors.accent },

@@ -3,16 +3,17 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './icon.tsx';
-import { createStyleHook } from './theme.tsx';
+import { useTheme, createStyleHook } from './theme.tsx';
 import { RADIUS } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
 
 /** Only the mark, for a row that is itself the checkbox. */
 export function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
+  const { layout } = useTheme();
   const styles = useStyles();
   return (
     <View style={[styles.mark, isChecked && styles.checked]}>
-      {isChecked && <Icon glyph={Check} size={16} color="onSolid" />}
+      {isChecked && <Icon glyph={Check} size={layout === 'desktop' ? 12 : 16} color="onSolid" />}
     </View>
   );
 }
@@ -41,7 +42,7 @@ export function Checkbox({ label, isChecked, isDisabled, onChange }: CheckboxPro
   );
 }
 
-const useStyles = createStyleHook(({ colors, targetSize }) => ({
+const useStyles = createStyleHook(({ colors, layout, targetSize }) => ({
   target: {
     width: targetSize,
     height: targetSize,
@@ -50,11 +51,11 @@ const useStyles = createStyleHook(({ colors, targetSize }) => ({
     borderRadius: RADIUS.row,
   },
   mark: {
-    width: 20,
-    height: 20,
+    width: layout === 'desktop' ? 16 : 20,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 6,
+    borderRadius: layout === 'desktop' ? RADIUS.badge : 6,
     borderWidth: 1.5,
     borderColor: colors.control,
   },

@@ -4,7 +4,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Platform } from 'react-native';
 
-import type { FontWeight } from './tokens.ts';
+import { SYSTEM_FONTS, type FontWeight } from './tokens.ts';
 
 export const FONT_FILES = {
   Inter400: Inter_400Regular,
@@ -19,10 +19,7 @@ export const MONOSPACE_FONT = Platform.select({
   default: 'ui-monospace, Menlo, Consolas, monospace',
 });
 
-/** Not `system-ui`, which on Linux can be a font with black-and-white emoji. */
-const WEB_FALLBACKS = '-apple-system, "Segoe UI", Roboto, Arial, "Noto Color Emoji", sans-serif';
-
 /** Android selects a weight only by family name. Browsers show the fallback until the file arrives. */
 export function getFontFamily(weight: FontWeight): string {
-  return Platform.OS === 'web' ? `Inter${weight}, ${WEB_FALLBACKS}` : `Inter${weight}`;
+  return Platform.OS === 'web' ? `Inter${weight}, ${SYSTEM_FONTS}` : `Inter${weight}`;
 }

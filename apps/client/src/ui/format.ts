@@ -18,7 +18,7 @@ export function formatDate(timestamp: string, options: Intl.DateTimeFormatOption
 }
 
 export function formatTime(timestamp: string): string {
-  return formatDate(timestamp, { hour: 'numeric', minute: '2-digit' });
+  return formatDate(timestamp, { timeStyle: 'short' });
 }
 
 /** Counts calendar days in the device's time zone. Rounding absorbs daylight-saving shifts. */

@@ -22,6 +22,7 @@ export function Header({ title, subtitle, isLarge, onBack, actions }: HeaderProp
   const styles = useStyles();
   const largeVariant = isPhone ? 'display' : 'title';
   const variant = isLarge && !onBack ? largeVariant : 'heading';
+  const isInline = variant === 'title';
 
   return (
     <Row
@@ -29,12 +30,17 @@ export function Header({ title, subtitle, isLarge, onBack, actions }: HeaderProp
       style={[styles.header, variant !== 'display' && styles.ruled, onBack && styles.withBack]}
     >
       {onBack && <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack} />}
-      <Column isFlexible>
+      <Column isFlexible style={isInline && styles.inline}>
         <Text variant={variant} role="heading" numberOfLines={1}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="text3" numberOfLines={1}>
+          <Text
+            variant={isInline ? 'label' : 'caption'}
+            color="text3"
+            numberOfLines={1}
+            style={isInline && styles.inlineSubtitle}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -47,5 +53,7 @@ export function Header({ title, subtitle, isLarge, onBack, actions }: HeaderProp
 const useStyles = createStyleHook(({ colors, isPhone }) => ({
   header: { minHeight: isPhone ? 52 : 56, paddingStart: GUTTER, paddingEnd: isPhone ? 6 : 12 },
   ruled: { borderBottomWidth: 1, borderColor: colors.line },
-  withBack: { paddingStart: 2 },
+  withBack: { paddingStart: isPhone ? 2 : 8 },
+  inline: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
+  inlineSubtitle: { flex: 1 },
 }));

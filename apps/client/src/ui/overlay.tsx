@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, type ViewProps } from 'react-native';
 
+import { focusManager } from './focus-manager.ts';
 import { KeyboardAvoidingArea } from './keyboard.ts';
 import { useTheme } from './theme.tsx';
 
@@ -14,6 +15,9 @@ interface OverlayProps extends Pick<ViewProps, 'style' | 'children'> {
 /** A layer over the whole window that holds the keyboard focus. */
 export function Overlay({ label, hasScrim = true, onClose, style, children }: OverlayProps): ReactNode {
   const { colors } = useTheme();
+  // `Modal` misses the opener when a field inside it has `autoFocus`.
+  const [restoreFocus] = useState(focusManager.captureFocus);
+  useEffect(() => restoreFocus, [restoreFocus]);
 
   return (
     <Modal

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Column, Row } from './stack.tsx';
 import { Text } from './text.tsx';
 import { createStyleHook } from './theme.tsx';
 import { GUTTER } from './tokens.ts';
+
+const HEADING_HEIGHT = 20;
 
 /** One block of a record or settings page, with a hairline under it. */
 export function Section({
@@ -24,7 +27,7 @@ export function Section({
           <Text variant="label" weight={600} role="heading" aria-level={2}>
             {title}
           </Text>
-          {action}
+          <View style={styles.action}>{action}</View>
         </Row>
       )}
       {children}
@@ -37,7 +40,7 @@ export function PropertyRow({ label, children }: { label: string; children: Reac
   const styles = useStyles();
 
   return (
-    <Row gap={12} align="baseline">
+    <Row gap={12} align={typeof children === 'string' ? 'baseline' : 'center'}>
       <Text variant="label" color="text3" style={styles.label}>
         {label}
       </Text>
@@ -54,8 +57,10 @@ export function PropertyRow({ label, children }: { label: string; children: Reac
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, targetSize }) => ({
   section: { borderBottomWidth: 1, borderColor: colors.line },
+  // The button keeps its size without making this heading taller than one that has none.
+  action: { marginVertical: (HEADING_HEIGHT - targetSize) / 2, marginEnd: -8 },
   label: { width: 112 },
   value: { maxWidth: '100%' },
 }));

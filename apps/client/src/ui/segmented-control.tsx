@@ -15,6 +15,8 @@ interface SegmentedControlProps<TValue extends string> {
   label: string;
   options: readonly Option<TValue>[];
   value: TValue;
+  /** Takes the free width of a row. */
+  isWide?: boolean;
   onChange: (value: TValue) => void;
 }
 
@@ -22,12 +24,13 @@ export function SegmentedControl<TValue extends string>({
   label,
   options,
   value,
+  isWide,
   onChange,
 }: SegmentedControlProps<TValue>): ReactNode {
   const styles = useStyles();
 
   return (
-    <Row role="tablist" aria-label={label} style={styles.track}>
+    <Row role="tablist" aria-label={label} style={[styles.track, isWide && styles.wide]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -57,17 +60,19 @@ export function SegmentedControl<TValue extends string>({
 
 const useStyles = createStyleHook(({ colors, isPhone }) => ({
   track: { padding: 2, borderRadius: RADIUS.row, backgroundColor: colors.fill },
+  wide: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    minWidth: 44,
     minHeight: isPhone ? 32 : 28,
-    paddingHorizontal: 12,
+    paddingHorizontal: isPhone ? 6 : 12,
     borderRadius: 6,
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  selected: { backgroundColor: colors.raised, borderColor: colors.line },
+  selected: { backgroundColor: colors.thumb, borderColor: colors.line },
   active: { backgroundColor: colors.line },
 }));

@@ -1,26 +1,13 @@
 import type { ReactNode } from 'react';
-import { Platform, Switch } from 'react-native';
 
 import { Column, Row } from './stack.tsx';
+import { Switch } from './switch/switch';
+import type { SwitchProps } from './switch/types.ts';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.tsx';
 
-interface SwitchRowProps {
-  label: string;
-  hint?: string;
-  isOn: boolean;
-  isDisabled?: boolean;
-  onChange: (isOn: boolean) => void;
-}
-
-const THUMB_COLOR = '#FFFFFF';
-const THUMB_PROPS = {
-  thumbColor: THUMB_COLOR,
-  ...(Platform.OS === 'web' && { activeThumbColor: THUMB_COLOR }),
-};
-
-export function SwitchRow({ label, hint, isOn, isDisabled, onChange }: SwitchRowProps): ReactNode {
-  const { colors, targetSize } = useTheme();
+export function SwitchRow({ label, hint, ...switchProps }: SwitchProps & { hint?: string }): ReactNode {
+  const { targetSize } = useTheme();
 
   return (
     <Row gap={12} style={{ minHeight: targetSize }}>
@@ -32,14 +19,7 @@ export function SwitchRow({ label, hint, isOn, isDisabled, onChange }: SwitchRow
           </Text>
         ) : null}
       </Column>
-      <Switch
-        {...THUMB_PROPS}
-        aria-label={label}
-        value={isOn}
-        disabled={isDisabled}
-        trackColor={{ true: colors.accent, false: colors.control }}
-        onValueChange={onChange}
-      />
+      <Switch {...switchProps} label={label} />
     </Row>
   );
 }

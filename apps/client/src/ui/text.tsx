@@ -12,10 +12,16 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', weight, color = 'text', style, ...props }: TextProps): ReactNode {
   const { scheme, layout, colors, getTextStyle } = useTheme();
-  const textStyle = getSharedStyle(`text ${scheme} ${layout} ${variant} ${weight} ${color}`, () => ({
-    ...getTextStyle(variant, weight),
-    color: colors[color],
-  }));
+  // A right-to-left label stays beside its icon or avatar. Running text follows its own direction.
+  const isLabel = props.numberOfLines !== undefined;
+  const textStyle = getSharedStyle(
+    `text ${scheme} ${layout} ${variant} ${weight} ${color} ${isLabel}`,
+    () => ({
+      ...getTextStyle(variant, weight),
+      color: colors[color],
+      ...(isLabel && { textAlign: 'left' }),
+    }),
+  );
 
   return <NativeText {...props} style={[textStyle, style]} />;
 }

@@ -24,10 +24,14 @@ export interface Theme {
   readonly isPhone: boolean;
   /** The smallest size of anything that can be pressed. */
   readonly targetSize: number;
+  /** The size of a button's icon when it has no label. */
+  readonly iconSize: 16 | 20 | 24;
   readonly fieldHeight: number;
   readonly controlRadius: number;
   readonly getTextStyle: (variant: TextVariant, weight?: FontWeight) => TextStyle;
 }
+
+const ICON_SIZES = { phone: 24, tablet: 20, desktop: 16 } as const;
 
 const themes = new Map<string, Theme>();
 
@@ -40,6 +44,7 @@ function createTheme(scheme: ColorScheme, layout: Layout): Theme {
     layout,
     isPhone,
     targetSize: layout === 'desktop' ? 32 : 44,
+    iconSize: ICON_SIZES[layout],
     fieldHeight: { phone: 48, tablet: 44, desktop: 36 }[layout],
     controlRadius: isPhone ? RADIUS.card : RADIUS.row,
     getTextStyle(variant, weight = TYPE_SCALE[variant].weight) {

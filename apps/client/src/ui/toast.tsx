@@ -31,8 +31,21 @@ export function hideToast(): void {
   useToastStore.setState({ toast: undefined });
 }
 
+/** The action of the visible toast. Running it also hides the toast. */
+export function useToastAction(): Toast['action'] {
+  const action = useToastStore((state) => state.toast?.action);
+
+  function runAction(): void {
+    hideToast();
+    action?.onPress();
+  }
+
+  return action && { label: action.label, onPress: runAction };
+}
+
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
+  const action = useToastAction();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
@@ -41,11 +54,6 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function runAction(): void {
-    hideToast();
-    toast?.action?.onPress();
-  }
-
   return (
     <View role="status" style={[styles.host, { top: insets.top + TOP_OFFSET }]}>
       {toast && (
@@ -53,7 +61,7 @@ export function ToastHost(): ReactNode {
           <Text variant="label" style={styles.message}>
             {toast.message}
           </Text>
-          {toast.action && <Button variant="link" label={toast.action.label} onPress={runAction} />}
+          {action && <Button variant="link" {...action} />}
         </Row>
       )}
     </View>

@@ -5,6 +5,7 @@ const lightColors = {
   panel: '#F7F7F8',
   raised: '#FFFFFF',
   fill: '#EDEEF1',
+  thumb: '#FFFFFF',
   line: '#E1E3E7',
   control: '#858A95',
   text: '#17191E',
@@ -37,6 +38,7 @@ const darkColors: Colors = {
   panel: '#121417',
   raised: '#1F2227',
   fill: '#262930',
+  thumb: '#3A3F48',
   line: '#2D3138',
   control: '#737A87',
   text: '#ECEDF0',
@@ -62,6 +64,9 @@ const darkColors: Colors = {
 };
 
 export const COLORS = { light: lightColors, dark: darkColors } as const;
+
+/** A CSS font list. It avoids `system-ui`, which on Linux can be a font with black-and-white emoji. */
+export const SYSTEM_FONTS = '-apple-system, "Segoe UI", Roboto, Arial, "Noto Color Emoji", sans-serif';
 
 export type FontWeight = 400 | 500 | 600 | 700;
 

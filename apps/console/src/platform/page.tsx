@@ -15,6 +15,7 @@ interface PageProps {
 export function Page({ title, description, actions, children }: PageProps): ReactNode {
   return (
     <Stack maw={1040}>
+      <title>{`${title} · ${t('consoleName')}`}</title>
       <Group justify="space-between" align="flex-start">
         <div>
           <Title size="h3">{title}</Title>

@@ -64,10 +64,16 @@ export const theme = createTheme({
   },
   components: {
     Modal: {
-      defaultProps: { centered: true, radius: 'lg', closeButtonProps: { 'aria-label': t('close') } },
+      defaultProps: {
+        centered: true,
+        overlayProps: { backgroundOpacity: 0.3 },
+        radius: 'lg',
+        closeButtonProps: { 'aria-label': t('close') },
+      },
       styles: { title: { fontWeight: 600 } },
     },
     Notification: { defaultProps: { closeButtonProps: { 'aria-label': t('close') } } },
+    Switch: { defaultProps: { withThumbIndicator: false } },
     Badge: { defaultProps: { variant: 'light', radius: 'sm', tt: 'none', fw: 500 } },
   },
 });
@@ -77,11 +83,16 @@ export const resolveCssVariables: CSSVariablesResolver = () => ({
   light: {
     '--mantine-color-dimmed': '#616672',
     '--mantine-color-placeholder': '#616672',
+    '--mantine-color-blue-light-color': '#2650CF',
+    '--mantine-color-blue-light-hover': '#DDE5FB',
     '--atrium-panel': '#F7F7F8',
   },
   dark: {
     '--mantine-color-error': '#FF8A80',
     '--mantine-color-placeholder': '#999FAB',
+    '--mantine-color-blue-light': '#202B4A',
+    '--mantine-color-blue-light-color': '#92ADFF',
+    '--mantine-color-gray-light': '#262930',
     '--atrium-panel': '#121417',
   },
 });

@@ -31,6 +31,8 @@ export interface SearchText {
 export interface SearchFacets {
   /** When it happened, starts or is due. */
   readonly at?: string | null;
+  /** What a timeline shows in place of the start of the search text's body. */
+  readonly preview?: string;
   readonly endsAt?: string | null;
   /** Then `at` and `endsAt` are those of the first occurrence. */
   readonly isRecurring?: boolean;

@@ -6,7 +6,7 @@ import { isEmailAddress } from '../engine/addresses.ts';
 import { idField, timestampField } from '../engine/fields.ts';
 import { deriveId } from '../engine/ids.ts';
 import { defineKind, type RowOf } from '../engine/kind.ts';
-import { getAddressKey } from './addresses.ts';
+import { getDisplayName, getAddressKey } from './addresses.ts';
 
 export const MAIL = 'mail';
 /** In the order of the folder list. */
@@ -116,8 +116,9 @@ export const mailMessageKind = defineKind({
     title: subject || from,
     body: [from, ...to, ...cc, ...attachments.map(({ name }) => name), text].join('\n'),
   }),
-  getSearchFacets: ({ receivedAt, threadId, from, to, cc }) => ({
+  getSearchFacets: ({ receivedAt, threadId, from, to, cc, preview }) => ({
     at: receivedAt,
+    preview: `${getDisplayName(from)}: ${preview}`,
     threadId,
     addresses: [from, ...to, ...cc].map(getAddressKey).filter(isEmailAddress),
   }),

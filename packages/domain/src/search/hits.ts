@@ -26,11 +26,13 @@ export function buildHit(
   words: readonly string[],
   findTitle: TitleLookup,
 ): SearchHit {
+  const { preview = document.body } = document.facets;
+
   return {
     kind: document.kind,
     id: document.id,
     title: buildExcerpt(document.title, words, EXCERPT_LENGTH),
-    snippet: buildExcerpt(document.body, words, EXCERPT_LENGTH),
+    snippet: buildExcerpt(words.length > 0 ? document.body : preview, words, EXCERPT_LENGTH),
     context: describeContext(document, findTitle),
     at: document.facets.at ?? null,
   };

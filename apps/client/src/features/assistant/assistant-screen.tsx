@@ -9,6 +9,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
+import { useInitialParameter, useMirroredParameter } from '#platform/shell/address-state.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { Button, HeaderButton } from '#ui/button.tsx';
 import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
@@ -68,14 +69,16 @@ function ChatMenu({ chatId, canDelete, onSelect }: ChatMenuProps): ReactNode {
 }
 
 export function AssistantScreen(): ReactNode {
-  const [chatId, setChatId] = useState(createId);
+  const [chatId, setChatId] = useState(useInitialParameter('chat') ?? createId);
   const chat = useAssistantChat(chatId);
   const canAsk = useHasLevel(ASSISTANT, 'write');
   const hasTurns = chat.turns.length > 0;
+  useMirroredParameter('chat', hasTurns ? chatId : undefined);
 
   return (
     <Screen
       title={t('assistant')}
+      isLarge
       parentHref="/more"
       actions={
         <>

@@ -13,6 +13,7 @@ export const assistantFeature: Feature = {
     label: t('assistant'),
     icon: Sparkles,
     href: '/assistant',
+    hotkey: 'a',
     placement: 'more',
     isFullScreen: () => true,
   },

@@ -9,6 +9,7 @@ import { ScrollView } from 'react-native';
 
 import { useLocalValue } from '#platform/data/client.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
+import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';
 import { ImportExportMenu } from '#platform/imports/import-export-menu.tsx';
 import { Screen } from '#platform/shell/screen.tsx';
 import { Button, HeaderButton, IconButton } from '#ui/button.tsx';
@@ -25,7 +26,7 @@ import { DAYS_PER_WEEK, formatDateRange, getWeekStart } from './dates.ts';
 import { DueTasks } from './due-tasks.tsx';
 import { TimeGrid } from './grid/time-grid.tsx';
 import { MonthPicker } from './month-picker.tsx';
-import { openNewEvent, showDate, useShownDate } from './navigation.ts';
+import { useAddressedDate, openNewEvent, showDate } from './navigation.ts';
 import { t } from './translations.ts';
 import { useDays } from './use-days.ts';
 
@@ -63,7 +64,7 @@ export function CalendarScreen(): ReactNode {
   const styles = useStyles();
   const canCreate = useHasLevel(CALENDAR, 'write');
   const today = useClock('date');
-  const date = useShownDate((state) => state.date) ?? today;
+  const date = useAddressedDate() ?? today;
   const [view = isPhone ? 'agenda' : 'week', setView] =
     useLocalValue<keyof typeof DAY_COUNTS>('calendar/view');
   const dayCount = DAY_COUNTS[view];
@@ -76,27 +77,38 @@ export function CalendarScreen(): ReactNode {
     hasSidebar ? 'long' : 'short',
   );
 
+  const showPrevious = (): void => showDate(shiftDate(date, -dayCount));
+  const showNext = (): void => showDate(shiftDate(date, dayCount));
+  const showToday = (): void => showDate(undefined);
+
+  useHotkeys([
+    { keys: ['t'], label: t('today'), run: showToday },
+    { keys: ['j'], label: t('next'), run: showNext },
+    { keys: ['k'], label: t('previous'), run: showPrevious },
+    { keys: ['d'], label: t('day'), run: () => setView('day') },
+    { keys: ['w'], label: t('week'), run: () => setView('week') },
+    { keys: ['a'], label: t('agenda'), run: () => setView('agenda') },
+  ]);
+
   const controls = (
     <Row gap={hasSidebar ? 12 : 0} justify="space-between" style={!hasSidebar && styles.toolbar}>
-      <Row gap={isPhone ? 0 : 4}>
-        <IconButton
-          icon={ChevronLeft}
-          label={t('previous')}
-          onPress={() => showDate(shiftDate(date, -dayCount))}
-        />
+      <Row gap={isPhone ? 0 : 4} style={!hasSidebar && styles.stepper}>
+        <IconButton icon={ChevronLeft} label={t('previous')} onPress={showPrevious} />
         <Button
           variant={isPhone ? 'quiet' : 'secondary'}
           label={t('today')}
           style={isPhone && styles.today}
-          onPress={() => showDate(undefined)}
+          onPress={showToday}
         />
-        <IconButton
-          icon={ChevronRight}
-          label={t('next')}
-          onPress={() => showDate(shiftDate(date, dayCount))}
-        />
+        <IconButton icon={ChevronRight} label={t('next')} onPress={showNext} />
       </Row>
-      <SegmentedControl label={t('view')} options={VIEW_OPTIONS} value={view} onChange={setView} />
+      <SegmentedControl
+        label={t('view')}
+        options={VIEW_OPTIONS}
+        value={view}
+        isWide={isPhone}
+        onChange={setView}
+      />
     </Row>
   );
 
@@ -158,10 +170,10 @@ const useStyles = createStyleHook(({ colors }) => ({
   toolbar: {
     flexWrap: 'wrap',
     paddingVertical: 4,
-    paddingStart: 2,
-    paddingEnd: GUTTER,
+    paddingHorizontal: GUTTER,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
+  stepper: { marginStart: 2 - GUTTER },
   today: { paddingHorizontal: 2 },
 }));

@@ -74,5 +74,5 @@ export const DueTasks = memo(function DueTasks(): ReactNode {
 const useStyles = createStyleHook(({ colors, targetSize }) => ({
   group: { paddingTop: 12, borderTopWidth: 1, borderColor: colors.line },
   title: { padding: 4 },
-  link: { flex: 1, justifyContent: 'center', minHeight: targetSize, borderRadius: RADIUS.row },
+  link: { flex: 1, paddingEnd: 4, justifyContent: 'center', minHeight: targetSize, borderRadius: RADIUS.row },
 }));

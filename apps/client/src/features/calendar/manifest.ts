@@ -18,7 +18,14 @@ export const calendarFeature: Feature = {
   module: calendarDomain.name,
   domain: calendarDomain,
   sendsNotifications: true,
-  destination: { label: t('calendar'), icon: Calendar, href: '/calendar', placement: 'more' },
+  destination: {
+    label: t('calendar'),
+    icon: Calendar,
+    href: '/calendar',
+    hotkey: 'l',
+    placement: 'more',
+    isFullScreen: (pathname) => pathname !== '/calendar',
+  },
   createActions: [{ label: t('newEvent'), icon: Calendar, href: '/calendar/new' }],
   links: [
     defineLink({

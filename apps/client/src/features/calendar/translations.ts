@@ -97,8 +97,7 @@ export const t = defineTranslations('calendar', {
   tentativeAction: 'Maybe',
   declinedAction: 'Decline',
   create: 'Create event',
-  save: 'Save',
-  discard: 'Discard changes',
+
   invitation: 'Invitation',
   cancellation: 'This event was cancelled',
   reply: 'Answer to your invitation',

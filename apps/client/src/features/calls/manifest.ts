@@ -18,6 +18,7 @@ export const callsFeature: Feature = {
     label: t('calls'),
     icon: Phone,
     href: '/calls',
+    hotkey: 'p',
     placement: 'tab',
     Badge: UnheardBadge,
     isFullScreen: (pathname) => pathname !== '/calls',

@@ -20,6 +20,7 @@ export const chatFeature: Feature = {
     label: t('chat'),
     icon: MessageCircle,
     href: '/chat',
+    hotkey: 'c',
     placement: 'tab',
     Badge: UnreadBadge,
     isFullScreen: (pathname) => pathname !== '/chat',

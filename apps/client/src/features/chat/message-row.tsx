@@ -69,9 +69,10 @@ export const MessageRow = memo(function MessageRow({
     <View>
       {startsDay && <Divider label={formatDay(message.createdAt)} />}
       {isFirstUnread && <Divider label={t('new')} isAccented />}
-      <View role="article" {...(usesLongPress ? {} : activityProps)}>
+      <View role="article" {...(!usesLongPress && { ...activityProps, tabIndex: 0 })}>
         <Pressable
           accessible={false}
+          tabIndex={-1}
           style={({ pressed }) => [
             styles.row,
             hasHeading && styles.withHeading,

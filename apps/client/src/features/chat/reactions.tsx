@@ -8,7 +8,7 @@ import { Dialog } from '#ui/dialog.tsx';
 import { Icon } from '#ui/icon.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
-import { createStyleHook } from '#ui/theme.tsx';
+import { useTheme, createStyleHook } from '#ui/theme.tsx';
 import { RADIUS } from '#ui/tokens.ts';
 import { Touchable } from '#ui/touchable.tsx';
 
@@ -25,6 +25,8 @@ const HIT_SLOP = { top: 10, bottom: 10, left: 3, right: 3 };
 export function QuickReactions({ item, isLarge }: { item: TimelineItem; isLarge?: boolean }): ReactNode {
   const { showOverlay } = useMessageActions();
   const toggleReaction = useToggleReaction();
+  // A tablet's larger buttons would cover the message.
+  const compactCount = useTheme().layout === 'desktop' ? COMPACT_EMOJI_COUNT : 0;
 
   function selectEmoji(emoji: string): void {
     showOverlay(undefined);
@@ -33,7 +35,7 @@ export function QuickReactions({ item, isLarge }: { item: TimelineItem; isLarge?
 
   return (
     <>
-      {QUICK_EMOJI.slice(0, isLarge ? undefined : COMPACT_EMOJI_COUNT).map((emoji) => (
+      {QUICK_EMOJI.slice(0, isLarge ? undefined : compactCount).map((emoji) => (
         <EmojiButton
           key={emoji}
           emoji={emoji}

@@ -7,6 +7,7 @@ import { ScrollView } from 'react-native';
 
 import { useRow, useRows } from '#platform/data/rows.ts';
 import { useUserId } from '#platform/data/viewer.ts';
+import { useFormatPhoneNumber } from '#platform/people/use-format-phone-number.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { getPresenceLabel } from '#platform/presence/presence-labels.ts';
 import { usePresence } from '#platform/presence/use-presence.ts';
@@ -23,6 +24,7 @@ function ColleaguePage({ user }: { user: User }): ReactNode {
   const { rows: memberships } = useRows(teamMemberKind, { where: { userId } });
   const teams = useRows(teamKind).rows.filter((team) => memberships.some(({ teamId }) => teamId === team.id));
   const presence = usePresence(userId);
+  const formatPhoneNumber = useFormatPhoneNumber();
   const isReachable = useUserId() !== userId && !user.isDisabled;
   const phoneNumbers = [phoneExtension, businessNumber].filter((number) => number !== null);
 
@@ -39,7 +41,9 @@ function ColleaguePage({ user }: { user: User }): ReactNode {
         actionTarget={isReachable ? { userId, phoneNumbers, emails: [email] } : undefined}
       >
         {phoneExtension !== null && <AddressRow label={t('extension')} value={phoneExtension} />}
-        {businessNumber !== null && <AddressRow label={t('businessNumber')} value={businessNumber} />}
+        {businessNumber !== null && (
+          <AddressRow label={t('businessNumber')} value={formatPhoneNumber(businessNumber)} />
+        )}
         <AddressRow label={t('emails')} value={email} />
       </ProfileSection>
       <RelatedSection title={t('teams')} items={teams} />

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRow } from '#platform/data/rows.ts';
+import { useFormatPhoneNumber } from '#platform/people/use-format-phone-number.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { Avatar, IconTile } from '#ui/avatar.tsx';
 import { Icon } from '#ui/icon.tsx';
@@ -40,6 +41,16 @@ export function joinDetails(...details: (string | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
 }
 
+function PhoneCell({ phone }: Pick<LinkRowProps, 'phone'>): ReactNode {
+  const formatPhoneNumber = useFormatPhoneNumber();
+
+  return (
+    <Text variant="label" color="text2" numberOfLines={1} style={styles.phone}>
+      {phone && formatPhoneNumber(phone)}
+    </Text>
+  );
+}
+
 function LinkRow({
   href,
   preview,
@@ -61,9 +72,7 @@ function LinkRow({
               <Text variant="label" color="text2" numberOfLines={1} style={styles.email}>
                 {email}
               </Text>
-              <Text variant="label" color="text2" numberOfLines={1} style={styles.phone}>
-                {phone}
-              </Text>
+              <PhoneCell phone={phone} />
             </>
           )}
           {isFavourite && (

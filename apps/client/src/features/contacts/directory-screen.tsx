@@ -5,6 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';
+import { useInitialParameter, useMirroredParameter } from '#platform/shell/address-state.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { Button, HeaderButton } from '#ui/button.tsx';
@@ -18,7 +19,7 @@ import { DirectoryToolbar } from './directory-toolbar.tsx';
 import { useFavouriteIds } from './favourites.tsx';
 import { companyLink, contactLink, teamLink } from './links.ts';
 import { t } from './translations.ts';
-import { type DirectoryFilter, useDirectory } from './use-directory.ts';
+import { DIRECTORY_VIEWS, type DirectoryFilter, useDirectory } from './use-directory.ts';
 
 const VIEWS = {
   people: {
@@ -37,8 +38,9 @@ export function DirectoryScreen(): ReactNode {
   const selectedId = usePathname().split('/').at(-1);
   const canWrite = useHasLevel(CONTACTS, 'write');
   const favouriteIds = useFavouriteIds();
+  const initialView = useInitialParameter('view');
   const [typedFilter, setFilter] = useState<DirectoryFilter>({
-    view: 'people',
+    view: DIRECTORY_VIEWS.find((candidate) => candidate === initialView) ?? 'people',
     scope: 'everyone',
     query: '',
   });
@@ -50,6 +52,8 @@ export function DirectoryScreen(): ReactNode {
   );
 
   const { view, scope } = filter;
+  useMirroredParameter('view', view === 'people' ? undefined : view);
+
   const isFiltered = filter.query.trim() !== '';
   const createButton = canWrite ? VIEWS[view].createButton : undefined;
   const countText = t(`${view}Count`, { count: items.length });

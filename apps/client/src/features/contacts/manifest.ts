@@ -9,7 +9,14 @@ import { t } from './translations.ts';
 export const contactsFeature: Feature = {
   module: contactsDomain.name,
   domain: contactsDomain,
-  destination: { label: contactLink.label, icon: contactLink.icon, href: '/contacts', placement: 'more' },
+  destination: {
+    label: contactLink.label,
+    icon: contactLink.icon,
+    href: '/contacts',
+    isFullScreen: (pathname) => pathname.endsWith('/new'),
+    hotkey: 'd',
+    placement: 'more',
+  },
   createActions: [
     { label: t('newContact'), icon: contactLink.icon, href: '/contacts/new' },
     { label: t('newCompany'), icon: companyLink.icon, href: '/contacts/companies/new' },

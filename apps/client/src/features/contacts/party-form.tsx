@@ -5,12 +5,8 @@ import { Controller, useFormContext } from 'react-hook-form';
 import { z } from 'zod';
 
 import { CustomFieldInputs } from '#platform/custom-fields/custom-field-inputs.tsx';
-import { Button } from '#ui/button.tsx';
+import { FormLayout } from '#ui/form-layout.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
-import { FormScrollView } from '#ui/keyboard.ts';
-import { Column, Row } from '#ui/stack.tsx';
-import { createStyleHook } from '#ui/theme.tsx';
-import { GUTTER } from '#ui/tokens.ts';
 
 import { EntryListField } from './entry-list-field.tsx';
 import type { PartyType } from './party-types.ts';
@@ -55,60 +51,36 @@ interface PartyFormLayoutProps extends Pick<PartyFormProps<Party>, 'party' | 'on
 
 /** Needs a `FormProvider` whose schema extends `partyFormSchema`. */
 export function PartyFormLayout({ entity, party, form, onClose, children }: PartyFormLayoutProps): ReactNode {
-  const styles = useStyles();
   const { control } = useFormContext<PartyFormValues>();
 
-  function cancelEditing(): void {
-    form.discardDraft();
-    onClose();
-  }
-
   return (
-    <>
-      <FormScrollView>
-        <Column gap={GUTTER} padding={GUTTER}>
-          <FormTextField
-            control={control}
-            name="name"
-            label={t('name')}
-            autoFocus={!party}
-            autoCapitalize="words"
-            autoComplete="off"
-            onSubmitEditing={form.saveForm}
+    <FormLayout form={form} submitLabel={party ? undefined : t(`${entity}Create`)} onCancel={onClose}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('name')}
+        autoFocus={!party}
+        autoCapitalize="words"
+        autoComplete="off"
+        onSubmitEditing={form.saveForm}
+      />
+      {children}
+      <EntryListField name="phones" partyId={party?.id} />
+      <EntryListField name="emails" partyId={party?.id} />
+      <EntryListField name="postalAddresses" partyId={party?.id} />
+      <Controller
+        control={control}
+        name="custom"
+        render={({ field }) => (
+          <CustomFieldInputs
+            entity={entity}
+            storedValues={party?.custom}
+            patch={field.value}
+            onChange={field.onChange}
           />
-          {children}
-          <EntryListField name="phones" partyId={party?.id} />
-          <EntryListField name="emails" partyId={party?.id} />
-          <EntryListField name="postalAddresses" partyId={party?.id} />
-          <Controller
-            control={control}
-            name="custom"
-            render={({ field }) => (
-              <CustomFieldInputs
-                entity={entity}
-                storedValues={party?.custom}
-                patch={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-          <FormTextField control={control} name="notes" label={t('notes')} multiline />
-        </Column>
-      </FormScrollView>
-      <Row gap={8} justify="flex-end" style={styles.footer}>
-        <Button variant="quiet" label={t(form.isDirty ? 'discard' : 'cancel')} onPress={cancelEditing} />
-        <Button variant="primary" label={t(party ? 'save' : `${entity}Create`)} onPress={form.saveForm} />
-      </Row>
-    </>
+        )}
+      />
+      <FormTextField control={control} name="notes" label={t('notes')} multiline />
+    </FormLayout>
   );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  footer: {
-    flexWrap: 'wrap',
-    paddingHorizontal: GUTTER,
-    paddingVertical: 8,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
-}));

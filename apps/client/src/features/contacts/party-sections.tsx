@@ -5,6 +5,7 @@ import { ContactLogSection } from '#platform/contact-log/lazy.ts';
 import { CustomFieldValues } from '#platform/custom-fields/custom-field-values.tsx';
 import { useHasLevel } from '#platform/data/viewer.ts';
 import { useUserName } from '#platform/people/directory.ts';
+import { useFormatPhoneNumber } from '#platform/people/use-format-phone-number.ts';
 import type { SlotProps } from '#platform/slot-props.ts';
 import { Slot } from '#platform/slot.tsx';
 import { formatDay } from '#ui/format.ts';
@@ -24,12 +25,14 @@ export function getActionTarget({ phones, emails }: Party): SlotProps['contact.a
 }
 
 export function PartyAddresses({ party }: { party: Party }): ReactNode {
+  const formatPhoneNumber = useFormatPhoneNumber();
+
   return (['phones', 'emails', 'postalAddresses'] as const).flatMap((field) =>
     party[field].map(({ label, value }, index) => (
       <AddressRow
         key={`${field}${index}`}
         label={t('labelledEntry', { name: t(field), label: t(label) })}
-        value={value}
+        value={field === 'phones' ? formatPhoneNumber(value) : value}
       />
     )),
   );

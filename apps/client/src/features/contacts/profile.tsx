@@ -56,7 +56,7 @@ export function ProfileSection({
           )}
         </Column>
       </Row>
-      {actionTarget && (
+      {actionTarget && actionTarget.emails.length + actionTarget.phoneNumbers.length > 0 && (
         <Row gap={8}>
           <Slot name="contact.actions" {...actionTarget} />
         </Row>

@@ -86,8 +86,7 @@ export const t = defineTranslations('contacts', {
   addressInUse: '{{name}} has this too.',
   contactCreate: 'Create contact',
   companyCreate: 'Create company',
-  save: 'Save',
-  discard: 'Discard changes',
+
   cancel: 'Cancel',
 
   delete: 'Delete',

@@ -8,7 +8,7 @@ import { defineLink, type Feature } from '#platform/feature.ts';
 
 import { ItemActions } from './item-actions.tsx';
 import { getCrmComponent } from './lazy.ts';
-import { OpenCount } from './open-count.tsx';
+import { AssignedCount, OpenCount } from './summaries.tsx';
 import { t } from './translations.ts';
 
 export const crmFeature: Feature = {
@@ -19,15 +19,13 @@ export const crmFeature: Feature = {
     label: t('crm'),
     icon: Handshake,
     href: '/crm',
+    hotkey: 'o',
     placement: 'more',
     Summary: OpenCount,
-    isFullScreen: (pathname) => pathname !== '/crm' && pathname !== '/crm/tickets',
+    isFullScreen: (pathname) => pathname !== '/crm',
   },
-  screens: [{ label: t('tickets'), icon: Ticket, href: '/crm/tickets' }],
-  createActions: [
-    { label: t('newOpportunity'), icon: Handshake, href: '/crm/new' },
-    { label: t('newTicket'), icon: Ticket, href: '/crm/tickets/new' },
-  ],
+
+  createActions: [{ label: t('newOpportunity'), icon: Handshake, href: '/crm/new' }],
   links: [
     defineLink({
       kind: opportunityKind,
@@ -41,6 +39,27 @@ export const crmFeature: Feature = {
       icon: Handshake,
       getHref: ({ opportunityId }) => `/crm/${opportunityId}`,
     }),
+  ],
+  slots: {
+    'contact.summary': getCrmComponent('ContactSummary'),
+    'item.actions': ItemActions,
+    'call.context': getCrmComponent('OpenOpportunityLink'),
+  },
+};
+
+export const ticketsFeature: Feature = {
+  module: crmDomain.name,
+  destination: {
+    label: t('tickets'),
+    icon: Ticket,
+    href: '/crm/tickets',
+    hotkey: 'i',
+    placement: 'more',
+    Summary: AssignedCount,
+    isFullScreen: (pathname) => pathname !== '/crm/tickets',
+  },
+  createActions: [{ label: t('newTicket'), icon: Ticket, href: '/crm/tickets/new' }],
+  links: [
     defineLink({
       kind: ticketKind,
       label: t('tickets'),
@@ -54,9 +73,4 @@ export const crmFeature: Feature = {
       getHref: ({ ticketId }) => `/crm/tickets/${ticketId}`,
     }),
   ],
-  slots: {
-    'contact.summary': getCrmComponent('ContactSummary'),
-    'item.actions': ItemActions,
-    'call.context': getCrmComponent('OpenOpportunityLink'),
-  },
 };

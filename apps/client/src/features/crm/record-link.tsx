@@ -33,5 +33,12 @@ export function RecordLink({
 }
 
 const useStyles = createStyleHook(() => ({
-  link: { flexShrink: 1, margin: -4, padding: 4, borderRadius: RADIUS.row },
+  link: {
+    flexShrink: 1,
+    maxWidth: '100%',
+    boxSizing: 'content-box',
+    margin: -4,
+    padding: 4,
+    borderRadius: RADIUS.row,
+  },
 }));

@@ -2,12 +2,12 @@ import { defineTranslations } from '@atrium/domain/engine/i18n';
 
 export const t = defineTranslations('crm', {
   crm: 'CRM',
-  views: 'CRM views',
-  pipeline: 'Pipeline',
+
   opportunities: 'Opportunities',
   tickets: 'Tickets',
   ticketComments: 'Ticket comments',
   openCount: '{{count, number}} open',
+  assignedCount: '{{count, number}} assigned',
   newOpportunity: 'New opportunity',
   newTicket: 'New ticket',
   noOpportunities: 'No opportunities yet',
@@ -15,9 +15,7 @@ export const t = defineTranslations('crm', {
   showMore: 'Show more',
   private: 'Private',
   customFields: 'Custom fields',
-  save: 'Save',
-  cancel: 'Cancel',
-  discard: 'Discard changes',
+
   open: 'Open',
   pending: 'Pending',
   solved: 'Solved',

@@ -5,8 +5,8 @@ import { useLocalValue } from '#platform/data/client.ts';
 import { useHasLevel, useUserId } from '#platform/data/viewer.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { SegmentedControl } from '#ui/segmented-control.tsx';
-import { Column } from '#ui/stack.tsx';
 import { useTheme } from '#ui/theme.tsx';
+import { Toolbar } from '#ui/toolbar.tsx';
 
 import { AddButtons, FolderContents } from './folder-contents.tsx';
 import { ItemList, LayoutButton } from './item-list.tsx';
@@ -48,9 +48,15 @@ export function FilesScreen(): ReactNode {
         </>
       }
     >
-      <Column padding={12} align={isPhone ? 'stretch' : 'flex-start'}>
-        <SegmentedControl label={t('views')} options={VIEW_OPTIONS} value={view} onChange={setView} />
-      </Column>
+      <Toolbar>
+        <SegmentedControl
+          label={t('views')}
+          options={VIEW_OPTIONS}
+          value={view}
+          isWide={isPhone}
+          onChange={setView}
+        />
+      </Toolbar>
       {view === 'mine' && <FolderContents folderId={null} canEdit={canCreate} />}
       {view === 'recent' && <RecentItems />}
       {view === 'shared' && <SharedItems />}

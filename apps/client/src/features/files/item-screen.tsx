@@ -1,6 +1,5 @@
 import { type FileItem, fileKind } from '@atrium/domain/files/rows';
 import { router, useLocalSearchParams } from 'expo-router';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,9 +12,7 @@ import { useShownRow } from '#platform/presence/use-shown-row.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
 import { Banner } from '#ui/banner.tsx';
-import { Button } from '#ui/button.tsx';
-import { Row } from '#ui/stack.tsx';
-import { createStyleHook, useTheme } from '#ui/theme.tsx';
+import { useTheme, createStyleHook } from '#ui/theme.tsx';
 import { PANE_WIDTH } from '#ui/tokens.ts';
 
 import { AddButtons, FolderContents } from './folder-contents.tsx';
@@ -65,8 +62,9 @@ function LoadedItemScreen({ item }: { item: FileItem }): ReactNode {
     <Screen
       title={item.name}
       subtitle={canEdit ? ownership : `${t('viewOnly')} · ${ownership}`}
+      hasBackButton
       // Nested folders share one route, which `parentHref` cannot tell apart in the stack.
-      onLeave={() => (router.canGoBack() ? router.back() : router.replace(parentHref))}
+      onLeave={() => (isPhone && router.canGoBack() ? router.back() : router.replace(parentHref))}
       actions={
         <>
           {item.attachment ? (
@@ -82,16 +80,7 @@ function LoadedItemScreen({ item }: { item: FileItem }): ReactNode {
       {isTrashed && (
         <Banner tone="warning" icon={Trash} title={t('inTrashTitle')} message={t('inTrashMessage')} />
       )}
-      {!isPhone && (
-        <Row padding={8}>
-          <Button
-            variant="link"
-            icon={ChevronLeft}
-            label={t('backTo', { name: folder?.name ?? t('files') })}
-            onPress={() => router.navigate(parentHref)}
-          />
-        </Row>
-      )}
+
       <ItemContents item={item} canEdit={canEdit} />
     </Screen>
   );
@@ -114,8 +103,6 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
   panes: {
     flex: 1,
     flexDirection: isPhone ? 'column' : 'row',
-    borderTopWidth: isPhone ? 0 : 1,
-    borderColor: colors.line,
   },
   preview: { flex: 3, minWidth: 0, backgroundColor: colors.panel },
   history: isPhone

@@ -62,7 +62,8 @@ function Thumbnail({ item: { attachment }, size }: { item: FileItem; size: 'smal
 
 export function ItemRow({ item }: { item: FileItem }): ReactNode {
   const styles = useStyles();
-  const { isPhone } = useTheme();
+  const { isPhone, layout } = useTheme();
+  const hasColumns = layout === 'desktop';
   const ownerName = useUserName(item.ownerId);
   const isOwner = useUserId() === item.ownerId;
   const details = [
@@ -79,12 +80,22 @@ export function ItemRow({ item }: { item: FileItem }): ReactNode {
             role="link"
             leading={<Thumbnail item={item} size="small" />}
             title={item.name}
-            preview={details.filter(Boolean).join(' · ')}
+            preview={hasColumns ? undefined : details.filter(Boolean).join(' · ')}
+            trailing={
+              hasColumns &&
+              details.map((detail, index) => (
+                <Text key={index} variant="label" color="text3" numberOfLines={1} style={styles.cell}>
+                  {detail}
+                </Text>
+              ))
+            }
             onPress={() => openItem(item)}
           />
         </Column>
-        {item.attachment && !isPhone && (
-          <DownloadButton attachment={{ ...item.attachment, name: item.name }} />
+        {!isPhone && (
+          <View style={styles.download}>
+            {item.attachment && <DownloadButton attachment={{ ...item.attachment, name: item.name }} />}
+          </View>
         )}
         <ItemMenu item={item} />
       </Row>
@@ -121,8 +132,10 @@ export function ItemTile({ item }: { item: FileItem }): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ colors, isPhone }) => ({
+const useStyles = createStyleHook(({ colors, isPhone, targetSize }) => ({
   row: { paddingEnd: isPhone ? 6 : 12 },
+  cell: { width: 140 },
+  download: { width: targetSize },
   progress: { paddingStart: GUTTER },
   thumbnail: {
     alignItems: 'center',
@@ -131,7 +144,7 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
     backgroundColor: colors.fill,
   },
   folder: { backgroundColor: colors.accentSoft },
-  small: { width: 40, height: 40, borderRadius: RADIUS.row },
+  small: { width: isPhone ? 40 : 36, aspectRatio: 1, borderRadius: RADIUS.row },
   large: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADIUS.card },
   active: { opacity: 0.8 },
 }));

@@ -13,7 +13,7 @@ export const filesFeature: Feature = {
   module: filesDomain.name,
   domain: filesDomain,
   sendsNotifications: true,
-  destination: { label: t('files'), icon: Folder, href: '/files', placement: 'more' },
+  destination: { label: t('files'), icon: Folder, href: '/files', hotkey: 'f', placement: 'more' },
   slots: { 'attachment.actions': SaveToFilesButton, 'attachment.sources': AttachFromFiles },
   links: [
     defineLink({ kind: fileKind, label: t('files'), icon: Folder, getHref: ({ id }) => `/files/${id}` }),

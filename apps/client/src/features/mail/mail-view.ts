@@ -4,6 +4,7 @@ import { type MailFolder, mailMessageKind, type MailSummary } from '@atrium/doma
 import { createContext, use, useMemo, useState } from 'react';
 
 import { NO_ROWS, useRows } from '#platform/data/rows.ts';
+import { useAddressState } from '#platform/shell/address-state.ts';
 
 import { useFolders } from './folders.ts';
 import { type MessageListResult, type SearchFields, useSearchResult } from './list/use-search-result.ts';
@@ -41,8 +42,9 @@ function groupThreads(messages: readonly MailSummary[]): Thread[] {
 }
 
 export function useMailViewState(): MailView {
-  const [query, setQuery] = useState<{ folderId?: string; search?: SearchFields; rowCount?: number }>({});
-  const { folderId, search, rowCount = DEFAULT_PAGE_SIZE } = query;
+  const [folderId, setFolderId] = useAddressState('folder');
+  const [query, setQuery] = useState<{ search?: SearchFields; rowCount?: number }>({});
+  const { search, rowCount = DEFAULT_PAGE_SIZE } = query;
   const folders = useFolders();
   const folder = folders.find(({ id }) => id === folderId) ?? folders[0];
 
@@ -58,8 +60,11 @@ export function useMailViewState(): MailView {
     search,
     result,
     threads: useMemo(() => groupThreads(result.rows), [result.rows]),
-    selectFolder: (id) => setQuery({ folderId: id }),
-    setSearch: (newSearch) => setQuery({ folderId, search: newSearch }),
+    selectFolder(id) {
+      setFolderId(id === folders[0]?.id ? undefined : id);
+      setQuery({});
+    },
+    setSearch: (newSearch) => setQuery({ search: newSearch }),
     loadMore() {
       if (result.hasMore) setQuery({ ...query, rowCount: result.rows.length + DEFAULT_PAGE_SIZE });
     },

@@ -20,6 +20,7 @@ export const mailFeature: Feature = {
     label: t('mail'),
     icon: Mail,
     href: '/mail',
+    hotkey: 'm',
     placement: 'tab',
     Badge: UnreadBadge,
     isFullScreen: (pathname) => pathname !== '/mail',

@@ -19,7 +19,14 @@ export const meetingsFeature: Feature = {
   module: meetingsDomain.name,
   domain: meetingsDomain,
   sendsNotifications: true,
-  destination: { label: t('meetings'), icon: Video, href: '/meetings', placement: 'tab' },
+  destination: {
+    label: t('meetings'),
+    icon: Video,
+    href: '/meetings',
+    isFullScreen: (pathname) => pathname.endsWith('/new'),
+    hotkey: 'v',
+    placement: 'tab',
+  },
   screens: [{ label: t('joinMeeting'), icon: Video, href: '/meetings/join' }],
   createActions: [{ label: t('newMeeting'), icon: Video, href: '/meetings/new' }],
   links: [

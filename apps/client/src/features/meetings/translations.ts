@@ -41,9 +41,9 @@ export const t = defineTranslations('meetings', {
   invalidDate: 'Choose a date.',
   invalidTime: 'Choose a time.',
   create: 'Schedule',
-  save: 'Save',
+
   cancel: 'Cancel',
-  discard: 'Discard changes',
+
   edit: 'Edit meeting',
   delete: 'Delete meeting',
   deleteTitle: 'Delete this meeting?',

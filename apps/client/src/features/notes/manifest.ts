@@ -19,6 +19,7 @@ export const notesFeature: Feature = {
     label: t('notes'),
     icon: NotebookPen,
     href: '/notes',
+    hotkey: 'n',
     placement: 'more',
     isFullScreen: (pathname) => pathname !== '/notes',
   },

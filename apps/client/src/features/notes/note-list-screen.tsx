@@ -17,6 +17,7 @@ import { EmptyState } from '#ui/empty-state.tsx';
 import { formatRecentTime } from '#ui/format.ts';
 import { ListRow } from '#ui/list-row.tsx';
 import { List } from '#ui/list.tsx';
+import { useTheme } from '#ui/theme.tsx';
 
 import { useSharingSummary, useUnreadConflicts } from './note-status.ts';
 import { t } from './translations.ts';
@@ -42,6 +43,7 @@ function NoteRow({ note, isSelected }: { note: Note; isSelected: boolean }): Rea
 
 export function NoteListScreen(): ReactNode {
   const { noteId } = useGlobalSearchParams<{ noteId?: string }>();
+  const { isPhone } = useTheme();
   const dispatch = useDispatch();
   const canCreate = useHasLevel(NOTES, 'write');
   const result = useRows(noteKind, { orderBy: 'updatedAt', direction: 'desc' });
@@ -64,6 +66,7 @@ export function NoteListScreen(): ReactNode {
         <List
           data={result.rows}
           extraData={noteId}
+          contentContainerStyle={{ paddingVertical: isPhone ? 0 : 8 }}
           estimatedItemSize={60}
           renderItem={({ item: note }) => <NoteRow note={note} isSelected={note.id === noteId} />}
         />

@@ -1,17 +1,21 @@
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useEffect } from 'react';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
+import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';
 import { IconButton } from '#ui/button.tsx';
 import { Icon } from '#ui/icon.tsx';
+import { KeyCaps } from '#ui/key-caps.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
 import { RADIUS } from '#ui/tokens.ts';
 import { Touchable } from '#ui/touchable.tsx';
 
 import { getSearchComponent } from './lazy.ts';
-import { subscribeToShortcut } from './shortcut/subscribe';
 import { t } from './translations.ts';
+
+const PALETTE_HOTKEY = 'Mod+k';
 
 const SearchPalette = getSearchComponent('SearchPalette');
 const usePaletteStore = create(() => ({ isOpen: false }));
@@ -21,7 +25,7 @@ const closePalette = (): void => usePaletteStore.setState({ isOpen: false });
 
 export function PaletteHost(): ReactNode {
   const { isOpen } = usePaletteStore();
-  useEffect(() => subscribeToShortcut(openPalette), []);
+  useHotkeys([{ keys: [PALETTE_HOTKEY, '/'], label: t('searchEverything'), run: openPalette }], 'general');
   useEffect(() => closePalette, []);
 
   return isOpen && <SearchPalette onClose={closePalette} />;
@@ -40,9 +44,7 @@ export function SearchBox(): ReactNode {
       <Text variant="label" color="text3" style={styles.label}>
         {t('searchEverything')}
       </Text>
-      <Text variant="caption" color="text3">
-        {t('shortcut')}
-      </Text>
+      {Platform.OS === 'web' && <KeyCaps hotkey={PALETTE_HOTKEY} />}
     </Touchable>
   );
 }
@@ -55,7 +57,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     width: '36%',
     maxWidth: 520,
     minHeight: 32,
-    paddingHorizontal: 10,
+    paddingStart: 10,
+    paddingEnd: 5,
     borderRadius: RADIUS.row,
     borderWidth: 1,
     borderColor: colors.line,

@@ -12,11 +12,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '#ui/banner.tsx';
 import { IconButton } from '#ui/button.tsx';
 import { EmptyState, LoadingState } from '#ui/empty-state.tsx';
+import { KeyCaps } from '#ui/key-caps.tsx';
 import { Overlay } from '#ui/overlay.tsx';
 import { SearchField } from '#ui/search-field.tsx';
 import { Column, Row } from '#ui/stack.tsx';
+import { Text } from '#ui/text.tsx';
 import { createStyleHook, useTheme } from '#ui/theme.tsx';
-import { OVERLAY_SHADOW, RADIUS } from '#ui/tokens.ts';
+import { GUTTER, OVERLAY_SHADOW, RADIUS } from '#ui/tokens.ts';
 
 import { FilterBar } from './filter-bar.tsx';
 import { buildSearchInput, type Filters } from './filters.ts';
@@ -27,8 +29,31 @@ import { useSearchResults } from './use-search-results.ts';
 
 const STEPS_BY_KEY: Readonly<Record<string, number>> = { ArrowDown: 1, ArrowUp: -1 };
 
+const KEY_HINTS = [
+  { hotkey: 'ArrowUp+ArrowDown', label: t('move') },
+  { hotkey: 'Enter', label: t('open') },
+  { hotkey: 'Escape', label: t('close') },
+];
+
+function KeyHints(): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Row aria-hidden gap={GUTTER} style={styles.hints}>
+      {KEY_HINTS.map(({ hotkey, label }) => (
+        <Row key={hotkey} gap={6}>
+          <KeyCaps hotkey={hotkey} />
+          <Text variant="caption" color="text3">
+            {label}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
 export function SearchPalette({ onClose }: { onClose: () => void }): ReactNode {
-  const { isPhone } = useTheme();
+  const { isPhone, layout } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [text, setText] = useState('');
@@ -122,6 +147,7 @@ export function SearchPalette({ onClose }: { onClose: () => void }): ReactNode {
           ) : (
             <EmptyState icon={Search} title={t('emptyTitle')} message={t('emptyMessage')} />
           ))}
+        {layout === 'desktop' && <KeyHints />}
       </Column>
     </Overlay>
   );
@@ -141,4 +167,11 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
     boxShadow: OVERLAY_SHADOW,
   },
   header: { borderBottomWidth: 1, borderColor: colors.line },
+  hints: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
 }));

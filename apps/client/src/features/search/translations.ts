@@ -2,7 +2,8 @@ import { defineTranslations } from '@atrium/domain/engine/i18n';
 
 export const t = defineTranslations('search', {
   searchEverything: 'Search everything',
-  shortcut: 'Ctrl K',
+  move: 'Move',
+  open: 'Open',
   close: 'Close',
   goTo: 'Go to',
   create: 'Create',

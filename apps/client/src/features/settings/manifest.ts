@@ -7,5 +7,5 @@ import { t } from './translations.ts';
 
 export const settingsFeature: Feature = {
   module: ORGANISATION,
-  destination: { label: t('settings'), icon: Settings, href: '/settings', placement: 'footer' },
+  destination: { label: t('settings'), icon: Settings, href: '/settings', hotkey: 's', placement: 'footer' },
 };

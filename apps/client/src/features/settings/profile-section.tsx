@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useUserId } from '#platform/data/viewer.ts';
 import { useUser, useWorkspace } from '#platform/people/directory.ts';
+import { useFormatPhoneNumber } from '#platform/people/use-format-phone-number.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { HeaderButton } from '#ui/button.tsx';
 import { PropertyRow, Section } from '#ui/section.tsx';
@@ -15,6 +16,7 @@ import { t } from './translations.ts';
 export function ProfileSection(): ReactNode {
   const user = useUser(useUserId());
   const workspace = useWorkspace();
+  const formatPhoneNumber = useFormatPhoneNumber();
   const [isEditing, setIsEditing] = useState(false);
   if (!user) return null;
 
@@ -22,7 +24,7 @@ export function ProfileSection(): ReactNode {
     { label: t('title'), value: user.title },
     { label: t('workspace'), value: workspace?.domain },
     { label: t('extension'), value: user.phoneExtension },
-    { label: t('businessNumber'), value: user.businessNumber },
+    { label: t('businessNumber'), value: user.businessNumber && formatPhoneNumber(user.businessNumber) },
   ].filter((property) => property.value);
 
   return (

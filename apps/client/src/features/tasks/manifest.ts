@@ -4,6 +4,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 
+import { DueCount } from './due-count.tsx';
 import { MakeTaskAction } from './make-task-action.tsx';
 import { t } from './translations.ts';
 
@@ -11,7 +12,15 @@ export const tasksFeature: Feature = {
   module: tasksDomain.name,
   domain: tasksDomain,
   sendsNotifications: true,
-  destination: { label: t('tasks'), icon: SquareCheck, href: '/tasks', placement: 'more' },
+  destination: {
+    label: t('tasks'),
+    icon: SquareCheck,
+    href: '/tasks',
+    hotkey: 't',
+    placement: 'more',
+    isFullScreen: (pathname) => pathname !== '/tasks',
+    Summary: DueCount,
+  },
   createActions: [{ label: t('newTask'), icon: SquareCheck, href: '/tasks/new' }],
   slots: { 'item.actions': MakeTaskAction },
   links: [

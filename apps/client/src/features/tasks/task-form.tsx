@@ -13,12 +13,9 @@ import { PersonField } from '#platform/people/person-field.tsx';
 import { RowPickerField } from '#platform/pickers/row-picker.tsx';
 import { returnTo } from '#platform/shell/screen.tsx';
 import { Slot } from '#platform/slot.tsx';
-import { Button } from '#ui/button.tsx';
+import { FormLayout } from '#ui/form-layout.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
-import { FormScrollView } from '#ui/keyboard.ts';
 import { SelectField } from '#ui/select-field.tsx';
-import { Column } from '#ui/stack.tsx';
-import { GUTTER } from '#ui/tokens.ts';
 
 import { ChecklistField } from './checklist-field.tsx';
 import { DueField } from './due-field.tsx';
@@ -29,6 +26,10 @@ const COLUMN_OPTIONS = TASK_COLUMNS.map((value) => ({ value, label: t(value) }))
 
 const formSchema = taskCommands.create.input.omit({ id: true });
 
+function closeTask(): void {
+  returnTo('/tasks');
+}
+
 /** Edits `task`, or without one, creates a task. */
 export function TaskForm({ task }: { task?: Task }): ReactNode {
   const dispatch = useDispatch();
@@ -36,7 +37,7 @@ export function TaskForm({ task }: { task?: Task }): ReactNode {
   const userId = useUserId();
   const isReadOnly = !useHasLevel('tasks', 'write');
 
-  const { control, isDirty, saveForm, discardDraft } = useDraftForm({
+  const form = useDraftForm({
     draftKey: `task/${task?.id ?? 'new'}`,
     schema: formSchema,
     values: {
@@ -53,112 +54,112 @@ export function TaskForm({ task }: { task?: Task }): ReactNode {
       task
         ? dispatch(taskCommands.update, { id: task.id, ...changes })
         : dispatch(taskCommands.create, { id: createId(), ...values }),
-    onSaved: () => returnTo('/tasks'),
+    onSaved: closeTask,
   });
+  const { control, saveForm } = form;
 
   return (
-    <FormScrollView>
-      <Column gap={GUTTER} padding={GUTTER}>
-        <FormTextField
-          control={control}
-          name="title"
-          label={t('title')}
-          autoFocus={!task}
-          readOnly={isReadOnly}
-          onSubmitEditing={saveForm}
-        />
-        <FormTextField
-          control={control}
-          name="description"
-          label={t('description')}
-          multiline
-          readOnly={isReadOnly}
-        />
-        {task && <Slot name="message.cards" body={task.description} />}
-        <Controller
-          control={control}
-          name="assigneeId"
-          render={({ field }) => (
-            <PersonField
-              label={t('assignee')}
-              userId={field.value}
-              isDisabled={isReadOnly}
-              onChange={field.onChange}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="column"
-          render={({ field }) => (
-            <SelectField
-              label={t('status')}
-              options={COLUMN_OPTIONS}
-              value={field.value}
-              isDisabled={isReadOnly}
-              onChange={field.onChange}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="due"
-          render={({ field }) => (
-            <DueField
-              dateLabel={t('due')}
-              timeLabel={t('dueTime')}
-              value={field.value ?? null}
-              isDisabled={isReadOnly}
-              onChange={field.onChange}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="reminderAt"
-          render={({ field }) => (
-            <DueField
-              dateLabel={t('reminder')}
-              timeLabel={t('reminderTime')}
-              defaultTime={DEFAULT_REMINDER_TIME}
-              value={field.value ?? null}
-              isDisabled={isReadOnly}
-              onChange={field.onChange}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="checklist"
-          render={({ field, fieldState }) => (
-            <ChecklistField
-              items={field.value ?? []}
-              error={fieldState.error?.message}
-              isDisabled={isReadOnly}
-              onChange={field.onChange}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="teamId"
-          render={({ field }) => (
-            <RowPickerField
-              kind={teamKind}
-              label={t('team')}
-              hint={t('teamHint')}
-              selectedId={field.value}
-              isDisabled={isReadOnly}
-              onSelect={field.onChange}
-              onClear={() => field.onChange(null)}
-            />
-          )}
-        />
-        {!isReadOnly && (
-          <Button variant="primary" isLarge label={t(task ? 'save' : 'create')} onPress={saveForm} />
+    <FormLayout
+      form={form}
+      submitLabel={task ? undefined : t('create')}
+      isReadOnly={isReadOnly}
+      onCancel={closeTask}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('title')}
+        autoFocus={!task}
+        readOnly={isReadOnly}
+        onSubmitEditing={saveForm}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('description')}
+        multiline
+        readOnly={isReadOnly}
+      />
+      {task && <Slot name="message.cards" body={task.description} />}
+      <Controller
+        control={control}
+        name="assigneeId"
+        render={({ field }) => (
+          <PersonField
+            label={t('assignee')}
+            userId={field.value}
+            isDisabled={isReadOnly}
+            onChange={field.onChange}
+          />
         )}
-        {isDirty && <Button variant="quiet" label={t('discard')} onPress={discardDraft} />}
-      </Column>
-    </FormScrollView>
+      />
+      <Controller
+        control={control}
+        name="column"
+        render={({ field }) => (
+          <SelectField
+            label={t('status')}
+            options={COLUMN_OPTIONS}
+            value={field.value}
+            isDisabled={isReadOnly}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="due"
+        render={({ field }) => (
+          <DueField
+            dateLabel={t('due')}
+            timeLabel={t('dueTime')}
+            value={field.value ?? null}
+            isDisabled={isReadOnly}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="reminderAt"
+        render={({ field }) => (
+          <DueField
+            dateLabel={t('reminder')}
+            timeLabel={t('reminderTime')}
+            defaultTime={DEFAULT_REMINDER_TIME}
+            value={field.value ?? null}
+            isDisabled={isReadOnly}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="checklist"
+        render={({ field, fieldState }) => (
+          <ChecklistField
+            items={field.value ?? []}
+            error={fieldState.error?.message}
+            isDisabled={isReadOnly}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="teamId"
+        render={({ field }) => (
+          <RowPickerField
+            kind={teamKind}
+            label={t('team')}
+            hint={t('teamHint')}
+            selectedId={field.value}
+            isDisabled={isReadOnly}
+            onSelect={field.onChange}
+            onClear={() => field.onChange(null)}
+          />
+        )}
+      />
+    </FormLayout>
   );
 }

@@ -12,9 +12,8 @@ import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { Button, HeaderButton } from '#ui/button.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
 import { SegmentedControl } from '#ui/segmented-control.tsx';
-import { Column } from '#ui/stack.tsx';
 import { useTheme } from '#ui/theme.tsx';
-import { GUTTER } from '#ui/tokens.ts';
+import { Toolbar } from '#ui/toolbar.tsx';
 
 import { TaskBoard } from './task-board.tsx';
 import { TaskList } from './task-list.tsx';
@@ -51,13 +50,15 @@ export function TaskListScreen(): ReactNode {
     >
       {result.rows.length > 0 ? (
         <>
-          <Column
-            padding={8}
-            align={isPhone ? 'stretch' : 'flex-start'}
-            style={{ paddingHorizontal: GUTTER }}
-          >
-            <SegmentedControl label={t('view')} options={VIEW_OPTIONS} value={view} onChange={setView} />
-          </Column>
+          <Toolbar>
+            <SegmentedControl
+              label={t('view')}
+              options={VIEW_OPTIONS}
+              value={view}
+              isWide={isPhone}
+              onChange={setView}
+            />
+          </Toolbar>
           <TaskView tasks={result.rows} selectedId={taskId} />
         </>
       ) : (

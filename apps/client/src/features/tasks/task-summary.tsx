@@ -26,34 +26,39 @@ function describeDue(due: string, today: string, isDone: boolean): { text: strin
     : { text: t('overdueSince', { date: text }), color: 'danger' };
 }
 
-/** The due date, the checklist's progress and the assignee, for a row or a card. */
-export const TaskSummary = memo(function TaskSummary({
-  task,
-  today,
-}: {
+interface TaskProps {
   task: Task;
   today: string;
-}): ReactNode {
+}
+
+/** The due date, the checklist's progress, and marks for a reminder and a team. */
+export function TaskDetails({ task, today }: TaskProps): ReactNode {
   const due = task.due && describeDue(task.due, today, task.column === 'done');
   const doneCount = task.checklist.filter((item) => item.isDone).length;
 
   return (
+    <Row gap={8}>
+      {due ? (
+        <Text variant="caption" color={due.color}>
+          {due.text}
+        </Text>
+      ) : null}
+      {task.checklist.length > 0 && (
+        <Row gap={4}>
+          <Icon glyph={ListChecks} size={12} color="text3" />
+          <Text variant="caption" color="text3">{`${doneCount}/${task.checklist.length}`}</Text>
+        </Row>
+      )}
+      {task.reminderAt !== null && <Icon glyph={Bell} size={12} color="text3" />}
+      {task.teamId !== null && <Icon glyph={Users} size={12} color="text3" />}
+    </Row>
+  );
+}
+
+export const TaskSummary = memo(function TaskSummary({ task, today }: TaskProps): ReactNode {
+  return (
     <Row gap={12} justify="space-between">
-      <Row gap={8}>
-        {due ? (
-          <Text variant="caption" color={due.color}>
-            {due.text}
-          </Text>
-        ) : null}
-        {task.checklist.length > 0 && (
-          <Row gap={4}>
-            <Icon glyph={ListChecks} size={12} color="text3" />
-            <Text variant="caption" color="text3">{`${doneCount}/${task.checklist.length}`}</Text>
-          </Row>
-        )}
-        {task.reminderAt !== null && <Icon glyph={Bell} size={12} color="text3" />}
-        {task.teamId !== null && <Icon glyph={Users} size={12} color="text3" />}
-      </Row>
+      <TaskDetails task={task} today={today} />
       <UserAvatar userId={task.assigneeId} size={24} />
     </Row>
   );

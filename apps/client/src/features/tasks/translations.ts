@@ -21,6 +21,7 @@ export const t = defineTranslations('tasks', {
   overdue: 'Overdue',
   overdueSince: 'Overdue · {{date}}',
   dueToday: 'Due today',
+  dueTodayCount: '{{count, number}} due today',
   upcoming: 'Upcoming',
   noDueDate: 'No due date',
   status: 'Status',
@@ -35,8 +36,7 @@ export const t = defineTranslations('tasks', {
   addItem: 'Add an item',
   removeItem: 'Remove item {{number}}',
   create: 'Create task',
-  save: 'Save',
-  discard: 'Discard changes',
+
   delete: 'Delete task',
   deleteTitle: 'Delete this task?',
   deleteMessage: '“{{title}}” will be gone for everyone who has it.',

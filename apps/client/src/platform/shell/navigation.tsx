@@ -12,13 +12,11 @@ import { Touchable } from '#ui/touchable.tsx';
 
 import { useDestinations } from '../data/viewer.ts';
 import type { Destination } from '../feature.ts';
+import { useHotkeys } from '../hotkeys/use-hotkeys.ts';
 import { t } from '../translations.ts';
+import { useCurrentDestination } from './use-current-destination.ts';
 
 const MORE: Destination = { label: t('more'), icon: LayoutGrid, href: '/more', placement: 'tab' };
-
-function isWithin(pathname: string, { href }: Destination): boolean {
-  return pathname === href || pathname.startsWith(`${href}/`);
-}
 
 /** Leads to where the person left the module. Pressed again, it leads to the module's first screen. */
 function NavigationItem({
@@ -28,11 +26,12 @@ function NavigationItem({
   destination: Destination;
   isSelected: boolean;
 }): ReactNode {
-  const { label, icon, href, Badge } = destination;
+  const { label, icon, href, hotkey, Badge } = destination;
   const styles = useStyles();
   const pathname = usePathname();
+  const currentDestination = useCurrentDestination();
   const lastPathname = useRef(href);
-  const isCurrent = isWithin(pathname, destination);
+  const isCurrent = pathname === href || currentDestination === destination;
 
   useEffect(() => {
     if (isCurrent) lastPathname.current = pathname;
@@ -42,6 +41,8 @@ function NavigationItem({
     if (!isCurrent) router.navigate(lastPathname.current);
     else if (pathname !== href) router.dismissTo(href);
   }
+
+  useHotkeys([hotkey !== undefined && { keys: [`g ${hotkey}`], label, run: openDestination }], 'navigation');
 
   return (
     <Touchable
@@ -70,7 +71,7 @@ export function TabBar(): ReactNode {
   const styles = useStyles();
   const pathname = usePathname();
   const destinations = useDestinations();
-  const current = destinations.find((destination) => isWithin(pathname, destination));
+  const current = useCurrentDestination();
   if (current?.isFullScreen?.(pathname)) return null;
 
   const tabs = [...destinations.filter((destination) => destination.placement === 'tab'), MORE];
@@ -87,15 +88,11 @@ export function TabBar(): ReactNode {
 
 export function Rail(): ReactNode {
   const styles = useStyles();
-  const pathname = usePathname();
+  const current = useCurrentDestination();
   const destinations = useDestinations();
 
   const renderItem = (destination: Destination): ReactNode => (
-    <NavigationItem
-      key={destination.href}
-      destination={destination}
-      isSelected={isWithin(pathname, destination)}
-    />
+    <NavigationItem key={destination.href} destination={destination} isSelected={destination === current} />
   );
 
   return (

@@ -8,11 +8,12 @@ import {
 } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useMemo } from 'react';
+import { useEffect, type ReactNode, useMemo } from 'react';
 import { Platform, useColorScheme, View } from 'react-native';
 
 import { Button } from '#ui/button.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
+import { focusManager } from '#ui/focus-manager.ts';
 import { FONT_FILES } from '#ui/fonts.ts';
 import { KeyboardRoot } from '#ui/keyboard.ts';
 import { ThemeProvider } from '#ui/theme.tsx';
@@ -45,6 +46,8 @@ function ThemedRoot({ children }: { children: ReactNode }): ReactNode {
 
 export function RootLayout(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  useEffect(() => focusManager.enhanceControls(), []);
+
   // A browser swaps the font in when it arrives. A phone would keep the fallback's text layout.
   if (!areFontsLoaded && !fontError && Platform.OS !== 'web') return null;
 

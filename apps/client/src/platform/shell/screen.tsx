@@ -8,6 +8,7 @@ import { Column } from '#ui/stack.tsx';
 import { createStyleHook, useTheme } from '#ui/theme.tsx';
 import { OVERLAY_SHADOW, PANE_WIDTH } from '#ui/tokens.ts';
 
+import { useHotkeys } from '../hotkeys/use-hotkeys.ts';
 import { Slot } from '../slot.tsx';
 import { t } from '../translations.ts';
 import { StatusBanners } from './status-banners.tsx';
@@ -25,6 +26,8 @@ interface ScreenProps extends Omit<HeaderProps, 'onBack'> {
   onLeave?: () => void;
   /** Docks beside the main view on desktops and floats over it on tablets, with a Close button. */
   isDetailPane?: boolean;
+  /** Shows Back on larger screens too, for a screen that replaces its parent there. */
+  hasBackButton?: boolean;
   children: ReactNode;
 }
 
@@ -33,6 +36,7 @@ export function Screen({
   parentHref,
   onLeave,
   isDetailPane,
+  hasBackButton,
   actions,
   children,
   ...headerProps
@@ -40,6 +44,7 @@ export function Screen({
   const { isPhone, layout } = useTheme();
   const styles = useStyles();
   const leaveScreen = parentHref === undefined ? onLeave : (): void => returnTo(parentHref);
+  useHotkeys([isDetailPane && leaveScreen && { keys: ['Escape'], label: t('close'), run: leaveScreen }]);
 
   return (
     <Column
@@ -48,7 +53,7 @@ export function Screen({
     >
       <Header
         {...headerProps}
-        onBack={isPhone ? leaveScreen : undefined}
+        onBack={isPhone || hasBackButton ? leaveScreen : undefined}
         actions={
           <>
             {isPhone && !isDetailPane && <Slot name="header.actions" />}

@@ -32,6 +32,7 @@ export function TopBar(): ReactNode {
       </Row>
       <Slot name="topBar.center" />
       <Row isFlexible justify="flex-end">
+        <Slot name="topBar.actions" />
         <Slot name="account.status" />
         <Touchable
           aria-label={t('yourAccount')}

@@ -1,7 +1,8 @@
 import { userKind } from '@atrium/domain/organisation/rows';
-import { Redirect, usePathname } from 'expo-router';
+import { useIsFocused, useGlobalSearchParams, useSegments, Redirect, usePathname } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Column, Row } from '#ui/stack.tsx';
@@ -12,11 +13,27 @@ import { ClientContext } from '../data/client.ts';
 import { useRow } from '../data/rows.ts';
 import { useUserId } from '../data/viewer.ts';
 import { Slot } from '../slot.tsx';
+import { DocumentTitle } from './document-title.tsx';
 import { Rail, TabBar } from './navigation.tsx';
 import { StatusBanners } from './status-banners.tsx';
 import { TopBar } from './top-bar.tsx';
 
 const SCREEN_OPTIONS = { headerShown: false };
+
+/** A module stays mounted under the current one, where a browser's Tab key would otherwise reach it. */
+function ModuleFrame({ children }: { children: ReactNode }): ReactNode {
+  const webProps = { inert: !useIsFocused() };
+
+  return (
+    <Column isFlexible {...webProps}>
+      {children}
+    </Column>
+  );
+}
+
+function renderModuleFrame({ children }: { children: ReactNode }): ReactElement {
+  return <ModuleFrame>{children}</ModuleFrame>;
+}
 
 function AppShell(): ReactNode {
   const { isPhone, colors } = useTheme();
@@ -30,19 +47,36 @@ function AppShell(): ReactNode {
       <Row isFlexible align="stretch">
         {!isPhone && <Rail />}
         <Column isFlexible role="main">
-          <Tabs backBehavior="history" tabBar={() => null} screenOptions={SCREEN_OPTIONS} />
+          <Tabs
+            backBehavior="history"
+            tabBar={() => null}
+            screenOptions={SCREEN_OPTIONS}
+            screenLayout={renderModuleFrame}
+          />
         </Column>
       </Row>
       <Slot name="shell.footer" />
       {isPhone && <TabBar />}
       <Slot name="shell.overlay" />
+      {Platform.OS === 'web' && <DocumentTitle />}
     </SafeAreaView>
   );
 }
 
+function useCurrentHref(): string {
+  const pathname = usePathname();
+  const segments: string[] = useSegments();
+  const parameters = Object.entries(useGlobalSearchParams<Record<string, string>>());
+  const query = new URLSearchParams(
+    parameters.filter(([name]) => !segments.includes(`[${name}]`)),
+  ).toString();
+
+  return query === '' ? pathname : `${pathname}?${query}`;
+}
+
 /** Signing in leads back here, unless the session was ended on purpose. */
 function SignInRedirect({ isReturning }: { isReturning: boolean }): ReactNode {
-  const [next] = useState(usePathname());
+  const [next] = useState(useCurrentHref());
   return <Redirect href={{ pathname: '/sign-in', params: isReturning && next !== '/' ? { next } : {} }} />;
 }
 

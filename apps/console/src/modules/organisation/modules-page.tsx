@@ -1,28 +1,54 @@
+import { defineTranslations } from '@atrium/domain/engine/i18n';
 import { setModuleEnabled } from '@atrium/domain/organisation/commands';
 import { getModuleLabel } from '@atrium/domain/organisation/module-labels';
 import { listModules } from '@atrium/domain/organisation/requests';
 import { workspaceKind } from '@atrium/domain/organisation/rows';
-import { Switch } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { Divider, Group, Paper, Text, Switch } from '@mantine/core';
+import { Fragment, type ReactNode } from 'react';
 
 import { useAllRows, useCommand, useRequestResult } from '#platform/api.ts';
 import { Page, QueryView } from '#platform/page.tsx';
 
 import { t } from './translations.ts';
 
+const getModuleSummary = defineTranslations<string>('moduleSummaries', {
+  chat: 'Direct and group conversations.',
+  calls: 'The business line and voicemail. Needs a phone system.',
+  meetings: 'Video meetings with guests. Needs a media server.',
+  mail: "Each person's mailbox. Needs a mail server.",
+  calendar: 'Events, invitations and reminders.',
+  tasks: 'Lists and boards for people and teams.',
+  contacts: 'The directory of people, companies and teams.',
+  crm: 'The sales pipeline and support tickets.',
+  files: 'Shared folders with version history.',
+  notes: 'Documents that colleagues edit together.',
+  assistant: 'Answers and drafts. Needs a language model.',
+});
+
 function ModuleSwitch({ module }: { module: string }): ReactNode {
   const workspace = useAllRows(workspaceKind).data?.[0];
+  const label = getModuleLabel(module);
   const change = useCommand(setModuleEnabled);
   const isEnabled = change.isPending
     ? change.variables.isEnabled
     : (workspace?.enabledModules.includes(module) ?? false);
 
   return (
-    <Switch
-      label={getModuleLabel(module)}
-      checked={isEnabled}
-      onChange={() => change.mutate({ module, isEnabled: !isEnabled })}
-    />
+    <Group justify="space-between" wrap="nowrap" px="lg" py="sm">
+      <div>
+        <Text size="sm" fw={500}>
+          {label}
+        </Text>
+        <Text size="sm" c="dimmed">
+          {getModuleSummary(module)}
+        </Text>
+      </div>
+      <Switch
+        aria-label={label}
+        checked={isEnabled}
+        onChange={() => change.mutate({ module, isEnabled: !isEnabled })}
+      />
+    </Group>
   );
 }
 
@@ -30,7 +56,16 @@ export default function ModulesPage(): ReactNode {
   return (
     <Page title={t('modules')} description={t('modulesDescription')}>
       <QueryView query={useRequestResult(listModules, {})}>
-        {({ modules }) => modules.map((module) => <ModuleSwitch key={module} module={module} />)}
+        {({ modules }) => (
+          <Paper withBorder maw={640}>
+            {modules.map((module, index) => (
+              <Fragment key={module}>
+                {index > 0 && <Divider />}
+                <ModuleSwitch module={module} />
+              </Fragment>
+            ))}
+          </Paper>
+        )}
       </QueryView>
     </Page>
   );

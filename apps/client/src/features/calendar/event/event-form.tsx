@@ -8,18 +8,14 @@ import { useWatch } from 'react-hook-form';
 
 import { useDraftForm } from '#platform/data/draft-form.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
-import { returnTo } from '#platform/shell/screen.tsx';
-import { Button } from '#ui/button.tsx';
+import { FormLayout } from '#ui/form-layout.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
-import { FormScrollView } from '#ui/keyboard.ts';
-import { Column } from '#ui/stack.tsx';
 import { SwitchRow } from '#ui/switch-row.tsx';
-import { GUTTER } from '#ui/tokens.ts';
 import { useClock } from '#ui/use-clock.ts';
 
 import type { Span } from '../dates.ts';
 import { buildDefaultSpan } from '../grid/drag.ts';
-import { useShownDate } from '../navigation.ts';
+import { closeEvent, useShownDate } from '../navigation.ts';
 import { t } from '../translations.ts';
 import { AttendeesField } from './attendees-field.tsx';
 import { buildFormValues, formSchema, type FormValues, pickChanges } from './form-values.ts';
@@ -47,7 +43,7 @@ export function EventForm({ occurrence, span }: { occurrence?: Occurrence; span?
   const { createEvent, updateOccurrence, scopeDialog } = useEventChanges();
   const storedValues = buildFormValues(occurrence ?? span ?? suggestedSpan, event);
 
-  const { control, formState, isDirty, setValue, saveForm, discardDraft } = useDraftForm({
+  const form = useDraftForm({
     draftKey: `event/${event?.id ?? 'new'}/${(event?.rule ? occurrence : span)?.start ?? ''}`,
     schema: formSchema,
     values: storedValues,
@@ -60,8 +56,9 @@ export function EventForm({ occurrence, span }: { occurrence?: Occurrence; span?
       // Without `end`, a new `start` would keep the event's length.
       return updateOccurrence(occurrence, changes.start ? { ...changes, end: output.end } : changes);
     },
-    onSaved: () => returnTo('/calendar'),
+    onSaved: closeEvent,
   });
+  const { control, formState, setValue, saveForm } = form;
   const values = useWatch({ control }) as FormValues;
 
   function changeValues(changes: Partial<FormValues>): void {
@@ -83,63 +80,59 @@ export function EventForm({ occurrence, span }: { occurrence?: Occurrence; span?
   }
 
   return (
-    <FormScrollView>
-      <Column gap={GUTTER} padding={GUTTER}>
+    <FormLayout form={form} submitLabel={event ? undefined : t('create')} onCancel={closeEvent}>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('title')}
+        autoFocus={!event}
+        onSubmitEditing={saveForm}
+      />
+      <TimeFields
+        timing={values}
+        error={(formState.errors.start ?? formState.errors.end)?.message}
+        onChange={changeTiming}
+      />
+      {!event?.originalStart && (
+        <RepeatFields
+          rule={values.rule}
+          start={values.start}
+          timeZone={getEventZone({ isAllDay: values.isAllDay, timeZone })}
+          onChange={(rule) => changeValues({ rule })}
+        />
+      )}
+      <AttendeesField
+        userIds={values.attendeeIds}
+        timing={values}
+        eventId={event?.id}
+        onChange={(attendeeIds) => changeValues({ attendeeIds })}
+      />
+      {!event?.organiserEmail && (
         <FormTextField
           control={control}
-          name="title"
-          label={t('title')}
-          autoFocus={!event}
-          onSubmitEditing={saveForm}
+          name="guestEmails"
+          label={t('guestEmail')}
+          hint={t('guestHint')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
         />
-        <TimeFields
-          timing={values}
-          error={(formState.errors.start ?? formState.errors.end)?.message}
-          onChange={changeTiming}
+      )}
+      {canHost && (
+        <SwitchRow
+          label={t('meetingLink')}
+          isOn={values.hasMeeting}
+          onChange={(hasMeeting) => changeValues({ hasMeeting })}
         />
-        {!event?.originalStart && (
-          <RepeatFields
-            rule={values.rule}
-            start={values.start}
-            timeZone={getEventZone({ isAllDay: values.isAllDay, timeZone })}
-            onChange={(rule) => changeValues({ rule })}
-          />
-        )}
-        <AttendeesField
-          userIds={values.attendeeIds}
-          timing={values}
-          eventId={event?.id}
-          onChange={(attendeeIds) => changeValues({ attendeeIds })}
-        />
-        {!event?.organiserEmail && (
-          <FormTextField
-            control={control}
-            name="guestEmails"
-            label={t('guestEmail')}
-            hint={t('guestHint')}
-            inputMode="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-        )}
-        {canHost && (
-          <SwitchRow
-            label={t('meetingLink')}
-            isOn={values.hasMeeting}
-            onChange={(hasMeeting) => changeValues({ hasMeeting })}
-          />
-        )}
-        <FormTextField control={control} name="location" label={t('location')} />
-        <ReminderField
-          minutes={values.reminderMin}
-          isAllDay={values.isAllDay}
-          onChange={(reminderMin) => changeValues({ reminderMin })}
-        />
-        <FormTextField control={control} name="description" label={t('description')} multiline />
-        <Button variant="primary" isLarge label={t(event ? 'save' : 'create')} onPress={saveForm} />
-        {isDirty && <Button variant="quiet" label={t('discard')} onPress={discardDraft} />}
-      </Column>
+      )}
+      <FormTextField control={control} name="location" label={t('location')} />
+      <ReminderField
+        minutes={values.reminderMin}
+        isAllDay={values.isAllDay}
+        onChange={(reminderMin) => changeValues({ reminderMin })}
+      />
+      <FormTextField control={control} name="description" label={t('description')} multiline />
       {scopeDialog}
-    </FormScrollView>
+    </FormLayout>
   );
 }

@@ -8,12 +8,12 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { useRow } from '#platform/data/rows.ts';
 import { useCanEdit, useHasLevel } from '#platform/data/viewer.ts';
-import { returnTo, Screen } from '#platform/shell/screen.tsx';
+import { Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
 import { IconButton } from '#ui/button.tsx';
 import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
 
-import { showDate } from '../navigation.ts';
+import { closeEvent, showDate } from '../navigation.ts';
 import { t } from '../translations.ts';
 import { EventDetails } from './event-details.tsx';
 import { EventForm } from './event-form.tsx';
@@ -43,7 +43,7 @@ function OccurrenceScreen({ event, start }: { event: CalendarEvent; start: strin
   }, [start, date]);
 
   async function deleteEvent(): Promise<void> {
-    if (await deleteOccurrence(occurrence)) returnTo('/calendar');
+    if (await deleteOccurrence(occurrence)) closeEvent();
   }
 
   return (

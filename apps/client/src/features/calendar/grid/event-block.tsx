@@ -116,7 +116,14 @@ const useStyles = createStyleHook(({ colors }) => ({
   accented: { backgroundColor: colors.accentSoft },
   unanswered: { borderStyle: 'dashed', borderColor: colors.accent, backgroundColor: colors.surface },
   active: { borderColor: colors.control },
-  singleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
+  // A time that does not fit beside the title wraps out of view.
+  singleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 4,
+    rowGap: 16,
+  },
   narrow: { paddingHorizontal: 1 },
   title: { flexShrink: 1 },
   time: { flexShrink: 0 },

@@ -16,12 +16,12 @@ import { useWorkspace } from '#platform/people/directory.ts';
 import { PersonField } from '#platform/people/person-field.tsx';
 import { RowPickerField } from '#platform/pickers/row-picker.tsx';
 import { DateTimeField } from '#ui/date-time-field.ts';
+import { FormLayout } from '#ui/form-layout.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
 import { SelectField } from '#ui/select-field.tsx';
 import { SwitchRow } from '#ui/switch-row.tsx';
 
 import { toTypedAmount, typedAmountField } from '../amounts.ts';
-import { RecordForm } from '../record-form.tsx';
 import { useHasOwnerRights } from '../use-has-owner-rights.ts';
 import { useStageOrder } from '../use-stage-order.ts';
 import { t } from './translations.ts';
@@ -78,7 +78,7 @@ export function OpportunityForm({ opportunity, presets = {}, onClose }: Opportun
   const custom = useController({ control, name: 'custom' }).field;
 
   return (
-    <RecordForm form={form} submitLabel={opportunity ? undefined : t('create')} onCancel={onClose}>
+    <FormLayout form={form} submitLabel={opportunity ? undefined : t('create')} onCancel={onClose}>
       <FormTextField
         control={control}
         name="title"
@@ -139,6 +139,6 @@ export function OpportunityForm({ opportunity, presets = {}, onClose }: Opportun
         onChange={custom.onChange}
       />
       <FormTextField control={control} name="description" label={t('description')} multiline />
-    </RecordForm>
+    </FormLayout>
   );
 }

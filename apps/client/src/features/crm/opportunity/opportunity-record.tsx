@@ -37,8 +37,8 @@ function Heading({ opportunity }: { opportunity: Opportunity }): ReactNode {
   const { row: company } = useRow(companyKind, opportunity.companyId);
 
   return (
-    <Row gap={12} align="flex-start">
-      <Column isFlexible gap={2}>
+    <Row gap={12} align="flex-start" style={{ flexWrap: 'wrap' }}>
+      <Column isFlexible gap={2} style={{ minWidth: '45%' }}>
         <Text variant={isPhone ? 'title' : 'display'} role="heading" aria-level={2} selectable>
           {opportunity.title}
         </Text>

@@ -16,9 +16,8 @@ import { Board } from '#ui/board/lazy-board.tsx';
 import type { CardMove } from '#ui/board/types.ts';
 import { Button, HeaderButton } from '#ui/button.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
-import { useTheme } from '#ui/theme.tsx';
+import { Toolbar } from '#ui/toolbar.tsx';
 
-import { Toolbar } from '../toolbar.tsx';
 import { OpportunityCard } from './opportunity-card.tsx';
 import { t } from './translations.ts';
 import { usePipeline } from './use-pipeline.ts';
@@ -35,7 +34,7 @@ const NEW_OPPORTUNITY_BUTTON = {
 
 export function PipelineScreen(): ReactNode {
   const { opportunityId } = useGlobalSearchParams<{ opportunityId?: string }>();
-  const { isPhone } = useTheme();
+
   const dispatch = useDispatch();
   const canWrite = useHasLevel(CRM, 'write');
   const [view = DEFAULT_VIEW, setView] = useLocalValue<PipelineView>('crm/pipelineView');
@@ -69,11 +68,11 @@ export function PipelineScreen(): ReactNode {
         </>
       }
     >
-      <Toolbar currentHref="/crm" isInline={!isPhone}>
-        {hasOpportunities && (
+      {hasOpportunities && (
+        <Toolbar>
           <ViewChips view={view} onChange={(changes) => setView({ ...view, ...changes })} />
-        )}
-      </Toolbar>
+        </Toolbar>
+      )}
       {hasOpportunities ? (
         <Board
           columns={columns}

@@ -31,7 +31,7 @@ function CommentRow({ comment, isPending }: { comment: TicketComment; isPending:
           <Text weight={600} numberOfLines={1} style={{ flexShrink: 1 }}>
             {authorName}
           </Text>
-          <Text variant="caption" color="text3">
+          <Text variant="caption" color="text3" style={{ flexShrink: 0 }}>
             {isPending ? t('pending') : `${formatShortDate(at)}, ${formatTime(at)}`}
           </Text>
         </Row>

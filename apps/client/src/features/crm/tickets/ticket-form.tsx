@@ -7,9 +7,9 @@ import { useController } from 'react-hook-form';
 import { CustomFieldInputs } from '#platform/custom-fields/custom-field-inputs.tsx';
 import { useDispatch } from '#platform/data/client.ts';
 import { useDraftForm } from '#platform/data/draft-form.ts';
+import { FormLayout } from '#ui/form-layout.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
 
-import { RecordForm } from '../record-form.tsx';
 import { AssigneeField, PriorityField, RequesterField } from './ticket-fields.tsx';
 import { t } from './translations.ts';
 
@@ -51,7 +51,7 @@ export function TicketForm({ ticket, initialRequesterId, onSaved, onCancel }: Ti
   const custom = useController({ control, name: 'custom' }).field;
 
   return (
-    <RecordForm form={form} submitLabel={ticket ? undefined : t('create')} onCancel={onCancel}>
+    <FormLayout form={form} submitLabel={ticket ? undefined : t('create')} onCancel={onCancel}>
       <FormTextField control={control} name="subject" label={t('subject')} autoFocus={!ticket} />
       <FormTextField control={control} name="description" label={t('description')} multiline />
       <RequesterField value={requester.value} onChange={requester.onChange} />
@@ -63,6 +63,6 @@ export function TicketForm({ ticket, initialRequesterId, onSaved, onCancel }: Ti
         patch={custom.value}
         onChange={custom.onChange}
       />
-    </RecordForm>
+    </FormLayout>
   );
 }

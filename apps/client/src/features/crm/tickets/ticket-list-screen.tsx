@@ -15,8 +15,8 @@ import { Chip } from '#ui/chip.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
 import { List } from '#ui/list.tsx';
 import { Menu } from '#ui/menu.tsx';
+import { Toolbar } from '#ui/toolbar.tsx';
 
-import { Toolbar } from '../toolbar.tsx';
 import { t as translateStatus } from '../translations.ts';
 import { groupByStatus, type TicketFilter } from './ticket-list.ts';
 import { StatusHeadingRow, TicketRow } from './ticket-row.tsx';
@@ -85,7 +85,7 @@ export function TicketListScreen(): ReactNode {
       parentHref="/more"
       actions={canCreate && <IconButton {...NEW_TICKET_BUTTON} />}
     >
-      <Toolbar currentHref="/crm/tickets">
+      <Toolbar>
         <FilterMenu
           label={t('status')}
           options={TICKET_STATUSES}

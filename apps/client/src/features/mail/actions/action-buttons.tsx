@@ -6,13 +6,13 @@ import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import type { ReactNode } from 'react';
 
+import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';
 import { IconButton } from '#ui/button.tsx';
 import { Menu } from '#ui/menu.tsx';
 
 import { getFolderIcon, getFolderName, ROLE_ICONS, useFolders } from '../folders.ts';
 import { t } from '../translations.ts';
 import { useMessageActions } from './use-message-actions.tsx';
-import { useShortcuts } from './use-shortcuts.ts';
 
 interface ActionButtonsProps {
   /** At least one. */
@@ -28,6 +28,9 @@ export function ActionButtons({ messages, onRemoved, onMarkedUnread }: ActionBut
   const isRead = messages.every((message) => message.isRead);
   const isStarred = messages.some((message) => message.isStarred);
   const isJunk = isInFolder(messages, 'junk');
+  const readLabel = t(isRead ? 'markUnread' : 'markRead');
+  const starLabel = t(isStarred ? 'unstar' : 'star');
+  const junkLabel = t(isJunk ? 'notJunk' : 'markJunk');
 
   const archiveMessages = (): void => moveToRole(messages, 'archive');
   const trashMessages = (): void => moveToRole(messages, 'trash');
@@ -39,14 +42,13 @@ export function ActionButtons({ messages, onRemoved, onMarkedUnread }: ActionBut
     if (isRead) onMarkedUnread?.();
   }
 
-  useShortcuts({
-    e: archiveMessages,
-    Delete: trashMessages,
-    '#': trashMessages,
-    '!': toggleJunk,
-    s: toggleStar,
-    u: toggleRead,
-  });
+  useHotkeys([
+    { keys: ['e'], label: t('archive'), run: archiveMessages },
+    { keys: ['#', 'Delete'], label: t('delete'), run: trashMessages },
+    { keys: ['u'], label: readLabel, run: toggleRead },
+    { keys: ['s'], label: starLabel, run: toggleStar },
+    { keys: ['!'], label: junkLabel, run: toggleJunk },
+  ]);
 
   return (
     <>
@@ -68,21 +70,9 @@ export function ActionButtons({ messages, onRemoved, onMarkedUnread }: ActionBut
           }))}
         renderTrigger={(trigger) => <IconButton {...trigger} icon={FolderInput} label={t('moveTo')} />}
       />
-      <IconButton
-        icon={isRead ? Mail : MailOpen}
-        label={t(isRead ? 'markUnread' : 'markRead')}
-        onPress={toggleRead}
-      />
-      <IconButton
-        icon={isStarred ? StarOff : Star}
-        label={t(isStarred ? 'unstar' : 'star')}
-        onPress={toggleStar}
-      />
-      <IconButton
-        icon={ROLE_ICONS[isJunk ? 'inbox' : 'junk']}
-        label={t(isJunk ? 'notJunk' : 'markJunk')}
-        onPress={toggleJunk}
-      />
+      <IconButton icon={isRead ? Mail : MailOpen} label={readLabel} onPress={toggleRead} />
+      <IconButton icon={isStarred ? StarOff : Star} label={starLabel} onPress={toggleStar} />
+      <IconButton icon={ROLE_ICONS[isJunk ? 'inbox' : 'junk']} label={junkLabel} onPress={toggleJunk} />
       {confirmation}
     </>
   );

@@ -1,6 +1,6 @@
 import { resolveInlineImages, resolveRemoteImages } from '@atrium/domain/mail/html-images';
 
-import { COLORS, type Colors } from '#ui/tokens.ts';
+import { COLORS, type Colors, SYSTEM_FONTS } from '#ui/tokens.ts';
 
 const COLOR_DECLARATION = /(color|background)\s*[:=]/i;
 
@@ -38,10 +38,12 @@ export function buildMailDocument({
     <meta name="referrer" content="no-referrer">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <style>
-      html { background: ${surface}; color: ${text}; font: ${fontSize}px/1.5 system-ui, sans-serif; }
+      html { background: ${surface}; color: ${text}; font: ${fontSize}px/1.5 ${SYSTEM_FONTS}; }
       body { margin: ${surface === colors.surface ? 0 : 12}px; overflow-wrap: break-word; }
       body > p:first-child { margin-top: 0; }
-      a { color: ${accent}; }
+      body > p:last-child { margin-bottom: 0; }
+:where(p, li, pre):not([dir]) { unicode-bidi: plaintext; }
+a { color: ${accent}; }
       img { max-width: 100%; object-fit: contain; }
       pre { white-space: pre-wrap; }
       blockquote { margin-inline: 0; padding-inline-start: 12px; border-inline-start: 2px solid ${line}; color: ${text2}; }

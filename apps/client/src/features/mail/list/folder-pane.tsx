@@ -74,7 +74,7 @@ export function FolderPane({ account }: { account: MailAccount }): ReactNode {
         isLarge
         actions={<IconButton icon={Settings} label={t('settings')} onPress={() => setIsSettingsOpen(true)} />}
       />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView role="navigation" aria-label={t('folders')} contentContainerStyle={styles.content}>
         <ComposeButton variant="primary" style={styles.compose} />
         {folders.filter(({ role }) => role !== null).map(renderFolder)}
         <Row style={styles.heading}>

@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';
+import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { Button, IconButton } from '#ui/button.tsx';
 import { Row } from '#ui/stack.tsx';
@@ -13,10 +14,8 @@ import { createStyleHook, useTheme } from '#ui/theme.tsx';
 import { RefusalBanner } from '../account/refusal-banner.tsx';
 import { SyncBanner } from '../account/sync-banner.tsx';
 import { ActionButtons } from '../actions/action-buttons.tsx';
-import { useShortcuts } from '../actions/use-shortcuts.ts';
 import { ComposeButton } from '../compose/compose-buttons.tsx';
 import { getFolderName } from '../folders.ts';
-import { startDraft } from '../hrefs.ts';
 import { useMailView } from '../mail-view.ts';
 import { t } from '../translations.ts';
 import { FolderMenu } from './folder-menu.tsx';
@@ -42,7 +41,10 @@ function FolderScreen({ account }: { account: MailAccount }): ReactNode {
     setCheckedIds(newIds);
   }
 
-  useShortcuts({ '/': startSearch, Escape: endSelection, ...(canWrite && { c: () => startDraft() }) });
+  useHotkeys([
+    { keys: ['/'], label: t('search'), run: startSearch },
+    checkedIds && { keys: ['Escape'], label: t('endSelection'), run: endSelection },
+  ]);
 
   const selectionActions = (
     <>
@@ -61,7 +63,7 @@ function FolderScreen({ account }: { account: MailAccount }): ReactNode {
         <IconButton icon={ListChecks} label={t('select')} onPress={() => setCheckedIds(new Set())} />
       )}
       {!hasFolderPane && <FolderMenu account={account} />}
-      {!hasFolderPane && <ComposeButton variant="primary" isIconOnly />}
+      {!hasFolderPane && <ComposeButton variant="quiet" isIconOnly />}
     </>
   );
 

@@ -1,16 +1,15 @@
 import { MAX_SEARCH_RESULT_COUNT } from '@atrium/domain/mail/requests';
-import type { LegendListRef } from '@legendapp/list/react-native';
 import { router, useGlobalSearchParams } from 'expo-router';
 import MailSearch from 'lucide-react-native/icons/mail-search';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode } from 'react';
 
+import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { Banner } from '#ui/banner.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
 import { List } from '#ui/list.tsx';
 
 import { useMessageActions } from '../actions/use-message-actions.tsx';
-import { useShortcuts } from '../actions/use-shortcuts.ts';
 import { ComposeButton } from '../compose/compose-buttons.tsx';
 import { getFolderIcon, getFolderName } from '../folders.ts';
 import { getMessageHref } from '../hrefs.ts';
@@ -53,25 +52,12 @@ export function ThreadList({ checkedIds, onToggle }: ThreadListProps): ReactNode
   const { search, threads, result, loadMore } = useMailView();
   const { messageId, draftId } = useGlobalSearchParams<{ messageId?: string; draftId?: string }>();
   const { moveToRole, confirmation } = useMessageActions();
-  const listRef = useRef<LegendListRef>(null);
-  const openIndex = threads.findIndex(({ messages }) =>
-    messages.some(({ id }) => id === (draftId ?? messageId)),
-  );
-  const openId = threads[openIndex]?.id;
 
-  function openThreadAt(index: number): void {
-    const thread = threads[index];
-    if (!thread) return;
+  const openId = threads.find(({ messages }) => messages.some(({ id }) => id === (draftId ?? messageId)))?.id;
 
-    openThread(thread);
-    void listRef.current?.scrollIndexIntoView({ index, animated: false });
-  }
-
-  useShortcuts({
-    j: () => openThreadAt(openIndex + 1),
-    k: () => openThreadAt(openIndex - 1),
-    ...(openId && onToggle && { x: () => onToggle(openId) }),
-  });
+  useHotkeys([
+    openId !== undefined && onToggle && { keys: ['x'], label: t('select'), run: () => onToggle(openId) },
+  ]);
 
   if (threads.length === 0) {
     return (
@@ -84,7 +70,6 @@ export function ThreadList({ checkedIds, onToggle }: ThreadListProps): ReactNode
   return (
     <>
       <List
-        ref={listRef}
         data={threads}
         extraData={[openId, checkedIds]}
         estimatedItemSize={79}

@@ -9,6 +9,7 @@ import { ScrollView } from 'react-native';
 import { useRow } from '#platform/data/rows.ts';
 import { getLinkHref } from '#platform/links/link-href.ts';
 import { useAddressOwner } from '#platform/people/address-lookup.ts';
+import { useFormatPhoneNumber } from '#platform/people/use-format-phone-number.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { useIsOnScreen } from '#platform/shell/use-is-on-screen.ts';
 import { Slot } from '#platform/slot.tsx';
@@ -36,6 +37,7 @@ function SenderProfile({ sender }: { sender: string }): ReactNode {
   const owner = useAddressOwner(address);
   const { row: contact } = useRow(contactKind, owner?.id);
   const { row: company } = useRow(companyKind, contact ? contact.companyId : owner?.id);
+  const formatPhoneNumber = useFormatPhoneNumber();
   const phones = (contact ?? company)?.phones.filter(({ label }) => label !== 'fax') ?? [];
   const addresses = { phoneNumbers: phones.map(({ value }) => value), emails: [address] };
 
@@ -63,7 +65,7 @@ function SenderProfile({ sender }: { sender: string }): ReactNode {
             userId={owner?.kind === userKind.name ? owner.id : undefined}
           />
         </Row>
-        {phones[0] && <PropertyRow label={t('phone')}>{phones[0].value}</PropertyRow>}
+        {phones[0] && <PropertyRow label={t('phone')}>{formatPhoneNumber(phones[0].value)}</PropertyRow>}
         {company && <PropertyRow label={t('company')}>{company.name}</PropertyRow>}
         {owner && (contact ?? company) && (
           <Button label={t('openProfile')} onPress={() => router.navigate(getLinkHref(owner))} />
@@ -118,6 +120,6 @@ export function SenderPane({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  pane: { width: 300, borderStartWidth: 1, borderColor: colors.line },
+  pane: { width: 300, backgroundColor: colors.panel, borderStartWidth: 1, borderColor: colors.line },
   actions: { flexWrap: 'wrap' },
 }));

@@ -9,6 +9,7 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { useRow } from '#platform/data/rows.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
+import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { StatusBanners } from '#platform/shell/status-banners.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
@@ -18,7 +19,6 @@ import { Text } from '#ui/text.tsx';
 import { createStyleHook, useTheme } from '#ui/theme.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
-import { useShortcuts } from '../actions/use-shortcuts.ts';
 import { startDraft } from '../hrefs.ts';
 import { t } from '../translations.ts';
 import { MessageCard } from './message-card.tsx';
@@ -31,8 +31,13 @@ const MIN_WIDTH_WITH_SENDER_PANE = 1372;
 
 function ResponseButtons({ sourceId }: { sourceId: string }): ReactNode {
   const styles = useStyles();
+  const { isPhone } = useTheme();
   const createStarter = (mode: ResponseMode) => (): void => startDraft({ mode, sourceId });
-  useShortcuts({ r: createStarter('reply'), a: createStarter('replyAll'), f: createStarter('forward') });
+  useHotkeys([
+    { keys: ['r'], label: t('reply'), run: createStarter('reply') },
+    { keys: ['a'], label: t('replyAll'), run: createStarter('replyAll') },
+    { keys: ['f'], label: t('forward'), run: createStarter('forward') },
+  ]);
 
   return (
     <Row gap={8} style={styles.footer}>
@@ -44,13 +49,13 @@ function ResponseButtons({ sourceId }: { sourceId: string }): ReactNode {
         onPress={createStarter('reply')}
       />
       <Button
-        icon={ReplyAll}
+        icon={isPhone ? undefined : ReplyAll}
         label={t('replyAll')}
         style={styles.response}
         onPress={createStarter('replyAll')}
       />
       <Button
-        icon={Forward}
+        icon={isPhone ? undefined : Forward}
         label={t('forward')}
         style={styles.response}
         onPress={createStarter('forward')}
@@ -79,7 +84,7 @@ function ThreadView({ message }: { message: MailMessage }): ReactNode {
         />
         {isPhone && <StatusBanners />}
         <ScrollView contentContainerStyle={styles.content}>
-          <Text variant={isPhone ? 'title' : 'display'} role="heading" aria-level={2} selectable>
+          <Text variant={isPhone ? 'title' : 'display'} role="heading" selectable>
             {message.subject || t('noSubject')}
           </Text>
           {messages.map((entry) => (

@@ -32,7 +32,7 @@ export function ThreadToolbar({
   messages: readonly MailSummary[];
 }): ReactNode {
   const styles = useStyles();
-  const { isPhone } = useTheme();
+  const { isPhone, layout } = useTheme();
   const canWrite = useHasLevel(MAIL, 'write');
   const { threads, result } = useMailView();
   const index = threads.findIndex(({ id }) => id === threadId);
@@ -51,7 +51,7 @@ export function ThreadToolbar({
           />
         )}
       </Row>
-      {hasPosition && (
+      {hasPosition && layout === 'desktop' && (
         <>
           <Text variant="caption" color="text3">
             {t('position', {

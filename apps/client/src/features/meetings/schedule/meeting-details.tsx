@@ -11,7 +11,6 @@ import { Button } from '#ui/button.tsx';
 import { PropertyRow, Section } from '#ui/section.tsx';
 import { Column } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
-import { GUTTER } from '#ui/tokens.ts';
 
 import { copyLink } from '../copy-link.ts';
 import { t } from '../translations.ts';
@@ -29,9 +28,7 @@ function InvitationSection({ meeting: { code, liveAudienceUrl } }: { meeting: Me
         </Text>
         {code !== null && (
           <>
-            <PropertyRow label={t('code')}>
-              <Text selectable>{code}</Text>
-            </PropertyRow>
+            <PropertyRow label={t('code')}>{code}</PropertyRow>
             <Button
               icon={Link}
               label={t('copyLink')}
@@ -54,7 +51,7 @@ export function MeetingDetails({ meeting }: { meeting: Meeting }): ReactNode {
 
   return (
     <ScrollView>
-      <Column gap={GUTTER} padding={GUTTER}>
+      <Section>
         <Column gap={4}>
           <Text variant="title" selectable>
             {meeting.title}
@@ -67,16 +64,10 @@ export function MeetingDetails({ meeting }: { meeting: Meeting }): ReactNode {
           )}
         </Column>
         <JoinButton meeting={meeting} isLarge />
-      </Column>
+      </Section>
       <Section title={t('people')}>
-        <PropertyRow label={t('host')}>
-          <Text>{hostName}</Text>
-        </PropertyRow>
-        {attendees.length > 0 && (
-          <PropertyRow label={t('attendees')}>
-            <Text selectable>{attendees.join('\n')}</Text>
-          </PropertyRow>
-        )}
+        <PropertyRow label={t('host')}>{hostName}</PropertyRow>
+        {attendees.length > 0 && <PropertyRow label={t('attendees')}>{attendees.join('\n')}</PropertyRow>}
       </Section>
       <InvitationSection meeting={meeting} />
     </ScrollView>

@@ -6,14 +6,11 @@ import { Controller } from 'react-hook-form';
 
 import { useDispatch } from '#platform/data/client.ts';
 import { useDraftForm } from '#platform/data/draft-form.ts';
-import { Button } from '#ui/button.tsx';
 import { DateTimeField } from '#ui/date-time-field.ts';
+import { FormLayout } from '#ui/form-layout.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
-import { FormScrollView } from '#ui/keyboard.ts';
 import type { Option } from '#ui/segmented-control.tsx';
 import { SelectField } from '#ui/select-field.tsx';
-import { Column } from '#ui/stack.tsx';
-import { GUTTER } from '#ui/tokens.ts';
 
 import { t } from '../translations.ts';
 import { AttendeesField } from './attendees-field.tsx';
@@ -38,7 +35,7 @@ export function MeetingForm({ meeting, onSaved, onCancel }: MeetingFormProps): R
   const dispatch = useDispatch();
   const [id] = useState(() => meeting?.id ?? createId());
 
-  const { control, isDirty, saveForm, discardDraft } = useDraftForm({
+  const form = useDraftForm({
     draftKey: `meeting/${meeting?.id ?? 'new'}`,
     schema: formSchema,
     values: useMemo(() => toFormValues(meeting), [meeting]),
@@ -49,66 +46,59 @@ export function MeetingForm({ meeting, onSaved, onCancel }: MeetingFormProps): R
     onSaved: () => onSaved(id),
   });
 
-  function cancelForm(): void {
-    discardDraft();
-    onCancel();
-  }
+  const { control, saveForm } = form;
 
   return (
-    <FormScrollView>
-      <Column gap={GUTTER} padding={GUTTER}>
-        <FormTextField
-          control={control}
-          name="title"
-          label={t('title')}
-          autoFocus={!meeting}
-          onSubmitEditing={saveForm}
-        />
-        {(['date', 'time'] as const).map((name) => (
-          <Controller
-            key={name}
-            control={control}
-            name={name}
-            render={({ field, fieldState }) => (
-              <DateTimeField
-                mode={name}
-                label={t(name)}
-                value={field.value || null}
-                error={fieldState.error?.message}
-                onChange={(value) => field.onChange(value ?? '')}
-              />
-            )}
-          />
-        ))}
+    <FormLayout form={form} submitLabel={meeting ? undefined : t('create')} onCancel={onCancel}>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('title')}
+        autoFocus={!meeting}
+        onSubmitEditing={saveForm}
+      />
+      {(['date', 'time'] as const).map((name) => (
         <Controller
+          key={name}
           control={control}
-          name="minutes"
-          render={({ field }) => (
-            <SelectField
-              label={t('duration')}
-              options={listDurationOptions(Number(field.value))}
-              value={field.value}
-              onChange={field.onChange}
+          name={name}
+          render={({ field, fieldState }) => (
+            <DateTimeField
+              mode={name}
+              label={t(name)}
+              value={field.value || null}
+              error={fieldState.error?.message}
+              onChange={(value) => field.onChange(value ?? '')}
             />
           )}
         />
-        <Controller
-          control={control}
-          name="attendeeIds"
-          render={({ field }) => <AttendeesField userIds={field.value} onChange={field.onChange} />}
-        />
-        <FormTextField
-          control={control}
-          name="guests"
-          label={t('guests')}
-          hint={t('guestsHint')}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <Button variant="primary" isLarge label={t(meeting ? 'save' : 'create')} onPress={saveForm} />
-        <Button variant="quiet" label={t(isDirty ? 'discard' : 'cancel')} onPress={cancelForm} />
-      </Column>
-    </FormScrollView>
+      ))}
+      <Controller
+        control={control}
+        name="minutes"
+        render={({ field }) => (
+          <SelectField
+            label={t('duration')}
+            options={listDurationOptions(Number(field.value))}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="attendeeIds"
+        render={({ field }) => <AttendeesField userIds={field.value} onChange={field.onChange} />}
+      />
+      <FormTextField
+        control={control}
+        name="guests"
+        label={t('guests')}
+        hint={t('guestsHint')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </FormLayout>
   );
 }

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useIsOffline } from '#platform/data/client.ts';
 import { useRows } from '#platform/data/rows.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
+import { AvatarStack } from '#platform/people/avatar-stack.tsx';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { IconTile } from '#ui/avatar.tsx';
@@ -17,7 +18,7 @@ import { ListRow } from '#ui/list-row.tsx';
 import { List } from '#ui/list.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
-import { createStyleHook } from '#ui/theme.tsx';
+import { useTheme, createStyleHook } from '#ui/theme.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
 import { t } from '../translations.ts';
@@ -46,6 +47,7 @@ function buildListItems(meetings: readonly Meeting[]): ListItem[] {
 
 function MeetingListItem({ item, isSelected }: { item: ListItem; isSelected: boolean }): ReactNode {
   const styles = useStyles();
+  const { isPhone } = useTheme();
 
   if (!('title' in item)) {
     return (
@@ -56,13 +58,14 @@ function MeetingListItem({ item, isSelected }: { item: ListItem; isSelected: boo
   }
 
   return (
-    <Row gap={8} style={styles.row}>
+    <Row style={styles.row}>
       <Column isFlexible>
         <ListRow
           role="link"
           leading={<IconTile glyph={Video} isSelected={isSelected} />}
           title={item.title}
           preview={describeMeetingTime(item)}
+          trailing={!isPhone && <AvatarStack userIds={[item.hostId, ...item.attendeeIds]} />}
           isSelected={isSelected}
           onPress={() => router.navigate(`/meetings/${item.id}`)}
         />
@@ -141,5 +144,5 @@ const useStyles = createStyleHook(({ isPhone }) => ({
   actions: { paddingHorizontal: GUTTER, paddingTop: isPhone ? 8 : GUTTER, paddingBottom: 4 },
   action: { flexGrow: isPhone ? 1 : 0 },
   heading: { paddingHorizontal: GUTTER, paddingTop: 20, paddingBottom: 4 },
-  row: { maxWidth: 720, paddingEnd: GUTTER },
+  row: { paddingEnd: isPhone ? GUTTER : 12 },
 }));

@@ -1,6 +1,6 @@
 import type { Meeting } from '@atrium/domain/meetings/rows';
 
-import { countDaysBetween, formatDay, formatShortDate, formatTime } from '#ui/format.ts';
+import { countDaysBetween, formatDate, formatShortDate, formatDay, formatTime } from '#ui/format.ts';
 
 import { t } from '../translations.ts';
 
@@ -18,7 +18,9 @@ export function describeMeetingTime({ live, isInProgress, startsAt, endsAt }: Me
   if (live) return t('live');
   if (isInProgress) return t('inProgress');
 
-  const isToday = countDaysBetween(startsAt) === 0;
-  const day = isToday ? formatDay(startsAt) : formatShortDate(startsAt);
+  const day =
+    countDaysBetween(startsAt) === 0
+      ? formatDay(startsAt)
+      : `${formatDate(startsAt, { weekday: 'short' })} ${formatShortDate(startsAt)}`;
   return t('timeRange', { day, start: formatTime(startsAt), end: formatTime(endsAt) });
 }

@@ -7,8 +7,8 @@ const PAGE_WIDTH = 760;
 /** By block type. */
 export const useTextStyles = createStyleHook(({ colors, getTextStyle }) => ({
   paragraph: {},
-  heading1: { ...getTextStyle('title'), marginTop: 12 },
-  heading2: { ...getTextStyle('heading'), marginTop: 8 },
+  heading1: { ...getTextStyle('title'), marginTop: 20 },
+  heading2: { ...getTextStyle('heading'), marginTop: 16 },
   heading3: { ...getTextStyle('body', 600), color: colors.text2, marginTop: 4 },
   bullet: {},
   numbered: {},

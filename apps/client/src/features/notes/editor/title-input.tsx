@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useDispatch } from '#platform/data/client.ts';
-import { TextInput } from '#ui/text-input.tsx';
+import { GrowingInput } from '#ui/growing-input.ts';
 
 import { t } from '../translations.ts';
 import type { NoteEditor } from './note-editor.ts';
@@ -22,14 +22,17 @@ export function TitleInput({ note, editor, canEdit }: TitleInputProps): ReactNod
   // The stored title is trimmed, so it cannot be the input's value while the user types.
   const [typedTitle, setTypedTitle] = useState<string>();
 
-  function saveTitle(title: string): void {
+  const focusBody = (): void => editor.focusBlockAt(0, 0);
+
+  function saveTitle(text: string): void {
+    const title = text.replaceAll('\n', ' ');
     setTypedTitle(title);
     void dispatch(noteCommands.update, { id: note.id, title });
   }
 
   return (
     <View style={styles.line}>
-      <TextInput
+      <GrowingInput
         aria-label={t('title')}
         placeholder={t('untitled')}
         value={typedTitle ?? note.title}
@@ -37,12 +40,14 @@ export function TitleInput({ note, editor, canEdit }: TitleInputProps): ReactNod
         readOnly={!canEdit}
         autoFocus={canEdit && note.title === '' && note.blockCount === 0}
         returnKeyType="next"
-        blurOnSubmit={false}
+        submitBehavior="submit"
+        blurOnSubmit
         style={styles.title}
         onChangeText={saveTitle}
         onFocus={() => editor.setActiveBlock(undefined)}
         onBlur={() => setTypedTitle(undefined)}
-        onSubmitEditing={() => editor.focusBlockAt(0, 0)}
+        onSubmit={focusBody}
+        onSubmitEditing={focusBody}
       />
     </View>
   );

@@ -1,0 +1,1 @@
+export { focusManager } from './focus/manager';

@@ -1,0 +1,10 @@
+import type { FocusManager } from './types.ts';
+
+function noop(): void {}
+
+export const focusManager: FocusManager = {
+  enhanceControls: () => noop,
+  captureFocus: () => noop,
+  focusAdjacentPane: noop,
+  openAdjacentRow: noop,
+};

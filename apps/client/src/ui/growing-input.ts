@@ -1,0 +1,1 @@
+export { GrowingInput } from './composer/growing-input';
