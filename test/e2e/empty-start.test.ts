@@ -12,7 +12,7 @@ const EMPTY_STATES = [
   { module: 'Contacts', title: 'No outside contacts yet', action: 'New contact' },
   { view: 'Companies', title: 'No companies yet', action: 'New company' },
   { module: 'CRM', title: 'No opportunities yet', action: 'New opportunity' },
-  { view: 'Tickets', title: 'No tickets yet', action: 'New ticket' },
+  { module: 'Tickets', title: 'No tickets yet', action: 'New ticket' },
   { module: 'Files', title: 'No files yet', action: 'Upload files' },
   { module: 'Notes', title: 'No notes yet', action: 'New note' },
   { module: 'Assistant', title: 'Ask about your work', action: 'What is on today?' },
