@@ -1,7 +1,6 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 
-import { List } from './list.tsx';
+import { List, type ListHandle } from './list.tsx';
 
 const INITIAL_ITEM_COUNT = 200;
 
@@ -23,11 +22,11 @@ export function IncrementalList<TItem extends { id: string }>({
 }: IncrementalListProps<TItem>): ReactNode {
   const [itemCount, setItemCount] = useState(INITIAL_ITEM_COUNT);
   const items = useMemo(() => data.slice(0, itemCount), [data, itemCount]);
-  const listRef = useRef<LegendListRef>(null);
+  const listRef = useRef<ListHandle>(null);
 
   useEffect(() => {
     const list = listRef.current;
-    if (list?.getState().scroll) void list.scrollToOffset({ offset: 0, animated: false });
+    if (list?.getMetrics().scrollOffset) list.scrollToOffset(0);
   }, [resetKey]);
 
   return (

@@ -1,5 +1,4 @@
 import type { Message } from '@atrium/domain/chat/rows';
-import type { LegendListRef } from '@legendapp/list/react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
@@ -8,7 +7,7 @@ import { type NativeScrollEvent, ScrollView, StyleSheet } from 'react-native';
 import { useUserId } from '#platform/data/viewer.ts';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
-import { List } from '#ui/list.tsx';
+import { List, type ListHandle } from '#ui/list.tsx';
 import { Column } from '#ui/stack.tsx';
 
 import { FloatingButton } from './floating-button.tsx';
@@ -50,7 +49,7 @@ export function MessageList({
   onMoveToEnd,
 }: MessageListProps): ReactNode {
   const userId = useUserId();
-  const listRef = useRef<LegendListRef>(null);
+  const listRef = useRef<ListHandle>(null);
   const { messages, isReady, hasNewer, loadOlder, loadNewer, ...result } = useMessageWindow(
     scope,
     position.lastSequence,
@@ -70,7 +69,7 @@ export function MessageList({
 
   function showLatest(): void {
     if (hasNewer) onMoveToEnd();
-    else void listRef.current?.scrollToEnd({ animated: false });
+    else listRef.current?.scrollToEnd();
   }
 
   function handleEndReached(): void {

@@ -1,9 +1,8 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '#ui/button.tsx';
-import { List } from '#ui/list.tsx';
+import { List, type ListHandle } from '#ui/list.tsx';
 import { Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 
@@ -49,14 +48,14 @@ export function ResultList({
   onOpen,
   onShowAll,
 }: ResultListProps): ReactNode {
-  const listRef = useRef<LegendListRef>(null);
+  const listRef = useRef<ListHandle>(null);
   const items = sections.flatMap((section) => section.rows.map((row) => ({ id: row.id, row, section })));
   const isTruncated = !onShowAll && sections.some((section) => section.truncatedKind);
   const firstId = items[0]?.id;
 
   useEffect(() => {
-    if (selectedIndex) void listRef.current?.scrollIndexIntoView({ index: selectedIndex, animated: false });
-    else void listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (selectedIndex) listRef.current?.scrollIndexIntoView(selectedIndex);
+    else listRef.current?.scrollToOffset(0);
   }, [selectedIndex, firstId]);
 
   return (

@@ -1,6 +1,6 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
 import type { ScrollView } from 'react-native';
 
+import type { ListHandle } from '../list.tsx';
 import { GUTTER } from '../tokens.ts';
 import { COLUMN_GAP } from './metrics.ts';
 import type { Point } from './types.ts';
@@ -30,7 +30,7 @@ export class BoardGeometry {
   private scrollView: ScrollView | null = null;
   private scrollX = 0;
   private headerHeight = 0;
-  private readonly listsByColumnId = new Map<string, LegendListRef | null>();
+  private readonly listsByColumnId = new Map<string, ListHandle | null>();
 
   setLayout(layout: BoardLayout): void {
     this.layout = layout;
@@ -48,7 +48,7 @@ export class BoardGeometry {
     this.headerHeight = height;
   }
 
-  setList(columnId: string, list: LegendListRef | null): void {
+  setList(columnId: string, list: ListHandle | null): void {
     this.listsByColumnId.set(columnId, list);
   }
 
@@ -70,20 +70,17 @@ export class BoardGeometry {
 
   /** With the column's card count as `cardIndex`, returns the bottom of its last card. */
   getCardTop(columnIndex: number, cardIndex: number): number {
-    const list = this.getList(columnIndex)?.getState();
-    if (!list || list.data.length === 0) return this.headerHeight;
+    const list = this.getList(columnIndex);
+    if (!list || list.getMetrics().itemCount === 0) return this.headerHeight;
 
-    const lastIndex = list.data.length - 1;
-    const offset =
-      cardIndex > lastIndex
-        ? list.positionAtIndex(lastIndex) + (list.sizeAtIndex(lastIndex) || 0)
-        : list.positionAtIndex(cardIndex);
-    return this.headerHeight + offset - list.scroll;
+    const { itemCount, scrollOffset } = list.getMetrics();
+    const { top, height } = list.getItemLayout(Math.min(cardIndex, itemCount - 1));
+    return this.headerHeight + (cardIndex < itemCount ? top : top + height) - scrollOffset;
   }
 
   /** Returns a fractional card index: 2.5 is the middle of the third card. Below the last card it is `cardCount`. */
   getCardPosition(columnIndex: number, cardCount: number, y: number): number {
-    const firstVisibleIndex = Math.max(0, this.getList(columnIndex)?.getState().start ?? 0);
+    const firstVisibleIndex = Math.max(0, this.getList(columnIndex)?.getMetrics().firstVisibleIndex ?? 0);
 
     for (let index = firstVisibleIndex; index < cardCount; index += 1) {
       const top = this.getCardTop(columnIndex, index);
@@ -104,13 +101,13 @@ export class BoardGeometry {
     const list = this.getList(this.getColumnIndex(point.x));
     if (!list) return;
 
-    const { scroll, scrollLength, contentLength } = list.getState();
-    const distance = getScrollSpeed(point.y - this.headerHeight, scrollLength) * elapsedMs;
-    const offset = clampNumber(scroll + distance, 0, contentLength - scrollLength);
-    if (distance !== 0 && offset !== scroll) void list.scrollToOffset({ offset, animated: false });
+    const { scrollOffset, viewportHeight, contentHeight } = list.getMetrics();
+    const distance = getScrollSpeed(point.y - this.headerHeight, viewportHeight) * elapsedMs;
+    const offset = clampNumber(scrollOffset + distance, 0, contentHeight - viewportHeight);
+    if (distance !== 0 && offset !== scrollOffset) list.scrollToOffset(offset);
   }
 
-  private getList(columnIndex: number): LegendListRef | null | undefined {
+  private getList(columnIndex: number): ListHandle | null | undefined {
     return this.listsByColumnId.get(this.layout.columnIds[columnIndex] ?? '');
   }
 }

@@ -1,12 +1,11 @@
 import { listOrdinals } from '@atrium/domain/notes/markdown';
 import type { Note } from '@atrium/domain/notes/rows';
-import type { LegendListRef } from '@legendapp/list/react-native';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { List } from '#ui/list.tsx';
+import { List, type ListHandle } from '#ui/list.tsx';
 import { Touchable } from '#ui/touchable.tsx';
 
 import { t } from '../translations.ts';
@@ -36,7 +35,7 @@ export function BlockList({ note, editor, canEdit }: BlockListProps): ReactNode 
   const activeBlockId = useStore(editor.store, (state) => state.activeBlockId);
   const alwaysRender = useMemo(() => ({ keys: activeBlockId ? [activeBlockId] : [] }), [activeBlockId]);
 
-  const listRef = useRef<LegendListRef>(null);
+  const listRef = useRef<ListHandle>(null);
   const targetId = useStore(editor.store, (state) => state.selection?.headId ?? state.activeBlockId);
   const hasTarget = targetId !== undefined && ids.includes(targetId);
   const revealActiveBlock = useCallback(() => {
@@ -44,8 +43,8 @@ export function BlockList({ note, editor, canEdit }: BlockListProps): ReactNode 
     if (!list || !hasTarget) return;
 
     const index = editor.getBlockIndex(targetId);
-    const { start, end } = list.getState();
-    if (index < start || index > end) void list.scrollIndexIntoView({ index, animated: false });
+    const { firstVisibleIndex, lastVisibleIndex } = list.getMetrics();
+    if (index < firstVisibleIndex || index > lastVisibleIndex) list.scrollIndexIntoView(index);
   }, [editor, targetId, hasTarget]);
   useEffect(() => revealActiveBlock(), [revealActiveBlock]);
 
