@@ -12,6 +12,7 @@ const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@?expo',
   'standard-navigation',
+  '@lucide',
   'uuid',
   'p-limit',
   'yocto-queue',
@@ -29,7 +30,7 @@ const JEST_CONFIG = {
     roots: ['<rootDir>/test/native'],
     setupFiles: ['<rootDir>/test/native/support/native-modules.ts'],
     transform: {
-      '\\.[jt]sx?$': [
+      '\\.m?[jt]sx?$': [
         'babel-jest',
         {
           presets: ['babel-preset-expo'],
@@ -43,9 +44,6 @@ const JEST_CONFIG = {
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
-    moduleNameMapper: {
-      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-    },
   })),
 };
 

@@ -1,17 +1,20 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
+import Pause from '@lucide/icons/icons/pause';
+import Play from '@lucide/icons/icons/play';
 import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 
 import { formatDuration } from './format.ts';
+import { fillGlyph, Icon } from './icon.tsx';
 import { Row } from './stack.tsx';
 import { Text } from './text.tsx';
-import { createStyleHook, useTheme } from './theme.tsx';
+import { createStyleHook } from './theme.tsx';
 import { RADIUS } from './tokens.ts';
 import { Touchable } from './touchable.tsx';
 import { t } from './translations.ts';
 import { Waveform } from './waveform.tsx';
 
+const FilledPause = fillGlyph(Pause);
+const FilledPlay = fillGlyph(Play);
 const FLAT_WAVEFORM = Array.from({ length: 40 }, () => 20);
 const SEEK_STEP_SECONDS = 5;
 const SEEK_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -38,10 +41,8 @@ export function AudioPlayer({
   onToggle,
   onSeek,
 }: AudioPlayerProps): ReactNode {
-  const { colors } = useTheme();
   const styles = useStyles();
   const [trackWidth, setTrackWidth] = useState(1);
-  const ToggleGlyph = isPlaying ? Pause : Play;
 
   const seekTo = (seconds: number): void => onSeek(Math.min(Math.max(seconds, 0), durationSeconds));
 
@@ -67,7 +68,7 @@ export function AudioPlayer({
         activeStyle={styles.dimmed}
         onPress={onToggle}
       >
-        <ToggleGlyph aria-hidden size={14} color={colors.onSolid} fill={colors.onSolid} />
+        <Icon glyph={isPlaying ? FilledPause : FilledPlay} size={14} color="onSolid" />
       </Touchable>
       <View
         {...keyboardProps}

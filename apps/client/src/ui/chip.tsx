@@ -1,5 +1,5 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import X from 'lucide-react-native/icons/x';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import X from '@lucide/icons/icons/x';
 import type { ReactNode } from 'react';
 
 import { type Glyph, Icon } from './icon.tsx';

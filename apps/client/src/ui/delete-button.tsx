@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import { type ReactNode, useState } from 'react';
 
 import { IconButton } from './button.tsx';

@@ -1,4 +1,4 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
 import type { ReactNode } from 'react';
 
 import { IconButton } from './button.tsx';

@@ -1,4 +1,4 @@
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import { type ReactNode, type Ref, useState } from 'react';
 import { type LayoutRectangle, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 

@@ -1,4 +1,4 @@
-import Search from 'lucide-react-native/icons/search';
+import Search from '@lucide/icons/icons/search';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,10 +1,10 @@
 import { deleteAssistantChat } from '@atrium/domain/assistant/commands';
 import { ASSISTANT } from '@atrium/domain/assistant/rows';
 import { createId } from '@atrium/domain/engine/ids';
-import Clock from 'lucide-react-native/icons/clock';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import SquarePen from 'lucide-react-native/icons/square-pen';
-import Trash from 'lucide-react-native/icons/trash';
+import Clock from '@lucide/icons/icons/clock';
+import Sparkles from '@lucide/icons/icons/sparkles';
+import SquarePen from '@lucide/icons/icons/square-pen';
+import Trash from '@lucide/icons/icons/trash';
 import { type ReactNode, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

@@ -1,7 +1,7 @@
 import { ASSISTANT } from '@atrium/domain/assistant/rows';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Lock from 'lucide-react-native/icons/lock';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
+import CloudOff from '@lucide/icons/icons/cloud-off';
+import Lock from '@lucide/icons/icons/lock';
 import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 

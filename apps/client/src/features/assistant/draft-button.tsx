@@ -1,5 +1,5 @@
 import { ASSISTANT } from '@atrium/domain/assistant/rows';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';

@@ -1,5 +1,5 @@
 import { createId } from '@atrium/domain/engine/ids';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sparkles from '@lucide/icons/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 
 import type { SlotProps } from '#platform/slot-props.ts';

@@ -1,5 +1,5 @@
 import { assistantDomain } from '@atrium/domain/assistant/module';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import Sparkles from '@lucide/icons/icons/sparkles';
 
 import type { Feature } from '#platform/feature.ts';
 

@@ -2,9 +2,9 @@ import { listCitedNumbers, removeCitations } from '@atrium/domain/assistant/cita
 import { stopAnswer } from '@atrium/domain/assistant/commands';
 import type { AssistantTurn } from '@atrium/domain/assistant/rows';
 import { translateMessage } from '@atrium/domain/engine/i18n';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Copy from 'lucide-react-native/icons/copy';
-import Square from 'lucide-react-native/icons/square';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
+import Copy from '@lucide/icons/icons/copy';
+import Square from '@lucide/icons/icons/square';
 import type { ReactNode } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

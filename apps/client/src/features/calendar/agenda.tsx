@@ -1,7 +1,7 @@
 import type { Occurrence } from '@atrium/domain/calendar/occurrences';
 import { splitTimestamp } from '@atrium/domain/engine/wall-clock';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Video from 'lucide-react-native/icons/video';
+import Calendar from '@lucide/icons/icons/calendar';
+import Video from '@lucide/icons/icons/video';
 import type { ReactNode } from 'react';
 
 import type { LoadState } from '#platform/data/rows.ts';

@@ -1,9 +1,9 @@
 import { CALENDAR, eventKind } from '@atrium/domain/calendar/rows';
 import { shiftDate } from '@atrium/domain/engine/wall-clock';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Plus from 'lucide-react-native/icons/plus';
+import CalendarDays from '@lucide/icons/icons/calendar-days';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
+import Plus from '@lucide/icons/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 

@@ -1,7 +1,7 @@
 import { eventCommands } from '@atrium/domain/calendar/commands';
 import { eventKind } from '@atrium/domain/calendar/rows';
 import { defineTranslations } from '@atrium/domain/engine/i18n';
-import Calendar from 'lucide-react-native/icons/calendar';
+import Calendar from '@lucide/icons/icons/calendar';
 import type { ReactNode } from 'react';
 
 import { ConvertItemAction } from '#platform/links/convert-item-action.tsx';

@@ -1,7 +1,7 @@
 import { calendarDomain } from '@atrium/domain/calendar/module';
 import { eventKind } from '@atrium/domain/calendar/rows';
 import { defineTranslations } from '@atrium/domain/engine/i18n';
-import Calendar from 'lucide-react-native/icons/calendar';
+import Calendar from '@lucide/icons/icons/calendar';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 

@@ -1,6 +1,6 @@
 import { shiftDate } from '@atrium/domain/engine/wall-clock';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 
 import { IconButton } from '#ui/button.tsx';

@@ -1,5 +1,5 @@
 import { type CalendarEvent, type EventResponse, responseField } from '@atrium/domain/calendar/rows';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -1,6 +1,6 @@
 import { listUserNumbers } from '@atrium/domain/calls/numbers';
 import { conversationKind } from '@atrium/domain/chat/rows';
-import Phone from 'lucide-react-native/icons/phone';
+import Phone from '@lucide/icons/icons/phone';
 import type { ReactNode } from 'react';
 
 import { useIsOffline } from '#platform/data/client.ts';

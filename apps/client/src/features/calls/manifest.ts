@@ -1,6 +1,6 @@
 import { callsDomain } from '@atrium/domain/calls/module';
 import { callKind } from '@atrium/domain/calls/rows';
-import Phone from 'lucide-react-native/icons/phone';
+import Phone from '@lucide/icons/icons/phone';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 

@@ -1,7 +1,7 @@
 import { type Company, companyKind, contactKind } from '@atrium/domain/contacts/rows';
 import type { AddressOwner } from '@atrium/domain/engine/addresses';
 import { userKind } from '@atrium/domain/organisation/rows';
-import User from 'lucide-react-native/icons/user';
+import User from '@lucide/icons/icons/user';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

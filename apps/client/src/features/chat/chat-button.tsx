@@ -1,5 +1,5 @@
 import { CHAT } from '@atrium/domain/chat/rows';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageCircle from '@lucide/icons/icons/message-circle';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 

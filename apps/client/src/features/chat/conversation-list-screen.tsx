@@ -1,13 +1,13 @@
 import { CHAT } from '@atrium/domain/chat/rows';
+import Archive from '@lucide/icons/icons/archive';
+import CheckCheck from '@lucide/icons/icons/check-check';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import Globe from '@lucide/icons/icons/globe';
+import MessageCircle from '@lucide/icons/icons/message-circle';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
+import SquarePen from '@lucide/icons/icons/square-pen';
+import Users from '@lucide/icons/icons/users';
 import { router, useGlobalSearchParams } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Globe from 'lucide-react-native/icons/globe';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import SquarePen from 'lucide-react-native/icons/square-pen';
-import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';

@@ -9,15 +9,15 @@ import {
   notificationLevelField,
   type ReadMarker,
 } from '@atrium/domain/chat/rows';
-import Archive from 'lucide-react-native/icons/archive';
-import AtSign from 'lucide-react-native/icons/at-sign';
-import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Pin from 'lucide-react-native/icons/pin';
-import Users from 'lucide-react-native/icons/users';
+import Archive from '@lucide/icons/icons/archive';
+import AtSign from '@lucide/icons/icons/at-sign';
+import Bell from '@lucide/icons/icons/bell';
+import BellOff from '@lucide/icons/icons/bell-off';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import LogOut from '@lucide/icons/icons/log-out';
+import Pencil from '@lucide/icons/icons/pencil';
+import Pin from '@lucide/icons/icons/pin';
+import Users from '@lucide/icons/icons/users';
 import { type ReactNode, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

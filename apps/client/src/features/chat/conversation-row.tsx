@@ -1,9 +1,9 @@
 import type { Conversation } from '@atrium/domain/chat/rows';
+import AtSign from '@lucide/icons/icons/at-sign';
+import BellOff from '@lucide/icons/icons/bell-off';
+import Globe from '@lucide/icons/icons/globe';
+import Users from '@lucide/icons/icons/users';
 import { router } from 'expo-router';
-import AtSign from 'lucide-react-native/icons/at-sign';
-import BellOff from 'lucide-react-native/icons/bell-off';
-import Globe from 'lucide-react-native/icons/globe';
-import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 

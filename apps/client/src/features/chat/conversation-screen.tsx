@@ -5,8 +5,8 @@ import {
   readMarkerKind,
 } from '@atrium/domain/chat/rows';
 import { countUnreadMessages } from '@atrium/domain/chat/unread';
+import MessagesSquare from '@lucide/icons/icons/messages-square';
 import { useLocalSearchParams } from 'expo-router';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 
 import { useRow, useRows } from '#platform/data/rows.ts';

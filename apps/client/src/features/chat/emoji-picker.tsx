@@ -1,4 +1,4 @@
-import SearchX from 'lucide-react-native/icons/search-x';
+import SearchX from '@lucide/icons/icons/search-x';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 

@@ -1,7 +1,7 @@
 import { chatDomain } from '@atrium/domain/chat/module';
 import { conversationKind, messageKind } from '@atrium/domain/chat/rows';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Users from 'lucide-react-native/icons/users';
+import MessageCircle from '@lucide/icons/icons/message-circle';
+import Users from '@lucide/icons/icons/users';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 

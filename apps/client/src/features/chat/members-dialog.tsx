@@ -1,8 +1,8 @@
 import { addMember, removeMember } from '@atrium/domain/chat/conversation-commands';
 import { conversationKind } from '@atrium/domain/chat/rows';
 import type { User } from '@atrium/domain/organisation/rows';
-import UserMinus from 'lucide-react-native/icons/user-minus';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserMinus from '@lucide/icons/icons/user-minus';
+import UserPlus from '@lucide/icons/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

@@ -1,4 +1,4 @@
-import AtSign from 'lucide-react-native/icons/at-sign';
+import AtSign from '@lucide/icons/icons/at-sign';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 

@@ -1,7 +1,7 @@
 import { conversationKind, type Message, messageKind } from '@atrium/domain/chat/rows';
-import AtSign from 'lucide-react-native/icons/at-sign';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Smile from 'lucide-react-native/icons/smile';
+import AtSign from '@lucide/icons/icons/at-sign';
+import Smile from '@lucide/icons/icons/face-slightly-smiling';
+import Pencil from '@lucide/icons/icons/pencil';
 import { type ReactNode, useEffect, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import type { Message } from '@atrium/domain/chat/rows';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ArrowDown from '@lucide/icons/icons/arrow-down';
+import MessageCircle from '@lucide/icons/icons/message-circle';
 import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { type NativeScrollEvent, ScrollView, StyleSheet } from 'react-native';
 

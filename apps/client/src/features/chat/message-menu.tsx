@@ -1,13 +1,13 @@
 import { setPinned } from '@atrium/domain/chat/message-commands';
 import { getMessagePreview } from '@atrium/domain/chat/preview';
 import { messageKind } from '@atrium/domain/chat/rows';
-import Copy from 'lucide-react-native/icons/copy';
-import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Pin from 'lucide-react-native/icons/pin';
-import Trash from 'lucide-react-native/icons/trash';
-import Users from 'lucide-react-native/icons/users';
+import Copy from '@lucide/icons/icons/copy';
+import MessageSquareDot from '@lucide/icons/icons/message-square-dot';
+import MessageSquareText from '@lucide/icons/icons/message-square-text';
+import Pencil from '@lucide/icons/icons/pencil';
+import Pin from '@lucide/icons/icons/pin';
+import Trash from '@lucide/icons/icons/trash';
+import Users from '@lucide/icons/icons/users';
 import type { ReactNode } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

@@ -1,6 +1,6 @@
 import type { Message } from '@atrium/domain/chat/rows';
 import { isMentioned } from '@atrium/domain/chat/unread';
-import Pin from 'lucide-react-native/icons/pin';
+import Pin from '@lucide/icons/icons/pin';
 import { memo, type ReactNode } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 

@@ -1,6 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
+import Check from '@lucide/icons/icons/check';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
+import Clock from '@lucide/icons/icons/clock';
 import type { ReactNode } from 'react';
 
 import { useClient } from '#platform/data/client.ts';

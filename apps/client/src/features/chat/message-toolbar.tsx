@@ -1,5 +1,5 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import MessageSquareText from '@lucide/icons/icons/message-square-text';
 import { type ReactNode, useRef, useState } from 'react';
 import type { View, ViewProps } from 'react-native';
 

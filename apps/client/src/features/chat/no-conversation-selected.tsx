@@ -1,4 +1,4 @@
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import MessagesSquare from '@lucide/icons/icons/messages-square';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '#ui/empty-state.tsx';

@@ -2,8 +2,8 @@ import { joinConversation } from '@atrium/domain/chat/conversation-commands';
 import { conversationKind, openGroupKind } from '@atrium/domain/chat/rows';
 import type { RowOf } from '@atrium/domain/engine/kind';
 import { matchesFilterText } from '@atrium/domain/search/fold';
+import Globe from '@lucide/icons/icons/globe';
 import { router } from 'expo-router';
-import Globe from 'lucide-react-native/icons/globe';
 import { type ReactNode, useState } from 'react';
 
 import { useClient } from '#platform/data/client.ts';

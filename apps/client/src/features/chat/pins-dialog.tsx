@@ -1,7 +1,7 @@
 import { getMessagePreview } from '@atrium/domain/chat/preview';
 import { type Message, messageKind } from '@atrium/domain/chat/rows';
+import Pin from '@lucide/icons/icons/pin';
 import { router } from 'expo-router';
-import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 
 import { useRows } from '#platform/data/rows.ts';

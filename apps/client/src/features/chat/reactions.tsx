@@ -1,4 +1,4 @@
-import SmilePlus from 'lucide-react-native/icons/smile-plus';
+import SmilePlus from '@lucide/icons/icons/face-slightly-smiling-plus';
 import type { ReactNode } from 'react';
 
 import { useUserId } from '#platform/data/viewer.ts';

@@ -1,7 +1,7 @@
 import { updateConversation } from '@atrium/domain/chat/conversation-commands';
 import { type Conversation, conversationKind } from '@atrium/domain/chat/rows';
-import Archive from 'lucide-react-native/icons/archive';
-import Lock from 'lucide-react-native/icons/lock';
+import Archive from '@lucide/icons/icons/archive';
+import Lock from '@lucide/icons/icons/lock';
 import { type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 

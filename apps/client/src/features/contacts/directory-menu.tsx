@@ -1,6 +1,6 @@
 import { companyKind, contactKind } from '@atrium/domain/contacts/rows';
+import Merge from '@lucide/icons/icons/merge';
 import { router } from 'expo-router';
-import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
 
 import { ImportExportMenu } from '#platform/imports/import-export-menu.tsx';

@@ -1,7 +1,7 @@
 import { CONTACTS } from '@atrium/domain/contacts/rows';
+import Plus from '@lucide/icons/icons/plus';
+import Search from '@lucide/icons/icons/search';
 import { router, usePathname } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';

@@ -1,7 +1,7 @@
 import { findDuplicateCompanies, findDuplicateContacts } from '@atrium/domain/contacts/duplicates';
 import { MAX_DUPLICATE_COUNT } from '@atrium/domain/contacts/merge-commands';
 import { type Company, companyKind, type Contact, contactKind, CONTACTS } from '@atrium/domain/contacts/rows';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleCheck from '@lucide/icons/icons/circle-check';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 

@@ -1,8 +1,8 @@
 import { contactFields, type Entry, ENTRY_LABELS, MAX_ENTRY_COUNT } from '@atrium/domain/contacts/rows';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import Plus from '@lucide/icons/icons/plus';
+import Trash from '@lucide/icons/icons/trash';
 import { type ReactNode, type Ref, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';

@@ -1,17 +1,16 @@
 import type { setContactFavourite } from '@atrium/domain/contacts/favourite-commands';
 import { favouriteKind } from '@atrium/domain/contacts/rows';
-import type { LucideProps } from 'lucide-react-native';
-import Star from 'lucide-react-native/icons/star';
-import { memo, type ReactNode, useMemo } from 'react';
+import Star from '@lucide/icons/icons/star';
+import { type ReactNode, useMemo } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';
 import { useRows } from '#platform/data/rows.ts';
 import { IconButton } from '#ui/button.tsx';
-import type { Glyph } from '#ui/icon.tsx';
+import { fillGlyph } from '#ui/icon.tsx';
 
 import { t } from './translations.ts';
 
-export const FilledStar: Glyph = memo((props: LucideProps) => <Star {...props} fill={props.color} />);
+export const FilledStar = fillGlyph(Star);
 
 /** The ids of the contacts and users that the signed-in user has marked. */
 export function useFavouriteIds(): ReadonlySet<string> {

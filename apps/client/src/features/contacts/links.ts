@@ -2,10 +2,10 @@ import { partyLogKind } from '@atrium/domain/contacts/log-rows';
 import { companyKind, contactKind } from '@atrium/domain/contacts/rows';
 import { userKind } from '@atrium/domain/organisation/rows';
 import { teamKind } from '@atrium/domain/organisation/teams';
-import Building from 'lucide-react-native/icons/building';
-import Contact from 'lucide-react-native/icons/contact';
-import User from 'lucide-react-native/icons/user';
-import Users from 'lucide-react-native/icons/users';
+import Building from '@lucide/icons/icons/building';
+import Contact from '@lucide/icons/icons/contact';
+import User from '@lucide/icons/icons/user';
+import Users from '@lucide/icons/icons/users';
 
 import { defineLink } from '#platform/feature.ts';
 import { getLinkHref } from '#platform/links/link-href.ts';

@@ -2,8 +2,8 @@ import { canDeleteParty } from '@atrium/domain/contacts/commands';
 import { listDroppedValues } from '@atrium/domain/contacts/merge';
 import type { Company, Contact } from '@atrium/domain/contacts/rows';
 import { createRowReader } from '@atrium/domain/engine/row-reader';
-import Lock from 'lucide-react-native/icons/lock';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Lock from '@lucide/icons/icons/lock';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { type ReactNode, useState } from 'react';
 
 import { useClientState, useDispatch } from '#platform/data/client.ts';

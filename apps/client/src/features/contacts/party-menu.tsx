@@ -1,9 +1,9 @@
 import { canDeleteParty } from '@atrium/domain/contacts/commands';
 import type { Company, Contact } from '@atrium/domain/contacts/rows';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import Merge from '@lucide/icons/icons/merge';
+import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Merge from 'lucide-react-native/icons/merge';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
 import { useClientState, useDispatch } from '#platform/data/client.ts';

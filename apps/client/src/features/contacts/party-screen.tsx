@@ -1,5 +1,5 @@
 import { type Company, type Contact, CONTACTS } from '@atrium/domain/contacts/rows';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Pencil from '@lucide/icons/icons/pencil';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 

@@ -1,5 +1,5 @@
+import Copy from '@lucide/icons/icons/copy';
 import { setStringAsync } from 'expo-clipboard';
-import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { showError } from '#platform/errors.ts';

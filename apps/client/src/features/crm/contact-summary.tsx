@@ -1,7 +1,7 @@
 import { CRM, opportunityKind } from '@atrium/domain/crm/rows';
 import { getTicketTitle, ticketKind } from '@atrium/domain/crm/ticket-rows';
+import Plus from '@lucide/icons/icons/plus';
 import { type Href, router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 
 import { useRows } from '#platform/data/rows.ts';

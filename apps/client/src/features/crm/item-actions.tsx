@@ -2,8 +2,8 @@ import { companyKind } from '@atrium/domain/contacts/rows';
 import { opportunityKind } from '@atrium/domain/crm/rows';
 import { ticketCommands } from '@atrium/domain/crm/ticket-commands';
 import { ticketKind } from '@atrium/domain/crm/ticket-rows';
-import Handshake from 'lucide-react-native/icons/handshake';
-import Ticket from 'lucide-react-native/icons/ticket';
+import Handshake from '@lucide/icons/icons/handshake';
+import Ticket from '@lucide/icons/icons/ticket';
 import type { ReactNode } from 'react';
 
 import { LogItemAction } from '#platform/contact-log/lazy.ts';

@@ -1,8 +1,8 @@
 import { crmDomain } from '@atrium/domain/crm/module';
 import { contactLogKind, opportunityKind } from '@atrium/domain/crm/rows';
 import { ticketCommentKind, ticketKind } from '@atrium/domain/crm/ticket-rows';
-import Handshake from 'lucide-react-native/icons/handshake';
-import Ticket from 'lucide-react-native/icons/ticket';
+import Handshake from '@lucide/icons/icons/handshake';
+import Ticket from '@lucide/icons/icons/ticket';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 

@@ -2,9 +2,9 @@ import { defineTranslations } from '@atrium/domain/engine/i18n';
 import { createId } from '@atrium/domain/engine/ids';
 import { FILES } from '@atrium/domain/files/rows';
 import { saveFileCopy } from '@atrium/domain/files/save-copy';
+import Folder from '@lucide/icons/icons/folder';
+import FolderPlus from '@lucide/icons/icons/folder-plus';
 import { router } from 'expo-router';
-import Folder from 'lucide-react-native/icons/folder';
-import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { type ReactNode, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

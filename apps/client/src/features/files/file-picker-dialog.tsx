@@ -1,7 +1,7 @@
 import type { Attachment } from '@atrium/domain/attachments/attachment';
 import type { FileItem } from '@atrium/domain/files/rows';
-import FileText from 'lucide-react-native/icons/file-text';
-import Folder from 'lucide-react-native/icons/folder';
+import FileText from '@lucide/icons/icons/file-text';
+import Folder from '@lucide/icons/icons/folder';
 import { type ReactNode, useState } from 'react';
 
 import { EmptyResult } from '#platform/shell/unavailable.tsx';

@@ -1,7 +1,7 @@
-import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import ImageGlyph from 'lucide-react-native/icons/image';
-import Plus from 'lucide-react-native/icons/plus';
-import Upload from 'lucide-react-native/icons/upload';
+import FolderPlus from '@lucide/icons/icons/folder-plus';
+import ImageGlyph from '@lucide/icons/icons/image';
+import Plus from '@lucide/icons/icons/plus';
+import Upload from '@lucide/icons/icons/upload';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 

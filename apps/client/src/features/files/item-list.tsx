@@ -1,6 +1,6 @@
-import Folder from 'lucide-react-native/icons/folder';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import LayoutList from 'lucide-react-native/icons/layout-list';
+import Folder from '@lucide/icons/icons/folder';
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
+import LayoutList from '@lucide/icons/icons/layout-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -1,12 +1,12 @@
 import { shareFile } from '@atrium/domain/files/commands';
 import { type FileItem, fileKind } from '@atrium/domain/files/rows';
 import { deleteFile, restoreFile, trashFile } from '@atrium/domain/files/trash-commands';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import FolderInput from 'lucide-react-native/icons/folder-input';
-import Pencil from 'lucide-react-native/icons/pencil';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Trash from 'lucide-react-native/icons/trash';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import FolderInput from '@lucide/icons/icons/folder-input';
+import Pencil from '@lucide/icons/icons/pencil';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
+import Trash from '@lucide/icons/icons/trash';
+import UserPlus from '@lucide/icons/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

@@ -1,6 +1,6 @@
 import { type FileItem, fileKind } from '@atrium/domain/files/rows';
+import Trash from '@lucide/icons/icons/trash';
 import { router, useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

@@ -1,11 +1,11 @@
 import type { FileItem } from '@atrium/domain/files/rows';
+import Music from '@lucide/icons/icons/eighth-notes';
+import FileGlyph from '@lucide/icons/icons/file';
+import FileText from '@lucide/icons/icons/file-text';
+import Film from '@lucide/icons/icons/film';
+import Folder from '@lucide/icons/icons/folder';
+import ImageGlyph from '@lucide/icons/icons/image';
 import { router } from 'expo-router';
-import FileGlyph from 'lucide-react-native/icons/file';
-import FileText from 'lucide-react-native/icons/file-text';
-import Film from 'lucide-react-native/icons/film';
-import Folder from 'lucide-react-native/icons/folder';
-import ImageGlyph from 'lucide-react-native/icons/image';
-import Music from 'lucide-react-native/icons/music';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

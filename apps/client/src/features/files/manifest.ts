@@ -1,7 +1,7 @@
 import { defineTranslations } from '@atrium/domain/engine/i18n';
 import { filesDomain } from '@atrium/domain/files/module';
 import { fileKind } from '@atrium/domain/files/rows';
-import Folder from 'lucide-react-native/icons/folder';
+import Folder from '@lucide/icons/icons/folder';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 

@@ -1,8 +1,8 @@
 import { moveFile } from '@atrium/domain/files/commands';
 import { type FileItem, fileKind } from '@atrium/domain/files/rows';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import Folder from 'lucide-react-native/icons/folder';
-import Users from 'lucide-react-native/icons/users';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import Folder from '@lucide/icons/icons/folder';
+import Users from '@lucide/icons/icons/users';
 import { type ReactNode, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

@@ -2,8 +2,8 @@ import { createId } from '@atrium/domain/engine/ids';
 import { DEFAULT_PAGE_SIZE } from '@atrium/domain/engine/limits';
 import { restoreVersion } from '@atrium/domain/files/commands';
 import { type FileItem, type FileVersion, fileVersionKind } from '@atrium/domain/files/rows';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Upload from 'lucide-react-native/icons/upload';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
+import Upload from '@lucide/icons/icons/upload';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 

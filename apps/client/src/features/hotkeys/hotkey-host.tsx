@@ -1,5 +1,5 @@
+import Keyboard from '@lucide/icons/icons/keyboard';
 import { router } from 'expo-router';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import { type ReactNode, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { create } from 'zustand';

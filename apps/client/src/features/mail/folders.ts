@@ -1,11 +1,11 @@
 import { FOLDER_ROLES, type FolderRole, type MailFolder, mailFolderKind } from '@atrium/domain/mail/rows';
-import Archive from 'lucide-react-native/icons/archive';
-import FilePen from 'lucide-react-native/icons/file-pen';
-import Folder from 'lucide-react-native/icons/folder';
-import Inbox from 'lucide-react-native/icons/inbox';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
-import Send from 'lucide-react-native/icons/send';
-import Trash from 'lucide-react-native/icons/trash';
+import Archive from '@lucide/icons/icons/archive';
+import FilePen from '@lucide/icons/icons/file-pen';
+import Folder from '@lucide/icons/icons/folder';
+import Inbox from '@lucide/icons/icons/inbox';
+import OctagonAlert from '@lucide/icons/icons/octagon-exclamation-point';
+import Send from '@lucide/icons/icons/send';
+import Trash from '@lucide/icons/icons/trash';
 
 import { useRows } from '#platform/data/rows.ts';
 import { compareText } from '#ui/format.ts';

@@ -1,5 +1,5 @@
 import { MAIL, mailAccountKind } from '@atrium/domain/mail/rows';
-import Mail from 'lucide-react-native/icons/mail';
+import Mail from '@lucide/icons/icons/mail';
 import type { ReactNode } from 'react';
 
 import { useRow } from '#platform/data/rows.ts';

@@ -1,7 +1,7 @@
 import { defineTranslations } from '@atrium/domain/engine/i18n';
 import { mailDomain } from '@atrium/domain/mail/module';
 import { mailMessageKind } from '@atrium/domain/mail/rows';
-import Mail from 'lucide-react-native/icons/mail';
+import Mail from '@lucide/icons/icons/mail';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 

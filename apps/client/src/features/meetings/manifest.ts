@@ -1,7 +1,7 @@
 import { defineTranslations } from '@atrium/domain/engine/i18n';
 import { meetingsDomain } from '@atrium/domain/meetings/module';
 import { meetingKind } from '@atrium/domain/meetings/rows';
-import Video from 'lucide-react-native/icons/video';
+import Video from '@lucide/icons/icons/video';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 

@@ -1,8 +1,8 @@
 import { DEFAULT_PAGE_SIZE } from '@atrium/domain/engine/limits';
 import { dismissRevision } from '@atrium/domain/notes/commands';
 import { type NoteRevision, noteRevisionKind } from '@atrium/domain/notes/rows';
-import History from 'lucide-react-native/icons/rotate-ccw-clock';
-import X from 'lucide-react-native/icons/x';
+import History from '@lucide/icons/icons/rotate-ccw-clock';
+import X from '@lucide/icons/icons/x';
 import { type ReactNode, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

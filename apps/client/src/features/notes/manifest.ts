@@ -1,7 +1,7 @@
 import { defineTranslations } from '@atrium/domain/engine/i18n';
 import { notesDomain } from '@atrium/domain/notes/module';
 import { noteBlockKind, noteKind } from '@atrium/domain/notes/rows';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 

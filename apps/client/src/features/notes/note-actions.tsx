@@ -2,12 +2,12 @@ import { ProblemError } from '@atrium/domain/engine/problem';
 import { noteCommands, shareNote } from '@atrium/domain/notes/commands';
 import { formatMarkdown } from '@atrium/domain/notes/markdown';
 import { type Note, noteKind } from '@atrium/domain/notes/rows';
-import Copy from 'lucide-react-native/icons/copy';
-import Download from 'lucide-react-native/icons/download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import History from 'lucide-react-native/icons/rotate-ccw-clock';
-import Trash from 'lucide-react-native/icons/trash';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import Copy from '@lucide/icons/icons/copy';
+import Download from '@lucide/icons/icons/download';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import History from '@lucide/icons/icons/rotate-ccw-clock';
+import Trash from '@lucide/icons/icons/trash';
+import UserPlus from '@lucide/icons/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 
 import { useAppServices } from '#platform/app.ts';

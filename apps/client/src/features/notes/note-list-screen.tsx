@@ -1,9 +1,9 @@
 import { createId } from '@atrium/domain/engine/ids';
 import { noteCommands } from '@atrium/domain/notes/commands';
 import { type Note, noteKind, NOTES } from '@atrium/domain/notes/rows';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
+import Plus from '@lucide/icons/icons/plus';
 import { router, useGlobalSearchParams } from 'expo-router';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

@@ -1,6 +1,6 @@
 import type { Alert } from '@atrium/domain/notifications/alert';
-import Bell from 'lucide-react-native/icons/bell';
-import X from 'lucide-react-native/icons/x';
+import Bell from '@lucide/icons/icons/bell';
+import X from '@lucide/icons/icons/x';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

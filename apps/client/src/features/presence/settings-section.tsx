@@ -1,6 +1,6 @@
 import { setPresence } from '@atrium/domain/presence/commands';
 import { presenceField } from '@atrium/domain/presence/rows';
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -2,7 +2,7 @@ import { conversationKind } from '@atrium/domain/chat/rows';
 import { contactKind } from '@atrium/domain/contacts/rows';
 import { userKind } from '@atrium/domain/organisation/rows';
 import { matchesFilterText } from '@atrium/domain/search/fold';
-import Search from 'lucide-react-native/icons/search';
+import Search from '@lucide/icons/icons/search';
 import { type ReactNode, useState } from 'react';
 
 import { filterEntries } from '#platform/data/filter-index.ts';

@@ -1,4 +1,4 @@
-import Search from 'lucide-react-native/icons/search';
+import Search from '@lucide/icons/icons/search';
 import { type ReactNode, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { create } from 'zustand';

@@ -1,10 +1,10 @@
 import { translateMessage } from '@atrium/domain/engine/i18n';
 import { MAX_HIT_COUNT, MAX_QUERY_LENGTH } from '@atrium/domain/search/requests';
 import { splitWords } from '@atrium/domain/search/tokens';
+import CloudOff from '@lucide/icons/icons/cloud-off';
+import Search from '@lucide/icons/icons/search';
+import X from '@lucide/icons/icons/x';
 import { router } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useMemo, useState } from 'react';
 import type { TextInputKeyPressEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -1,5 +1,5 @@
 import { ORGANISATION } from '@atrium/domain/organisation/rows';
-import Settings from 'lucide-react-native/icons/settings';
+import Settings from '@lucide/icons/icons/settings';
 
 import type { Feature } from '#platform/feature.ts';
 

@@ -1,4 +1,4 @@
-import Pencil from 'lucide-react-native/icons/pencil';
+import Pencil from '@lucide/icons/icons/pencil';
 import { type ReactNode, useState } from 'react';
 
 import { useUserId } from '#platform/data/viewer.ts';

@@ -1,5 +1,5 @@
 import type { SyncClient } from '@atrium/sync/client';
-import LogOut from 'lucide-react-native/icons/log-out';
+import LogOut from '@lucide/icons/icons/log-out';
 import { type ReactNode, useState } from 'react';
 
 import { useAppServices } from '#platform/app.ts';

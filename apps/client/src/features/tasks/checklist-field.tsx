@@ -1,6 +1,6 @@
 import type { Task } from '@atrium/domain/tasks/rows';
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import Plus from '@lucide/icons/icons/plus';
+import X from '@lucide/icons/icons/x';
 import type { ReactNode } from 'react';
 
 import { Button, IconButton } from '#ui/button.tsx';

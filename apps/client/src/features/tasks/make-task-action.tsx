@@ -1,6 +1,6 @@
 import { taskCommands } from '@atrium/domain/tasks/commands';
 import { taskKind } from '@atrium/domain/tasks/rows';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import SquareCheck from '@lucide/icons/icons/square-check';
 import type { ReactNode } from 'react';
 
 import { ConvertItemAction } from '#platform/links/convert-item-action.tsx';

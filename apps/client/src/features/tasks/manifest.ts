@@ -1,6 +1,6 @@
 import { tasksDomain } from '@atrium/domain/tasks/module';
 import { taskKind } from '@atrium/domain/tasks/rows';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import SquareCheck from '@lucide/icons/icons/square-check';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 

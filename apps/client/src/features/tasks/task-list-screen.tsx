@@ -1,7 +1,7 @@
 import { taskKind } from '@atrium/domain/tasks/rows';
+import Plus from '@lucide/icons/icons/plus';
+import SquareCheck from '@lucide/icons/icons/square-check';
 import { router, useGlobalSearchParams } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 
 import { useLocalValue } from '#platform/data/client.ts';

@@ -1,9 +1,9 @@
 import { getDeviceTimeZone } from '@atrium/domain/engine/wall-clock';
 import { splitDue } from '@atrium/domain/tasks/due';
 import type { Task } from '@atrium/domain/tasks/rows';
-import Bell from 'lucide-react-native/icons/bell';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Users from 'lucide-react-native/icons/users';
+import Bell from '@lucide/icons/icons/bell';
+import ListChecks from '@lucide/icons/icons/list-checks';
+import Users from '@lucide/icons/icons/users';
 import { memo, type ReactNode } from 'react';
 
 import { UserAvatar } from '#platform/people/user-avatar.tsx';

@@ -1,6 +1,6 @@
-import ImageGlyph from 'lucide-react-native/icons/image';
-import Paperclip from 'lucide-react-native/icons/paperclip';
-import Plus from 'lucide-react-native/icons/plus';
+import ImageGlyph from '@lucide/icons/icons/image';
+import Paperclip from '@lucide/icons/icons/paperclip';
+import Plus from '@lucide/icons/icons/plus';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '#ui/button.tsx';

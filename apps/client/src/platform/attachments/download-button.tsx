@@ -1,5 +1,5 @@
 import type { Attachment } from '@atrium/domain/attachments/attachment';
-import Download from 'lucide-react-native/icons/download';
+import Download from '@lucide/icons/icons/download';
 import { type ReactNode, useTransition } from 'react';
 
 import { IconButton } from '#ui/button.tsx';

@@ -1,5 +1,5 @@
 import type { Attachment } from '@atrium/domain/attachments/attachment';
-import ImageGlyph from 'lucide-react-native/icons/image';
+import ImageGlyph from '@lucide/icons/icons/image';
 import type { ReactNode } from 'react';
 
 import { Icon } from '#ui/icon.tsx';

@@ -1,6 +1,6 @@
 import { WAVEFORM_LENGTH } from '@atrium/domain/attachments/attachment';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Trash from 'lucide-react-native/icons/trash';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
+import Trash from '@lucide/icons/icons/trash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

@@ -1,7 +1,7 @@
 import type { Attachment } from '@atrium/domain/attachments/attachment';
 import type { SyncClient } from '@atrium/sync/client';
 import { hasUpload, listUnsentEntries } from '@atrium/sync/store/entry-uploads';
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 

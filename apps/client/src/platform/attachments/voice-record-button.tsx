@@ -1,5 +1,5 @@
 import type { Attachment } from '@atrium/domain/attachments/attachment';
-import Mic from 'lucide-react-native/icons/mic';
+import Mic from '@lucide/icons/icons/mic';
 import { type ReactNode, useState } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 

@@ -1,8 +1,8 @@
 import type { RowKind } from '@atrium/domain/engine/kind';
 import { t } from '@atrium/domain/imports/translations';
 import { canStartImport } from '@atrium/sync/api/import-flow';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import type { ReactNode } from 'react';
 
 import { Banner } from '#ui/banner.tsx';

@@ -2,9 +2,9 @@ import { createId } from '@atrium/domain/engine/ids';
 import type { RowKind } from '@atrium/domain/engine/kind';
 import { t } from '@atrium/domain/imports/translations';
 import { requestExportLink } from '@atrium/sync/api/export-link';
-import Download from 'lucide-react-native/icons/download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Upload from 'lucide-react-native/icons/upload';
+import Download from '@lucide/icons/icons/download';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import Upload from '@lucide/icons/icons/upload';
 import { lazy, type ReactNode, Suspense, useState, useTransition } from 'react';
 
 import { IconButton } from '#ui/button.tsx';

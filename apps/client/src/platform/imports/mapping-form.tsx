@@ -1,8 +1,8 @@
 import { findMappingError, listNotationQuestions } from '@atrium/domain/imports/mapping';
 import { describeColumn, describeQuestion, t } from '@atrium/domain/imports/translations';
 import type { ImportFlow, PreviewState } from '@atrium/sync/api/import-flow';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Info from 'lucide-react-native/icons/info';
+import FileSpreadsheet from '@lucide/icons/icons/file-spreadsheet';
+import Info from '@lucide/icons/icons/info';
 import type { ReactNode } from 'react';
 
 import { Banner } from '#ui/banner.tsx';

@@ -1,5 +1,5 @@
 import type { RowKind } from '@atrium/domain/engine/kind';
-import LinkGlyph from 'lucide-react-native/icons/link';
+import LinkGlyph from '@lucide/icons/icons/link';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '#ui/button.tsx';

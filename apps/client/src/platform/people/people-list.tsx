@@ -1,6 +1,6 @@
 import { userKind } from '@atrium/domain/organisation/rows';
 import { matchesFilterText } from '@atrium/domain/search/fold';
-import UserSearch from 'lucide-react-native/icons/user-search';
+import UserSearch from '@lucide/icons/icons/user-search';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { CheckMark } from '#ui/checkbox.tsx';

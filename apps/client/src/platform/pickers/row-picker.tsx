@@ -2,9 +2,9 @@ import type { Command } from '@atrium/domain/engine/command';
 import { createId } from '@atrium/domain/engine/ids';
 import type { Row, RowKind } from '@atrium/domain/engine/kind';
 import { foldText } from '@atrium/domain/search/fold';
-import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
+import Check from '@lucide/icons/icons/check';
+import Plus from '@lucide/icons/icons/plus';
+import Search from '@lucide/icons/icons/search';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { Avatar, IconTile } from '#ui/avatar.tsx';

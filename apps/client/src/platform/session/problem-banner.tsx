@@ -1,6 +1,6 @@
 import { translateMessage } from '@atrium/domain/engine/i18n';
 import type { Problem } from '@atrium/domain/engine/problem';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
 import type { ReactNode } from 'react';
 
 import { Banner } from '#ui/banner.tsx';

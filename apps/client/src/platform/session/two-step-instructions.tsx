@@ -1,8 +1,8 @@
 import { t } from '@atrium/domain/auth/translations';
 import type { TwoStepSetup } from '@atrium/domain/organisation/sessions';
+import Check from '@lucide/icons/icons/check';
+import Copy from '@lucide/icons/icons/copy';
 import { setStringAsync } from 'expo-clipboard';
-import Check from 'lucide-react-native/icons/check';
-import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useState } from 'react';
 import { Image, Linking, Platform } from 'react-native';
 

@@ -3,8 +3,8 @@ import type { RowKind } from '@atrium/domain/engine/kind';
 import { userKind } from '@atrium/domain/organisation/rows';
 import { getTeamKey, teamKind } from '@atrium/domain/organisation/teams';
 import type { ShareCommand, SharedRow, ShareLevel } from '@atrium/domain/sharing/shares';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
+import UserPlus from '@lucide/icons/icons/user-plus';
+import Users from '@lucide/icons/icons/users';
 import { type ReactNode, useState } from 'react';
 
 import { IconTile } from '#ui/avatar.tsx';

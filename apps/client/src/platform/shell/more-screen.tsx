@@ -1,5 +1,5 @@
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 

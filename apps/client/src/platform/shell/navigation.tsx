@@ -1,5 +1,5 @@
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
 import { router, usePathname } from 'expo-router';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 

@@ -1,3 +1,4 @@
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { useFonts } from 'expo-font';
 import {
   DarkTheme,
@@ -7,7 +8,6 @@ import {
   Slot,
 } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode, useMemo } from 'react';
 import { Platform, useColorScheme, View } from 'react-native';
 

@@ -1,7 +1,7 @@
+import Compass from '@lucide/icons/icons/compass';
+import Lock from '@lucide/icons/icons/lock';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import { router } from 'expo-router';
-import Compass from 'lucide-react-native/icons/compass';
-import Lock from 'lucide-react-native/icons/lock';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 
 import { Button } from '#ui/button.tsx';

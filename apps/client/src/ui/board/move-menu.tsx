@@ -1,8 +1,8 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ArrowDown from '@lucide/icons/icons/arrow-down';
+import ArrowRight from '@lucide/icons/icons/arrow-right';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
+import ArrowUpToLine from '@lucide/icons/icons/arrow-up-to-line';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import type { ReactNode } from 'react';
 
 import { type Glyph, Icon } from '../icon.tsx';

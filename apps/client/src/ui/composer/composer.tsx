@@ -1,4 +1,4 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
 import { type ReactNode, useState } from 'react';
 
 import { IconButton } from '../button.tsx';

@@ -1,6 +1,6 @@
+import Calendar from '@lucide/icons/icons/calendar';
+import Clock from '@lucide/icons/icons/clock';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 

@@ -1,8 +1,8 @@
 import { getMinuteOfDay, MINUTES_PER_DAY } from '@atrium/domain/calendar/day-layout';
 import { listBusyTimes, MAX_BUSY_USER_COUNT } from '@atrium/domain/calendar/requests';
 import { joinTimestamp, shiftDate, splitTimestamp } from '@atrium/domain/engine/wall-clock';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import X from 'lucide-react-native/icons/x';
+import UserPlus from '@lucide/icons/icons/user-plus';
+import X from '@lucide/icons/icons/x';
 import { type ReactNode, useState } from 'react';
 import { View, type ViewStyle } from 'react-native';
 

@@ -1,9 +1,9 @@
 import { findCurrentOccurrence, listOccurrences, type Occurrence } from '@atrium/domain/calendar/occurrences';
 import { CALENDAR, type CalendarEvent, eventKind, eventTimeField } from '@atrium/domain/calendar/rows';
 import { getDeviceTimeZone, shiftTimestamp, splitTimestamp } from '@atrium/domain/engine/wall-clock';
+import Pencil from '@lucide/icons/icons/pencil';
+import Trash from '@lucide/icons/icons/trash';
 import { useLocalSearchParams } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useRow } from '#platform/data/rows.ts';

@@ -1,7 +1,7 @@
 import type { Occurrence } from '@atrium/domain/calendar/occurrences';
 import { getDurationMs } from '@atrium/domain/calendar/rows';
 import { MS_PER_DAY } from '@atrium/domain/engine/wall-clock';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import SquareCheck from '@lucide/icons/icons/square-check';
 import { memo, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 

@@ -1,5 +1,5 @@
-import Delete from 'lucide-react-native/icons/delete';
-import Phone from 'lucide-react-native/icons/phone';
+import Delete from '@lucide/icons/icons/delete';
+import Phone from '@lucide/icons/icons/phone';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import Phone from 'lucide-react-native/icons/phone';
+import Phone from '@lucide/icons/icons/phone';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 

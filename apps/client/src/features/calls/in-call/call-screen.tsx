@@ -1,10 +1,10 @@
 import { companyKind } from '@atrium/domain/contacts/rows';
 import type { Link } from '@atrium/domain/engine/kind';
+import Building from '@lucide/icons/icons/building';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { router, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import Building from 'lucide-react-native/icons/building';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';

@@ -1,12 +1,12 @@
-import Grip from 'lucide-react-native/icons/grip';
-import MicOff from 'lucide-react-native/icons/mic-off';
-import Pause from 'lucide-react-native/icons/pause';
-import Phone from 'lucide-react-native/icons/phone';
-import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
-import PhoneOff from 'lucide-react-native/icons/phone-off';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import Video from 'lucide-react-native/icons/video';
-import Volume2 from 'lucide-react-native/icons/volume-2';
+import Grip from '@lucide/icons/icons/grip';
+import MicOff from '@lucide/icons/icons/mic-off';
+import Pause from '@lucide/icons/icons/pause';
+import Phone from '@lucide/icons/icons/phone';
+import PhoneForwarded from '@lucide/icons/icons/phone-forwarded';
+import PhoneOff from '@lucide/icons/icons/phone-off';
+import UserPlus from '@lucide/icons/icons/user-plus';
+import Video from '@lucide/icons/icons/video';
+import Volume2 from '@lucide/icons/icons/volume-2';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 

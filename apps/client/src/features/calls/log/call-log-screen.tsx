@@ -1,9 +1,9 @@
 import { markCallHeard } from '@atrium/domain/calls/commands';
 import { callKind, forwardRuleKind } from '@atrium/domain/calls/rows';
+import Grip from '@lucide/icons/icons/grip';
+import Phone from '@lucide/icons/icons/phone';
+import PhoneForwarded from '@lucide/icons/icons/phone-forwarded';
 import { router, useGlobalSearchParams } from 'expo-router';
-import Grip from 'lucide-react-native/icons/grip';
-import Phone from 'lucide-react-native/icons/phone';
-import PhoneForwarded from 'lucide-react-native/icons/phone-forwarded';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

@@ -1,11 +1,11 @@
 import type { Attachment } from '@atrium/domain/attachments/attachment';
 import { markCallHeard } from '@atrium/domain/calls/commands';
 import { type Call, callKind, getRemoteNumber } from '@atrium/domain/calls/rows';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
-import PhoneMissed from 'lucide-react-native/icons/phone-missed';
-import PhoneOutgoing from 'lucide-react-native/icons/phone-outgoing';
-import Voicemail from 'lucide-react-native/icons/voicemail';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import PhoneIncoming from '@lucide/icons/icons/phone-incoming';
+import PhoneMissed from '@lucide/icons/icons/phone-missed';
+import PhoneOutgoing from '@lucide/icons/icons/phone-outgoing';
+import Voicemail from '@lucide/icons/icons/voicemail';
 import type { ComponentProps, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 

@@ -1,8 +1,8 @@
 import { CONTACTS } from '@atrium/domain/contacts/rows';
+import Phone from '@lucide/icons/icons/phone';
+import User from '@lucide/icons/icons/user';
+import UserPlus from '@lucide/icons/icons/user-plus';
 import { router } from 'expo-router';
-import Phone from 'lucide-react-native/icons/phone';
-import User from 'lucide-react-native/icons/user';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import { useHasLevel } from '#platform/data/viewer.ts';
 import { getLinkHref } from '#platform/links/link-href.ts';

@@ -1,7 +1,7 @@
 import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
 import type { Opportunity } from '@atrium/domain/crm/rows';
 import { listStages } from '@atrium/domain/crm/stages';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowRight from '@lucide/icons/icons/arrow-right';
 import type { ReactNode } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

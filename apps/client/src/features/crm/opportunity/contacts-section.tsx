@@ -2,7 +2,7 @@ import { contactCommands } from '@atrium/domain/contacts/commands';
 import { type Contact, contactKind, CONTACTS } from '@atrium/domain/contacts/rows';
 import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
 import type { Opportunity } from '@atrium/domain/crm/rows';
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import { type ReactNode, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

@@ -4,7 +4,7 @@ import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
 import type { Opportunity } from '@atrium/domain/crm/rows';
 import { listStages } from '@atrium/domain/crm/stages';
 import { createId } from '@atrium/domain/engine/ids';
-import Building from 'lucide-react-native/icons/building';
+import Building from '@lucide/icons/icons/building';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 

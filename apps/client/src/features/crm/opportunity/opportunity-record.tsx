@@ -1,6 +1,6 @@
 import { companyKind } from '@atrium/domain/contacts/rows';
 import { type Opportunity, opportunityKind } from '@atrium/domain/crm/rows';
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@lucide/icons/icons/lock';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 

@@ -1,7 +1,7 @@
 import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
 import { type Opportunity, opportunityKind } from '@atrium/domain/crm/rows';
+import Pencil from '@lucide/icons/icons/pencil';
 import { useLocalSearchParams } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

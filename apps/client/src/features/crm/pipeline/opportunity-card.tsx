@@ -1,10 +1,10 @@
 import { companyKind } from '@atrium/domain/contacts/rows';
 import type { Opportunity } from '@atrium/domain/crm/rows';
 import { getOutcome } from '@atrium/domain/crm/stages';
-import Calendar from 'lucide-react-native/icons/calendar';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Clock from 'lucide-react-native/icons/clock';
-import Lock from 'lucide-react-native/icons/lock';
+import Calendar from '@lucide/icons/icons/calendar';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Clock from '@lucide/icons/icons/clock';
+import Lock from '@lucide/icons/icons/lock';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

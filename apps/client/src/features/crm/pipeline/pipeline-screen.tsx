@@ -1,9 +1,9 @@
 import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
 import type { PipelineView } from '@atrium/domain/crm/pipeline-view';
 import { CRM, opportunityKind } from '@atrium/domain/crm/rows';
+import Handshake from '@lucide/icons/icons/handshake';
+import Plus from '@lucide/icons/icons/plus';
 import { router, useGlobalSearchParams } from 'expo-router';
-import Handshake from 'lucide-react-native/icons/handshake';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { useDispatch, useLocalValue } from '#platform/data/client.ts';

@@ -1,9 +1,9 @@
 import { listShownStages, PIPELINE_SORTS, type PipelineView } from '@atrium/domain/crm/pipeline-view';
 import { listStages } from '@atrium/domain/crm/stages';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Banknote from 'lucide-react-native/icons/banknote';
-import Columns from 'lucide-react-native/icons/columns-3';
-import User from 'lucide-react-native/icons/user';
+import ArrowUpDown from '@lucide/icons/icons/arrow-up-down';
+import Banknote from '@lucide/icons/icons/banknote';
+import Columns from '@lucide/icons/icons/columns-3';
+import User from '@lucide/icons/icons/user';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
 import { useUser } from '#platform/people/directory.ts';

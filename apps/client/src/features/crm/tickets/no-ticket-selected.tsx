@@ -1,5 +1,5 @@
 import { ticketKind } from '@atrium/domain/crm/ticket-rows';
-import Ticket from 'lucide-react-native/icons/ticket';
+import Ticket from '@lucide/icons/icons/ticket';
 import type { ReactNode } from 'react';
 
 import { useRows } from '#platform/data/rows.ts';

@@ -1,8 +1,8 @@
 import { CRM } from '@atrium/domain/crm/rows';
 import { isUnresolved, TICKET_STATUSES, ticketKind } from '@atrium/domain/crm/ticket-rows';
+import Plus from '@lucide/icons/icons/plus';
+import Ticket from '@lucide/icons/icons/ticket';
 import { router, useGlobalSearchParams } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactNode, useMemo } from 'react';
 
 import { useLocalValue } from '#platform/data/client.ts';

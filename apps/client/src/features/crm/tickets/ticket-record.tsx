@@ -1,5 +1,5 @@
 import { type Ticket, ticketKind } from '@atrium/domain/crm/ticket-rows';
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@lucide/icons/icons/lock';
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 

@@ -1,7 +1,7 @@
 import { ticketCommands } from '@atrium/domain/crm/ticket-commands';
 import { type Ticket, ticketKind } from '@atrium/domain/crm/ticket-rows';
+import Pencil from '@lucide/icons/icons/pencil';
 import { router, useLocalSearchParams } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

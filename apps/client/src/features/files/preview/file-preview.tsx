@@ -1,5 +1,5 @@
 import type { Attachment } from '@atrium/domain/attachments/attachment';
-import FileGlyph from 'lucide-react-native/icons/file';
+import FileGlyph from '@lucide/icons/icons/file';
 import { type ReactNode, useCallback, useState } from 'react';
 
 import { useAttachmentSource } from '#platform/attachments/use-attachment-source.ts';

@@ -1,4 +1,4 @@
-import FileText from 'lucide-react-native/icons/file-text';
+import FileText from '@lucide/icons/icons/file-text';
 import { type ReactNode, useTransition } from 'react';
 
 import { useAppServices } from '#platform/app.ts';

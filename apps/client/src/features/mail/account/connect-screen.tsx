@@ -1,4 +1,4 @@
-import Mail from 'lucide-react-native/icons/mail';
+import Mail from '@lucide/icons/icons/mail';
 import { type ReactNode, useState } from 'react';
 
 import type { LoadState } from '#platform/data/rows.ts';

@@ -1,5 +1,5 @@
 import { undoRefusedChanges } from '@atrium/domain/mail/requests';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import type { ReactNode } from 'react';
 
 import { useClient } from '#platform/data/client.ts';

@@ -1,7 +1,7 @@
 import { describeFailure } from '@atrium/domain/mail/failures';
 import type { MailAccount } from '@atrium/domain/mail/rows';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { type ReactNode, useState } from 'react';
 
 import { Banner } from '#ui/banner.tsx';

@@ -1,9 +1,9 @@
 import type { MailSummary } from '@atrium/domain/mail/rows';
-import FolderInput from 'lucide-react-native/icons/folder-input';
-import Mail from 'lucide-react-native/icons/mail';
-import MailOpen from 'lucide-react-native/icons/mail-open';
-import Star from 'lucide-react-native/icons/star';
-import StarOff from 'lucide-react-native/icons/star-off';
+import FolderInput from '@lucide/icons/icons/folder-input';
+import Mail from '@lucide/icons/icons/mail';
+import MailOpen from '@lucide/icons/icons/mail-open';
+import Star from '@lucide/icons/icons/star';
+import StarOff from '@lucide/icons/icons/star-off';
 import type { ReactNode } from 'react';
 
 import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';

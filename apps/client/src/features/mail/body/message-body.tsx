@@ -1,6 +1,6 @@
 import { hasRemoteImages, listInlineImageIds } from '@atrium/domain/mail/html-images';
 import type { MailMessage } from '@atrium/domain/mail/rows';
-import ImageOff from 'lucide-react-native/icons/image-off';
+import ImageOff from '@lucide/icons/icons/image-off';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 

@@ -1,7 +1,7 @@
 import type { Link } from '@atrium/domain/engine/kind';
-import Bold from 'lucide-react-native/icons/bold';
-import Italic from 'lucide-react-native/icons/italic';
-import List from 'lucide-react-native/icons/list';
+import Italic from '@lucide/icons/icons/italic';
+import Bold from '@lucide/icons/icons/letter-b';
+import List from '@lucide/icons/icons/list';
 import { type ReactNode, useRef, useState } from 'react';
 import { type TextInput as NativeTextInput, StyleSheet } from 'react-native';
 

@@ -1,9 +1,9 @@
 import { createId } from '@atrium/domain/engine/ids';
 import { saveDraft } from '@atrium/domain/mail/draft-commands';
 import { MAIL } from '@atrium/domain/mail/rows';
+import Mail from '@lucide/icons/icons/mail';
+import SquarePen from '@lucide/icons/icons/square-pen';
 import { router } from 'expo-router';
-import Mail from 'lucide-react-native/icons/mail';
-import SquarePen from 'lucide-react-native/icons/square-pen';
 import { type ReactNode, use } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

@@ -1,7 +1,7 @@
 import { sendMail } from '@atrium/domain/mail/draft-commands';
 import { type MailMessage, mailMessageKind } from '@atrium/domain/mail/rows';
-import Send from 'lucide-react-native/icons/send';
-import X from 'lucide-react-native/icons/x';
+import Send from '@lucide/icons/icons/send';
+import X from '@lucide/icons/icons/x';
 import { type ReactNode, useState } from 'react';
 
 import { AttachButtons } from '#platform/attachments/attach-buttons.tsx';

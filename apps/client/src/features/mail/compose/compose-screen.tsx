@@ -1,7 +1,7 @@
 import { isBeingSent } from '@atrium/domain/mail/commands';
 import { MAIL, mailAccountKind, mailMessageKind } from '@atrium/domain/mail/rows';
+import Send from '@lucide/icons/icons/send';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 
 import { useRow } from '#platform/data/rows.ts';

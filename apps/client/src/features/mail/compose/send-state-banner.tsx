@@ -1,8 +1,8 @@
 import { cancelSend } from '@atrium/domain/mail/draft-commands';
 import type { MailMessage } from '@atrium/domain/mail/rows';
+import Send from '@lucide/icons/icons/send';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { router } from 'expo-router';
-import Send from 'lucide-react-native/icons/send';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

@@ -1,6 +1,6 @@
 import { createMailFolder, deleteMailFolder, renameMailFolder } from '@atrium/domain/mail/requests';
 import type { MailFolder } from '@atrium/domain/mail/rows';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from '@lucide/icons/icons/trash';
 import type { ReactNode } from 'react';
 
 import { useClient } from '#platform/data/client.ts';

@@ -1,6 +1,6 @@
 import type { MailAccount, MailFolder } from '@atrium/domain/mail/rows';
-import Folders from 'lucide-react-native/icons/folders';
-import Settings from 'lucide-react-native/icons/settings';
+import Folders from '@lucide/icons/icons/folders';
+import Settings from '@lucide/icons/icons/settings';
 import { type ReactNode, useState } from 'react';
 
 import { IconButton } from '#ui/button.tsx';

@@ -1,5 +1,5 @@
 import type { MailAccount, MailFolder } from '@atrium/domain/mail/rows';
-import Settings from 'lucide-react-native/icons/settings';
+import Settings from '@lucide/icons/icons/settings';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 

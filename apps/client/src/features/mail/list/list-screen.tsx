@@ -1,7 +1,7 @@
 import { MAIL, type MailAccount } from '@atrium/domain/mail/rows';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import MailSearch from 'lucide-react-native/icons/mail-search';
-import X from 'lucide-react-native/icons/x';
+import ListChecks from '@lucide/icons/icons/list-checks';
+import MailSearch from '@lucide/icons/icons/mail-search';
+import X from '@lucide/icons/icons/x';
 import { type ReactNode, useState } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';

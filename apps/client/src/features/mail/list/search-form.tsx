@@ -1,4 +1,4 @@
-import ListFilter from 'lucide-react-native/icons/list-filter';
+import ListFilter from '@lucide/icons/icons/list-filter';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '#ui/button.tsx';

@@ -1,6 +1,6 @@
 import { MAX_SEARCH_RESULT_COUNT } from '@atrium/domain/mail/requests';
+import MailSearch from '@lucide/icons/icons/mail-search';
 import { router, useGlobalSearchParams } from 'expo-router';
-import MailSearch from 'lucide-react-native/icons/mail-search';
 import { type ReactNode } from 'react';
 
 import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';

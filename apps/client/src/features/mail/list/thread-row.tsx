@@ -1,7 +1,7 @@
 import { getDisplayName } from '@atrium/domain/mail/addresses';
 import type { MailSummary } from '@atrium/domain/mail/rows';
-import Paperclip from 'lucide-react-native/icons/paperclip';
-import Star from 'lucide-react-native/icons/star';
+import Paperclip from '@lucide/icons/icons/paperclip';
+import Star from '@lucide/icons/icons/star';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

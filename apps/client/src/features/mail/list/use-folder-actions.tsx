@@ -1,6 +1,6 @@
 import { MAIL, type MailFolder } from '@atrium/domain/mail/rows';
-import FolderPen from 'lucide-react-native/icons/folder-pen';
-import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import FolderPen from '@lucide/icons/icons/folder-pen';
+import FolderPlus from '@lucide/icons/icons/folder-plus';
 import { type ReactNode, useState } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';

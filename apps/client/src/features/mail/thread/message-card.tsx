@@ -2,8 +2,8 @@ import { getDisplayName, parseAddress } from '@atrium/domain/mail/addresses';
 import { isBeingSent } from '@atrium/domain/mail/commands';
 import { listFileAttachments } from '@atrium/domain/mail/replies';
 import { type MailMessage, mailMessageKind } from '@atrium/domain/mail/rows';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { router } from 'expo-router';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 
 import { AttachmentList } from '#platform/attachments/attachment-list.tsx';

@@ -1,6 +1,6 @@
 import { getAddressKey } from '@atrium/domain/mail/addresses';
 import { MAIL, type MailMessage, mailMessageKind } from '@atrium/domain/mail/rows';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import type { ReactNode } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';

@@ -1,8 +1,8 @@
 import { companyKind, contactKind } from '@atrium/domain/contacts/rows';
 import { getAddressKey, getDisplayName, parseAddress } from '@atrium/domain/mail/addresses';
 import { userKind } from '@atrium/domain/organisation/rows';
+import X from '@lucide/icons/icons/x';
 import { router } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 

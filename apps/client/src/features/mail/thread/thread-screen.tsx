@@ -1,9 +1,9 @@
 import type { ResponseMode } from '@atrium/domain/mail/replies';
 import { MAIL, type MailMessage, mailMessageKind } from '@atrium/domain/mail/rows';
+import Forward from '@lucide/icons/icons/forward';
+import Reply from '@lucide/icons/icons/reply';
+import ReplyAll from '@lucide/icons/icons/reply-all';
 import { useLocalSearchParams } from 'expo-router';
-import Forward from 'lucide-react-native/icons/forward';
-import Reply from 'lucide-react-native/icons/reply';
-import ReplyAll from 'lucide-react-native/icons/reply-all';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 

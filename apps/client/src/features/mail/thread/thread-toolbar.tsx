@@ -1,8 +1,8 @@
 import { MAIL, type MailSummary } from '@atrium/domain/mail/rows';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronUp from '@lucide/icons/icons/chevron-up';
 import { router } from 'expo-router';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';

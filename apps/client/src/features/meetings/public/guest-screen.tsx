@@ -1,8 +1,8 @@
 import { translateMessage } from '@atrium/domain/engine/i18n';
 import { type Problem, toProblem } from '@atrium/domain/engine/problem';
 import type { RoomAddress } from '@atrium/domain/meetings/protocol';
+import VideoOff from '@lucide/icons/icons/video-off';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import VideoOff from 'lucide-react-native/icons/video-off';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useAppServices, useSessionState } from '#platform/app.ts';

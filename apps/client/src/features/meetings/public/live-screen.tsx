@@ -1,6 +1,6 @@
 import { LIVE_PATH, PLAYLIST_NAME } from '@atrium/domain/meetings/protocol';
+import Radio from '@lucide/icons/icons/radio';
 import { useLocalSearchParams } from 'expo-router';
-import Radio from 'lucide-react-native/icons/radio';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useAppServices } from '#platform/app.ts';

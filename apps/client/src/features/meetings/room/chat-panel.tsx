@@ -1,5 +1,5 @@
 import { type ChatMessage, MAX_CHAT_LENGTH } from '@atrium/domain/meetings/protocol';
-import MessageSquare from 'lucide-react-native/icons/message-square';
+import MessageSquare from '@lucide/icons/icons/message-square';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -1,13 +1,13 @@
-import Hand from 'lucide-react-native/icons/hand';
-import LogOut from 'lucide-react-native/icons/log-out';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import Mic from 'lucide-react-native/icons/mic';
-import MicOff from 'lucide-react-native/icons/mic-off';
-import PhoneOff from 'lucide-react-native/icons/phone-off';
-import ScreenShare from 'lucide-react-native/icons/screen-share';
-import Users from 'lucide-react-native/icons/users';
-import Video from 'lucide-react-native/icons/video';
-import VideoOff from 'lucide-react-native/icons/video-off';
+import Hand from '@lucide/icons/icons/hand';
+import LogOut from '@lucide/icons/icons/log-out';
+import MessageSquare from '@lucide/icons/icons/message-square';
+import Mic from '@lucide/icons/icons/mic';
+import MicOff from '@lucide/icons/icons/mic-off';
+import PhoneOff from '@lucide/icons/icons/phone-off';
+import ScreenShare from '@lucide/icons/icons/screen-share';
+import Users from '@lucide/icons/icons/users';
+import Video from '@lucide/icons/icons/video';
+import VideoOff from '@lucide/icons/icons/video-off';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 

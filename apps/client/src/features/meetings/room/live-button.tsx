@@ -1,4 +1,4 @@
-import Radio from 'lucide-react-native/icons/radio';
+import Radio from '@lucide/icons/icons/radio';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '#ui/button.tsx';

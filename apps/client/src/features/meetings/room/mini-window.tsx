@@ -1,8 +1,8 @@
 import type { RoomView } from '@atrium/domain/meetings/protocol';
-import LogOut from 'lucide-react-native/icons/log-out';
-import Mic from 'lucide-react-native/icons/mic';
-import MicOff from 'lucide-react-native/icons/mic-off';
-import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import LogOut from '@lucide/icons/icons/log-out';
+import Mic from '@lucide/icons/icons/mic';
+import MicOff from '@lucide/icons/icons/mic-off';
+import MoveVertical from '@lucide/icons/icons/move-vertical';
 import { type ReactNode, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 

@@ -1,10 +1,10 @@
 import { getMeetingUrl } from '@atrium/domain/meetings/codes';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Hand from 'lucide-react-native/icons/hand';
-import Link from 'lucide-react-native/icons/link';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import PictureInPicture2 from 'lucide-react-native/icons/picture-in-picture-2';
-import Settings from 'lucide-react-native/icons/settings';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import Hand from '@lucide/icons/icons/hand';
+import Link from '@lucide/icons/icons/link';
+import MessageSquare from '@lucide/icons/icons/message-square';
+import PictureInPicture2 from '@lucide/icons/icons/picture-in-picture-2';
+import Settings from '@lucide/icons/icons/settings';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,8 +1,8 @@
 import type { ParticipantView } from '@atrium/domain/meetings/protocol';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
-import Hand from 'lucide-react-native/icons/hand';
-import Mic from 'lucide-react-native/icons/mic';
-import MicOff from 'lucide-react-native/icons/mic-off';
+import AudioLines from '@lucide/icons/icons/audio-lines';
+import Hand from '@lucide/icons/icons/hand';
+import Mic from '@lucide/icons/icons/mic';
+import MicOff from '@lucide/icons/icons/mic-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

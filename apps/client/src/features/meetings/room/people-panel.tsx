@@ -1,8 +1,8 @@
 import type { ParticipantView, RoomView } from '@atrium/domain/meetings/protocol';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import MicOff from 'lucide-react-native/icons/mic-off';
-import UserMinus from 'lucide-react-native/icons/user-minus';
-import X from 'lucide-react-native/icons/x';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
+import MicOff from '@lucide/icons/icons/mic-off';
+import UserMinus from '@lucide/icons/icons/user-minus';
+import X from '@lucide/icons/icons/x';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 

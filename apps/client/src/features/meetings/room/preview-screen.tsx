@@ -1,5 +1,5 @@
-import Settings from 'lucide-react-native/icons/settings';
-import X from 'lucide-react-native/icons/x';
+import Settings from '@lucide/icons/icons/settings';
+import X from '@lucide/icons/icons/x';
 import { type ReactNode, useState } from 'react';
 
 import { DeviceDialog } from '#platform/media/device-dialog.tsx';

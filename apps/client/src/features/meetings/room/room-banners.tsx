@@ -1,8 +1,8 @@
 import type { RoomView } from '@atrium/domain/meetings/protocol';
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import Radio from 'lucide-react-native/icons/radio';
-import ScreenShare from 'lucide-react-native/icons/screen-share';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import DoorOpen from '@lucide/icons/icons/door-open';
+import Radio from '@lucide/icons/icons/radio';
+import ScreenShare from '@lucide/icons/icons/screen-share';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import type { ReactNode } from 'react';
 
 import { Banner } from '#ui/banner.tsx';

@@ -1,5 +1,5 @@
 import type { RoomView } from '@atrium/domain/meetings/protocol';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -1,5 +1,5 @@
 import type { RoomView } from '@atrium/domain/meetings/protocol';
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '#ui/button.tsx';

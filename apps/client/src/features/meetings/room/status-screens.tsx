@@ -1,8 +1,8 @@
 import { translateMessage } from '@atrium/domain/engine/i18n';
 import type { CloseReason } from '@atrium/domain/meetings/protocol';
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import Video from 'lucide-react-native/icons/video';
-import VideoOff from 'lucide-react-native/icons/video-off';
+import DoorOpen from '@lucide/icons/icons/door-open';
+import Video from '@lucide/icons/icons/video';
+import VideoOff from '@lucide/icons/icons/video-off';
 import type { ReactNode } from 'react';
 
 import { Button } from '#ui/button.tsx';

@@ -1,5 +1,5 @@
 import type { ParticipantView, TileRequest } from '@atrium/domain/meetings/protocol';
-import ScreenShare from 'lucide-react-native/icons/screen-share';
+import ScreenShare from '@lucide/icons/icons/screen-share';
 import { type ReactNode, useEffect } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import type { ParticipantView } from '@atrium/domain/meetings/protocol';
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import Maximize2 from '@lucide/icons/icons/maximize-2';
+import Minimize2 from '@lucide/icons/icons/minimize-2';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import { conversationKind } from '@atrium/domain/chat/rows';
 import { meetingKind, MEETINGS } from '@atrium/domain/meetings/rows';
-import Video from 'lucide-react-native/icons/video';
+import Video from '@lucide/icons/icons/video';
 import type { ReactNode } from 'react';
 
 import { useRow } from '#platform/data/rows.ts';

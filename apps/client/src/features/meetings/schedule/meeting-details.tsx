@@ -1,7 +1,7 @@
 import { getMeetingUrl } from '@atrium/domain/meetings/codes';
 import type { Meeting } from '@atrium/domain/meetings/rows';
-import Link from 'lucide-react-native/icons/link';
-import Radio from 'lucide-react-native/icons/radio';
+import Link from '@lucide/icons/icons/link';
+import Radio from '@lucide/icons/icons/radio';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 

@@ -1,8 +1,8 @@
 import { type Meeting, meetingKind, MEETINGS } from '@atrium/domain/meetings/rows';
+import CalendarPlus from '@lucide/icons/icons/calendar-plus';
+import Hash from '@lucide/icons/icons/hash';
+import Video from '@lucide/icons/icons/video';
 import { router, useGlobalSearchParams } from 'expo-router';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Hash from 'lucide-react-native/icons/hash';
-import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 
 import { useIsOffline } from '#platform/data/client.ts';

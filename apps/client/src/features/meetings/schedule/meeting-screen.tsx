@@ -1,8 +1,8 @@
 import { meetingCommands } from '@atrium/domain/meetings/commands';
 import { type Meeting, meetingKind } from '@atrium/domain/meetings/rows';
+import Pencil from '@lucide/icons/icons/pencil';
+import Trash from '@lucide/icons/icons/trash';
 import { router, useLocalSearchParams } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';

@@ -1,7 +1,7 @@
-import Copy from 'lucide-react-native/icons/copy';
-import Scissors from 'lucide-react-native/icons/scissors';
-import Trash from 'lucide-react-native/icons/trash';
-import X from 'lucide-react-native/icons/x';
+import Copy from '@lucide/icons/icons/copy';
+import Scissors from '@lucide/icons/icons/scissors';
+import Trash from '@lucide/icons/icons/trash';
+import X from '@lucide/icons/icons/x';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '#ui/button.tsx';
