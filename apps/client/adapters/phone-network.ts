@@ -10,9 +10,10 @@ export function watchPhoneNetwork(listener: () => void): void {
     previousNetwork = network;
   });
 
-  let previousAppState = AppState.currentState;
+  // iOS can pass through `inactive` on the way back.
+  let wasInBackground = AppState.currentState === 'background';
   AppState.addEventListener('change', (appState) => {
-    if (previousAppState === 'background' && appState === 'active') listener();
-    previousAppState = appState;
+    if (wasInBackground && appState === 'active') listener();
+    if (appState !== 'inactive') wasInBackground = appState === 'background';
   });
 }

@@ -6,6 +6,7 @@ import { Row } from './stack.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.tsx';
 import { GUTTER } from './tokens.ts';
+import { useAnnouncement } from './use-announcement.ts';
 
 interface BannerProps {
   tone: 'accent' | 'success' | 'warning' | 'danger';
@@ -19,6 +20,7 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, message, action, isInset }: BannerProps): ReactNode {
   const { colors, controlRadius } = useTheme();
+  useAnnouncement(isInset && tone === 'danger' ? title : undefined);
 
   return (
     <Row

@@ -41,7 +41,7 @@ export function Button({
   style,
   ...props
 }: ButtonProps): ReactNode {
-  const { colors, isPhone, iconSize } = useTheme();
+  const { colors, isPhone, hasLargeText, iconSize } = useTheme();
   const styles = useStyles();
   const contentColor = isDisabled ? 'text3' : CONTENT_COLORS[variant];
   const isSolid = variant === 'primary' || variant === 'danger' || variant === 'hangUp';
@@ -59,6 +59,7 @@ export function Button({
         styles[variant],
         isIconOnly && styles.iconOnly,
         isLarge && styles.large,
+hasLargeText && styles.shrinkable,
         isDisabled && (isSolid ? styles.disabled : styles.faded),
         style,
       ]}
@@ -70,8 +71,8 @@ export function Button({
           variant={isPhone || isLarge ? 'body' : 'label'}
           weight={isSolid ? 600 : 500}
           color={contentColor}
-          numberOfLines={1}
-          style={styles.label}
+          numberOfLines={hasLargeText ? 2 : 1}
+          style={styles.shrinkable}
         >
           {label}
         </Text>
@@ -100,7 +101,7 @@ const useStyles = createStyleHook(({ colors, isPhone, targetSize, fieldHeight, c
     paddingHorizontal: isPhone ? 16 : 12,
     borderRadius: controlRadius,
   },
-  label: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
   iconOnly: { paddingHorizontal: 0 },
   large: { minHeight: fieldHeight },
   faded: { opacity: 0.6 },

@@ -1,11 +1,14 @@
 import X from '@lucide/icons/icons/x';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from './button.tsx';
+import { Button, IconButton } from './button.tsx';
 import { Header } from './header.tsx';
+import { revealFocusedInput } from './keyboard.ts';
 import { Overlay } from './overlay.tsx';
+import { ScrollView } from './scroll-view.tsx';
+import { Text } from './text.tsx';
 import { createStyleHook } from './theme.tsx';
 import { GUTTER, OVERLAY_SHADOW, RADIUS } from './tokens.ts';
 import { t } from './translations.ts';
@@ -17,27 +20,58 @@ interface DialogProps {
   layout?: 'form' | 'rows' | 'list';
   /** The buttons, with the main action last. */
   footer?: ReactNode;
+  /** For input that no draft keeps. The dialog then asks before it closes. */
+  hasUnsavedInput?: boolean;
   children: ReactNode;
 }
 
 /** A sheet on phones and a modal on larger screens. It is open for as long as it is rendered. */
-export function Dialog({ title, onClose, layout = 'form', footer, children }: DialogProps): ReactNode {
+export function Dialog({
+  title,
+  onClose,
+  layout = 'form',
+  footer,
+  hasUnsavedInput,
+  children,
+}: DialogProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const requestClose = hasUnsavedInput ? (): void => setIsConfirmingClose(true) : onClose;
+  const cancelClose = (): void => setIsConfirmingClose(false);
 
   return (
-    <Overlay label={title} onClose={onClose} style={[styles.layer, { paddingTop: insets.top + GUTTER }]}>
+    <Overlay label={title} onClose={requestClose} style={[styles.layer, { paddingTop: insets.top + GUTTER }]}>
       <View style={[styles.dialog, layout === 'list' && styles.tall, { paddingBottom: insets.bottom }]}>
-        <Header title={title} actions={<IconButton icon={X} label={t('close')} onPress={onClose} />} />
+        <Header title={title} actions={<IconButton icon={X} label={t('close')} onPress={requestClose} />} />
         {layout === 'list' ? (
           children
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles[layout]}>
+          <ScrollView
+            ref={scrollViewRef}
+            contentContainerStyle={styles[layout]}
+            onLayout={() => revealFocusedInput(scrollViewRef.current)}
+          >
             {children}
           </ScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
+      {isConfirmingClose && (
+        <Dialog
+          title={t('discardTitle')}
+          onClose={cancelClose}
+          footer={
+            <>
+              <Button label={t('keepEditing')} onPress={cancelClose} />
+              <Button variant="danger" label={t('discardChanges')} onPress={onClose} />
+            </>
+          }
+        >
+          <Text color="text2">{t('discardMessage')}</Text>
+        </Dialog>
+      )}
     </Overlay>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { type Glyph, Icon } from './icon.tsx';
+import { ScrollView } from './scroll-view.tsx';
 import { Column } from './stack.tsx';
 import { Text } from './text.tsx';
 import { createStyleHook, useTheme } from './theme.tsx';
@@ -19,7 +20,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
   const styles = useStyles();
 
   return (
-    <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
+    <ScrollView contentContainerStyle={styles.container}>
       <View style={styles.tile}>
         <Icon glyph={icon} size={24} color="accent" />
       </View>
@@ -42,7 +43,7 @@ export function LoadingState(): ReactNode {
 
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={t('loading')} color={colors.text3} />
+      <ActivityIndicator accessibilityLabel={t('loading')} color={colors.text3} />
     </View>
   );
 }

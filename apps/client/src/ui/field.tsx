@@ -5,6 +5,7 @@ import type { ViewStyle } from 'react-native';
 import { Column } from './stack.tsx';
 import { Text } from './text.tsx';
 import { useTheme } from './theme.tsx';
+import { useAnnouncement } from './use-announcement.ts';
 
 export interface FieldProps {
   label: string;
@@ -14,6 +15,9 @@ export interface FieldProps {
 
 /** The label above a form control, and its hint or error below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+  const errorText = error && translateMessage(error);
+  useAnnouncement(errorText);
+
   return (
     <Column gap={6}>
       <Text variant="label" weight={500} aria-hidden>
@@ -22,7 +26,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
       {children}
       {error ? (
         <Text variant="label" color="danger" role="alert">
-          {translateMessage(error)}
+          {errorText}
         </Text>
       ) : null}
       {hint && !error ? (

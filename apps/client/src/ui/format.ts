@@ -9,9 +9,10 @@ const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
 /** Follows the device's locale and time zone. */
 export function formatDate(timestamp: string, options: Intl.DateTimeFormatOptions): string {
+  // A format keeps the zone in which it was created, and a phone can travel while the app runs.
   const format = getOrCreate(
     dateFormats,
-    JSON.stringify(options),
+    `${new Date().getTimezoneOffset()} ${JSON.stringify(options)}`,
     () => new Intl.DateTimeFormat(undefined, options),
   );
   return format.format(new Date(timestamp));

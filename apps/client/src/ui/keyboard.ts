@@ -1,1 +1,1 @@
-export { FormScrollView, KeyboardAvoidingArea, KeyboardRoot } from './keyboard/views';
+export { FormScrollView, KeyboardAvoidingArea, KeyboardRoot, revealFocusedInput } from './keyboard/views';

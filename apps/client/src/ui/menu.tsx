@@ -1,10 +1,11 @@
 import Check from '@lucide/icons/icons/check';
 import { type ReactNode, type Ref, useState } from 'react';
-import { type LayoutRectangle, ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { type LayoutRectangle, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Dialog } from './dialog.tsx';
 import { type Glyph, Icon } from './icon.tsx';
 import { Overlay } from './overlay.tsx';
+import { ScrollView } from './scroll-view.tsx';
 import { Text } from './text.tsx';
 import { createStyleHook, useTheme } from './theme.tsx';
 import { GUTTER, OVERLAY_SHADOW, RADIUS } from './tokens.ts';

@@ -1,8 +1,11 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, type ViewProps } from 'react-native';
+import { Pressable, StyleSheet, type ViewProps } from 'react-native';
 
 import { focusManager } from './focus-manager.ts';
 import { KeyboardAvoidingArea } from './keyboard.ts';
+import { Layer } from './overlay/layer';
 import { useTheme } from './theme.tsx';
 
 interface OverlayProps extends Pick<ViewProps, 'style' | 'children'> {
@@ -15,20 +18,19 @@ interface OverlayProps extends Pick<ViewProps, 'style' | 'children'> {
 /** A layer over the whole window that holds the keyboard focus. */
 export function Overlay({ label, hasScrim = true, onClose, style, children }: OverlayProps): ReactNode {
   const { colors } = useTheme();
+const insets = useSafeAreaInsets();
   // `Modal` misses the opener when a field inside it has `autoFocus`.
   const [restoreFocus] = useState(focusManager.captureFocus);
   useEffect(() => restoreFocus, [restoreFocus]);
+// A link or a notification can open another screen, while this one stays mounted.
+if (!useIsFocused()) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingArea style={[styles.layer, style]}>
+    <Layer label={label} onClose={onClose}>
+      <KeyboardAvoidingArea
+        coverableHeight={insets.bottom}
+        style={[styles.layer, { paddingLeft: insets.left, paddingRight: insets.right }, style]}
+      >
         {children}
         <Pressable
           aria-hidden
@@ -37,7 +39,7 @@ export function Overlay({ label, hasScrim = true, onClose, style, children }: Ov
           onPress={onClose}
         />
       </KeyboardAvoidingArea>
-    </Modal>
+    </Layer>
   );
 }
 

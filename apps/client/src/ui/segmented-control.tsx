@@ -58,8 +58,8 @@ export function SegmentedControl<TValue extends string>({
   );
 }
 
-const useStyles = createStyleHook(({ colors, isPhone }) => ({
-  track: { padding: 2, borderRadius: RADIUS.row, backgroundColor: colors.fill },
+const useStyles = createStyleHook(({ colors, isPhone, hasLargeText }) => ({
+  track: { flexWrap: hasLargeText ? 'wrap' : 'nowrap', padding: 2, borderRadius: RADIUS.row, backgroundColor: colors.fill },
   wide: { flexGrow: 1 },
   segment: {
     flexGrow: 1,

@@ -1,7 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
+import {
+  Platform,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
 
 import { createStyleHook, useTheme } from './theme.tsx';
+import { MAX_FONT_SCALE } from './tokens.ts';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -16,8 +21,9 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
     <NativeTextInput
       placeholderTextColor={colors.text3}
       keyboardAppearance={scheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[styles.input, style]}
+      style={[styles.input, style, Platform.OS === 'ios' && !props.multiline && styles.singleLine]}
     />
   );
 }
@@ -31,4 +37,6 @@ const useStyles = createStyleHook(({ colors, getTextStyle }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // With a line height, iOS draws a single line below the field's centre.
+  singleLine: { lineHeight: undefined },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { getSharedStyle, useTheme } from './theme.tsx';
-import type { ColorName, FontWeight, TextVariant } from './tokens.ts';
+import { type ColorName, type FontWeight, MAX_FONT_SCALE, type TextVariant } from './tokens.ts';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,5 +23,5 @@ export function Text({ variant = 'body', weight, color = 'text', style, ...props
     }),
   );
 
-  return <NativeText {...props} style={[textStyle, style]} />;
+  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} style={[textStyle, style]} />;
 }

@@ -1,6 +1,6 @@
 import { getOrCreate } from '@atrium/domain/engine/collections';
 import { createContext, type ReactNode, use } from 'react';
-import { StyleSheet, type TextStyle, useWindowDimensions, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { getFontFamily } from './fonts.ts';
 import {
@@ -13,6 +13,9 @@ import {
   TYPE_SCALE,
 } from './tokens.ts';
 
+const MIN_TABLET_HEIGHT = 600;
+const LARGE_FONT_SCALE = 1.2;
+
 export type ColorScheme = keyof typeof COLORS;
 
 type Layout = 'phone' | 'tablet' | 'desktop';
@@ -22,6 +25,8 @@ export interface Theme {
   readonly colors: Colors;
   readonly layout: Layout;
   readonly isPhone: boolean;
+  /** The system enlarges text so much that labels must wrap. */
+  readonly hasLargeText: boolean;
   /** The smallest size of anything that can be pressed. */
   readonly targetSize: number;
   /** The size of a button's icon when it has no label. */
@@ -35,7 +40,7 @@ const ICON_SIZES = { phone: 24, tablet: 20, desktop: 16 } as const;
 
 const themes = new Map<string, Theme>();
 
-function createTheme(scheme: ColorScheme, layout: Layout): Theme {
+function createTheme(scheme: ColorScheme, layout: Layout, hasLargeText: boolean): Theme {
   const isPhone = layout === 'phone';
 
   return {
@@ -43,6 +48,7 @@ function createTheme(scheme: ColorScheme, layout: Layout): Theme {
     colors: COLORS[scheme],
     layout,
     isPhone,
+    hasLargeText,
     targetSize: layout === 'desktop' ? 32 : 44,
     iconSize: ICON_SIZES[layout],
     fieldHeight: { phone: 48, tablet: 44, desktop: 36 }[layout],
@@ -59,11 +65,17 @@ function createTheme(scheme: ColorScheme, layout: Layout): Theme {
   };
 }
 
-function getTheme(scheme: ColorScheme, layout: Layout): Theme {
-  return getOrCreate(themes, `${scheme} ${layout}`, () => createTheme(scheme, layout));
+function getTheme(scheme: ColorScheme, layout: Layout, hasLargeText = false): Theme {
+  return getOrCreate(themes, `${scheme} ${layout} ${hasLargeText}`, () =>
+    createTheme(scheme, layout, hasLargeText),
+  );
 }
 
-function getLayout(width: number): Layout {
+function getLayout(width: number, height: number): Layout {
+  // A phone keeps its layout when it is turned, and the largest tablet still needs touch targets.
+  if (Platform.OS !== 'web')
+    return width < BREAKPOINT.tablet || height < MIN_TABLET_HEIGHT ? 'phone' : 'tablet';
+
   if (width < BREAKPOINT.tablet) return 'phone';
   return width < BREAKPOINT.desktop ? 'tablet' : 'desktop';
 }
@@ -72,8 +84,9 @@ const ThemeContext = createContext(getTheme('light', 'phone'));
 
 /** Nest it to keep a part of the screen in one scheme. */
 export function ThemeProvider({ scheme, children }: { scheme: ColorScheme; children: ReactNode }): ReactNode {
-  const { width } = useWindowDimensions();
-  return <ThemeContext value={getTheme(scheme, getLayout(width))}>{children}</ThemeContext>;
+  const { width, height, fontScale } = useWindowDimensions();
+  const theme = getTheme(scheme, getLayout(width, height), fontScale >= LARGE_FONT_SCALE);
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -19,7 +19,7 @@ interface Toast {
   readonly action?: { readonly label: string; readonly onPress: () => void };
 }
 
-const useToastStore = create<{ toast?: Toast }>(() => ({}));
+const useToastStore = create<{ toast?: Toast; hostIds: readonly string[] }>(() => ({ hostIds: [] }));
 
 /** Shows a short notice, in place of any earlier one. */
 export function showToast(toast: Toast): void {
@@ -43,12 +43,20 @@ export function useToastAction(): Toast['action'] {
   return action && { label: action.label, onPress: runAction };
 }
 
+function registerHost(hostId: string): () => void {
+  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () => useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+}
+
+/** A native modal covers the app's own host, so each has another. The one that mounted last shows the toast. */
 export function ToastHost(): ReactNode {
-  const toast = useToastStore((state) => state.toast);
+  const hostId = useId();
+  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : undefined));
   const action = useToastAction();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
+  useEffect(() => registerHost(hostId), [hostId]);
   useEffect(() => {
     const timer = toast && setTimeout(hideToast, VISIBLE_MS);
     return () => clearTimeout(timer);

@@ -81,6 +81,9 @@ export const TYPE_SCALE = {
   micro: { weight: 500, tracking: 0, phone: [11, 14], desktop: [11, 14] },
 } as const;
 
+/** The 200% that WCAG asks for. iOS offers over 350%, at which a phone's header holds one word. */
+export const MAX_FONT_SCALE = 2;
+
 export type TextVariant = keyof typeof TYPE_SCALE;
 
 export const RADIUS = { badge: 4, row: 8, card: 12, dialog: 16, full: 999 } as const;

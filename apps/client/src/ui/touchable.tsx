@@ -1,5 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { useTheme } from './theme.tsx';
 
@@ -8,15 +15,20 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   style?: StyleProp<ViewStyle>;
   /** Shown on hover and press, in place of the default fill. */
   activeStyle?: StyleProp<ViewStyle>;
+  'aria-current'?: boolean | 'page';
+  'aria-pressed'?: boolean;
   children?: ReactNode;
 }
 
 /** The base of everything that can be pressed. */
 export function Touchable({ style, activeStyle, role = 'button', ...props }: TouchableProps): ReactNode {
   const { colors } = useTheme();
+  // Phones have neither attribute, and report both as a selection.
+  const isSelectedOnPhone = Platform.OS !== 'web' && Boolean(props['aria-current'] || props['aria-pressed']);
 
   return (
     <Pressable
+      aria-selected={isSelectedOnPhone || undefined}
       {...props}
       role={role}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [

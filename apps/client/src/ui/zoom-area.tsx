@@ -1,5 +1,7 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { ScrollView } from './scroll-view.tsx';
 
 const ZOOM_FACTOR = 2.5;
 const MAX_PINCH_SCALE = 4;

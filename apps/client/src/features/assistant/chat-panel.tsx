@@ -3,12 +3,13 @@ import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
 import CloudOff from '@lucide/icons/icons/cloud-off';
 import Lock from '@lucide/icons/icons/lock';
 import { type ReactNode, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useDraftText, useIsOffline } from '#platform/data/client.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
 import { Banner } from '#ui/banner.tsx';
 import { Composer } from '#ui/composer/composer.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { SegmentedControl } from '#ui/segmented-control.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { GUTTER } from '#ui/tokens.ts';
@@ -76,7 +77,6 @@ export function ChatPanel({
           ref={scrollViewRef}
           role="log"
           aria-label={t('assistant')}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.column, styles.turns]}
           onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
         >

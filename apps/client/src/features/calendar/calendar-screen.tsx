@@ -5,7 +5,6 @@ import ChevronLeft from '@lucide/icons/icons/chevron-left';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
 import Plus from '@lucide/icons/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { useLocalValue } from '#platform/data/client.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
@@ -15,6 +14,7 @@ import { Screen } from '#platform/shell/screen.tsx';
 import { Button, HeaderButton, IconButton } from '#ui/button.tsx';
 import { Dialog } from '#ui/dialog.tsx';
 import { Header } from '#ui/header.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { SegmentedControl } from '#ui/segmented-control.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { createStyleHook, useTheme } from '#ui/theme.tsx';

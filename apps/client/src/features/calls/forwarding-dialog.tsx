@@ -24,7 +24,8 @@ export function ForwardingDialog({ rule, onClose }: ForwardingDialogProps): Reac
   const { parseNumber, formatNumber } = usePhoneNumbers();
   const [enabled, setEnabled] = useState(rule?.enabled ?? false);
   const [mode, setMode] = useState(rule?.mode ?? 'always');
-  const [targetText, setTargetText] = useState(rule ? formatNumber(rule.target) : '');
+  const storedTargetText = rule ? formatNumber(rule.target) : '';
+  const [targetText, setTargetText] = useState(storedTargetText);
   const [error, setError] = useState<string>();
   const typedTarget = parseNumber(targetText);
   const targetOwner = useAddressOwner(typedTarget);
@@ -47,6 +48,7 @@ export function ForwardingDialog({ rule, onClose }: ForwardingDialogProps): Reac
   return (
     <Dialog
       title={t('forwarding')}
+      hasUnsavedInput={targetText !== storedTargetText}
       onClose={onClose}
       footer={<Button variant="primary" label={t('save')} onPress={saveRule} />}
     >

@@ -30,6 +30,7 @@ export function GroupSettingsDialog({
   return (
     <Dialog
       title={t('groupSettings')}
+      hasUnsavedInput={settings.title !== initialSettings.title}
       onClose={onClose}
       footer={
         <Button

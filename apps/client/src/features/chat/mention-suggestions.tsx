@@ -1,9 +1,9 @@
 import AtSign from '@lucide/icons/icons/at-sign';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { IconTile } from '#ui/avatar.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
 import { GUTTER, OVERLAY_SHADOW, RADIUS } from '#ui/tokens.ts';

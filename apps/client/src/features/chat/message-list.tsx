@@ -1,8 +1,9 @@
+import { ScrollView } from '#ui/scroll-view.tsx';
 import type { Message } from '@atrium/domain/chat/rows';
 import ArrowDown from '@lucide/icons/icons/arrow-down';
 import MessageCircle from '@lucide/icons/icons/message-circle';
 import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
-import { type NativeScrollEvent, ScrollView, StyleSheet } from 'react-native';
+import { type NativeScrollEvent, StyleSheet } from 'react-native';
 
 import { useUserId } from '#platform/data/viewer.ts';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';

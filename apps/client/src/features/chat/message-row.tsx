@@ -2,7 +2,7 @@ import type { Message } from '@atrium/domain/chat/rows';
 import { isMentioned } from '@atrium/domain/chat/unread';
 import Pin from '@lucide/icons/icons/pin';
 import { memo, type ReactNode } from 'react';
-import { Platform, Pressable, View } from 'react-native';
+import { Platform, Pressable, View, type ViewProps } from 'react-native';
 
 import { AttachmentList } from '#platform/attachments/attachment-list.tsx';
 import { useUserId } from '#platform/data/viewer.ts';
@@ -41,6 +41,20 @@ function MessageHeading({ message }: { message: Message }): ReactNode {
       {message.isPinned && <Badge icon={Pin} label={t('pinned')} />}
     </Row>
   );
+}
+
+/** A phone's screen reader announces no long press, so the space beside a message is its menu button. */
+function getMenuButtonProps(openMenu: () => void): ViewProps {
+  if (Platform.OS === 'web') return {};
+
+  return {
+    accessible: true,
+    role: 'button',
+    'aria-label': t('messageOptions'),
+    accessibilityActions: [{ name: 'activate' }],
+    onAccessibilityAction: openMenu,
+    onAccessibilityTap: openMenu,
+  };
 }
 
 interface MessageRowProps extends TimelineItem {
@@ -82,7 +96,7 @@ export const MessageRow = memo(function MessageRow({
           ]}
           onLongPress={handleLongPress}
         >
-          <View style={styles.gutter}>
+          <View {...(handleLongPress && getMenuButtonProps(handleLongPress))} style={styles.gutter}>
             {hasHeading && <UserAvatar userId={message.authorId} size={AVATAR_SIZE} />}
           </View>
           <Column isFlexible gap={2}>

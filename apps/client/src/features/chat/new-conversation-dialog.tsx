@@ -33,6 +33,7 @@ export function NewConversationDialog({
     <Dialog
       title={t('newConversation')}
       layout="list"
+      hasUnsavedInput={settings.title !== ''}
       onClose={onClose}
       footer={
         <Button

@@ -3,7 +3,6 @@ import { type User, userKind } from '@atrium/domain/organisation/rows';
 import { teamKind, teamMemberKind } from '@atrium/domain/organisation/teams';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { useRow, useRows } from '#platform/data/rows.ts';
 import { useUserId } from '#platform/data/viewer.ts';
@@ -13,6 +12,7 @@ import { getPresenceLabel } from '#platform/presence/presence-labels.ts';
 import { usePresence } from '#platform/presence/use-presence.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 
 import { joinDetails } from './directory-row.tsx';
 import { FavouriteButton } from './favourites.tsx';

@@ -3,7 +3,7 @@ import { MAX_DUPLICATE_COUNT } from '@atrium/domain/contacts/merge-commands';
 import { type Company, companyKind, type Contact, contactKind, CONTACTS } from '@atrium/domain/contacts/rows';
 import CircleCheck from '@lucide/icons/icons/circle-check';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLocalValue } from '#platform/data/client.ts';
 import { useRows } from '#platform/data/rows.ts';
@@ -12,6 +12,7 @@ import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { Button } from '#ui/button.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Row } from '#ui/stack.tsx';
 import { showToast } from '#ui/toast.tsx';
 

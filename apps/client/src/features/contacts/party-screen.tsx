@@ -1,7 +1,6 @@
 import { type Company, type Contact, CONTACTS } from '@atrium/domain/contacts/rows';
 import Pencil from '@lucide/icons/icons/pencil';
 import { type ComponentType, type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { DRAFT_PREFIX, useClient } from '#platform/data/client.ts';
 import { useRow } from '#platform/data/rows.ts';
@@ -9,6 +8,7 @@ import { useHasLevel } from '#platform/data/viewer.ts';
 import { returnTo, Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
 import { IconButton } from '#ui/button.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 
 import type { PartyFormProps } from './party-form.tsx';
 import { PartyMenu } from './party-menu.tsx';

@@ -2,12 +2,12 @@ import { contactKind } from '@atrium/domain/contacts/rows';
 import { teamKind } from '@atrium/domain/organisation/teams';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { useRow, useRows } from '#platform/data/rows.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
 import { IconTile } from '#ui/avatar.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 
 import { teamLink } from './links.ts';
 import { PROFILE_PICTURE_SIZE, ProfileSection, RelatedSection } from './profile.tsx';

@@ -33,6 +33,7 @@ export function NameDialog({ item, folderId, onClose }: NameDialogProps): ReactN
   return (
     <Dialog
       title={t(item ? 'rename' : 'newFolder')}
+      hasUnsavedInput={name !== (item?.name ?? '')}
       onClose={onClose}
       footer={
         <Button

@@ -5,7 +5,6 @@ import { type FileItem, type FileVersion, fileVersionKind } from '@atrium/domain
 import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import Upload from '@lucide/icons/icons/upload';
 import { type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { DownloadButton } from '#platform/attachments/download-button.tsx';
 import { UploadProgress } from '#platform/attachments/upload-progress.tsx';
@@ -15,6 +14,7 @@ import { useUserName } from '#platform/people/directory.ts';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { Button, IconButton } from '#ui/button.tsx';
 import { formatFileSize, formatRecentTime } from '#ui/format.ts';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { showToast } from '#ui/toast.tsx';

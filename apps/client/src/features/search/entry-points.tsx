@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import Search from '@lucide/icons/icons/search';
 import { type ReactNode, useEffect } from 'react';
 import { Platform } from 'react-native';
@@ -25,8 +26,10 @@ const closePalette = (): void => usePaletteStore.setState({ isOpen: false });
 
 export function PaletteHost(): ReactNode {
   const { isOpen } = usePaletteStore();
+const pathname = usePathname();
   useHotkeys([{ keys: [PALETTE_HOTKEY, '/'], label: t('searchEverything'), run: openPalette }], 'general');
-  useEffect(() => closePalette, []);
+  // A tapped notification navigates from outside the palette.
+useEffect(() => closePalette, [pathname]);
 
   return isOpen && <SearchPalette onClose={closePalette} />;
 }

@@ -12,7 +12,6 @@ import { showToast } from '#ui/toast.tsx';
 
 import { t } from './translations.ts';
 
-/** Both steps share one dialog, because iOS cannot present a modal while it dismisses another. */
 export function EnableTwoStepDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { api } = useClient();
   const [setup, setSetup] = useState<TwoStepSetup>();

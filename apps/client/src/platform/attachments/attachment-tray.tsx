@@ -1,9 +1,10 @@
 import type { Attachment } from '@atrium/domain/attachments/attachment';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { FileCard } from '#ui/file-card.tsx';
 import { formatFileSize } from '#ui/format.ts';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { useTheme } from '#ui/theme.tsx';
 
 import { RemoveButton } from './remove-button.tsx';
@@ -34,7 +35,7 @@ export function AttachmentTray({ draft }: { draft: AttachmentDraft }): ReactNode
 
   return (
     <View role="group" aria-label={t('attachedFiles')}>
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.items}>
+      <ScrollView horizontal contentContainerStyle={styles.items}>
         {draft.attachments.map((attachment) => (
           <TrayItem
             key={attachment.id}
@@ -43,7 +44,11 @@ export function AttachmentTray({ draft }: { draft: AttachmentDraft }): ReactNode
           />
         ))}
         {draft.isAdding && (
-          <ActivityIndicator aria-label={t('addingFiles')} color={colors.text3} style={styles.spinner} />
+          <ActivityIndicator
+            accessibilityLabel={t('addingFiles')}
+            color={colors.text3}
+            style={styles.spinner}
+          />
         )}
       </ScrollView>
     </View>

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { Attachment } from '@atrium/domain/attachments/attachment';
 import ChevronLeft from '@lucide/icons/icons/chevron-left';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
@@ -69,6 +70,7 @@ export function ImageViewer({ images, initialIndex, onClose }: ImageViewerProps)
   return (
     <ThemeProvider scheme="dark">
       <Overlay label={image.name} onClose={onClose}>
+        <StatusBar style="light" />
         <Column
           {...keyboardProps}
           isFlexible

@@ -5,6 +5,7 @@ import { Button } from '#ui/button.tsx';
 import { Column } from '#ui/stack.tsx';
 
 import type { Submission } from '../data/online-form.ts';
+import { useBackButton } from '../shell/use-back-button.ts';
 import { ProblemBanner } from './problem-banner.tsx';
 
 interface EntryActionsProps {
@@ -25,6 +26,8 @@ export function EntryActions({
   onBack,
   children,
 }: EntryActionsProps): ReactNode {
+  useBackButton(onBack);
+
   return (
     <>
       {problem && (

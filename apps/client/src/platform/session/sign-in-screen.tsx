@@ -11,6 +11,7 @@ import { useAppServices, useSessionState } from '../app.ts';
 import { type Account, readAccount } from './account.ts';
 import { EntryLayout } from './entry-layout.tsx';
 import { PasswordForm } from './password-form.tsx';
+import { getReturnHref } from './return-address.ts';
 import type { SessionState } from './session-manager.ts';
 import { NewPasswordForm, TwoStepCodeForm, TwoStepSetupForm } from './step-forms.tsx';
 
@@ -80,7 +81,7 @@ function SignInGate({
   session: SessionState;
   parameters: SignInParameters;
 }): ReactNode {
-  const { next = '', email, '#': linkCode } = parameters;
+  const { email, '#': linkCode } = parameters;
   const [wasSignedIn] = useState(session.phase === 'signedIn');
 
   if (session.phase === 'signedOut') {
@@ -100,8 +101,7 @@ function SignInGate({
     );
   }
 
-  // Only a path within the app, so that a crafted link cannot lead to another site.
-  return <Redirect href={/^\/\w/.test(next) ? next : '/'} />;
+  return <Redirect href={getReturnHref(parameters)} />;
 }
 
 export function SignInScreen(): ReactNode {

@@ -1,12 +1,12 @@
 import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { IconTile } from '#ui/avatar.tsx';
 import { Divider } from '#ui/divider.tsx';
 import { Icon } from '#ui/icon.tsx';
 import { ListRow } from '#ui/list-row.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { GUTTER } from '#ui/tokens.ts';

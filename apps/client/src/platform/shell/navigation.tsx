@@ -1,9 +1,10 @@
 import LayoutGrid from '@lucide/icons/icons/layout-grid';
 import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '#ui/icon.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';

@@ -12,7 +12,7 @@ interface OnlineFormDialogProps {
   title: string;
   hint?: string;
   submitLabel: string;
-  form: Submission;
+  form: Submission & { formState: { isDirty: boolean } };
   onClose: () => void;
   children: ReactNode;
 }
@@ -28,6 +28,7 @@ export function OnlineFormDialog({
   return (
     <Dialog
       title={title}
+      hasUnsavedInput={form.formState.isDirty}
       onClose={onClose}
       footer={
         <>

@@ -1,5 +1,5 @@
 import X from '@lucide/icons/icons/x';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '#ui/button.tsx';
@@ -12,11 +12,17 @@ import { useHotkeys } from '../hotkeys/use-hotkeys.ts';
 import { Slot } from '../slot.tsx';
 import { t } from '../translations.ts';
 import { StatusBanners } from './status-banners.tsx';
+import { useBackButton } from './use-back-button.ts';
 
 /** Leaves the current screen for its parent, also when the screen was opened by a link and has no history. */
 export function returnTo(href: string): void {
   if (href === '/more') router.navigate(href);
   else router.dismissTo(href);
+}
+
+/** Android's back button would close the app on a screen that a link opened, since it has no history. */
+export function useBackToParent(leaveScreen: (() => void) | undefined): void {
+  useBackButton(useNavigation().canGoBack() ? undefined : leaveScreen);
 }
 
 interface ScreenProps extends Omit<HeaderProps, 'onBack'> {
@@ -45,6 +51,8 @@ export function Screen({
   const styles = useStyles();
   const leaveScreen = parentHref === undefined ? onLeave : (): void => returnTo(parentHref);
   useHotkeys([isDetailPane && leaveScreen && { keys: ['Escape'], label: t('close'), run: leaveScreen }]);
+// From More, the back button would lead here again.
+useBackToParent(parentHref === '/more' ? undefined : leaveScreen);
 
   return (
     <Column

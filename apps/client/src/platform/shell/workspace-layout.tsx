@@ -1,10 +1,11 @@
 import { userKind } from '@atrium/domain/organisation/rows';
-import { useIsFocused, useGlobalSearchParams, useSegments, Redirect, usePathname } from 'expo-router';
+import { useIsFocused, Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { ServerUrlContext } from '#ui/open-url.ts';
 import { Column, Row } from '#ui/stack.tsx';
 import { useTheme } from '#ui/theme.tsx';
 
@@ -12,6 +13,7 @@ import { useSessionState } from '../app.ts';
 import { ClientContext } from '../data/client.ts';
 import { useRow } from '../data/rows.ts';
 import { useUserId } from '../data/viewer.ts';
+import { useReturnParameters } from '../session/return-address.ts';
 import { Slot } from '../slot.tsx';
 import { DocumentTitle } from './document-title.tsx';
 import { Rail, TabBar } from './navigation.tsx';
@@ -63,21 +65,10 @@ function AppShell(): ReactNode {
   );
 }
 
-function useCurrentHref(): string {
-  const pathname = usePathname();
-  const segments: string[] = useSegments();
-  const parameters = Object.entries(useGlobalSearchParams<Record<string, string>>());
-  const query = new URLSearchParams(
-    parameters.filter(([name]) => !segments.includes(`[${name}]`)),
-  ).toString();
-
-  return query === '' ? pathname : `${pathname}?${query}`;
-}
-
 /** Signing in leads back here, unless the session was ended on purpose. */
 function SignInRedirect({ isReturning }: { isReturning: boolean }): ReactNode {
-  const [next] = useState(useCurrentHref());
-  return <Redirect href={{ pathname: '/sign-in', params: isReturning && next !== '/' ? { next } : {} }} />;
+  const [returnParameters] = useState(useReturnParameters());
+return <Redirect href={{ pathname: '/sign-in', params: isReturning ? returnParameters : {} }} />;
 }
 
 export function WorkspaceLayout(): ReactNode {
@@ -91,7 +82,9 @@ export function WorkspaceLayout(): ReactNode {
 
   return (
     <ClientContext value={session.client}>
-      <AppShell />
+      <ServerUrlContext value={session.client.api.serverUrl}>
+        <AppShell />
+      </ServerUrlContext>
     </ClientContext>
   );
 }

@@ -3,12 +3,12 @@ import {
   type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
-  ScrollView,
   useWindowDimensions,
   View,
 } from 'react-native';
 import { useStore } from 'zustand';
 
+import { ScrollView } from '../scroll-view.tsx';
 import { createStyleHook, useTheme } from '../theme.tsx';
 import { GUTTER } from '../tokens.ts';
 import { ColumnView } from './column.tsx';

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 import { Button } from '../button.tsx';
+import { Dialog } from '../dialog.tsx';
 import { formatDate } from '../format.ts';
 import { PickerField } from '../select-field.tsx';
 import { Column } from '../stack.tsx';
@@ -41,7 +42,8 @@ export function DateTimeField({
   ...fieldProps
 }: DateTimeFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
   const { icon, format, toTimestamp, toValue } = MODES[mode];
   const pickerProps = {
     mode,
@@ -56,7 +58,7 @@ export function DateTimeField({
 
     // The inline picker reports only changes, so its initial value could not be chosen otherwise.
     if (value === null) onChange(toValue(pickerProps.value));
-    setIsExpanded(value === null || !isExpanded);
+    setIsSheetOpen(true);
   }
 
   return (
@@ -67,13 +69,21 @@ export function DateTimeField({
         valueLabel={value === null ? undefined : formatDate(toTimestamp(value), format)}
         onPress={openPicker}
       />
-      {isExpanded && value !== null && (
-        <DateTimePicker
-          {...pickerProps}
-          display={mode === 'date' ? 'inline' : 'spinner'}
-          accentColor={colors.accent}
-          themeVariant={scheme}
-        />
+      {isSheetOpen && (
+        <Dialog
+          title={fieldProps.label}
+          footer={<Button variant="primary" label={t('done')} onPress={closeSheet} />}
+          onClose={closeSheet}
+        >
+          <Column align="center">
+            <DateTimePicker
+              {...pickerProps}
+              display={mode === 'date' ? 'inline' : 'spinner'}
+              accentColor={colors.accent}
+              themeVariant={scheme}
+            />
+          </Column>
+        </Dialog>
       )}
       {isClearable && value !== null && !fieldProps.isDisabled && (
         <Button

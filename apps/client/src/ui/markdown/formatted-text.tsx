@@ -1,22 +1,21 @@
 import { Fragment, type ReactNode, useMemo } from 'react';
-import { Linking, Platform, Text as Span, View } from 'react-native';
+import { Platform, Text as Span, View } from 'react-native';
 
 import { getFontFamily, MONOSPACE_FONT } from '../fonts.ts';
+import { useOpenUrl } from '../open-url.ts';
 import { Column, Row } from '../stack.tsx';
 import { Text } from '../text.tsx';
 import { createStyleHook } from '../theme.tsx';
-import { showToast } from '../toast.tsx';
 import { RADIUS } from '../tokens.ts';
-import { t } from '../translations.ts';
 import { type MarkdownNode, parseMarkdown } from './parse.ts';
 import type { MarkdownProps } from './types.ts';
 
 /** A browser gets a real anchor, whose address can be seen and copied. */
-function getLinkProps(url: string): object {
+function getLinkProps(url: string, openUrl: (url: string) => void): object {
   if (Platform.OS === 'web') {
     return { href: url, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } };
   }
-  return { onPress: () => Linking.openURL(url).catch(() => showToast({ message: t('linkFailed') })) };
+  return { onPress: () => openUrl(url) };
 }
 
 export default function FormattedText({
@@ -27,6 +26,7 @@ export default function FormattedText({
   fallback,
 }: MarkdownProps & { fallback: ReactNode }): ReactNode {
   const styles = useStyles();
+  const openUrl = useOpenUrl();
   const roots = useMemo(() => parseMarkdown(text), [text]);
 
   function renderNodes(nodes: readonly MarkdownNode[]): ReactNode {
@@ -47,7 +47,7 @@ export default function FormattedText({
         return <Span style={[styles.code, styles.inlineCode]}>{token.content}</Span>;
       case 'link':
         return (
-          <Span role="link" {...getLinkProps(String(token.attrGet('href')))} style={styles.link}>
+          <Span role="link" {...getLinkProps(String(token.attrGet('href')), openUrl)} style={styles.link}>
             {content}
           </Span>
         );
@@ -86,7 +86,8 @@ export default function FormattedText({
 
 const useStyles = createStyleHook(({ colors, getTextStyle }) => ({
   strong: { fontFamily: getFontFamily(700) },
-  em: { fontStyle: 'italic' },
+  // iOS does not slant a font that has no italic face.
+  em: { fontStyle: 'italic', ...(Platform.OS === 'ios' && { fontFamily: 'System' }) },
   s: { textDecorationLine: 'line-through' },
   link: { color: colors.accent, textDecorationLine: 'underline' },
   code: {

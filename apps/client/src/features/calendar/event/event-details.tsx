@@ -11,7 +11,6 @@ import Repeat from '@lucide/icons/icons/repeat';
 import Video from '@lucide/icons/icons/video';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { useDispatch } from '#platform/data/client.ts';
 import { useRow } from '#platform/data/rows.ts';
@@ -25,6 +24,7 @@ import { Avatar } from '#ui/avatar.tsx';
 import { Button } from '#ui/button.tsx';
 import { formatDate } from '#ui/format.ts';
 import { type Glyph, Icon } from '#ui/icon.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Section } from '#ui/section.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';

@@ -3,9 +3,9 @@ import { getDurationMs } from '@atrium/domain/calendar/rows';
 import { MS_PER_DAY } from '@atrium/domain/engine/wall-clock';
 import SquareCheck from '@lucide/icons/icons/square-check';
 import { memo, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { Icon } from '#ui/icon.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';

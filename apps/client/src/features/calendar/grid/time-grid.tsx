@@ -2,10 +2,11 @@ import { layOutDay, MINUTES_PER_DAY } from '@atrium/domain/calendar/day-layout';
 import { CALENDAR } from '@atrium/domain/calendar/rows';
 import { joinTimestamp, MS_PER_MINUTE, shiftDate, toTimestamp } from '@atrium/domain/engine/wall-clock';
 import { memo, type ReactNode, useMemo, useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useHasLevel, useUserId } from '#platform/data/viewer.ts';
 import { formatDate } from '#ui/format.ts';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
 import { RADIUS } from '#ui/tokens.ts';

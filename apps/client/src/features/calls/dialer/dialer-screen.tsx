@@ -1,12 +1,13 @@
 import Delete from '@lucide/icons/icons/delete';
 import Phone from '@lucide/icons/icons/phone';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAddressOwner } from '#platform/people/address-lookup.ts';
 import { returnTo, Screen } from '#platform/shell/screen.tsx';
 import { IconButton } from '#ui/button.tsx';
 import { CallControl } from '#ui/call-control.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Column } from '#ui/stack.tsx';
 import { TextField } from '#ui/text-field.tsx';
 import { useTheme } from '#ui/theme.tsx';
@@ -77,10 +78,7 @@ export function DialerScreen(): ReactNode {
         {isName ? (
           <TargetList query={text} onSelect={(number) => void dialNumber(number)} />
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.keys, isPhone && styles.bottom]}
-          >
+          <ScrollView contentContainerStyle={[styles.keys, isPhone && styles.bottom]}>
             <Keypad onKey={(key) => formatText(text + key)} onPlus={() => formatText(`${text}+`)} />
             <CallControl
               variant="answer"

@@ -1,9 +1,10 @@
 import Phone from '@lucide/icons/icons/phone';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconTile } from '#ui/avatar.tsx';
 import { ListRow } from '#ui/list-row.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Text } from '#ui/text.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
@@ -35,7 +36,7 @@ export function TargetList({ query, onSelect }: TargetListProps): ReactNode {
   const targets = useDialTargets(query);
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+    <ScrollView keyboardDismissMode="on-drag">
       {typedNumber && (
         <ListRow
           leading={<IconTile glyph={Phone} />}

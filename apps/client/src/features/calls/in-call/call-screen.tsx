@@ -6,7 +6,7 @@ import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { router, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
-import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -17,6 +17,7 @@ import { IconTile } from '#ui/avatar.tsx';
 import { IconButton } from '#ui/button.tsx';
 import { CallControl } from '#ui/call-control.tsx';
 import { Icon } from '#ui/icon.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';

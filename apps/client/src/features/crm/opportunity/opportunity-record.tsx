@@ -2,7 +2,7 @@ import { companyKind } from '@atrium/domain/contacts/rows';
 import { type Opportunity, opportunityKind } from '@atrium/domain/crm/rows';
 import Lock from '@lucide/icons/icons/lock';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ContactLogSection } from '#platform/contact-log/lazy.ts';
 import { useRow } from '#platform/data/rows.ts';
@@ -12,6 +12,7 @@ import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { Slot } from '#platform/slot.tsx';
 import { Badge } from '#ui/badge.tsx';
 import { formatTime } from '#ui/format.ts';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { PropertyRow, Section } from '#ui/section.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';

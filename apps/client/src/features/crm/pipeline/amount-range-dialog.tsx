@@ -27,7 +27,7 @@ interface AmountRangeDialogProps {
 }
 
 export function AmountRangeDialog({ range, onApply, onClose }: AmountRangeDialogProps): ReactNode {
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(rangeSchema),
     defaultValues: { minAmount: toTypedAmount(range.minAmount), maxAmount: toTypedAmount(range.maxAmount) },
   });
@@ -40,6 +40,7 @@ export function AmountRangeDialog({ range, onApply, onClose }: AmountRangeDialog
     <Dialog
       title={t('amount')}
       footer={<Button variant="primary" label={t('apply')} onPress={() => void submitRange()} />}
+      hasUnsavedInput={formState.isDirty}
       onClose={onClose}
     >
       {(['minAmount', 'maxAmount'] as const).map((name) => (

@@ -1,7 +1,7 @@
 import { type Ticket, ticketKind } from '@atrium/domain/crm/ticket-rows';
 import Lock from '@lucide/icons/icons/lock';
 import { type ReactNode, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FileDropZone } from '#platform/attachments/file-drop-zone.ts';
 import { useAttachmentDraft } from '#platform/attachments/use-attachment-draft.ts';
@@ -9,6 +9,7 @@ import { useShownRow } from '#platform/presence/use-shown-row.ts';
 import { Slot } from '#platform/slot.tsx';
 import { Banner } from '#ui/banner.tsx';
 import { KeyboardAvoidingArea } from '#ui/keyboard.ts';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Section } from '#ui/section.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook, useTheme } from '#ui/theme.tsx';
@@ -36,7 +37,7 @@ export function TicketRecord({ ticket, canEdit }: { ticket: Ticket; canEdit: boo
   return (
     <FileDropZone style={styles.panes} onFiles={canEdit ? draft.addFiles : undefined}>
       <KeyboardAvoidingArea style={styles.conversation}>
-        <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+        <ScrollView ref={scrollViewRef}>
           <Section>
             <Text variant="title" role="heading" aria-level={2} selectable>
               {ticket.subject}

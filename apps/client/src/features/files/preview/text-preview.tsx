@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { LoadingState } from '#ui/empty-state.tsx';
 import { MONOSPACE_FONT } from '#ui/fonts.ts';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Column } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { GUTTER } from '#ui/tokens.ts';

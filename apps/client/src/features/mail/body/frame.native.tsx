@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import { showError } from '#platform/errors.ts';
+import { useOpenUrl } from '#ui/open-url.ts';
 
 import { t } from '../translations.ts';
 import type { HtmlFrameProps } from './types.ts';
@@ -14,14 +14,15 @@ const REPORT_HEIGHT_SCRIPT = `
   }).observe(document.documentElement);
   true;`;
 
-function openLink(url: string): void {
-  if (/^(https?|mailto|tel):/i.test(url)) Linking.openURL(url).catch(showError);
-}
-
 export function HtmlFrame({ document, serverUrl }: HtmlFrameProps): ReactNode {
   const [height, setHeight] = useState(24);
+  const openUrl = useOpenUrl();
   // The server lets only its own origin embed attachments.
   const baseUrl = `${serverUrl}/`;
+
+  function openLink(url: string): void {
+    if (/^(https?|mailto|tel):/i.test(url)) openUrl(url);
+  }
 
   return (
     <View style={{ height }}>

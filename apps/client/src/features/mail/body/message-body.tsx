@@ -2,13 +2,13 @@ import { hasRemoteImages, listInlineImageIds } from '@atrium/domain/mail/html-im
 import type { MailMessage } from '@atrium/domain/mail/rows';
 import ImageOff from '@lucide/icons/icons/image-off';
 import { type ReactNode, useEffect, useState } from 'react';
-import { Linking } from 'react-native';
 
 import { getDownloadUrl } from '#platform/attachments/download-urls.ts';
 import { useClient, useIsOffline } from '#platform/data/client.ts';
 import { showError } from '#platform/errors.ts';
 import { Banner } from '#ui/banner.tsx';
 import { Button } from '#ui/button.tsx';
+import { useOpenUrl } from '#ui/open-url.ts';
 import { Text } from '#ui/text.tsx';
 import { useTheme } from '#ui/theme.tsx';
 
@@ -20,18 +20,15 @@ import { buildMailDocument } from './mail-document.ts';
 const WEB_URL = /(https?:\/\/[^\s<>"]*[^\s<>".,;:!?)\]])/;
 
 function PlainBody({ text }: { text: string }): ReactNode {
+  const openUrl = useOpenUrl();
+
   return (
     <Text selectable>
       {text.split(WEB_URL).map((part, index) =>
         index % 2 === 0 ? (
           part
         ) : (
-          <Text
-            key={index}
-            role="link"
-            color="accent"
-            onPress={() => void Linking.openURL(part).catch(showError)}
-          >
+          <Text key={index} role="link" color="accent" onPress={() => openUrl(part)}>
             {part}
           </Text>
         ),

@@ -114,7 +114,7 @@ export function ComposeForm({ id, draft, storedFields, sourceId }: ComposeFormPr
       }
     >
       <FileDropZone style={styles.zone} onFiles={pickedFiles.addFiles}>
-        <FormScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+        <FormScrollView contentContainerStyle={styles.form}>
           {draft && <SendStateBanner message={draft} />}
           {renderRecipients(
             'to',

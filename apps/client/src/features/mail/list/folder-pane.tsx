@@ -1,13 +1,13 @@
 import type { MailAccount, MailFolder } from '@atrium/domain/mail/rows';
 import Settings from '@lucide/icons/icons/settings';
 import { type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { useIsOffline } from '#platform/data/client.ts';
 import { IconButton } from '#ui/button.tsx';
 import { Header } from '#ui/header.tsx';
 import { Icon } from '#ui/icon.tsx';
 import { Column, Row } from '#ui/stack.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
 import { GUTTER, RADIUS } from '#ui/tokens.ts';

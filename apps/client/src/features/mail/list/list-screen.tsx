@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useHasLevel } from '#platform/data/viewer.ts';
 import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';
 import { Screen } from '#platform/shell/screen.tsx';
+import { useBackButton } from '#platform/shell/use-back-button.ts';
 import { Button, IconButton } from '#ui/button.tsx';
 import { Row } from '#ui/stack.tsx';
 import { createStyleHook, useTheme } from '#ui/theme.tsx';
@@ -41,8 +42,8 @@ function FolderScreen({ account }: { account: MailAccount }): ReactNode {
     setCheckedIds(newIds);
   }
 
-  useHotkeys([
-    { keys: ['/'], label: t('search'), run: startSearch },
+  useBackButton(checkedIds && endSelection);
+useHotkeys([ { keys: ['/'], label: t('search'), run: startSearch },
     checkedIds && { keys: ['Escape'], label: t('endSelection'), run: endSelection },
   ]);
 
@@ -93,12 +94,14 @@ function FolderScreen({ account }: { account: MailAccount }): ReactNode {
 
 export function ListScreen({ account }: { account: MailAccount }): ReactNode {
   const { folder, search, setSearch } = useMailView();
+  const endSearch = (): void => setSearch(undefined);
+  useBackButton(search && endSearch);
   if (!search) return <FolderScreen key={folder?.id} account={account} />;
 
   return (
     <Screen
       title={t('searchTitle')}
-      actions={<IconButton icon={X} label={t('closeSearch')} onPress={() => setSearch(undefined)} />}
+      actions={<IconButton icon={X} label={t('closeSearch')} onPress={endSearch} />}
     >
       <SearchForm search={search} onChange={setSearch} />
       <ThreadList />

@@ -49,16 +49,15 @@ function Recipients({ message }: { message: MailMessage }): ReactNode {
   const date = formatDate(message.receivedAt, { dateStyle: 'full', timeStyle: 'short' });
 
   return (
-    <Text
-      role="button"
+    <Touchable
       aria-expanded={isDetailed}
-      variant="caption"
-      color="text3"
-      numberOfLines={isDetailed ? undefined : 1}
+      hitSlop={{ top: 14, bottom: 14 }}
       onPress={() => setIsDetailed(!isDetailed)}
     >
-      {isDetailed || lines.length === 0 ? [...lines, date].join('\n') : lines.join(' · ')}
-    </Text>
+      <Text variant="caption" color="text3" numberOfLines={isDetailed ? undefined : 1}>
+        {isDetailed || lines.length === 0 ? [...lines, date].join('\n') : lines.join(' · ')}
+      </Text>
+    </Touchable>
   );
 }
 

@@ -4,19 +4,18 @@ import { userKind } from '@atrium/domain/organisation/rows';
 import X from '@lucide/icons/icons/x';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { useRow } from '#platform/data/rows.ts';
 import { getLinkHref } from '#platform/links/link-href.ts';
 import { useAddressOwner } from '#platform/people/address-lookup.ts';
 import { useFormatPhoneNumber } from '#platform/people/use-format-phone-number.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
-import { useIsOnScreen } from '#platform/shell/use-is-on-screen.ts';
 import { Slot } from '#platform/slot.tsx';
 import { Avatar } from '#ui/avatar.tsx';
 import { Button, IconButton } from '#ui/button.tsx';
 import { Dialog } from '#ui/dialog.tsx';
 import { Header } from '#ui/header.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { PropertyRow, Section } from '#ui/section.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
@@ -93,16 +92,12 @@ export function SenderPane({
   onClose: () => void;
 }): ReactNode {
   const styles = useStyles();
-  // A dialog would otherwise cover the screen that one of its buttons opens.
-  const isOnScreen = useIsOnScreen();
 
   if (!isDocked) {
     return (
-      isOnScreen && (
-        <Dialog title={t('aboutSender')} layout="rows" onClose={onClose}>
-          <SenderProfile sender={sender} />
-        </Dialog>
-      )
+      <Dialog title={t('aboutSender')} layout="rows" onClose={onClose}>
+        <SenderProfile sender={sender} />
+      </Dialog>
     );
   }
 

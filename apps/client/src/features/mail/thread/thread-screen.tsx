@@ -5,7 +5,7 @@ import Reply from '@lucide/icons/icons/reply';
 import ReplyAll from '@lucide/icons/icons/reply-all';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { useRow } from '#platform/data/rows.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
@@ -14,6 +14,7 @@ import { Screen } from '#platform/shell/screen.tsx';
 import { StatusBanners } from '#platform/shell/status-banners.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
 import { Button } from '#ui/button.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook, useTheme } from '#ui/theme.tsx';

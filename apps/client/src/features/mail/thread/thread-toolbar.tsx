@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';
-import { returnTo } from '#platform/shell/screen.tsx';
+import { returnTo, useBackToParent } from '#platform/shell/screen.tsx';
 import { IconButton } from '#ui/button.tsx';
 import { Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
@@ -38,6 +38,7 @@ export function ThreadToolbar({
   const index = threads.findIndex(({ id }) => id === threadId);
   const hasPosition = !isPhone && index >= 0;
   const [newer, older] = hasPosition ? [threads[index - 1], threads[index + 1]] : [];
+  useBackToParent(showThread);
 
   return (
     <Row gap={4} style={styles.toolbar}>

@@ -4,12 +4,13 @@ import MicOff from '@lucide/icons/icons/mic-off';
 import UserMinus from '@lucide/icons/icons/user-minus';
 import X from '@lucide/icons/icons/x';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '#ui/avatar.tsx';
 import { Button, IconButton } from '#ui/button.tsx';
 import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
 import { Menu, type MenuItem } from '#ui/menu.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { GUTTER } from '#ui/tokens.ts';

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '#ui/button.tsx';
 import { Dialog } from '#ui/dialog.tsx';
 import { Header } from '#ui/header.tsx';
+import { KeyboardAvoidingArea } from '#ui/keyboard.ts';
 import { Column, Row } from '#ui/stack.tsx';
 import { createStyleHook, useTheme } from '#ui/theme.tsx';
 import { PANE_WIDTH, RADIUS } from '#ui/tokens.ts';
@@ -37,7 +38,7 @@ function OpenPanel({ room }: { room: RoomView }): ReactNode {
   ) : (
     <Column role="complementary" aria-label={t(panel)} style={styles.panel}>
       <Header title={t(panel)} actions={<IconButton icon={X} label={t('close')} onPress={closePanel} />} />
-      {content}
+      <KeyboardAvoidingArea style={styles.panelContent}>{content}</KeyboardAvoidingArea>
     </Column>
   );
 }
@@ -62,6 +63,7 @@ export function RoomScreen({ room }: { room: RoomView }): ReactNode {
 
 const useStyles = createStyleHook(({ colors }) => ({
   body: { paddingHorizontal: 12 },
+  panelContent: { flex: 1 },
   panel: {
     width: PANE_WIDTH.detail,
     overflow: 'hidden',

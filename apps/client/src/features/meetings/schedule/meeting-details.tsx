@@ -3,11 +3,11 @@ import type { Meeting } from '@atrium/domain/meetings/rows';
 import Link from '@lucide/icons/icons/link';
 import Radio from '@lucide/icons/icons/radio';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { useClient } from '#platform/data/client.ts';
 import { useUserName, useUserNames } from '#platform/people/directory.ts';
 import { Button } from '#ui/button.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { PropertyRow, Section } from '#ui/section.tsx';
 import { Column } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';

@@ -1,7 +1,8 @@
+import { revealFocusedInput } from '#ui/keyboard.ts';
 import { listOrdinals } from '@atrium/domain/notes/markdown';
 import type { Note } from '@atrium/domain/notes/rows';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -48,11 +49,16 @@ export function BlockList({ note, editor, canEdit }: BlockListProps): ReactNode 
   }, [editor, targetId, hasTarget]);
   useEffect(() => revealActiveBlock(), [revealActiveBlock]);
 
+  // The on-screen keyboard shrinks the list.
+  function handleLayout(): void {
+    revealActiveBlock();
+    revealFocusedInput(listRef.current?.getNativeScrollRef() as ScrollView | undefined);
+  }
+
   return (
     <List
       ref={listRef}
-      // The on-screen keyboard shrinks the list.
-      onLayout={revealActiveBlock}
+      onLayout={handleLayout}
       data={items}
       extraData={canEdit}
       itemsAreEqual={(left, right) => left.id === right.id && left.ordinal === right.ordinal}

@@ -11,11 +11,12 @@ import SquareDashed from '@lucide/icons/icons/square-dashed';
 import TextQuote from '@lucide/icons/icons/text-quote';
 import Undo from '@lucide/icons/icons/undo-2';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '#ui/button.tsx';
 import type { Glyph } from '#ui/icon.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
 
 import { t } from '../translations.ts';

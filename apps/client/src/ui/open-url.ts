@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { createContext, use } from 'react';
+import { Linking } from 'react-native';
+
+import { showToast } from './toast.tsx';
+import { t } from './translations.ts';
+
+const SHARED_PATHS = ['/link/', '/meet/'];
+
+export const ServerUrlContext = createContext('');
+
+/** Opens a shared link to the person's own server inside the app, and any other URL outside it. */
+export function useOpenUrl(): (url: string) => void {
+  const serverUrl = use(ServerUrlContext);
+
+  return (url) => {
+    if (SHARED_PATHS.some((path) => url.startsWith(`${serverUrl}${path}`))) {
+      router.navigate(url.slice(serverUrl.length));
+    } else {
+      Linking.openURL(url).catch(() => showToast({ message: t('linkFailed') }));
+    }
+  };
+}

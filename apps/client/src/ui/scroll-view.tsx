@@ -1,0 +1,9 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView as NativeScrollView, type ScrollViewProps } from 'react-native';
+
+export type ScrollView = NativeScrollView;
+
+/** React Native's default spends a tap on closing the keyboard, also in a dialog that the content renders. */
+export function ScrollView(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
+  return <NativeScrollView keyboardShouldPersistTaps="handled" {...props} />;
+}
