@@ -25,6 +25,7 @@ export function createExpoPushMock() {
     const isTooBig = Buffer.byteLength(JSON.stringify(message)) > MAX_MESSAGE_BYTES;
     const error = isTooBig ? 'MessageTooBig' : device.receiptError;
     if (!error) device.payloads.push(message.data);
+    device.lastMessage = message;
 
     const id = randomUUID();
     receipts.set(id, error ? createMessageError(error) : { status: 'ok' });

@@ -53,6 +53,7 @@ function showPageNotification(alert: Alert): void {
 
 export const browserNotifications: Notifications = {
   requiresGesture: true,
+  setBadgeCount: setAppBadge,
   getPermission: () => Promise.resolve(readPermission()),
 
   async requestPermission() {
@@ -80,13 +81,12 @@ export const browserNotifications: Notifications = {
     else showPageNotification(alert);
   },
 
-  async dismissAlerts(shouldDismiss, badgeCount) {
+  async dismissAlerts(shouldDismiss) {
     const workerNotifications = (await (await findRegistration())?.getNotifications()) ?? [];
     for (const notification of [...workerNotifications, ...pageNotifications]) {
       const alert = notification.data as Alert | null;
-      if (alert && shouldDismiss(alert.topic)) notification.close();
+      if (alert && shouldDismiss({ topic: alert.topic, isScheduled: false })) notification.close();
     }
-    await setAppBadge(badgeCount);
   },
 
   onAlertOpened(handleAlert) {

@@ -1,21 +1,28 @@
 import { defineTranslations } from '@atrium/domain/engine/i18n';
-import { deriveId } from '@atrium/domain/engine/ids';
-import type { Alert } from '@atrium/domain/notifications/alert';
+import { formatTopic, parseTopic } from '@atrium/domain/notifications/alert';
 import {
-  ANDROID_CHANNEL_ID,
-  type PushContent,
-  pushContentSchema,
+  ANDROID_CHANNEL_IDS,
+  getAndroidChannelId,
   type PushPayload,
 } from '@atrium/domain/notifications/push';
 import * as ExpoNotifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
-import type { NotificationPermission, Notifications, ScheduledAlert } from '#ports/notifications.ts';
+import type { DismissalFilter, NotificationPermission, Notifications } from '#ports/notifications.ts';
+
+import { buildContent, findAlert } from './phone-notification-content.ts';
+import { isScheduled, setScheduledAlerts } from './phone-reminders.ts';
 
 const DISMISSAL_TASK = 'dismiss-alerts';
 
-const t = defineTranslations('notificationChannels', { alerts: 'Messages and reminders' });
+const t = defineTranslations('notificationChannels', {
+  messages: 'Messages',
+  missedCalls: 'Missed calls and voicemail',
+  mail: 'Mail',
+  reminders: 'Reminders',
+  alerts: 'Other updates',
+});
 
 function toPermission({
   granted,
@@ -25,70 +32,46 @@ function toPermission({
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-function findAlert({ request }: ExpoNotifications.Notification): Alert | undefined {
-  const { data: content } = pushContentSchema.safeParse(request.content.data);
-  return content?.type === 'alert' ? content.alert : undefined;
-}
-
 /** A notification that Android showed without running the app has no data. Its identifier is a URL with the tag. */
-function findTopic(notification: ExpoNotifications.Notification): string | null {
-  const [, query = ''] = notification.request.identifier.split('?');
-  return findAlert(notification)?.topic ?? new URLSearchParams(query).get('tag');
+function findTaggedTopic(identifier: string): string | undefined {
+  const [, query = ''] = identifier.split('?');
+  const tag = new URLSearchParams(query).get('tag');
+  return tag?.includes('/') ? formatTopic(parseTopic(tag)) : undefined;
 }
 
-async function dismissAlerts(shouldDismiss: (topic: string) => boolean, badgeCount: number): Promise<void> {
-  for (const notification of await ExpoNotifications.getPresentedNotificationsAsync()) {
-    const topic = findTopic(notification);
-    if (topic && shouldDismiss(topic)) {
-      await ExpoNotifications.dismissNotificationAsync(notification.request.identifier);
+async function dismissAlerts(shouldDismiss: DismissalFilter): Promise<void> {
+  for (const { request } of await ExpoNotifications.getPresentedNotificationsAsync()) {
+    const alert = findAlert(request);
+    const topic = alert?.topic ?? findTaggedTopic(request.identifier);
+    if (topic && shouldDismiss({ topic, isScheduled: alert !== undefined && isScheduled(alert) })) {
+      await ExpoNotifications.dismissNotificationAsync(request.identifier);
     }
   }
-  // Android counts the tray itself, and setting zero there would cancel every notification of the app.
-  if (Platform.OS === 'ios') await ExpoNotifications.setBadgeCountAsync(badgeCount);
+}
+
+/** Android counts the tray itself, and setting zero there would cancel every notification of the app. */
+async function setBadgeCount(count: number): Promise<void> {
+  if (Platform.OS === 'ios') await ExpoNotifications.setBadgeCountAsync(count);
 }
 
 /** Android 13 shows the permission prompt only once a channel exists. */
-async function createAndroidChannel(): Promise<void> {
+async function createAndroidChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
 
-  await ExpoNotifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-    name: t('alerts'),
-    importance: ExpoNotifications.AndroidImportance.HIGH,
-  });
-}
-
-function buildContent(alert: Alert): ExpoNotifications.NotificationContentInput {
-  return {
-    title: alert.title,
-    body: alert.text,
-    sound: true,
-    data: { type: 'alert', alert } satisfies PushContent,
-  };
-}
-
-/** An identifier is the alert's time and a digest of its content, so an unchanged alert stays scheduled. */
-async function setScheduledAlerts(alerts: readonly ScheduledAlert[]): Promise<void> {
-  const newAlerts = new Map(
-    alerts.map((entry) => [`${entry.at}/${deriveId(JSON.stringify(entry.alert))}`, entry]),
-  );
-  const now = new Date().toISOString();
-
-  for (const { identifier } of await ExpoNotifications.getAllScheduledNotificationsAsync()) {
-    // Android can deliver an alarm late, so one that is already due is not cancelled.
-    const isKept = newAlerts.delete(identifier) || identifier < now;
-    if (!isKept) await ExpoNotifications.cancelScheduledNotificationAsync(identifier);
-  }
-  for (const [identifier, { at, alert }] of newAlerts) {
-    await ExpoNotifications.scheduleNotificationAsync({
-      identifier,
-      content: buildContent(alert),
-      trigger: {
-        type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
-        date: new Date(at),
-        channelId: ANDROID_CHANNEL_ID,
-      },
+  for (const channelId of ANDROID_CHANNEL_IDS) {
+    await ExpoNotifications.setNotificationChannelAsync(channelId, {
+      name: t(channelId),
+      importance: ExpoNotifications.AndroidImportance.HIGH,
     });
   }
+}
+
+/** A push that arrives in the foreground was sent before the app connected, so only a reminder can be a repeat. */
+function shouldShowInForeground(request: ExpoNotifications.NotificationRequest): boolean {
+  const { trigger } = request;
+  const isPush = trigger !== null && 'type' in trigger && trigger.type === 'push';
+  const alert = findAlert(request);
+  return alert !== undefined && !(isPush && isScheduled(alert));
 }
 
 // At module scope, because the system runs the task without rendering the app.
@@ -97,18 +80,18 @@ defineTask<ExpoNotifications.NotificationTaskPayload>(DISMISSAL_TASK, async ({ d
 
   const payload = JSON.parse(message.data.dataString) as PushPayload;
   if (payload.type === 'dismissal') {
-    await dismissAlerts((topic) => payload.topics.includes(topic), payload.badgeCount);
+    await dismissAlerts(({ topic }) => payload.topics.includes(topic));
+    await setBadgeCount(payload.badgeCount);
   }
 });
 
-// A push that arrives in the foreground was sent before the app connected, so the app has not shown it.
 ExpoNotifications.setNotificationHandler({
-  handleNotification(notification) {
-    const isAlert = findAlert(notification) !== undefined;
+  handleNotification({ request }) {
+    const shouldShow = shouldShowInForeground(request);
     return Promise.resolve({
-      shouldShowBanner: isAlert,
-      shouldShowList: isAlert,
-      shouldPlaySound: isAlert,
+      shouldShowBanner: shouldShow,
+      shouldShowList: shouldShow,
+      shouldPlaySound: shouldShow,
       shouldSetBadge: true,
     });
   },
@@ -117,34 +100,46 @@ ExpoNotifications.setNotificationHandler({
 export const phoneNotifications: Notifications = {
   requiresGesture: false,
   dismissAlerts,
+  setBadgeCount,
   setScheduledAlerts,
+  isScheduled,
   openSystemSettings: () => Linking.openSettings(),
   deletePushToken: () => ExpoNotifications.unregisterForNotificationsAsync(),
   getPermission: async () => toPermission(await ExpoNotifications.getPermissionsAsync()),
 
   async requestPermission() {
-    await createAndroidChannel();
+    await createAndroidChannels();
     return toPermission(await ExpoNotifications.requestPermissionsAsync());
   },
 
   async getPushToken({ isExpoEnabled }) {
-    await createAndroidChannel();
+    await createAndroidChannels();
     if (!isExpoEnabled) return undefined;
 
     await ExpoNotifications.registerTaskAsync(DISMISSAL_TASK);
     return { service: 'expo', address: (await ExpoNotifications.getExpoPushTokenAsync()).data };
   },
 
+  onPushTokenChange(listener) {
+    let lastToken: unknown;
+    // Each request for the token emits it too, so only a different one is a change.
+    const subscription = ExpoNotifications.addPushTokenListener(({ data: token }) => {
+      if (lastToken !== undefined && token !== lastToken) listener();
+      lastToken = token;
+    });
+    return () => subscription.remove();
+  },
+
   async showAlert(alert) {
     await ExpoNotifications.scheduleNotificationAsync({
       content: buildContent(alert),
-      trigger: Platform.OS === 'android' ? { channelId: ANDROID_CHANNEL_ID } : null,
+      trigger: Platform.OS === 'android' ? { channelId: getAndroidChannelId(alert) } : null,
     });
   },
 
   onAlertOpened(handleAlert) {
     function handleResponse(response: ExpoNotifications.NotificationResponse | null): void {
-      const alert = response && findAlert(response.notification);
+      const alert = response && findAlert(response.notification.request);
       if (!alert) return;
 
       ExpoNotifications.clearLastNotificationResponse();

@@ -1,4 +1,5 @@
-import { ANDROID_CHANNEL_ID } from '@atrium/domain/notifications/push';
+import { formatReminderId } from '@atrium/domain/notifications/alert';
+import { getAndroidChannelId } from '@atrium/domain/notifications/push';
 import { chunk, partition, withTimeout, zip } from 'es-toolkit';
 import { Expo, type ExpoPushMessage, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
 import pThrottle from 'p-throttle';
@@ -21,16 +22,19 @@ function toExpoMessage({ token, payload }: PushMessage): ExpoPushMessage {
   // Android lowers the priority of an app whose high-priority messages show nothing.
   if (payload.type === 'dismissal') return { ...envelope, contentAvailable: true, priority: 'normal' };
 
-  const { title, text, topic } = payload.alert;
+  const { title, text, topic, reminderAt } = payload.alert;
+  // With the same id, the push replaces a reminder that the phone showed but could not report.
+  const reminderId = reminderAt && formatReminderId(topic, reminderAt);
   return {
     ...envelope,
     title,
     body: text,
     threadId: topic,
-    tag: topic,
+    tag: reminderId ?? topic,
+    collapseId: reminderId,
     sound: 'default',
     priority: 'high',
-    channelId: ANDROID_CHANNEL_ID,
+    channelId: getAndroidChannelId(payload.alert),
   };
 }
 

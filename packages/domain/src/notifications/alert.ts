@@ -10,6 +10,8 @@ export const alertSchema = z.object({
   topic: z.string(),
   title: z.string(),
   text: z.string(),
+  /** The time at which a reminder is due. Other alerts have none. */
+  reminderAt: z.string().optional(),
 });
 
 /** A notification as a device receives it. */
@@ -22,4 +24,9 @@ export function formatTopic({ kind, id }: Link): string {
 export function parseTopic(topic: string): Link {
   const [kind = '', id = ''] = topic.split('/');
   return { kind, id };
+}
+
+/** The same for a reminder that a phone scheduled and for its push. APNs allows 64 bytes, and `parseTopic` reads it. */
+export function formatReminderId(topic: string, reminderAt: string): string {
+  return `${topic}/${Date.parse(reminderAt)}`;
 }

@@ -1,9 +1,21 @@
 import { z } from 'zod';
 
-import { alertSchema } from './alert.ts';
+import { type Alert, alertSchema } from './alert.ts';
 
 /** Android does not show a notification whose channel the app has not created. */
-export const ANDROID_CHANNEL_ID = 'alerts';
+export const ANDROID_CHANNEL_IDS = ['messages', 'missedCalls', 'mail', 'reminders', 'alerts'] as const;
+
+type AndroidChannelId = (typeof ANDROID_CHANNEL_IDS)[number];
+
+const CHANNEL_IDS_BY_KIND: Partial<Record<string, AndroidChannelId>> = {
+  message: 'messages',
+  call: 'missedCalls',
+  mailMessage: 'mail',
+};
+
+export function getAndroidChannelId({ link, reminderAt }: Alert): AndroidChannelId {
+  return reminderAt ? 'reminders' : (CHANNEL_IDS_BY_KIND[link.kind] ?? 'alerts');
+}
 
 /** The server posts to a subscription's endpoint, so only the browsers' own push services are accepted. */
 const WEB_PUSH_ENDPOINT =

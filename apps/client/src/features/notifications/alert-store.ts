@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { useShownItems } from '#platform/presence/activity-store.ts';
+import type { Ports } from '#ports/ports.ts';
 
 const MAX_ALERT_COUNT = 3;
 
@@ -25,9 +26,11 @@ function showAlert(alert: Alert): void {
   useAlerts.setState(({ alerts }) => ({ alerts: [alert, ...alerts].slice(0, MAX_ALERT_COUNT) }));
 }
 
-export function startInAppAlerts(client: SyncClient): () => void {
+export function startInAppAlerts(client: SyncClient, { notifications }: Ports): () => void {
   const unsubscribers = [
-    client.onSignal(alertSignal, ({ alert }) => showAlert(alert)),
+    client.onSignal(alertSignal, ({ alert }) => {
+      if (!notifications.isScheduled?.(alert)) showAlert(alert);
+    }),
     useShownItems.subscribe(({ topics }) => hideAlerts(topics)),
   ];
 

@@ -10,7 +10,7 @@ export const notificationsFeature: Feature = {
   module: notificationsDomain.name,
   domain: notificationsDomain,
   start(client, ports) {
-    const stops = [startInAppAlerts(client), startSystemNotifications(client, ports)];
+    const stops = [startInAppAlerts(client, ports), startSystemNotifications(client, ports)];
     return () => stops.forEach((stop) => stop());
   },
   slots: {

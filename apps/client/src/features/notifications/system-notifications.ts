@@ -8,6 +8,7 @@ import { alertSignal, dismissalSignal } from '@atrium/domain/notifications/signa
 import type { SyncClient } from '@atrium/sync/client';
 import { AppState } from 'react-native';
 
+import { useShownItems } from '#platform/presence/activity-store.ts';
 import type { Ports } from '#ports/ports.ts';
 
 import { refreshPermission, requestPermission, usePermissionStore } from './permission.ts';
@@ -48,7 +49,13 @@ export function startSystemNotifications(client: SyncClient, ports: Ports): () =
 
   async function dismissReadAlerts(): Promise<void> {
     const { topics } = await client.api.sendRequest(listUnreadTopics, {});
-    await notifications.dismissAlerts((topic) => !topics.includes(topic), topics.length);
+    // The server does not count a reminder that the device showed by itself.
+    await notifications.dismissAlerts(({ topic, isScheduled }) => !isScheduled && !topics.includes(topic));
+    await notifications.setBadgeCount(topics.length);
+  }
+
+  function dismissTopics(topics: readonly string[]): Promise<void> {
+    return notifications.dismissAlerts(({ topic }) => topics.includes(topic));
   }
 
   function synchronizeDevice(): void {
@@ -63,25 +70,35 @@ export function startSystemNotifications(client: SyncClient, ports: Ports): () =
   });
   const unsubscribers = [
     client.onConnectionChange(synchronizeDevice),
+    notifications.onPushTokenChange?.(() => {
+      isRegistered = false;
+      synchronizeDevice();
+    }),
     usePermissionStore.subscribe((state, previousState) => {
       if (state.permission !== previousState.permission) synchronizeDevice();
     }),
     client.onSignal(alertSignal, ({ alert, display }) => {
-      if (display === 'system') runIfGranted(() => notifications.showAlert(alert));
+      if (display === 'system' && !notifications.isScheduled?.(alert)) {
+        runIfGranted(() => notifications.showAlert(alert));
+      }
     }),
     client.onSignal(dismissalSignal, ({ topics, badgeCount }) =>
-      runIfGranted(() => notifications.dismissAlerts((topic) => topics.includes(topic), badgeCount)),
+      runIfGranted(() => Promise.all([dismissTopics(topics), notifications.setBadgeCount(badgeCount)])),
     ),
+    useShownItems.subscribe(({ topics }, previousState) => {
+      if (topics.length > previousState.topics.length) runIfGranted(() => dismissTopics(topics));
+    }),
   ];
   promptOnce(ports).catch(logFailure);
 
   return () => {
-    for (const unsubscribe of unsubscribers) unsubscribe();
+    for (const unsubscribe of unsubscribers) unsubscribe?.();
     appStateSubscription.remove();
     runIfGranted(() =>
       Promise.all([
         notifications.deletePushToken(),
-        notifications.dismissAlerts(() => true, 0),
+        notifications.dismissAlerts(() => true),
+        notifications.setBadgeCount(0),
         notifications.setScheduledAlerts?.([]),
       ]),
     );

@@ -43,12 +43,12 @@ export function startDeviceReminders(client: SyncClient, { notifications }: Port
         if (!shouldAlert({ module: source.kind.module, topic }, { userId }, state)) continue;
 
         for (const { at, userIds, title, text } of source.listReminders(row, now)) {
-          if (userIds.includes(userId)) alerts.push({ at, alert: { link, topic, title, text } });
+          if (userIds.includes(userId)) alerts.push({ link, topic, title, text, reminderAt: at });
         }
       }
     }
     return alerts
-      .sort((left, right) => Date.parse(left.at) - Date.parse(right.at))
+      .sort((left, right) => Date.parse(left.reminderAt) - Date.parse(right.reminderAt))
       .slice(0, MAX_DEVICE_REMINDER_COUNT);
   }
 
@@ -58,7 +58,7 @@ export function startDeviceReminders(client: SyncClient, { notifications }: Port
     const alerts = (await notifications.getPermission()) === 'granted' ? listAlerts() : [];
     await notifications.setScheduledAlerts?.(alerts);
 
-    const reminders = alerts.map(({ at, alert }) => ({ rowId: alert.link.id, at }));
+    const reminders = alerts.map(({ link, reminderAt }) => ({ rowId: link.id, at: reminderAt }));
     const remindersJson = JSON.stringify(reminders);
     if (remindersJson === reportedJson || client.status.connection !== 'online') return;
 
@@ -82,7 +82,8 @@ export function startDeviceReminders(client: SyncClient, { notifications }: Port
   // Timers stop in the background, so a change of the app's state updates at once.
   const appStateSubscription = AppState.addEventListener('change', runUpdate);
   const unsubscribers = [
-    client.onConnectionChange(requestUpdate),
+    // Without a delay, so that the report leaves together with the rows that were changed offline.
+    client.onConnectionChange(runUpdate),
     ...queries.map((query) => query.subscribe(requestUpdate)),
   ];
   requestUpdate();

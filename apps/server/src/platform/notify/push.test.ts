@@ -89,6 +89,19 @@ describe.each([
   });
 });
 
+test("a reminder's push has the identifier under which a phone schedules it", async () => {
+  const phone = await registerDevice(expo.addDevice());
+
+  await sendAndDeliver({ reminderAt: '2100-03-16T08:00:00.000Z' });
+
+  const identifier = `${topic.name}/4108867200000`;
+  expect(phone.lastMessage).toMatchObject({
+    collapseId: identifier,
+    tag: identifier,
+    channelId: 'reminders',
+  });
+});
+
 test('a retry repeats only the pushes that failed', async () => {
   const [phone, browser] = [
     await registerDevice(expo.addDevice()),

@@ -27,6 +27,7 @@ export interface Notification {
   readonly title: string;
   readonly text: string;
   readonly recipients: readonly Recipient[];
+  readonly reminderAt?: string;
   /** Sessions whose device shows this notification by itself. */
   readonly excludedSessionIds?: readonly string[];
 }
@@ -36,12 +37,13 @@ interface Delivery {
   readonly routes: readonly UserRoutes[];
 }
 
-function buildAlert({ link, topic = link, title, text }: Notification): Alert {
+function buildAlert({ link, topic = link, title, text, reminderAt }: Notification): Alert {
   return {
     link: { kind: link.kind, id: link.id },
     topic: formatTopic(topic),
     title: truncateText(title, MAX_TITLE_LENGTH),
     text: truncateText(text, MAX_TEXT_LENGTH),
+    reminderAt,
   };
 }
 

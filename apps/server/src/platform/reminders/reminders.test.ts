@@ -38,7 +38,9 @@ describe("a task's reminder", () => {
   test('alerts the assignee at its time', async () => {
     expect(await runScheduledJob(server, 'task.remind', id)).toBe(REMINDER_AT);
 
-    expect(await tab.takeAlerts()).toMatchObject([{ title: 'Call back', link: { kind: 'task', id } }]);
+    expect(await tab.takeAlerts()).toMatchObject([
+      { title: 'Call back', link: { kind: 'task', id }, reminderAt: REMINDER_AT },
+    ]);
   });
 
   test('is sent once when two processes run its job', async () => {

@@ -67,6 +67,7 @@ export function createReminderScheduler<TRow extends Row>(source: ReminderSource
         link: { kind: kind.name, id: rowId },
         title: reminder.title,
         text: reminder.text,
+        reminderAt: at,
         recipients: reminder.userIds.map((userId) => ({ userId })),
         excludedSessionIds: await selectSchedulingSessionIds(transaction, payload),
       },
