@@ -59,7 +59,7 @@ export function Button({
         styles[variant],
         isIconOnly && styles.iconOnly,
         isLarge && styles.large,
-hasLargeText && styles.shrinkable,
+        hasLargeText && styles.shrinkable,
         isDisabled && (isSolid ? styles.disabled : styles.faded),
         style,
       ]}

@@ -1,7 +1,7 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { focusManager } from './focus-manager.ts';
 import { KeyboardAvoidingArea } from './keyboard.ts';
@@ -18,12 +18,12 @@ interface OverlayProps extends Pick<ViewProps, 'style' | 'children'> {
 /** A layer over the whole window that holds the keyboard focus. */
 export function Overlay({ label, hasScrim = true, onClose, style, children }: OverlayProps): ReactNode {
   const { colors } = useTheme();
-const insets = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   // `Modal` misses the opener when a field inside it has `autoFocus`.
   const [restoreFocus] = useState(focusManager.captureFocus);
   useEffect(() => restoreFocus, [restoreFocus]);
-// A link or a notification can open another screen, while this one stays mounted.
-if (!useIsFocused()) return null;
+  // A link or a notification can open another screen, while this one stays mounted.
+  if (!useIsFocused()) return null;
 
   return (
     <Layer label={label} onClose={onClose}>

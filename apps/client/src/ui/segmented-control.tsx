@@ -59,7 +59,12 @@ export function SegmentedControl<TValue extends string>({
 }
 
 const useStyles = createStyleHook(({ colors, isPhone, hasLargeText }) => ({
-  track: { flexWrap: hasLargeText ? 'wrap' : 'nowrap', padding: 2, borderRadius: RADIUS.row, backgroundColor: colors.fill },
+  track: {
+    flexWrap: hasLargeText ? 'wrap' : 'nowrap',
+    padding: 2,
+    borderRadius: RADIUS.row,
+    backgroundColor: colors.fill,
+  },
   wide: { flexGrow: 1 },
   segment: {
     flexGrow: 1,

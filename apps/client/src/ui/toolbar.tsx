@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
+import { ScrollView } from './scroll-view.tsx';
 import { createStyleHook } from './theme.tsx';
 import { GUTTER } from './tokens.ts';
 

@@ -1,4 +1,3 @@
-import { ScrollView } from '#ui/scroll-view.tsx';
 import type { Message } from '@atrium/domain/chat/rows';
 import ArrowDown from '@lucide/icons/icons/arrow-down';
 import MessageCircle from '@lucide/icons/icons/message-circle';
@@ -9,6 +8,7 @@ import { useUserId } from '#platform/data/viewer.ts';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
 import { List, type ListHandle } from '#ui/list.tsx';
+import { ScrollView } from '#ui/scroll-view.tsx';
 import { Column } from '#ui/stack.tsx';
 
 import { FloatingButton } from './floating-button.tsx';

@@ -1,6 +1,7 @@
 import type { Alert } from '@atrium/domain/notifications/alert';
 import Bell from '@lucide/icons/icons/bell';
 import X from '@lucide/icons/icons/x';
+import { usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -64,7 +65,12 @@ export function AlertStack(): ReactNode {
   const canOfferPermission =
     usePermissionStore().permission === 'undetermined' && notifications.requiresGesture;
 
-  useEffect(() => notifications.onAlertOpened(openAlert), [notifications, openAlert]);
+  // At a cold start, the redirect from `/` would replace the screen that the tap opened.
+  const canNavigate = usePathname() !== '/';
+  useEffect(
+    () => (canNavigate ? notifications.onAlertOpened(openAlert) : undefined),
+    [canNavigate, notifications, openAlert],
+  );
 
   return (
     <View

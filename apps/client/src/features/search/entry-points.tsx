@@ -1,5 +1,5 @@
-import { usePathname } from 'expo-router';
 import Search from '@lucide/icons/icons/search';
+import { usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
@@ -26,10 +26,10 @@ const closePalette = (): void => usePaletteStore.setState({ isOpen: false });
 
 export function PaletteHost(): ReactNode {
   const { isOpen } = usePaletteStore();
-const pathname = usePathname();
+  const pathname = usePathname();
   useHotkeys([{ keys: [PALETTE_HOTKEY, '/'], label: t('searchEverything'), run: openPalette }], 'general');
   // A tapped notification navigates from outside the palette.
-useEffect(() => closePalette, [pathname]);
+  useEffect(() => closePalette, [pathname]);
 
   return isOpen && <SearchPalette onClose={closePalette} />;
 }

@@ -1,10 +1,10 @@
-import { StatusBar } from 'expo-status-bar';
 import type { Attachment } from '@atrium/domain/attachments/attachment';
 import ChevronLeft from '@lucide/icons/icons/chevron-left';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
 import X from '@lucide/icons/icons/x';
 import ZoomIn from '@lucide/icons/icons/zoom-in';
 import ZoomOut from '@lucide/icons/icons/zoom-out';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

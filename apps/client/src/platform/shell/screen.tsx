@@ -51,8 +51,8 @@ export function Screen({
   const styles = useStyles();
   const leaveScreen = parentHref === undefined ? onLeave : (): void => returnTo(parentHref);
   useHotkeys([isDetailPane && leaveScreen && { keys: ['Escape'], label: t('close'), run: leaveScreen }]);
-// From More, the back button would lead here again.
-useBackToParent(parentHref === '/more' ? undefined : leaveScreen);
+  // From More, the back button would lead here again.
+  useBackToParent(parentHref === '/more' ? undefined : leaveScreen);
 
   return (
     <Column

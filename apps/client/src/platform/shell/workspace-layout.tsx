@@ -18,6 +18,7 @@ import { Slot } from '../slot.tsx';
 import { DocumentTitle } from './document-title.tsx';
 import { Rail, TabBar } from './navigation.tsx';
 import { StatusBanners } from './status-banners.tsx';
+import { overrideTabRouter } from './tab-router.ts';
 import { TopBar } from './top-bar.tsx';
 
 const SCREEN_OPTIONS = { headerShown: false };
@@ -51,6 +52,7 @@ function AppShell(): ReactNode {
         <Column isFlexible role="main">
           <Tabs
             backBehavior="history"
+            UNSTABLE_router={overrideTabRouter}
             tabBar={() => null}
             screenOptions={SCREEN_OPTIONS}
             screenLayout={renderModuleFrame}
@@ -68,7 +70,7 @@ function AppShell(): ReactNode {
 /** Signing in leads back here, unless the session was ended on purpose. */
 function SignInRedirect({ isReturning }: { isReturning: boolean }): ReactNode {
   const [returnParameters] = useState(useReturnParameters());
-return <Redirect href={{ pathname: '/sign-in', params: isReturning ? returnParameters : {} }} />;
+  return <Redirect href={{ pathname: '/sign-in', params: isReturning ? returnParameters : {} }} />;
 }
 
 export function WorkspaceLayout(): ReactNode {

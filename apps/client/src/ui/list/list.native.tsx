@@ -1,7 +1,8 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet } from 'react-native';
 
+import { revealFocusedInput } from '../keyboard.ts';
 import type { ListHandle, ListProps } from './types.ts';
 
 function getItemId(item: { id: string }): string {
@@ -32,18 +33,25 @@ function createHandle(list: LegendListRef): ListHandle {
 }
 
 /** A virtualised list that fills its pane. */
-export function List<TItem extends { id: string }>({ ref, ...props }: ListProps<TItem>): ReactNode {
+export function List<TItem extends { id: string }>({ ref, onLayout, ...props }: ListProps<TItem>): ReactNode {
   const listRef = useRef<LegendListRef>(null);
   useImperativeHandle(ref, () => createHandle(listRef.current as LegendListRef), []);
 
+  function handleLayout(event: LayoutChangeEvent): void {
+    onLayout?.(event);
+    revealFocusedInput(listRef.current?.getNativeScrollRef() as ScrollView | undefined);
+  }
+
   return (
     <LegendList
+      keyboardDismissMode="on-drag"
       {...props}
       ref={listRef}
       keyExtractor={getItemId}
       recycleItems={false}
       keyboardShouldPersistTaps="handled"
       style={styles.list}
+      onLayout={handleLayout}
     />
   );
 }

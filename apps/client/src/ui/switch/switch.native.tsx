@@ -10,7 +10,8 @@ export function Switch({ label, isOn, isDisabled, onChange }: SwitchProps): Reac
 
   return (
     <NativeSwitch
-      aria-label={label}
+      // The native switch ignores `aria-label`.
+      accessibilityLabel={label}
       value={isOn}
       disabled={isDisabled}
       thumbColor={COLORS.light.thumb}

@@ -43,7 +43,8 @@ function FolderScreen({ account }: { account: MailAccount }): ReactNode {
   }
 
   useBackButton(checkedIds && endSelection);
-useHotkeys([ { keys: ['/'], label: t('search'), run: startSearch },
+  useHotkeys([
+    { keys: ['/'], label: t('search'), run: startSearch },
     checkedIds && { keys: ['Escape'], label: t('endSelection'), run: endSelection },
   ]);
 

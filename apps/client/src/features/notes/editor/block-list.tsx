@@ -1,8 +1,7 @@
-import { revealFocusedInput } from '#ui/keyboard.ts';
 import { listOrdinals } from '@atrium/domain/notes/markdown';
 import type { Note } from '@atrium/domain/notes/rows';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
-import { type ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -49,16 +48,11 @@ export function BlockList({ note, editor, canEdit }: BlockListProps): ReactNode 
   }, [editor, targetId, hasTarget]);
   useEffect(() => revealActiveBlock(), [revealActiveBlock]);
 
-  // The on-screen keyboard shrinks the list.
-  function handleLayout(): void {
-    revealActiveBlock();
-    revealFocusedInput(listRef.current?.getNativeScrollRef() as ScrollView | undefined);
-  }
-
   return (
     <List
       ref={listRef}
-      onLayout={handleLayout}
+      // The on-screen keyboard shrinks the list.
+      onLayout={revealActiveBlock}
       data={items}
       extraData={canEdit}
       itemsAreEqual={(left, right) => left.id === right.id && left.ordinal === right.ordinal}

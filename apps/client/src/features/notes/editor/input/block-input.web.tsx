@@ -4,7 +4,7 @@ import type { TextInput as NativeTextInput, TextStyle } from 'react-native';
 import { TextInput } from '#ui/text-input.tsx';
 
 import { diffText, mapOffset } from '../text-change.ts';
-import { findKeyAction } from './key-actions.ts';
+import { findKeyAction } from './browser-key-actions.ts';
 import { startMouseSelection } from './mouse-selection.ts';
 import type { BlockInputProps } from './types.ts';
 
