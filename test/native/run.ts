@@ -28,7 +28,10 @@ const JEST_CONFIG = {
     preset: `jest-expo/${platform}`,
     rootDir: process.cwd(),
     roots: ['<rootDir>/test/native'],
-    setupFiles: ['<rootDir>/test/native/support/native-modules.ts'],
+    setupFiles: [
+      '<rootDir>/test/native/support/hermes.ts',
+      '<rootDir>/test/native/support/native-modules.ts',
+    ],
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',

@@ -8,8 +8,8 @@ import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import BlobUtil from 'react-native-blob-util';
 
-import { waitUntil } from '../support/wait.ts';
-import { createWorkspace, pressControl, signIn } from './support/app.tsx';
+import { waitUntil } from '../../support/wait.ts';
+import { createWorkspace, pressControl, signIn } from '../support/app.tsx';
 
 /** iOS previews a download, and Android copies it to Downloads or, before version 10, opens it. */
 function findDownloadedPath() {

@@ -4,9 +4,10 @@ import { messageKind } from '@atrium/domain/chat/rows';
 import { createId } from '@atrium/domain/engine/ids';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createWorkspace, findInList, pressControl, signIn, typeText } from './support/app.tsx';
+import { createWorkspace, findInList, pressControl, signIn, typeText } from '../support/app.tsx';
+import { testRoute } from '../support/routes.ts';
 
-test('a message is sent in a new direct conversation', async () => {
+testRoute('/chat', 'starts a conversation', async () => {
   const { maya, jonas } = await createWorkspace();
   await signIn(maya);
 
@@ -36,7 +37,7 @@ test('an incoming message shows in the conversation list', async () => {
   expect(await findInList(() => screen.getByText('Are you there?'))).toBeOnTheScreen();
 });
 
-test('a long press leads to a reply in a thread', async () => {
+testRoute('/chat/[conversationId]', 'replies in a thread after a long press', async () => {
   const { maya, jonas } = await createWorkspace();
   const [conversationId, parentId] = [createId(), createId()];
   await jonas.api.sendCommand(createConversation, {
@@ -58,4 +59,15 @@ test('a long press leads to a reply in a thread', async () => {
   expect(await jonas.api.fetchAllRows(messageKind, { parentId })).toMatchObject([
     { body: 'Monday, @Jonas', mentions: [jonas.id] },
   ]);
+});
+
+test("a screen reader opens a message's menu", async () => {
+  const { maya, jonas } = await createWorkspace();
+  const conversationId = await jonas.createRow(createConversation, { type: 'group', memberIds: [maya.id] });
+  await jonas.createRow(sendMessage, { conversationId, body: 'When do we start?' });
+  await signIn(maya, `/chat/${conversationId}`);
+
+  fireEvent(await findInList(() => screen.getByLabelText('Message options')), 'accessibilityAction');
+
+  expect(await screen.findByText('Copy text')).toBeOnTheScreen();
 });

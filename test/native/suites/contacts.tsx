@@ -1,9 +1,12 @@
-import { contactKind } from '@atrium/domain/contacts/rows';
-import { screen, waitFor } from '@testing-library/react-native';
+import { contactCommands } from '@atrium/domain/contacts/commands';
+import { companyKind, contactKind } from '@atrium/domain/contacts/rows';
+import { teamCommands } from '@atrium/domain/organisation/team-commands';
+import { screen } from '@testing-library/react-native';
 
-import { createWorkspace, pressControl, signIn, typeText } from './support/app.tsx';
+import { createWorkspace, expectRows, pressControl, signIn, typeText } from '../support/app.tsx';
+import { testRoute } from '../support/routes.ts';
 
-test('a contact is created and made a favourite', async () => {
+testRoute('/contacts/[contactId]', 'creates a contact and makes it a favourite', async () => {
   const { maya, jonas } = await createWorkspace();
   await signIn(maya, '/contacts/new');
 
@@ -13,14 +16,10 @@ test('a contact is created and made a favourite', async () => {
   await pressControl('Add to favourites');
 
   expect(await screen.findByRole('button', { name: 'Remove from favourites' })).toBeOnTheScreen();
-  await waitFor(async () =>
-    expect(await jonas.api.fetchAllRows(contactKind)).toMatchObject([
-      { name: 'Dana Reyes', phone: '+1 202 555 0142' },
-    ]),
-  );
+  await expectRows(jonas, contactKind, [{ name: 'Dana Reyes', phone: '+1 202 555 0142' }]);
 });
 
-test('a colleague is found by filtering the list', async () => {
+testRoute('/contacts', 'finds a colleague by filtering', async () => {
   const { maya, jonas } = await createWorkspace();
   await signIn(maya, '/contacts');
 
@@ -28,4 +27,48 @@ test('a colleague is found by filtering the list', async () => {
   await pressControl(/Jonas Lind/, 'link');
 
   expect(await screen.findByRole('button', { name: `Copy E-mail: ${jonas.email}` })).toBeOnTheScreen();
+});
+
+testRoute('/contacts/companies/[companyId]', 'creates a company', async () => {
+  const { maya } = await createWorkspace();
+  await signIn(maya, '/contacts/companies/new');
+
+  await typeText('Name', 'North Freight');
+  await pressControl('Create company');
+
+  await expectRows(maya, companyKind, [{ name: 'North Freight' }]);
+});
+
+testRoute('/contacts/colleagues/[userId]', 'starts a chat', async () => {
+  const { maya, jonas } = await createWorkspace();
+  await signIn(maya, `/contacts/colleagues/${jonas.id}`);
+
+  await pressControl('Chat');
+
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+});
+
+testRoute('/contacts/teams/[teamId]', 'opens a contact of the team', async () => {
+  const { maya, signInByRest } = await createWorkspace();
+  const administrator = await signInByRest('admin');
+  const teamId = await administrator.createRow(teamCommands.create, { name: 'Sales' });
+  await maya.createRow(contactCommands.create, { name: 'Dana Reyes', teamId });
+  await signIn(maya, `/contacts/teams/${teamId}`);
+
+  await pressControl(/Dana Reyes/, 'link');
+
+  expect(await screen.findByLabelText('Add to favourites')).toBeOnTheScreen();
+});
+
+testRoute('/contacts/duplicates', 'merges two contacts', async () => {
+  const { maya } = await createWorkspace();
+  const contact = { name: 'Dana Reyes', emails: [{ label: 'work', value: 'dana@north.example' }] };
+  await maya.createRow(contactCommands.create, contact);
+  await maya.createRow(contactCommands.create, contact);
+  await signIn(maya, '/contacts/duplicates');
+
+  await pressControl('Review and merge');
+  await pressControl('Merge');
+
+  await expectRows(maya, contactKind, [contact]);
 });

@@ -1,11 +1,14 @@
 import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
 import { opportunityKind } from '@atrium/domain/crm/rows';
+import { ticketCommands } from '@atrium/domain/crm/ticket-commands';
+import { ticketCommentKind } from '@atrium/domain/crm/ticket-rows';
 import { createId } from '@atrium/domain/engine/ids';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { createWorkspace, findInList, pressControl, signIn, typeText } from './support/app.tsx';
+import { createWorkspace, expectRows, findInList, pressControl, signIn, typeText } from '../support/app.tsx';
+import { testRoute } from '../support/routes.ts';
 
 async function openPipelineWithCard() {
   const { maya } = await createWorkspace();
@@ -19,7 +22,7 @@ async function openPipelineWithCard() {
   return maya;
 }
 
-test('a pan gesture moves a card to the next column', async () => {
+testRoute('/crm', 'moves a card to the next column by a pan gesture', async () => {
   const maya = await openPipelineWithCard();
   const [start, end] = [
     { x: 100, y: 70 },
@@ -33,12 +36,10 @@ test('a pan gesture moves a card to the next column', async () => {
     { state: State.END, ...end },
   ]);
 
-  await waitFor(async () =>
-    expect(await maya.api.fetchAllRows(opportunityKind)).toMatchObject([{ stage: 'Qualified' }]),
-  );
+  await expectRows(maya, opportunityKind, [{ stage: 'Qualified' }]);
 });
 
-test('changing the stage on the record updates the progress', async () => {
+testRoute('/crm/[opportunityId]', 'changes the stage', async () => {
   await openPipelineWithCard();
 
   await pressControl(/Depot rollout/, 'link');
@@ -48,12 +49,25 @@ test('changing the stage on the record updates the progress', async () => {
   expect(await screen.findByText('67%')).toBeOnTheScreen();
 });
 
-test('a new ticket gets its number', async () => {
+testRoute('/crm/tickets', 'creates a ticket', async () => {
   const { maya } = await createWorkspace();
-  await signIn(maya, '/crm/tickets/new');
+  await signIn(maya, '/crm/tickets');
+  await screen.findByText('No tickets yet');
 
+  fireEvent.press(screen.getAllByLabelText('New ticket')[0]);
   await typeText('Subject', 'Scanner is offline');
   await pressControl('Create ticket');
 
   expect(await screen.findByText('Ticket #1')).toBeOnTheScreen();
+});
+
+testRoute('/crm/tickets/[ticketId]', 'adds a comment', async () => {
+  const { maya } = await createWorkspace();
+  const id = await maya.createRow(ticketCommands.create, { subject: 'Scanner is offline' });
+  await signIn(maya, `/crm/tickets/${id}`);
+
+  await typeText('Comment', 'Restarted it');
+  await pressControl('Send');
+
+  await expectRows(maya, ticketCommentKind, [{ body: 'Restarted it' }]);
 });

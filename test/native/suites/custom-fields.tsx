@@ -1,9 +1,8 @@
 import { contactKind } from '@atrium/domain/contacts/rows';
 import { createId } from '@atrium/domain/engine/ids';
 import { customFieldCommands } from '@atrium/domain/organisation/custom-field-commands';
-import { waitFor } from '@testing-library/react-native';
 
-import { createWorkspace, pressControl, signIn, typeText } from './support/app.tsx';
+import { createWorkspace, expectRows, pressControl, signIn, typeText } from '../support/app.tsx';
 
 test('a custom number is entered with a decimal comma', async () => {
   const { maya, signInByRest } = await createWorkspace();
@@ -21,7 +20,5 @@ test('a custom number is entered with a decimal comma', async () => {
   await typeText('Discount', '12,5');
   await pressControl('Create contact');
 
-  await waitFor(async () =>
-    expect(await maya.api.fetchAllRows(contactKind)).toMatchObject([{ custom: { discount: 12.5 } }]),
-  );
+  await expectRows(maya, contactKind, [{ custom: { discount: 12.5 } }]);
 });

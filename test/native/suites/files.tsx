@@ -1,9 +1,10 @@
+import { createFolder } from '@atrium/domain/files/commands';
 import { fileKind } from '@atrium/domain/files/rows';
-import { waitFor } from '@testing-library/react-native';
 
-import { createWorkspace, pressControl, signIn, typeText } from './support/app.tsx';
+import { createWorkspace, expectRows, pressControl, signIn, typeText } from '../support/app.tsx';
+import { testRoute } from '../support/routes.ts';
 
-test('a folder is created and shared', async () => {
+testRoute('/files', 'creates and shares a folder', async () => {
   const { maya, jonas } = await createWorkspace();
   await signIn(maya, '/files');
 
@@ -16,7 +17,17 @@ test('a folder is created and shared', async () => {
   await pressControl('Add a person');
   await pressControl(/Jonas Lind/);
 
-  await waitFor(async () =>
-    expect(await jonas.api.fetchAllRows(fileKind)).toMatchObject([{ name: 'Contracts' }]),
-  );
+  await expectRows(jonas, fileKind, [{ name: 'Contracts' }]);
+});
+
+testRoute('/files/[fileId]', 'renames the item', async () => {
+  const { maya } = await createWorkspace();
+  await signIn(maya, `/files/${await maya.createRow(createFolder, { name: 'Contracts' })}`);
+
+  await pressControl('Actions for Contracts');
+  await pressControl('Rename', 'menuitem');
+  await typeText('Name', 'Signed contracts');
+  await pressControl('Rename');
+
+  await expectRows(maya, fileKind, [{ name: 'Signed contracts' }]);
 });

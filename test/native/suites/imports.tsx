@@ -5,8 +5,8 @@ import { contactKind } from '@atrium/domain/contacts/rows';
 import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { getTestRun } from '../support/settings.ts';
-import { createWorkspace, pressControl, signIn } from './support/app.tsx';
+import { getTestRun } from '../../support/settings.ts';
+import { createWorkspace, pressControl, signIn } from '../support/app.tsx';
 
 /** Expo's `fetch` reads `file:` URIs, and Node's does not. */
 async function offerFile(name, content) {

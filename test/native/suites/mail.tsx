@@ -1,12 +1,15 @@
 import { createId } from '@atrium/domain/engine/ids';
 import { sendMail } from '@atrium/domain/mail/draft-commands';
 import { mailMessageKind } from '@atrium/domain/mail/rows';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { connectTestMailbox, saveMailServers, waitForMail } from '../support/mail.ts';
-import { createWorkspace, pressControl, signIn, typeText } from './support/app.tsx';
+import { connectTestMailbox, saveMailServers, waitForMail } from '../../support/mail.ts';
+import { createWorkspace, expectRows, findText, pressControl, signIn, typeText } from '../support/app.tsx';
+import { IS_ANDROID, pressBackButton } from '../support/device.ts';
+import { testRoute } from '../support/routes.ts';
 
-test('a mail is read in a web view and answered', async () => {
+/** Maya's inbox holds one mail from Jonas. */
+async function createInbox() {
   const { maya, jonas, signInByRest } = await createWorkspace();
   await saveMailServers({ administrator: await signInByRest('admin') });
   await Promise.all([maya, jonas].map(connectTestMailbox));
@@ -18,6 +21,12 @@ test('a mail is read in a web view and answered', async () => {
   });
   const [{ id }] = await waitForMail(maya, 'inbox');
 
+  return { maya, jonas, id };
+}
+
+testRoute('/mail/[messageId]', 'shows the mail in a web view and answers it', async () => {
+  const { maya, id } = await createInbox();
+
   await signIn(maya, `/mail/${id}`);
   expect((await screen.findByLabelText('Mail body')).props.source.html).toContain('<strong>Done</strong>');
   await pressControl('Reply');
@@ -25,10 +34,47 @@ test('a mail is read in a web view and answered', async () => {
   await pressControl('Send');
 
   await screen.findByRole('button', { name: 'Undo' });
-  await waitFor(async () =>
-    expect(await maya.api.fetchAllRows(mailMessageKind)).toMatchObject([
-      { subject: 'Re: Survey', text: 'Thanks' },
-      { isRead: true },
-    ]),
-  );
+  await expectRows(maya, mailMessageKind, [{ subject: 'Re: Survey', text: 'Thanks' }, { isRead: true }]);
 });
+
+testRoute('/mail', 'archives a selection', async () => {
+  const { maya } = await createInbox();
+  await signIn(maya, '/mail');
+
+  fireEvent(await findText('Survey'), 'longPress');
+  await pressControl('Archive');
+
+  expect(await waitForMail(maya, 'archive')).toMatchObject([{ subject: 'Survey' }]);
+});
+
+testRoute('/mail/new', 'opens an empty draft', async () => {
+  const { maya } = await createInbox();
+
+  await signIn(maya, '/mail/new');
+
+  expect(await screen.findByLabelText('To')).toHaveDisplayValue('');
+});
+
+testRoute('/mail/compose/[draftId]', 'sends the draft', async () => {
+  const { maya, jonas } = await createInbox();
+  await signIn(maya, `/mail/compose/${createId()}?mode=new`);
+
+  await typeText('To', jonas.email);
+  await typeText('Subject', 'Rollout');
+  await pressControl('Send');
+
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
+if (IS_ANDROID) {
+  test('the back button ends a selection', async () => {
+    const { maya } = await createInbox();
+    await signIn(maya, '/mail');
+    fireEvent(await findText('Survey'), 'longPress');
+    await screen.findByText('1 selected');
+
+    pressBackButton();
+
+    expect(screen.getByText('Inbox')).toBeOnTheScreen();
+  });
+}

@@ -1,18 +1,18 @@
-import { noteBlockKind } from '@atrium/domain/notes/rows';
+import { noteCommands } from '@atrium/domain/notes/commands';
+import { noteBlockKind, noteKind } from '@atrium/domain/notes/rows';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
-import { createWorkspace, findInList, pressControl, signIn } from './support/app.tsx';
+import { createWorkspace, expectRows, findInList, pressControl, signIn, typeText } from '../support/app.tsx';
+import { testRoute } from '../support/routes.ts';
 
 // React Native's Jest mock of TextInput lacks this method.
 const setSelection = jest.fn();
 Object.assign(TextInput.prototype, { setSelection });
 
-test('the return key splits a block at the caret', async () => {
+testRoute('/notes/[noteId]', 'splits a block at the caret on the return key', async () => {
   const { maya } = await createWorkspace();
-  await signIn(maya, '/notes');
-  await screen.findByText('No notes yet');
-  fireEvent.press(screen.getAllByRole('button', { name: 'New note' })[0]);
+  await signIn(maya, `/notes/${await maya.createRow(noteCommands.create)}`);
   const input = await findInList(() => screen.getByLabelText('Text'));
 
   fireEvent(input, 'focus');
@@ -23,10 +23,32 @@ test('the return key splits a block at the caret', async () => {
 
   await findInList(() => screen.getByDisplayValue('South'));
   await waitFor(() => expect(setSelection).toHaveBeenLastCalledWith(0, 0));
-  await waitFor(async () =>
-    expect(await maya.api.fetchAllRows(noteBlockKind, { sort: 'position' })).toMatchObject([
+  await expectRows(
+    maya,
+    noteBlockKind,
+    [
       { type: 'bullet', text: 'North' },
       { type: 'bullet', text: 'South' },
-    ]),
+    ],
+    { sort: 'position' },
   );
+});
+
+testRoute('/notes', 'opens a note', async () => {
+  const { maya } = await createWorkspace();
+  await maya.createRow(noteCommands.create, { title: 'Site visit' });
+  await signIn(maya, '/notes');
+
+  await pressControl(/Site visit/, 'link');
+
+  expect(await findInList(() => screen.getByDisplayValue('Site visit'))).toBeOnTheScreen();
+});
+
+testRoute('/notes/new', 'creates a note', async () => {
+  const { maya } = await createWorkspace();
+  await signIn(maya, '/notes/new');
+
+  await typeText('Title', 'Site visit');
+
+  await expectRows(maya, noteKind, [{ title: 'Site visit' }]);
 });

@@ -2,7 +2,8 @@ import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
 import { createId } from '@atrium/domain/engine/ids';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createWorkspace, findInList, pressControl, signIn, typeText } from './support/app.tsx';
+import { createWorkspace, findInList, pressControl, signIn, typeText } from '../support/app.tsx';
+import { testRoute } from '../support/routes.ts';
 
 test('a search hit opens its record', async () => {
   const { maya } = await createWorkspace();
@@ -17,7 +18,7 @@ test('a search hit opens its record', async () => {
   expect(await screen.findByText('Change stage')).toBeOnTheScreen();
 });
 
-test('the assistant says that it has no model', async () => {
+testRoute('/assistant', 'answers that the workspace has no model', async () => {
   const { maya } = await createWorkspace();
   await signIn(maya, '/assistant');
 

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { TOTP } from 'otpauth';
 
-import { PASSWORD } from '../support/settings.ts';
-import { createWorkspace, pressControl, signIn, typeText } from './support/app.tsx';
+import { PASSWORD } from '../../support/settings.ts';
+import { createWorkspace, pressControl, signIn, typeText } from '../support/app.tsx';
+import { testRoute } from '../support/routes.ts';
 
-test('a member edits their profile', async () => {
+testRoute('/settings', 'edits the profile', async () => {
   const { maya } = await createWorkspace();
   await signIn(maya, '/settings');
 

@@ -1,3 +1,4 @@
+import { createId } from '@atrium/domain/engine/ids';
 import { ApiClient } from '@atrium/sync/api/api-client';
 import { fetchJson } from '@atrium/sync/api/http';
 import { cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
@@ -10,10 +11,13 @@ import { createProductionPorts } from '../../../apps/client/adapters/ports.nativ
 import { features } from '../../../apps/client/src/features.ts';
 import { AppContext, createAppServices } from '../../../apps/client/src/platform/app.ts';
 import { PASSWORD } from '../../support/settings.ts';
+import { resetAppState } from './device.ts';
+import { RouteRecorder, ROUTES_DIRECTORY } from './routes.ts';
+import { verifyScreen } from './screen-rules.ts';
 
 const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL;
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 7_000 });
 
 let services;
 const featureStops = [];
@@ -40,18 +44,27 @@ beforeEach(() => {
   // Updates come from a real socket at any moment, so they cannot all be inside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   Storage.clearSync();
+  resetAppState();
 });
 
 afterEach(quitApp);
 
-/** Renders the whole app, with its real routes and phone adapters. */
-export function launchApp(location = '/') {
+function createServices() {
   services = createAppServices(createProductionPorts(), features.map(trackFeature));
+}
+
+function renderApp(location = '/') {
   render(
     <AppContext value={services}>
-      <ExpoRoot context={getMockContext('apps/client/src/app')} location={location} />
+      <ExpoRoot context={getMockContext(ROUTES_DIRECTORY)} location={location} wrapper={RouteRecorder} />
     </AppContext>,
   );
+}
+
+/** Renders the whole app, with its real routes and phone adapters. */
+export function launchApp(location) {
+  createServices();
+  renderApp(location);
 }
 
 /** Returns the workspace's domain, and REST clients for Maya and Jonas. */
@@ -62,6 +75,12 @@ export async function createWorkspace() {
     const api = new ApiClient(SERVER_URL, { writeToken: async () => {} });
     return {
       api,
+      sendCommand: (command, input) => api.sendCommand(command, input),
+      async createRow(command, input) {
+        const id = createId();
+        await api.sendCommand(command, { ...input, id });
+        return id;
+      },
       ...(await api.signIn({ workspace: domain, email: `${name}@${domain}`, password: PASSWORD })),
     };
   }
@@ -73,7 +92,9 @@ export async function typeText(label, text) {
 }
 
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(await findInList(() => screen.getByRole(role, { name, disabled: false })));
+  const control = await findInList(() => screen.getByRole(role, { name, disabled: false }));
+  verifyScreen();
+  fireEvent.press(control);
 }
 
 function reportHeight(element, height) {
@@ -91,7 +112,23 @@ export function findInList(getElement) {
   });
 }
 
-export async function signIn({ email, password = PASSWORD }, location) {
+export function findText(text) {
+  return findInList(() => screen.getByText(text));
+}
+
+/** Waits until the server has rows of `kind` that match `expectedRows`. */
+export function expectRows(person, kind, expectedRows, query) {
+  return waitFor(async () => expect(await person.api.fetchAllRows(kind, query)).toMatchObject(expectedRows));
+}
+
+/** Opens the app at `location` with a session, as a link does. */
+export async function signIn({ email }, location) {
+  createServices();
+  await services.sessions.signIn({ workspace: email.split('@')[1], email, password: PASSWORD });
+  renderApp(location);
+}
+
+export async function signInByForm({ email, password = PASSWORD }, location) {
   launchApp(location);
   await typeText('Workspace', email.split('@')[1]);
   await typeText('E-mail', email);

@@ -24,26 +24,9 @@ jest.mock('expo-image', () => ({
 }));
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  getAllScheduledNotificationsAsync: jest.fn(async () => []),
-  cancelScheduledNotificationAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  getExpoPushTokenAsync: jest.fn(async () => ({ type: 'expo', data: 'ExponentPushToken[phone]' })),
-  getPresentedNotificationsAsync: jest.fn(async () => []),
-  getLastNotificationResponse: jest.fn(() => null),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-  clearLastNotificationResponse: jest.fn(),
-  dismissNotificationAsync: jest.fn(),
-  registerTaskAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setBadgeCountAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-  unregisterForNotificationsAsync: jest.fn(),
-}));
+jest.mock('expo-notifications', () => jest.requireActual('./notifications.ts').expoNotifications);
+jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').randomFillSync }));
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./modal.tsx'));
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -81,4 +64,10 @@ jest.mock('expo-sqlite', () => {
   };
 });
 
-Object.assign(globalThis, { WebSocket });
+globalThis.WebSocket = class extends WebSocket {
+  constructor(...parameters) {
+    super(...parameters);
+    // Node throws an `error` event that has no listener, and React Native does not.
+    this.on('error', () => {});
+  }
+};

@@ -1,0 +1,27 @@
+/** Stands in for expo-notifications, and keeps the system's schedule and tray. */
+import { randomUUID } from 'node:crypto';
+
+export const scheduledRequests = new Map();
+export const trayRequests = new Map();
+
+export const expoNotifications = {
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  scheduleNotificationAsync: async (request) => void scheduledRequests.set(request.identifier, request),
+  cancelScheduledNotificationAsync: async (identifier) => void scheduledRequests.delete(identifier),
+  getAllScheduledNotificationsAsync: async () => [...scheduledRequests.values()],
+  getPresentedNotificationsAsync: async () => Array.from(trayRequests.values(), (request) => ({ request })),
+  dismissNotificationAsync: async (identifier) => void trayRequests.delete(identifier),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getExpoPushTokenAsync: jest.fn(async () => ({ type: 'expo', data: `ExponentPushToken[${randomUUID()}]` })),
+  getLastNotificationResponse: jest.fn(() => null),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),
+  clearLastNotificationResponse: jest.fn(),
+  registerTaskAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
+};
