@@ -1,11 +1,10 @@
+import { APP_LINK_PATH_PREFIXES } from '@atrium/domain/engine/app-links';
 import { router } from 'expo-router';
 import { createContext, use } from 'react';
 import { Linking } from 'react-native';
 
 import { showToast } from './toast.tsx';
 import { t } from './translations.ts';
-
-const SHARED_PATHS = ['/link/', '/meet/'];
 
 export const ServerUrlContext = createContext('');
 
@@ -14,7 +13,7 @@ export function useOpenUrl(): (url: string) => void {
   const serverUrl = use(ServerUrlContext);
 
   return (url) => {
-    if (SHARED_PATHS.some((path) => url.startsWith(`${serverUrl}${path}`))) {
+    if (APP_LINK_PATH_PREFIXES.some((path) => url.startsWith(`${serverUrl}${path}`))) {
       router.navigate(url.slice(serverUrl.length));
     } else {
       Linking.openURL(url).catch(() => showToast({ message: t('linkFailed') }));

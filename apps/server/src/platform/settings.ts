@@ -19,6 +19,10 @@ const environmentSchema = z.object({
   TRUSTED_PROXIES: z.string().default('loopback'),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   FCM_KEY_FILE: z.string().optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'must be the team ID, a dot and the bundle identifier')
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -40,6 +44,16 @@ const apnsSchema = z
     isSandbox: values.APNS_SANDBOX,
   }));
 
+const androidAppSchema = z
+  .object({
+    ANDROID_PACKAGE: z.string('is required with ANDROID_CERT_SHA256'),
+    ANDROID_CERT_SHA256: z
+      .string()
+      .toUpperCase()
+      .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be 32 hexadecimal bytes with colons between them'),
+  })
+  .transform((values) => ({ packageName: values.ANDROID_PACKAGE, fingerprint: values.ANDROID_CERT_SHA256 }));
+
 export interface Settings {
   readonly databaseUrl: string;
   readonly secretKey: string;
@@ -59,6 +73,9 @@ export interface Settings {
   readonly apns: z.output<typeof apnsSchema> | undefined;
   /** A Firebase service account's key, for waking Android phones on an incoming call. */
   readonly fcmKeyFile: string | undefined;
+  /** The phone apps that may open this server's links. */
+  readonly iosAppId: string | undefined;
+  readonly androidApp: z.output<typeof androidAppSchema> | undefined;
   readonly logLevel: string;
 }
 
@@ -90,6 +107,8 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     expoAccessToken: values.EXPO_ACCESS_TOKEN,
     apns: environment.APNS_KEY_FILE ? parseEnvironment(apnsSchema, environment) : undefined,
     fcmKeyFile: values.FCM_KEY_FILE,
+    iosAppId: values.IOS_APP_ID,
+    androidApp: environment.ANDROID_CERT_SHA256 ? parseEnvironment(androidAppSchema, environment) : undefined,
     logLevel: values.LOG_LEVEL,
   };
 }

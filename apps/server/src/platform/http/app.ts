@@ -23,6 +23,7 @@ import type { ServerModule } from '../module.ts';
 import { measureRequests } from '../monitoring/metrics.ts';
 import type { Platform } from '../platform.ts';
 import { registerSocketRoute } from '../socket/route.ts';
+import { registerAppLinks } from './app-links.ts';
 import { registerCommandRoutes } from './command-routes.ts';
 import { sendError } from './problems.ts';
 import { registerRowRoutes } from './row-routes.ts';
@@ -109,6 +110,7 @@ export async function createHttpApp(
   await registerSocketRoute(app, gateway);
   await registerWebApps(app, webRoots);
   await registerOpenApi(app);
+  registerAppLinks(app, platform.settings);
 
   registerCommandRoutes(app, gateway);
   registerRowRoutes(app, platform);
