@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   '@lucide',
   'uuid',
   'p-limit',
+  'quick-lru',
   'yocto-queue',
   'nanoevents',
   'otpauth',
