@@ -11,12 +11,8 @@ import { writeConnection } from '@atrium/server/platform/connections/store';
 import type { Platform } from '@atrium/server/platform/platform';
 import type { Mailbox } from '@atrium/server/ports/mailbox';
 
+import { STAND_IN_MAIL_SERVERS } from './mail-servers.ts';
 import { createMemoryMailbox, type MailStore } from './mailbox.ts';
-
-export const STAND_IN_MAIL_SERVERS = mailConnection.settings.parse({
-  imapHost: 'localhost',
-  smtpHost: 'localhost',
-});
 
 /** Keeps the stand-in's messages in a file, since the sync would follow an emptied server after a restart. */
 export function createPersistentMailbox(dataDirectory: string): Mailbox {

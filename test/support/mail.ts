@@ -4,7 +4,7 @@ import { getRoleFolderId, mailAccountKind, mailMessageKind } from '@atrium/domai
 import { saveConnection } from '@atrium/domain/organisation/connections';
 import { noop } from 'es-toolkit';
 
-import { STAND_IN_MAIL_SERVERS } from '../../dev/mail-setup.ts';
+import { STAND_IN_MAIL_SERVERS } from '../../dev/mail-servers.ts';
 import { waitUntil } from './wait.ts';
 
 export const MAILBOX_PASSWORD = 'a-mailbox-password';

@@ -5,7 +5,8 @@ import type { Mailbox, RawMessage } from '@atrium/server/ports/mailbox';
 import { noop } from 'es-toolkit';
 import MailComposer from 'nodemailer/lib/mail-composer';
 
-import { connectMailboxes, STAND_IN_MAIL_SERVERS } from '../../mail-setup.ts';
+import { STAND_IN_MAIL_SERVERS } from '../../mail-servers.ts';
+import { connectMailboxes } from '../../mail-setup.ts';
 import type { DemoContext } from '../context.ts';
 import { CONTACTS, getContactEmail, isContactKey } from '../customers.ts';
 import { DEMO_DOMAIN, getEmail, PEOPLE } from '../people.ts';
