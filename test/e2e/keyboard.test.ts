@@ -36,6 +36,15 @@ test('a task is opened, closed and completed by keyboard', async ({ page, worksp
   await expect(page.getByRole('checkbox', { name: 'Done: Book the crew' })).toBeChecked();
 });
 
+test('Tab leaves a list after one row', async ({ page, workspace: { maya } }) => {
+  await signIn(page, maya, '/chat?create=conversation');
+  await page.getByRole('checkbox', { name: 'Jonas Lind' }).press('Space');
+
+  await pressKeys(page, 'Tab');
+
+  await expect(getButton(page, 'Start conversation')).toBeFocused();
+});
+
 test('a closed dialog gives the focus back to its button', async ({ page, workspace: { maya } }) => {
   await signIn(page, maya);
   await getButton(page, 'Search everything').press('Enter');

@@ -3,6 +3,9 @@ import { useEffect } from 'react';
 import { type FieldValues, type Path, type PathValue, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { t } from '#ui/translations.ts';
+
+import { useHotkeys } from '../hotkeys/use-hotkeys.ts';
 import { DRAFT_PREFIX, useClient } from './client.ts';
 
 interface DraftFormOptions<TInput extends FieldValues, TOutput extends FieldValues> {
@@ -73,10 +76,15 @@ export function useDraftForm<TInput extends FieldValues, TOutput extends FieldVa
     onSaved?.();
   });
 
+  const isDirty = Object.keys(dirtyFields).length > 0;
+  const saveForm = (): void => void submitForm();
+
+  useHotkeys([isDirty && { keys: ['Mod+Enter'], label: t('save'), run: saveForm }]);
+
   return {
     ...form,
-    isDirty: Object.keys(dirtyFields).length > 0,
-    saveForm: () => void submitForm(),
+    isDirty,
+    saveForm,
     discardDraft: () => resetForm(values),
   };
 }

@@ -1,5 +1,6 @@
 import { findAdjacentPeer, focusElement } from './elements.web.ts';
 import type { Direction } from './types.ts';
+import { findAdjacentRowControl, findAdjacentTabStop, findVirtualRow } from './virtual-list.web.ts';
 
 type RoleKeys = Partial<Record<string, Direction | 'activate'>>;
 
@@ -8,7 +9,7 @@ const LIST_KEYS: RoleKeys = { ArrowDown: 1, ArrowUp: -1 };
 /** React Native Web handles Space only for buttons, and Enter for every role but `link`. */
 const KEYS_BY_ROLE: Partial<Record<string, RoleKeys>> = {
   link: { ...LIST_KEYS, Enter: 'activate' },
-  article: LIST_KEYS,
+
   menuitem: { ...LIST_KEYS, ' ': 'activate' },
   checkbox: { ...LIST_KEYS, ' ': 'activate' },
   radio: { ...LIST_KEYS, ' ': 'activate' },
@@ -18,16 +19,33 @@ const KEYS_BY_ROLE: Partial<Record<string, RoleKeys>> = {
 
 function handleRoleKey(event: KeyboardEvent): void {
   const { target, key, altKey, ctrlKey, metaKey } = event;
-  if (!(target instanceof HTMLElement) || target.matches('a[href], input') || altKey || ctrlKey || metaKey)
+  if (
+    !(target instanceof HTMLElement) ||
+    target.matches('a[href], input, textarea, [role=slider]') ||
+    altKey ||
+    ctrlKey ||
+    metaKey
+  )
     return;
 
-  const action = KEYS_BY_ROLE[target.role ?? '']?.[key];
+  const roleKeys = KEYS_BY_ROLE[target.role ?? ''];
+  const isRowMove = key in LIST_KEYS && findVirtualRow(target) !== undefined;
+  const action = isRowMove ? LIST_KEYS[key] : roleKeys?.[key];
   if (action === undefined) return;
 
   event.preventDefault();
   event.stopPropagation();
   if (action === 'activate') target.click();
-  else focusElement(findAdjacentPeer(target, action));
+  else focusElement(isRowMove ? findAdjacentRowControl(target, action) : findAdjacentPeer(target, action));
+}
+
+function handleTabKey(event: KeyboardEvent): void {
+  const { target, key, shiftKey } = event;
+  if (key !== 'Tab' || !(target instanceof HTMLElement) || !findVirtualRow(target)) return;
+
+  const stop = findAdjacentTabStop(target, shiftKey ? -1 : 1);
+  if (stop) event.preventDefault();
+  focusElement(stop);
 }
 
 /** React Native Web does not forward `title`. */
@@ -41,6 +59,7 @@ export function enhanceControls(): () => void {
   const options = { capture: true, signal: subscription.signal };
 
   document.addEventListener('keydown', handleRoleKey, options);
+  document.addEventListener('keydown', handleTabKey, options);
   document.addEventListener('pointerover', addTooltip, options);
   return () => subscription.abort();
 }

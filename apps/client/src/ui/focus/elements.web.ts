@@ -9,13 +9,13 @@ export function listVisibleElements(root: ParentNode, selector: string): HTMLEle
   );
 }
 
-function findScrollParent({ parentElement }: Element): Element | null {
+export function findScrollParent({ parentElement }: Element): Element | null {
   if (!parentElement || /auto|scroll/.test(getComputedStyle(parentElement).overflowY)) return parentElement;
   return findScrollParent(parentElement);
 }
 
 /** A virtualised list reuses its containers, so the document's order is not the visual one. */
-function comparePositions(left: Element, right: Element): number {
+export function comparePositions(left: Element, right: Element): number {
   return Math.round(left.getBoundingClientRect().top - right.getBoundingClientRect().top);
 }
 

@@ -73,7 +73,7 @@ export default function FormattedText({
         return (
           <Row role="listitem" gap={6} align="flex-start">
             <Text color="text2">{token.info ? `${token.info}${token.markup}` : '•'}</Text>
-            <Column isFlexible>{content}</Column>
+            <Column style={{ flexShrink: 1 }}>{content}</Column>
           </Row>
         );
       default:

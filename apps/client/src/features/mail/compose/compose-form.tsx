@@ -8,6 +8,7 @@ import { AttachButtons } from '#platform/attachments/attach-buttons.tsx';
 import { AttachmentList } from '#platform/attachments/attachment-list.tsx';
 import { FileDropZone } from '#platform/attachments/file-drop-zone.ts';
 import { useDispatch, useIsOffline } from '#platform/data/client.ts';
+import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';
 import { returnTo, Screen } from '#platform/shell/screen.tsx';
 import { Button, IconButton } from '#ui/button.tsx';
 import { formatTime } from '#ui/format.ts';
@@ -75,6 +76,10 @@ export function ComposeForm({ id, draft, storedFields, sourceId }: ComposeFormPr
     await saveEdits();
     moveToRole([savedDraft], 'trash');
   }
+
+  useHotkeys([
+    !pickedFiles.isAdding && { keys: ['Mod+Enter'], label: t('send'), run: () => void submitForm() },
+  ]);
 
   const renderRecipients = (name: RecipientFieldName, trailing?: ReactNode): ReactNode => (
     <RecipientField
