@@ -10,7 +10,7 @@ import { expect, test } from './support/fixtures.ts';
 /** In visual order, which a virtualised list does not keep in the DOM. */
 function readBlocks(page) {
   return page
-    .locator('main textarea')
+    .locator('main textarea:not([aria-label=Title])')
     .evaluateAll((inputs) =>
       inputs
         .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)

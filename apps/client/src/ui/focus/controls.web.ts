@@ -1,6 +1,6 @@
 import { findAdjacentPeer, focusElement } from './elements.web.ts';
 import type { Direction } from './types.ts';
-import { findAdjacentRowControl, findAdjacentTabStop, findVirtualRow } from './virtual-list.web.ts';
+import { findAdjacentRowControl, findAdjacentTabStop, findListRow } from './virtual-list.web.ts';
 
 type RoleKeys = Partial<Record<string, Direction | 'activate'>>;
 
@@ -29,7 +29,7 @@ function handleRoleKey(event: KeyboardEvent): void {
     return;
 
   const roleKeys = KEYS_BY_ROLE[target.role ?? ''];
-  const isRowMove = key in LIST_KEYS && findVirtualRow(target) !== undefined;
+  const isRowMove = key in LIST_KEYS && findListRow(target) !== null;
   const action = isRowMove ? LIST_KEYS[key] : roleKeys?.[key];
   if (action === undefined) return;
 
@@ -41,7 +41,7 @@ function handleRoleKey(event: KeyboardEvent): void {
 
 function handleTabKey(event: KeyboardEvent): void {
   const { target, key, shiftKey } = event;
-  if (key !== 'Tab' || !(target instanceof HTMLElement) || !findVirtualRow(target)) return;
+  if (key !== 'Tab' || !(target instanceof HTMLElement) || !findListRow(target)) return;
 
   const stop = findAdjacentTabStop(target, shiftKey ? -1 : 1);
   if (stop) event.preventDefault();

@@ -9,24 +9,15 @@ export function listVisibleElements(root: ParentNode, selector: string): HTMLEle
   );
 }
 
-export function findScrollParent({ parentElement }: Element): Element | null {
+function findScrollParent({ parentElement }: Element): Element | null {
   if (!parentElement || /auto|scroll/.test(getComputedStyle(parentElement).overflowY)) return parentElement;
   return findScrollParent(parentElement);
 }
 
-/** A virtualised list reuses its containers, so the document's order is not the visual one. */
-export function comparePositions(left: Element, right: Element): number {
-  return Math.round(left.getBoundingClientRect().top - right.getBoundingClientRect().top);
-}
-
-/** The elements with the role of `element` in its menu or list, from top to bottom. */
-export function listPeers(element: HTMLElement): HTMLElement[] {
-  const group = element.closest(GROUP_SELECTOR) ?? findScrollParent(element);
-  return group ? listVisibleElements(group, `[role=${element.role}]`).sort(comparePositions) : [];
-}
-
+/** The adjacent element with the same role in the same menu or list. */
 export function findAdjacentPeer(element: HTMLElement, direction: Direction): HTMLElement | undefined {
-  const peers = listPeers(element);
+  const group = element.closest(GROUP_SELECTOR) ?? findScrollParent(element);
+  const peers = group ? listVisibleElements(group, `[role=${element.role}]`) : [];
   return peers[peers.indexOf(element) + direction];
 }
 

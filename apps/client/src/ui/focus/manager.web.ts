@@ -1,5 +1,5 @@
 import { enhanceControls } from './controls.web.ts';
-import { findAdjacentPeer, focusElement, listPeers, listVisibleElements } from './elements.web.ts';
+import { findAdjacentPeer, focusElement, listVisibleElements } from './elements.web.ts';
 import type { FocusManager } from './types.ts';
 
 const PANE_START_SELECTOR = 'nav [aria-current=page], main h1';
@@ -30,11 +30,9 @@ export const focusManager: FocusManager = {
 
   openAdjacentRow(direction) {
     const rows = listVisibleElements(document, ROW_SELECTOR);
-    const [firstRow] = rows;
-    if (!firstRow) return;
 
     const selectedRow = rows.find((row) => row.ariaCurrent === 'true');
-    const targetRow = selectedRow ? findAdjacentPeer(selectedRow, direction) : listPeers(firstRow)[0];
+    const targetRow = selectedRow ? findAdjacentPeer(selectedRow, direction) : rows[0];
     focusElement(targetRow);
     targetRow?.click();
   },

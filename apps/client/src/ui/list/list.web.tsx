@@ -109,6 +109,7 @@ export function List<TItem extends { id: string }>({ ref, ...props }: ListProps<
             key={key}
             ref={virtualizer.measureElement}
             data-index={index}
+            data-list-row
             style={{ ...ROW_STYLE, gridTemplateColumns, top: start - headerBottom }}
           >
             {renderCells(index)}
