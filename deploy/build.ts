@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -9,6 +10,8 @@ import { generateSW } from 'workbox-build';
 
 const APP_DIRECTORY = 'apps/client/dist';
 const CONSOLE_DIRECTORY = 'apps/console/dist';
+const INDEX_PATH = join(APP_DIRECTORY, 'index.html');
+const BUILD_FILE = 'build.json';
 const PUSH_SCRIPT = 'sw-push.js';
 const COMPRESSIBLE_FILE = /\.(js|css|html|svg|ttf|json)$/;
 
@@ -18,11 +21,22 @@ const runTool = execa({
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 });
 
+async function appendToHead(tag: string): Promise<void> {
+  const html = await readFile(INDEX_PATH, 'utf8');
+  await writeFile(INDEX_PATH, html.replace('</head>', `${tag}</head>`));
+}
+
+/** Lets an open tab detect a new version. The page names its scripts by hashes that cover all their chunks. */
+async function addBuildId(): Promise<void> {
+  const html = await readFile(INDEX_PATH);
+  const buildId = createHash('sha256').update(html).digest('hex');
+  await appendToHead(`<meta name="build-id" content="${buildId}" />`);
+  await writeFile(join(APP_DIRECTORY, BUILD_FILE), JSON.stringify({ buildId }));
+}
+
 /** Caches the whole app on first use, so that every screen opens offline, and shows Web Push messages. */
 async function addServiceWorker(): Promise<void> {
-  const indexPath = join(APP_DIRECTORY, 'index.html');
-  const html = await readFile(indexPath, 'utf8');
-  await writeFile(indexPath, html.replace('</head>', '<link rel="serviceworker" href="/sw.js" /></head>'));
+  await appendToHead('<link rel="serviceworker" href="/sw.js" />');
 
   await build({
     entryPoints: ['apps/client/service-worker/push.ts'],
@@ -34,7 +48,7 @@ async function addServiceWorker(): Promise<void> {
   const { warnings } = await generateSW({
     globDirectory: APP_DIRECTORY,
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json', PUSH_SCRIPT],
+    globIgnores: ['metadata.json', BUILD_FILE, PUSH_SCRIPT],
     importScripts: [PUSH_SCRIPT],
     swDest: join(APP_DIRECTORY, 'sw.js'),
     navigateFallback: '/index.html',
@@ -61,6 +75,7 @@ async function compressFiles(directory: string): Promise<void> {
 
 await runTool({ cwd: 'apps/client' })`expo export --platform web`;
 await runTool({ cwd: 'apps/console' })`vite build --logLevel error`;
+await addBuildId();
 await addServiceWorker();
 await compressFiles(APP_DIRECTORY);
 await compressFiles(CONSOLE_DIRECTORY);

@@ -5,6 +5,7 @@ import { browserFiles } from './browser-files.ts';
 import { browserMedia, browserPermissions } from './browser-media.ts';
 import { browserNotifications } from './browser-notifications.ts';
 import { openBrowserTabGroup } from './browser-tabs.ts';
+import { browserUpdates } from './browser-updates.ts';
 import { openIndexedDbFileStore } from './indexeddb-file-store.ts';
 import { openIndexedDbStorage } from './indexeddb-storage.ts';
 import { browserMeetings } from './meetings/browser-meetings.ts';
@@ -43,6 +44,7 @@ export function createProductionPorts(): Ports {
     }),
     openTabGroup: openBrowserTabGroup,
     openSocket: openWebSocket,
+    updates: browserUpdates,
     guardExit(hasUnstoredWork) {
       addEventListener('beforeunload', (event) => {
         if (hasUnstoredWork()) event.preventDefault();

@@ -3,3 +3,25 @@ export function registerServiceWorker(): void {
   const script = document.querySelector<HTMLLinkElement>('link[rel="serviceworker"]');
   if (script && 'serviceWorker' in navigator) void navigator.serviceWorker.register(script.href);
 }
+
+/** Returns the worker that is to replace the active one, if the server has another and is reachable. */
+export async function downloadNewestServiceWorker(): Promise<ServiceWorker | null | undefined> {
+  if (!('serviceWorker' in navigator)) return undefined;
+
+  const registration = await navigator.serviceWorker.getRegistration();
+  await registration?.update().catch(() => undefined);
+  return registration?.installing ?? registration?.waiting;
+}
+
+/** A new worker otherwise waits until every tab has closed, and a reload gets the cached version. */
+export async function activateNewestServiceWorker(): Promise<void> {
+  const worker = await downloadNewestServiceWorker();
+  if (!worker) return;
+
+  await new Promise<void>((resolve) => {
+    worker.addEventListener('statechange', () => {
+      if (worker.state === 'activated' || worker.state === 'redundant') resolve();
+    });
+    worker.postMessage({ type: 'SKIP_WAITING' });
+  });
+}

@@ -21,6 +21,8 @@ export const t = defineTranslations('platform', {
   crashMessage: 'Your drafts and unsent changes are still on this device.',
   tryAgain: 'Try again',
 
+  updateTitle: 'A new version of Atrium is available.',
+  reload: 'Reload',
   offlineTitle: 'Offline.',
   offlineMessage: 'Changes send when you reconnect.',
   storageFailedTitle: "Can't save on this device.",

@@ -10,6 +10,7 @@ import type { Meetings } from './meetings.ts';
 import type { Notifications } from './notifications.ts';
 import type { Permissions } from './permissions.ts';
 import type { Phone } from './phone.ts';
+import type { Updates } from './updates.ts';
 import type { UserFiles } from './user-files.ts';
 
 /** Small values that belong to the device and not to an account. Reads are synchronous, for the first frame. */
@@ -46,6 +47,8 @@ export interface Ports {
   readonly openSocket: SocketFactory;
   /** Reports moments at which an open socket may be dead, or a new one may succeed. */
   readonly onNetworkChange: (listener: () => void) => void;
+  /** Phones have none, since their app store updates them. */
+  readonly updates?: Updates;
   /** A browser asks before it closes the page while `hasUnstoredWork` is true. Phones have no such moment. */
   readonly guardExit?: (hasUnstoredWork: () => boolean) => void;
 }

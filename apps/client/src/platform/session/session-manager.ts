@@ -10,6 +10,7 @@ import type { Ports } from '#ports/ports.ts';
 
 import type { Feature } from '../feature.ts';
 import { t } from '../translations.ts';
+import { watchForUpdates } from '../updates.ts';
 import { type Account, getStorageName, readAccount, writeAccount } from './account.ts';
 import { parseWorkspaceAddress } from './workspace-address.ts';
 
@@ -105,6 +106,7 @@ export class SessionManager {
     });
 
     const stops = this.features.flatMap((feature) => feature.start?.(client, ports) ?? []);
+    stops.push(watchForUpdates(client, ports));
     const unsubscribe = client.subscribe(() => {
       const { endProblem } = client.status;
       if (!endProblem || endProblem.code === 'client_outdated') return;

@@ -20,7 +20,7 @@ import { ThemeProvider } from '#ui/theme.tsx';
 import { ToastHost } from '#ui/toast.tsx';
 import { COLORS } from '#ui/tokens.ts';
 
-import { useThemePreference } from '../app.ts';
+import { useAppServices, useThemePreference } from '../app.ts';
 import { MicrophonePrompt } from '../media/microphone-prompt.tsx';
 import { t } from '../translations.ts';
 
@@ -63,13 +63,21 @@ export function RootLayout(): ReactNode {
 }
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const { updates } = useAppServices().ports;
+
+  // After an upgrade, the server no longer has the chunks of the running version.
+  async function recoverApp(): Promise<void> {
+    if (updates && (await updates.checkForUpdate().catch(() => false))) await updates.applyUpdate();
+    else await retry();
+  }
+
   return (
     <ThemedRoot>
       <EmptyState
         icon={TriangleAlert}
         title={t('crashTitle')}
         message={t('crashMessage')}
-        action={<Button variant="primary" label={t('tryAgain')} onPress={() => void retry()} />}
+        action={<Button variant="primary" label={t('tryAgain')} onPress={() => void recoverApp()} />}
       />
     </ThemedRoot>
   );
