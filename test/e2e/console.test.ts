@@ -4,9 +4,10 @@ import { teamCommands } from '@atrium/domain/organisation/team-commands';
 import { taskCommands } from '@atrium/domain/tasks/commands';
 import { taskKind } from '@atrium/domain/tasks/rows';
 
+import { openTestServer } from '../support/open-server.ts';
 import { expectAccessible, getButton, getField, getNavigation, signIn } from './support/actions.ts';
 import { chooseAction, chooseOption, saveDialog, submitNewPerson } from './support/console.ts';
-import { expect, test } from './support/fixtures.ts';
+import { expect, test, WEB_ROOTS } from './support/fixtures.ts';
 
 test('a taken e-mail address is reported at its field', async ({ page, workspace }) => {
   await signIn(page, workspace.administrator, '/admin');
@@ -139,4 +140,19 @@ test('a member has no access', async ({ page, workspace }) => {
   await signIn(page, workspace.maya, '/admin');
 
   await expect(page.getByRole('alert')).toContainText('No access');
+});
+
+test('the console says when PUBLIC_URL is not HTTPS', async ({ page }) => {
+  const server = await openTestServer({
+    webRoots: WEB_ROOTS,
+    environment: { PUBLIC_URL: 'http://atrium.larkspur.example' },
+  });
+
+  try {
+    await signIn(page, (await server.createWorkspace()).administrator, `${server.url}/admin`);
+
+    await expect(page.getByRole('note')).toContainText('http://atrium.larkspur.example');
+  } finally {
+    await server.close();
+  }
 });

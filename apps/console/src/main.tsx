@@ -15,6 +15,9 @@ import { resolveCssVariables, theme } from '#platform/theme.ts';
 
 import { consoleModules } from './modules.ts';
 
+// After an upgrade, the server no longer has the chunks of the running version.
+addEventListener('vite:preloadError', () => location.reload());
+
 createRoot(document.getElementById('root') as HTMLElement).render(
   <StrictMode>
     <MantineProvider theme={theme} cssVariablesResolver={resolveCssVariables} defaultColorScheme="auto">

@@ -12,6 +12,7 @@ import { showError } from './errors.ts';
 import logoUrl from './logo.svg';
 import { type ConsoleModule, type ConsolePage, ModulesContext } from './module.ts';
 import { QueryView } from './page.tsx';
+import { PublicUrlNotice } from './public-url-notice.tsx';
 import { SignInPage } from './sign-in/sign-in-page.tsx';
 import { t } from './translations.ts';
 
@@ -85,6 +86,7 @@ function ConsoleShell({ user, pages }: { user: SessionUser; pages: readonly Cons
       </AppShell.Navbar>
 
       <AppShell.Main>
+        {isAdministrator && <PublicUrlNotice />}
         <QueryView query={roles}>
           {() =>
             isAdministrator ? (

@@ -16,6 +16,9 @@ export const t = defineTranslations('console', {
   loading: 'Loading',
   retry: 'Retry',
   openApp: 'Open the app',
+  insecureTitle: 'PUBLIC_URL is not an HTTPS address',
+  insecureMessage:
+    'Invitations and meeting links lead to {{publicUrl}}. Without HTTPS, passwords travel unencrypted, and browsers withhold the microphone, the camera and notifications. Serve Atrium over HTTPS, and set PUBLIC_URL on the server to that address.',
   noAccessTitle: 'No access',
   noAccessMessage: 'The console is for administrators.',
 });

@@ -30,6 +30,15 @@ export const endUserSessions = defineRequest({
   output: z.object({}),
 });
 
+export const getServerAddress = defineRequest({
+  name: 'server.getAddress',
+  summary: 'Returns the address that the server puts in links.',
+  module: ORGANISATION,
+  level: 'read',
+  input: z.strictObject({}),
+  output: z.object({ publicUrl: z.string() }),
+});
+
 export const listModules = defineRequest({
   name: 'workspace.listModules',
   summary: 'Lists the modules that this server can switch on.',

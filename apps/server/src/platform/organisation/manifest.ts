@@ -2,7 +2,7 @@ import { createFieldError } from '@atrium/domain/engine/problem';
 import { listSwitchableModules } from '@atrium/domain/engine/registry';
 import { disableUser, setModuleEnabled, updateWorkspace } from '@atrium/domain/organisation/commands';
 import { organisationDomain } from '@atrium/domain/organisation/module';
-import { endUserSessions, listModules } from '@atrium/domain/organisation/requests';
+import { endUserSessions, getServerAddress, listModules } from '@atrium/domain/organisation/requests';
 
 import { revokeSessions } from '../auth/sessions.ts';
 import { handleRequest } from '../commands/requests.ts';
@@ -22,6 +22,7 @@ export const organisationModule: ServerModule = {
       await runTransaction((transaction) => revokeSessions(transaction, input.id));
       return {};
     }),
+    handleRequest(getServerAddress, ({ platform }) => ({ publicUrl: platform.settings.publicUrl })),
     handleRequest(listModules, ({ platform }) => ({ modules: listSwitchableModules(platform.registry) })),
   ],
   steps: [
