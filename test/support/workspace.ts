@@ -19,7 +19,7 @@ export function createTokenStore(initialToken) {
 }
 
 /** A signed-in user who acts through REST. */
-function createPerson(server, user, tokenStore) {
+export function createPerson(server, user, tokenStore) {
   const api = new ApiClient(server.url, tokenStore);
 
   return {
