@@ -101,6 +101,7 @@ async function sendMessage(
 /** Reads the event when it runs, so that a retry never sends an outdated state. */
 const sendRequestJob = defineJob({
   name: 'calendar.sendRequest',
+  service: 'mailer',
   payload: z.object({ eventId: idField, to: emailField }),
   maxAttempts: MAX_SEND_ATTEMPTS,
   run: (context, { eventId, to }) =>
@@ -124,6 +125,7 @@ const sendRequestJob = defineJob({
 
 const sendCancellationJob = defineJob({
   name: 'calendar.sendCancellation',
+  service: 'mailer',
   payload: z.object({ event: eventKind.schema, to: emailField }),
   maxAttempts: MAX_SEND_ATTEMPTS,
   run: (context, { event, to }) =>
@@ -137,6 +139,7 @@ const sendCancellationJob = defineJob({
 
 const sendReplyJob = defineJob({
   name: 'calendar.sendReply',
+  service: 'mailer',
   payload: z.object({ eventId: idField }),
   maxAttempts: MAX_SEND_ATTEMPTS,
   run: (context, { eventId }) =>

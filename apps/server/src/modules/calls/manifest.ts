@@ -7,7 +7,7 @@ import { roleKind, userKind, workspaceKind } from '@atrium/domain/organisation/r
 import { doNotDisturbChanged } from '@atrium/domain/presence/events';
 
 import { handleConnection } from '#platform/connections/handler';
-import { defineChangeListener, defineListener, type JobContext } from '#platform/jobs/job';
+import { defineChangeListener, defineListener, type Job, type JobContext } from '#platform/jobs/job';
 import type { ServerModule } from '#platform/module';
 
 import { notifyMissedCall } from './call-log.ts';
@@ -20,16 +20,17 @@ function runDirectorySync({ platform, workspaceId }: JobContext): Promise<void> 
   return syncDirectory(platform, workspaceId);
 }
 
+const directoryJobs = [
+  defineChangeListener('calls.syncDirectory', DIRECTORY_KINDS, runDirectorySync),
+  defineListener('calls.syncDoNotDisturb', doNotDisturbChanged, runDirectorySync),
+  defineListener('calls.revokeAccounts', sessionEnded, runDirectorySync),
+].map((job): Job => ({ ...job, service: 'pbx' }));
+
 export const callsModule: ServerModule = {
   domain: callsDomain,
   migrations: new URL('./migrations/', import.meta.url),
   requests: callHandlers,
-  jobs: [
-    notifyMissedCall,
-    defineChangeListener('calls.syncDirectory', DIRECTORY_KINDS, runDirectorySync),
-    defineListener('calls.syncDoNotDisturb', doNotDisturbChanged, runDirectorySync),
-    defineListener('calls.revokeAccounts', sessionEnded, runDirectorySync),
-  ],
+  jobs: [notifyMissedCall, ...directoryJobs],
   connections: [
     handleConnection(pbxConnection, ({ platform, viewer, settings }) =>
       platform.ports.pbx.testSettings(viewer.workspaceId, settings),

@@ -13,6 +13,9 @@ import { wakePhone } from './wake-phone.ts';
 
 const RETRY_DELAY_MS = 10_000;
 
+/** A write holds a connection of the pool while it waits for the PBX. The limit is for all workspaces together. */
+const limitDirectoryWrites = pLimit(2);
+
 /** Runs `task` one at a time. The calls that arrive during a run share the next one. */
 function coalesceCalls(task: () => Promise<void>): () => Promise<void> {
   const enqueue = pLimit(1);
@@ -32,7 +35,7 @@ export function announcePbxChange({ platform, workspaceId }: JobContext): Promis
 /** Keeps one workspace and its PBX in step. Every process has one, so all of its work is idempotent. */
 export class PbxLink {
   readonly client: PbxClient;
-  readonly syncDirectory = coalesceCalls(() => this.writeDirectory());
+  readonly syncDirectory = coalesceCalls(() => limitDirectoryWrites(() => this.writeDirectory()));
   isConnected = false;
   /** The accounts of the last directory that this process wrote. */
   accountNames: ReadonlySet<string> = new Set();

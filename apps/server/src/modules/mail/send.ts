@@ -73,6 +73,7 @@ async function recordOutcome(transaction: Transaction, id: string, outcome: Outc
 /** `sending` is committed before the submission, so a second run finds it and never submits again. */
 export const deliverMail = defineJob({
   name: 'mail.deliver',
+  service: 'mailbox',
   payload: z.object({ id: idField, ownerId: idField }),
   async run(jobContext, { id, ownerId }) {
     const context = { ...jobContext, ownerId };

@@ -60,6 +60,7 @@ async function composeLinkMail(
 
 export const sendInvitationJob = defineJob({
   name: 'auth.sendInvitation',
+  service: 'mailer',
   payload: z.object({ userId: idField }),
   maxAttempts: MAX_SEND_ATTEMPTS,
   async run({ platform, workspaceId }, { userId }) {
@@ -90,6 +91,7 @@ export const sendInvitationJob = defineJob({
 
 export const sendPasswordResetJob = defineJob({
   name: 'auth.sendPasswordReset',
+  service: 'mailer',
   payload: z.object({ email: emailField }),
   maxAttempts: MAX_SEND_ATTEMPTS,
   async run({ platform, workspaceId }, { email }) {

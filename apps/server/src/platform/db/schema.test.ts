@@ -39,6 +39,7 @@ test('only the known tables lack forced row-level security', async () => {
 
   expect(tables.map((table) => table.relname)).toEqual([
     'event_outbox',
+    'job_runners',
     'migrations',
     'rate_limits',
     'restore_marker',

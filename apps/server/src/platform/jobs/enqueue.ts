@@ -28,6 +28,7 @@ export function buildJobStatements(workspaceId: string, queuedJobs: readonly Que
       ${job.name},
       ${JSON.stringify({ workspaceId, payload })},
       queue_name => ${job.isSerial ? `${workspaceId}/${job.name}` : null},
+      flags => ${job.service ? [job.service] : null},
       run_at => ${runAt ?? null},
       max_attempts => ${job.maxAttempts ?? null},
       job_key => ${key === undefined ? null : `${workspaceId}/${job.name}/${key}`})`,

@@ -3,6 +3,7 @@ import type { RowKind } from '@atrium/domain/engine/kind';
 import { z } from 'zod';
 
 import type { Platform } from '../platform.ts';
+import type { ExternalService } from './service-limits.ts';
 
 export interface JobContext {
   readonly platform: Platform;
@@ -17,6 +18,8 @@ export interface Job<TPayload = unknown> {
   readonly maxAttempts?: number;
   /** Runs one at a time per workspace, so that a backlog of slow jobs cannot occupy every worker. */
   readonly isSerial?: boolean;
+  /** The external service that `run` waits for. One that hangs then occupies only its own share of the workers. */
+  readonly service?: ExternalService;
   /** The name of the event that enqueues the job, if it is a listener. */
   readonly eventName?: string;
   /** The names of the kinds whose changes enqueue the job, if it is a change listener. */

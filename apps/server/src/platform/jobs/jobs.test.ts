@@ -2,7 +2,7 @@ import { disableUser } from '@atrium/domain/organisation/commands';
 import { userDisabled } from '@atrium/domain/organisation/events';
 import { waitForJobs } from '@atrium/test/jobs';
 import { startTestServer } from '@atrium/test/server';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
 
 import { serverModules } from '../../modules.ts';
@@ -13,7 +13,12 @@ let runs, workspace;
 const recordRun = async ({ workspaceId }, payload) => void runs.push({ workspaceId, payload });
 const job = defineJob({ name: 'test.job', payload: z.string(), run: recordRun });
 const listener = defineListener('test.listener', userDisabled, recordRun);
-const server = await startTestServer({ modules: [...serverModules, { jobs: [job, listener] }] });
+const mailJob = defineJob({ ...job, name: 'test.mail', service: 'mailer' });
+const callHangingService = vi.fn();
+const pushJob = defineJob({ ...job, name: 'test.push', service: 'push', run: callHangingService });
+const server = await startTestServer({
+  modules: [...serverModules, { jobs: [job, listener, mailJob, pushJob] }],
+});
 
 beforeEach(async () => {
   runs = [];
@@ -46,4 +51,20 @@ test('a job replaces the waiting one with the same key', async () => {
   await waitForJobs(server);
 
   expect(runs).toMatchObject([{ payload: 'new' }]);
+});
+
+test('a backlog for a hanging service leaves workers for the other jobs', async () => {
+  callHangingService.mockReturnValue(new Promise((resolve) => onTestFinished(resolve)));
+  await workspace.runTransaction('tasks', async (transaction) => {
+    for (let count = 0; count < 50; count += 1) transaction.enqueueJob(pushJob, 'push');
+  });
+  await expect.poll(() => callHangingService).toHaveBeenCalledTimes(4);
+
+  await workspace.runTransaction('tasks', async (transaction) => {
+    transaction.enqueueJob(job, 'internal');
+    transaction.enqueueJob(mailJob, 'mail');
+  });
+
+  await expect.poll(() => runs).toHaveLength(2);
+  expect(callHangingService).toHaveBeenCalledTimes(4);
 });

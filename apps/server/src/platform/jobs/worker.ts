@@ -2,11 +2,10 @@ import {
   type Job as WorkerJob,
   Logger as WorkerLogger,
   parseCronItems,
-  run,
   runMigrations,
-  type Task,
   type TaskList,
 } from 'graphile-worker';
+import pLimit from 'p-limit';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { z } from 'zod';
@@ -15,8 +14,11 @@ import { listWorkspaceIds } from '../db/database.ts';
 import type { ServerModule, Stop } from '../module.ts';
 import type { Platform } from '../platform.ts';
 import type { Job } from './job.ts';
+import { startSupervisedRunner } from './runner.ts';
+import { EXTERNAL_WORKER_COUNT } from './service-limits.ts';
 
-const CONCURRENT_JOB_COUNT = 6;
+/** For the jobs that call no external service. More of them at once would crowd requests out of the main pool. */
+const INTERNAL_WORKER_COUNT = 6;
 const POLL_INTERVAL_MS = 1000;
 const MAINTENANCE_TASK = 'maintenance';
 
@@ -36,11 +38,9 @@ function adaptLogger(logger: Logger): WorkerLogger {
   });
 }
 
-function createTask(platform: Platform, job: Job): Task {
-  return (envelope) => {
-    const { workspaceId, payload } = envelopeSchema.parse(envelope);
-    return job.run({ platform, workspaceId }, job.payload.parse(payload));
-  };
+function runJob(platform: Platform, job: Job, envelope: unknown): Promise<void> {
+  const { workspaceId, payload } = envelopeSchema.parse(envelope);
+  return job.run({ platform, workspaceId }, job.payload.parse(payload));
 }
 
 async function runMaintenance(platform: Platform, modules: readonly ServerModule[]): Promise<void> {
@@ -57,26 +57,23 @@ export function migrateJobQueue(pool: pg.Pool, logger: Logger): Promise<void> {
   return runMigrations({ pgPool: pool, logger: adaptLogger(logger) });
 }
 
-export async function startWorker(
+export function startWorker(
   platform: Platform,
   pool: pg.Pool,
   modules: readonly ServerModule[],
 ): Promise<Stop> {
+  const limitInternalJobs = pLimit(INTERNAL_WORKER_COUNT);
   const taskList: TaskList = { [MAINTENANCE_TASK]: () => runMaintenance(platform, modules) };
   for (const job of modules.flatMap((module) => module.jobs ?? [])) {
-    taskList[job.name] = createTask(platform, job);
+    const runTask = (envelope: unknown): Promise<void> => runJob(platform, job, envelope);
+    taskList[job.name] = job.service ? runTask : (envelope) => limitInternalJobs(runTask, envelope);
   }
 
-  const runner = await run({
-    pgPool: pool,
+  return startSupervisedRunner(pool, platform.logger, {
     logger: adaptLogger(platform.logger),
-    concurrency: CONCURRENT_JOB_COUNT,
+    concurrency: INTERNAL_WORKER_COUNT + EXTERNAL_WORKER_COUNT,
     pollInterval: POLL_INTERVAL_MS,
-    noHandleSignals: true,
-    // Only batched results are awaited at stop. Unbatched, a failure to store one is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList,
     parsedCronItems: parseCronItems([{ task: MAINTENANCE_TASK, match: '17 * * * *' }]),
   });
-  return () => runner.stop();
 }

@@ -85,6 +85,7 @@ async function handleFailures(
 
 export const checkReceiptsJob = defineJob({
   name: 'notification.checkReceipts',
+  service: 'push',
   payload: z.array(z.object({ address: z.string(), receiptId: z.string() })),
   // Ten attempts span about four hours. Expo keeps receipts for a day.
   maxAttempts: 10,
@@ -99,6 +100,7 @@ export const checkReceiptsJob = defineJob({
 
 export const sendPushesJob: Job<z.infer<typeof pushBatchSchema>> = defineJob({
   name: 'notification.sendPushes',
+  service: 'push',
   payload: pushBatchSchema,
   async run(context, { pushes, retryCount }) {
     const { platform, workspaceId } = context;

@@ -39,6 +39,7 @@ export async function selectRoom(connection: Connection, meetingId: string): Pro
 
 const closeMediaRoom = defineJob({
   name: 'meetings.closeMediaRoom',
+  service: 'mediaServer',
   payload: z.object({ roomId: idField }),
   maxAttempts: 8,
   async run({ platform, workspaceId }, { roomId }) {

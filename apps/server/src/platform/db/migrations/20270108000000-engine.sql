@@ -89,3 +89,9 @@ create table idempotency_keys (
   primary key (user_id, key)
 );
 create index on idempotency_keys (workspace_id, created_at);
+
+-- A lease for each graphile-worker pool, under the id with which it locks its jobs.
+create table job_runners (
+  id text primary key,
+  expires_at timestamptz not null
+);
