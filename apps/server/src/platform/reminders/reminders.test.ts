@@ -61,6 +61,21 @@ describe("a task's reminder", () => {
     expect(await tab.takeAlerts()).toHaveLength(1);
   });
 
+  test('is sent by the retry of a job that failed while sending it', async () => {
+    const { job } = createReminderScheduler(taskReminders);
+    const runJob = (platform) =>
+      job.run({ platform, workspaceId: maya.workspaceId }, { rowId: id, at: REMINDER_AT });
+    const failingPlatform = {
+      ...server.platform,
+      activity: { sendSignals: () => Promise.reject(new Error('Connection lost')) },
+    };
+    await expect(runJob(failingPlatform)).rejects.toThrow('Connection lost');
+
+    await runJob(server.platform);
+
+    expect(await tab.takeAlerts()).toHaveLength(1);
+  });
+
   test.each([
     [
       'it was postponed',

@@ -5,6 +5,7 @@ import type { ReminderSource } from '@atrium/domain/reminders/reminder';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
+import type { Connection } from '../db/connection.ts';
 import { defineJob, type Job } from '../jobs/job.ts';
 import { type Notification, sendNotifications } from '../notify/send-notifications.ts';
 import type { Transaction } from '../rows/transaction.ts';
@@ -20,12 +21,15 @@ interface ReminderScheduler {
   readonly scheduleReminder: (transaction: Transaction, rowId: string) => Promise<void>;
 }
 
-/** Returns `false` if the reminder was claimed before. */
-async function claimReminder(transaction: Transaction, { rowId, at }: Payload): Promise<boolean> {
-  const insertedRows = await transaction.query(
-    sql`insert into sent_reminders (row_id, at) values (${rowId}, ${at}) on conflict do nothing returning at`,
+async function isReminderSent(connection: Connection, { rowId, at }: Payload): Promise<boolean> {
+  const rows = await connection.query(sql`select from sent_reminders where row_id = ${rowId} and at = ${at}`);
+  return rows.length > 0;
+}
+
+async function markReminderSent(connection: Connection, { rowId, at }: Payload): Promise<void> {
+  await connection.query(
+    sql`insert into sent_reminders (row_id, at) values (${rowId}, ${at}) on conflict do nothing`,
   );
-  return insertedRows.length > 0;
 }
 
 async function selectSchedulingSessionIds(
@@ -57,7 +61,7 @@ export function createReminderScheduler<TRow extends Row>(source: ReminderSource
     const { rowId, at } = payload;
     const row = await transaction.read((rows) => rows.find(kind, rowId));
     const reminder = row && source.listReminders(row, shiftTimestamp(at, -1))[0];
-    if (reminder?.at !== at || !(await claimReminder(transaction, payload))) return [];
+    if (reminder?.at !== at || (await isReminderSent(transaction, payload))) return [];
 
     await scheduleReminder(transaction, rowId, at > transaction.now ? at : transaction.now);
     if (reminder.expiresAt !== undefined && reminder.expiresAt < transaction.now) return [];
@@ -82,7 +86,13 @@ export function createReminderScheduler<TRow extends Row>(source: ReminderSource
         { workspaceId: context.workspaceId, module: kind.module },
         (transaction) => takeNotifications(transaction, payload),
       );
+      if (notifications.length === 0) return;
+
+      // In this order, a crash between the two repeats the reminder and does not lose it.
       await sendNotifications(context, notifications);
+      await context.platform.database.writeTables(context.workspaceId, (connection) =>
+        markReminderSent(connection, payload),
+      );
     },
   });
 
