@@ -3,10 +3,9 @@ import { createReadStream } from 'node:fs';
 import { link, mkdir, open, readdir, rm, rmdir, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
-import { ProblemError } from '@atrium/domain/engine/problem';
 import { once } from 'es-toolkit';
 
-import type { BlobStore, ByteSource } from '#ports/blob-store';
+import { type BlobStore, type ByteSource, createStorageFullError } from '#ports/blob-store';
 
 const MAX_TEMPORARY_FILE_AGE_MS = 24 * 60 * 60 * 1000;
 
@@ -45,8 +44,7 @@ export function createDiskBlobStore(directory: string): BlobStore {
       // Unlike `rename`, `link` never replaces an existing file.
       await link(temporaryPath, path).catch(ignoreErrorCodes('EEXIST'));
     } catch (error) {
-      if (!hasErrorCode(error, 'ENOSPC', 'EDQUOT')) throw error;
-      throw new ProblemError('storage_full', 'The server has no space left. Tell your administrator.');
+      throw hasErrorCode(error, 'ENOSPC', 'EDQUOT') ? createStorageFullError() : error;
     } finally {
       await rm(temporaryPath, { force: true });
     }

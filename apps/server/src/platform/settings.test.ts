@@ -21,3 +21,10 @@ test.each([
 ])('refuses %s=%s by name', (name, value) => {
   expect(() => parseSettings({ ...REQUIRED, [name]: value })).toThrow(name);
 });
+
+test.each([
+  [{ S3_BUCKET: 'atrium' }, 'S3_SECRET_ACCESS_KEY'],
+  [{ S3_ACCESS_KEY_ID: 'key', S3_SECRET_ACCESS_KEY: 'secret' }, 'S3_BUCKET'],
+])('refuses %o without %s', (variables, missingName) => {
+  expect(() => parseSettings({ ...REQUIRED, ...variables })).toThrow(`${missingName}: is required`);
+});

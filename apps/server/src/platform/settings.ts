@@ -4,6 +4,7 @@ const MIN_SECRET_LENGTH = 32;
 const SECRET_HINT = `must be at least ${MIN_SECRET_LENGTH} random characters; create one with: openssl rand -base64 32`;
 
 const portSchema = z.coerce.number('must be a port number').int().min(0).max(65_535);
+const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
 
 const environmentSchema = z.object({
   DATABASE_URL: z
@@ -14,7 +15,7 @@ const environmentSchema = z.object({
   HOST: z.string().min(1).default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
   METRICS_HOST: z.string().min(1).default('127.0.0.1'),
-  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),
+  PUBLIC_URL: httpUrlSchema.optional(),
   DATA_DIR: z.string().min(1).default('data'),
   TRUSTED_PROXIES: z.string().default('loopback'),
   EXPO_ACCESS_TOKEN: z.string().optional(),
@@ -54,6 +55,25 @@ const androidAppSchema = z
   })
   .transform((values) => ({ packageName: values.ANDROID_PACKAGE, fingerprint: values.ANDROID_CERT_SHA256 }));
 
+const s3KeySchema = z.string('is required with S3_BUCKET').min(1);
+
+const s3Schema = z
+  .object({
+    S3_BUCKET: z.string('is required with the other S3 settings').min(1),
+    S3_REGION: z.string().min(1).default('us-east-1'),
+    S3_ENDPOINT: httpUrlSchema.optional(),
+    S3_ACCESS_KEY_ID: s3KeySchema,
+    S3_SECRET_ACCESS_KEY: s3KeySchema,
+  })
+  .transform((values) => ({
+    bucket: values.S3_BUCKET,
+    region: values.S3_REGION,
+    endpoint: values.S3_ENDPOINT,
+    credentials: { accessKeyId: values.S3_ACCESS_KEY_ID, secretAccessKey: values.S3_SECRET_ACCESS_KEY },
+  }));
+
+export type S3Settings = z.output<typeof s3Schema>;
+
 export interface Settings {
   readonly databaseUrl: string;
   readonly secretKey: string;
@@ -65,6 +85,8 @@ export interface Settings {
   /** An origin, without a trailing slash. */
   readonly publicUrl: string;
   readonly dataDirectory: string;
+  /** With it, files are stored in a bucket and not in `dataDirectory`. */
+  readonly s3: S3Settings | undefined;
   /** Comma-separated addresses and ranges whose `X-Forwarded-For` header is believed. */
   readonly trustedProxies: string;
   /** Needed only if the app's Expo project has enhanced push security switched on. */
@@ -103,6 +125,10 @@ export function parseSettings(environment: Record<string, string | undefined>): 
     metricsHost: values.METRICS_HOST,
     publicUrl: new URL(values.PUBLIC_URL ?? `http://localhost:${values.PORT}`).origin,
     dataDirectory: values.DATA_DIR,
+    s3:
+      environment.S3_BUCKET || environment.S3_ACCESS_KEY_ID
+        ? parseEnvironment(s3Schema, environment)
+        : undefined,
     trustedProxies: values.TRUSTED_PROXIES,
     expoAccessToken: values.EXPO_ACCESS_TOKEN,
     apns: environment.APNS_KEY_FILE ? parseEnvironment(apnsSchema, environment) : undefined,

@@ -1,5 +1,7 @@
 import type { Readable } from 'node:stream';
 
+import { ProblemError } from '@atrium/domain/engine/problem';
+
 /** `end` is exclusive. */
 export interface ByteRange {
   readonly start: number;
@@ -20,4 +22,8 @@ export interface BlobStore {
   findObject(key: string, range?: ByteRange): Promise<Readable | undefined>;
   /** Ignores the keys that do not exist. */
   deleteObjects(keys: readonly string[]): Promise<void>;
+}
+
+export function createStorageFullError(): ProblemError {
+  return new ProblemError('storage_full', 'The server has no space left. Tell your administrator.');
 }

@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 
 import type { Attachment } from '@atrium/domain/attachments/attachment';
 import type { ThumbnailSize } from '@atrium/domain/attachments/requests';
-import { ProblemError } from '@atrium/domain/engine/problem';
+import { hasProblemCode, ProblemError } from '@atrium/domain/engine/problem';
 import pLimit from 'p-limit';
 import sharp, { type ResizeOptions } from 'sharp';
 
@@ -59,7 +59,10 @@ export async function readThumbnail(
     const thumbnail = await renderThumbnail(original, size).catch(() => {
       throw createNoPreviewError();
     });
-    await blobStore.putObject(key, [thumbnail]);
+    await blobStore.putObject(key, [thumbnail]).catch((error: unknown) => {
+      // Only the cached copy is lost.
+      if (!hasProblemCode(error, 'storage_full')) throw error;
+    });
     return thumbnail;
   }
 

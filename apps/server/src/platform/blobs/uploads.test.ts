@@ -49,6 +49,20 @@ test('a resumed upload lists only the missing parts', async () => {
   expect(await upload.listMissingParts()).toMatchObject([{ start: 0, end: PART_BYTES }]);
 });
 
+test('two requests can complete an upload at once', async () => {
+  const upload = await createUpload(PART_BYTES + 10);
+  const { blobStore } = server.platform.ports;
+  vi.spyOn(blobStore, 'concatenateObjects').mockImplementationOnce(async (key, partKeys) => {
+    await upload.listMissingParts();
+    return blobStore.concatenateObjects(key, partKeys);
+  });
+  await putPart(maya, upload.parts[0], upload.bytes);
+
+  const response = await putPart(maya, upload.parts[1], upload.bytes);
+
+  expect(response.status).toBe(204);
+});
+
 test('the parts of one upload can go to different processes', async () => {
   const otherServer = await startTestServer({
     databaseUrl: server.databaseUrl,

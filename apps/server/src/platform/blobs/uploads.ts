@@ -1,9 +1,11 @@
+import { buffer } from 'node:stream/consumers';
+
 import { assertAttachmentSize, getStorageKey } from '@atrium/domain/attachments/attachment';
 import { startUpload } from '@atrium/domain/attachments/requests';
 import { ProblemError } from '@atrium/domain/engine/problem';
 import { sql } from 'kysely';
 
-import type { ByteSource } from '#ports/blob-store';
+import type { BlobStore, ByteSource } from '#ports/blob-store';
 
 import { readAsCaller } from '../auth/callers.ts';
 import { handleRequest } from '../commands/requests.ts';
@@ -20,6 +22,21 @@ interface ReceivedPart {
   readonly source: ByteSource;
 }
 
+async function concatenateParts(
+  blobStore: BlobStore,
+  key: string,
+  partKeys: readonly string[],
+): Promise<void> {
+  try {
+    await blobStore.concatenateObjects(key, partKeys);
+  } catch (error) {
+    // A concurrent request may have finished first, and deleted the parts.
+    const firstByte = await blobStore.findObject(key, { start: 0, end: 1 });
+    if (!firstByte) throw error;
+    await buffer(firstByte);
+  }
+}
+
 async function completeIfAllStored(platform: Platform, blob: BlobRow): Promise<void> {
   const parts = listParts(blob);
   if (blob.isComplete || blob.storedPartIndexes.length < parts.length) return;
@@ -28,7 +45,7 @@ async function completeIfAllStored(platform: Platform, blob: BlobRow): Promise<v
   const storageKey = getStorageKey(blob.workspaceId, blob.id);
   const partKeys = parts.map((part) => part.key).filter((key) => key !== storageKey);
 
-  if (partKeys.length > 0) await blobStore.concatenateObjects(storageKey, partKeys);
+  if (partKeys.length > 0) await concatenateParts(blobStore, storageKey, partKeys);
   await updateBlob(platform, blob, { isComplete: true });
   await blobStore.deleteObjects(partKeys);
 }

@@ -11,7 +11,7 @@ const INSUFFICIENT_RESOURCES_CLASS = '53';
 /** The database is unreachable, full or read-only. The operation may have committed, and can be retried. */
 export class DatabaseUnavailableError extends Error {
   constructor(cause: unknown) {
-    super(`PostgreSQL is unavailable: ${String(cause)}`);
+    super('PostgreSQL is unavailable', { cause });
   }
 }
 

@@ -9,20 +9,19 @@ import { DatabaseUnavailableError, findRefusal } from '../db/errors.ts';
 const UNAVAILABLE_ERROR = new ProblemError(
   'unavailable',
   'The server is unavailable. Try again in a moment.',
-  {
-    retryAfterSeconds: 1,
-  },
+  { retryAfterSeconds: 1 },
 );
 
 /** Returns what the caller is told, and logs the error if it is not the caller's fault. */
 export function reportError(logger: FastifyBaseLogger, error: unknown): Problem {
   if (error instanceof DatabaseUnavailableError) {
-    logger.warn(error.message);
+    logger.warn({ err: error.cause }, error.message);
     return UNAVAILABLE_ERROR.problem;
   }
 
   const refusal = findRefusal(error);
   if (!refusal) logger.error({ err: error }, 'Unexpected error');
+  if (refusal?.problem.code === 'storage_full') logger.error('The file storage is full');
   return toProblem(refusal);
 }
 
