@@ -19,7 +19,7 @@ import { addDays } from './time.ts';
 const LOG_RETENTION_DAYS = 30;
 const IDEMPOTENCY_RETENTION_DAYS = 7;
 
-const engineModule: ServerModule = {
+export const engineModule: ServerModule = {
   migrations: new URL('./db/migrations/', import.meta.url),
   runMaintenance: ({ database, ports }, workspaceId) =>
     database.writeTables(workspaceId, async (connection) => {

@@ -9,10 +9,11 @@ import { disableUser, setModuleEnabled } from '@atrium/domain/organisation/comma
 import { saveConnection } from '@atrium/domain/organisation/connections';
 import { assignNumbers, createScriptedPbx, insertCall, listCalls, MAYA_NUMBER } from '@atrium/test/calls';
 import { waitForJobs } from '@atrium/test/jobs';
+import { openTestServer } from '@atrium/test/open-server';
 import { startTestServer } from '@atrium/test/server';
 import { expectRefusal, verifyCommand } from '@atrium/test/verify-command';
 import { waitUntil } from '@atrium/test/wait';
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 const OUTSIDE_NUMBER = '+12025550142';
 const START_MS = Date.parse('2026-03-02T10:00:00.000Z');
@@ -24,7 +25,8 @@ const sendMessages = vi.fn(
   async (messages) => new Map(messages.map((message) => [message, { status: 'accepted' }])),
 );
 const push = { configuration: { isExpoEnabled: true, vapidPublicKey: null }, sendMessages };
-const server = await startTestServer({ ports: { pbx, push, voipPush: { apns: sendVoipPush } } });
+const ports = { pbx, push, voipPush: { apns: sendVoipPush } };
+const server = await startTestServer({ ports });
 
 let workspace;
 let maya;
@@ -152,6 +154,54 @@ describe('routing', () => {
 
   test('a person without a number has no line', async () => {
     expect(await workspace.administrator.sendRequest(openLine, {})).toEqual({ account: null });
+  });
+});
+
+describe('with two processes', () => {
+  let secondServer, secondState;
+
+  beforeEach(async () => {
+    const secondPbx = createScriptedPbx();
+    secondServer = await openTestServer({
+      databaseUrl: server.databaseUrl,
+      ports: { ...ports, pbx: secondPbx },
+    });
+    onTestFinished(secondServer.close);
+    secondState = secondPbx.stateByWorkspace.get(workspace.id);
+    secondState.events = pbxState.events;
+  });
+
+  test('an event that reaches both is logged once', async () => {
+    const at = new Date(START_MS).toISOString();
+    pbxState.events.add({
+      id: createId(),
+      callId: '1',
+      userId: maya.id,
+      from: OUTSIDE_NUMBER,
+      to: MAYA_NUMBER,
+      type: 'received',
+      at,
+    });
+
+    for (const { listeners } of [pbxState, secondState]) listeners.onCallEvent();
+    await secondServer.close();
+
+    expect(await listCalls(maya)).toMatchObject([{ from: OUTSIDE_NUMBER }]);
+  });
+
+  test('a wake request that reaches both sends one push', async () => {
+    await maya.sendRequest(registerVoipToken, { service: 'apns', address: 'a1b2' });
+    const [account] = pbxState.directory.users.flatMap((user) => user.accounts);
+    const wakeRequest = { wakeKey: '7', accountName: account.name, from: '202' };
+    sendVoipPush.mockReset().mockResolvedValue({ status: 'accepted' });
+    pbxState.listeners.onWakeRequest(wakeRequest);
+    await expect.poll(() => sendVoipPush).toHaveBeenCalled();
+
+    secondState.listeners.onWakeRequest(wakeRequest);
+    // Stopping waits for the request's handler.
+    await secondServer.close();
+
+    expect(sendVoipPush).toHaveBeenCalledOnce();
   });
 });
 

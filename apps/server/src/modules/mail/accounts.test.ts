@@ -110,3 +110,16 @@ test('of two processes, one watches a mailbox', async () => {
 
   expect(countSessions()).toBe(1);
 });
+
+test('a process that stops hands its mailboxes to another', async () => {
+  const firstServer = await startTestServer({ ports: { mailbox } });
+  const otherWorkspace = await firstServer.createWorkspace();
+  ({ maya } = otherWorkspace);
+  await saveMailServers(otherWorkspace);
+  await connectTestMailbox(maya);
+  await startTestServer({ databaseUrl: firstServer.databaseUrl, ports: { mailbox } });
+
+  await firstServer.close();
+
+  await expect.poll(countSessions, POLL_OPTIONS).toBe(1);
+});

@@ -69,8 +69,9 @@ export async function runRequest(
           );
           transaction.caller = viewer;
           const workResult = await work(transaction);
-          if (request.level === 'admin')
+          if (request.level === 'admin') {
             await auditRequest(transaction, { operation: request, input, viewer });
+          }
           return workResult;
         }),
       ),

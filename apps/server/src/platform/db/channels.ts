@@ -5,6 +5,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { createConnection, type Statement } from './connection.ts';
+import { CONNECTION_OPTIONS } from './pool.ts';
 
 const POSTGRES_CHANNEL = 'atrium';
 const RECONNECT_DELAY_MS = 500;
@@ -39,9 +40,9 @@ export async function openChannels(databaseUrl: string, logger: Logger): Promise
 
   async function connect(): Promise<void> {
     client = new pg.Client({
+      ...CONNECTION_OPTIONS,
       connectionString: databaseUrl,
       application_name: 'atrium listener',
-      keepAlive: true,
       pipeline: true,
     });
     client.on('error', (error) =>

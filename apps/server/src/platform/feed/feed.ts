@@ -55,10 +55,8 @@ export class Feed {
 
   /** Follows the workspace's log until each call is matched by `releaseWorkspaceFeed`. */
   acquireWorkspaceFeed(workspaceId: string): WorkspaceFeed {
-    const workspaceFeed = getOrCreate(
-      this.workspaceFeeds,
-      workspaceId,
-      () => new WorkspaceFeed(this.foundation, workspaceId),
+    const workspaceFeed = getOrCreate(this.workspaceFeeds, workspaceId, () =>
+      this.createWorkspaceFeed(workspaceId),
     );
     workspaceFeed.memberCount += 1;
     return workspaceFeed;
@@ -66,7 +64,7 @@ export class Feed {
 
   releaseWorkspaceFeed(workspaceFeed: WorkspaceFeed): void {
     workspaceFeed.memberCount -= 1;
-    if (workspaceFeed.memberCount === 0) this.workspaceFeeds.delete(workspaceFeed.workspaceId);
+    if (workspaceFeed.memberCount === 0) this.deleteWorkspaceFeed(workspaceFeed);
   }
 
   /** Wakes the other processes when the transaction that runs it commits. */
@@ -100,6 +98,18 @@ export class Feed {
 
   close(): void {
     clearInterval(this.pollTimer);
+  }
+
+  private createWorkspaceFeed(workspaceId: string): WorkspaceFeed {
+    const workspaceFeed = new WorkspaceFeed(this.foundation, workspaceId);
+    // Otherwise every socket that arrives before the last failed one has closed would fail too.
+    workspaceFeed.ready.catch(() => this.deleteWorkspaceFeed(workspaceFeed));
+    return workspaceFeed;
+  }
+
+  private deleteWorkspaceFeed(workspaceFeed: WorkspaceFeed): void {
+    const { workspaceId } = workspaceFeed;
+    if (this.workspaceFeeds.get(workspaceId) === workspaceFeed) this.workspaceFeeds.delete(workspaceId);
   }
 
   private deliverSignal({ workspaceId, module, key, message }: SignalNotice): void {

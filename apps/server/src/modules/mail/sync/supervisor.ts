@@ -102,6 +102,7 @@ export function startSupervisor(platform: Platform): Stop {
           ),
         )
         .catch((error: unknown) => logger.warn({ err: error }, 'Cannot release the mailbox leases'));
+      await channels.publish(LOGINS_TOPIC, workspaceId);
     }
   }
 
