@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{apps,packages,dev,bench}/**/*.test.ts', 'test/**/*.test.ts'],
-    exclude: ['**/node_modules/**', 'test/{e2e,native,interop,samples,deployment}/**'],
+    exclude: ['**/node_modules/**', 'test/{e2e,faults,native,interop,samples,deployment}/**'],
     globalSetup: 'test/support/global-setup.ts',
     setupFiles: 'test/support/file-setup.ts',
     // Each file has its own server and database. Loading the server's modules again would add seconds to each.

@@ -1,4 +1,4 @@
-import { createServer } from 'node:http';
+import { Agent, createServer } from 'node:http';
 
 import { createProxyServer } from 'httpxy';
 
@@ -6,7 +6,8 @@ import { listenOnLoopback } from './loopback.ts';
 
 /** Sends each request and each WebSocket to the next of `upstreamUrls`. It has no health check and never retries. */
 export async function startBalancer(upstreamUrls) {
-  const proxy = createProxyServer({ xfwd: true });
+  // The default agent would queue the requests of a flood.
+  const proxy = createProxyServer({ xfwd: true, agent: new Agent() });
   let requestCount = 0;
 
   function selectUpstream() {

@@ -2,6 +2,14 @@ import { cleanups } from './cleanups.ts';
 import { openTestDevice } from './device.ts';
 import { openTestServer } from './open-server.ts';
 
+/** Opens the real sync client for `person`, and waits until it is up to date. */
+export async function connectTestDevice(server, person, options) {
+  const device = await openTestDevice(server, person, options);
+  cleanups.push(() => device.close());
+  await device.synchronize();
+  return device;
+}
+
 /** `openTestServer` for Vitest. The server and its devices stop after the file's last test. */
 export async function startTestServer(options) {
   const server = await openTestServer(options);
@@ -9,13 +17,6 @@ export async function startTestServer(options) {
 
   return {
     ...server,
-
-    /** Opens the real sync client for `person`, and waits until it is up to date. */
-    async connectDevice(person, deviceOptions) {
-      const device = await openTestDevice(server, person, deviceOptions);
-      cleanups.push(() => device.close());
-      await device.synchronize();
-      return device;
-    },
+    connectDevice: (person, deviceOptions) => connectTestDevice(server, person, deviceOptions),
   };
 }
