@@ -111,7 +111,7 @@ export const mailMessageKind = defineKind({
   }),
   paging: { partitionBy: 'folder', orderBy: 'receivedAt', cacheLimit: 200, dependsOnKey: () => false },
   getAccess: (message) => restrictToUsers(message.ownerId),
-  getAttachments: (message) => message.attachments,
+  getAttachments: ({ attachments, quote }) => [...attachments, ...(quote?.images ?? [])],
   getSearchText: ({ subject, from, to, cc, attachments, text }) => ({
     title: subject || from,
     body: [from, ...to, ...cc, ...attachments.map(({ name }) => name), text].join('\n'),

@@ -1,5 +1,6 @@
 import { deleteMessages } from '@atrium/domain/mail/commands';
 import { saveDraft, sendMail } from '@atrium/domain/mail/draft-commands';
+import { mailMessageKind } from '@atrium/domain/mail/rows';
 import { createPng, downloadAttachment } from '@atrium/test/attachments';
 import { createMailClient, saveMailServers, waitForMail } from '@atrium/test/mail';
 import { addMailUser } from '@atrium/test/mail-contract';
@@ -52,6 +53,8 @@ test('a draft keeps its quote when the original is deleted', async () => {
   const id = await maya.createRow(saveDraft, { quotedId });
   await maya.sendCommand(deleteMessages, { ids: [quotedId] });
 
+  const { quote } = await maya.getRow(mailMessageKind, id);
+  expect(await downloadAttachment(maya, quote.images[0])).toEqual(png);
   expect((await sendToJonas({ id })).html).toContain(TABLE);
 });
 
