@@ -13,7 +13,7 @@ export const paths = [
         await sendNotifications({ platform: server.platform, workspaceId: person.workspaceId }, [
           { link: { kind: kind.name, id }, title: secret, text: '', recipients: [{ userId: person.id }] },
         ]);
-        return (await tab.takeAlerts()).some((alert) => alert.title === secret);
+        return (await tab.takeAlerts()).some((alert) => alert.title === secret && alert.text === '');
       };
     },
   },

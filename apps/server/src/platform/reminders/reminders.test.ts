@@ -33,6 +33,9 @@ describe("a task's reminder", () => {
       assigneeId: jonas.id,
       reminderAt: REMINDER_AT,
     });
+    // Discards the alert of the assignment.
+    await waitForJobs(server);
+    await tab.takeAlerts();
   });
 
   test('alerts the assignee at its time', async () => {
