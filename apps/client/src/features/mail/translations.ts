@@ -43,9 +43,8 @@ export const t = defineTranslations('mail', {
   downloading: 'Downloading your mail',
   pendingCount_one: '{{count}} message to go',
   pendingCount_other: '{{count, number}} messages to go',
-  refusedTitle: 'The mail server refused a change',
-  refusedMessage:
-    'Other mail programs don’t show it yet, and Atrium keeps trying. The server says: {{refusal}}',
+  refusedTitle: 'The mail server refused a change.',
+  refusedMessage: '“{{refusal}}” Atrium keeps trying.',
   undoRefused: 'Undo change',
   settings: 'Mail settings',
   signature: 'Signature',

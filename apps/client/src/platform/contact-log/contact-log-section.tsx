@@ -1,4 +1,5 @@
 import type { ContactLog } from '@atrium/domain/contacts/log-rows';
+import { truncateText } from '@atrium/domain/engine/text';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '#ui/button.tsx';
@@ -16,6 +17,22 @@ import { LogContactDialog } from './log-contact-dialog.tsx';
 import { t } from './translations.ts';
 import type { LogType } from './types.ts';
 
+const COLLAPSED_NOTE_LENGTH = 240;
+
+/** A logged mail can fill several screens. */
+function LogNote({ note }: { note: string }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(note.length <= COLLAPSED_NOTE_LENGTH);
+
+  return (
+    <>
+      <Text variant="label" color="text2" selectable>
+        {isExpanded ? note : truncateText(note, COLLAPSED_NOTE_LENGTH)}
+      </Text>
+      {!isExpanded && <Button variant="link" label={t('expandNote')} onPress={() => setIsExpanded(true)} />}
+    </>
+  );
+}
+
 function LogEntry({ type, log }: { type: LogType; log: ContactLog }): ReactNode {
   const { id, channel, note, authorId, at } = log;
   const dispatch = useDispatch();
@@ -28,11 +45,7 @@ function LogEntry({ type, log }: { type: LogType; log: ContactLog }): ReactNode 
         <Text variant="label" weight={500}>
           {t(channel)}
         </Text>
-        {note !== '' && (
-          <Text variant="label" color="text2" selectable>
-            {note}
-          </Text>
-        )}
+        {note !== '' && <LogNote note={note} />}
         <Text variant="caption" color="text3">
           {`${authorName} · ${formatDay(at)}`}
         </Text>

@@ -11,6 +11,7 @@ export const t = defineTranslations('contactLog', {
   date: 'Date',
   futureDate: 'Choose today or an earlier date.',
   note: 'Note',
+  expandNote: 'Show the whole note',
   deleteLog: 'Delete entry',
   deleteLogTitle: 'Delete this entry?',
   deleteLogMessage: 'Its note will be gone for everyone. The date of the last contact stays.',

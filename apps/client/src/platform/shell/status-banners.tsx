@@ -2,8 +2,8 @@ import { translateMessage } from '@atrium/domain/engine/i18n';
 import { listFailedEntries } from '@atrium/sync/store/outbox';
 import type { OutboxEntry } from '@atrium/sync/store/state';
 import CircleAlert from '@lucide/icons/icons/circle-exclamation-point';
-import WifiOff from '@lucide/icons/icons/wifi-off';
 import RefreshCw from '@lucide/icons/icons/refresh-cw';
+import WifiOff from '@lucide/icons/icons/wifi-off';
 import { type ReactNode, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 

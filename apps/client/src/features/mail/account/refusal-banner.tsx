@@ -20,7 +20,8 @@ export function RefusalBanner({ refusal }: { refusal: string }): ReactNode {
       message={t('refusedMessage', { refusal })}
       action={
         <Button
-          label={t('undoRefused')}
+          label={t('undo')}
+          aria-label={t('undoRefused')}
           onPress={() => void api.sendRequest(undoRefusedChanges, {}).catch(showError)}
         />
       }
