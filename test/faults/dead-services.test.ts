@@ -98,9 +98,9 @@ describe.each(['refuses', 'hangs'])('while every external service %s', (mode) =>
   });
 
   test('commands and reminders are unaffected', async () => {
-    const writers = await startWriters(cluster);
+    const writers = await startWriters(cluster, workspace);
 
-    await expectReminderDelivery(cluster, workspace.priya);
+    await expectReminderDelivery(cluster, workspace.administrator);
 
     await writers.expectConvergence();
   });

@@ -32,6 +32,7 @@ export async function startCluster({ processCount = 2, commandPrefix, logLevel =
   const processEnvironment = {
     ...environment,
     DATABASE_URL: databaseProxy.url,
+    PUBLIC_URL: 'https://atrium.example',
     LOG_LEVEL: process.env.LOG_LEVEL ?? logLevel,
   };
   const processes = await Promise.all(
