@@ -3,6 +3,9 @@ import { fromWallClock, MS_PER_DAY, shiftTimestamp, toWallClock } from '../engin
 import { type CalendarEvent, getDurationMs, getEventZone, type PortableEvent } from './rows.ts';
 import { findUntil, formatCompactTime, formatRule, moveRuleDays, parseRule } from './rule.ts';
 
+/** Expanding a range starts one duration before it, so the duration bounds the cost. */
+const MAX_OCCURRENCE_DAYS = 366;
+
 export type EventChanges = Partial<CalendarEvent>;
 
 type Anchor = Pick<PortableEvent, 'start' | 'isAllDay' | 'timeZone'>;
@@ -27,6 +30,10 @@ export function normalizeTimes<TEvent extends PortableEvent>(event: TEvent): TEv
   if (rule === null) return { ...event, addedStarts: [], excludedStarts: [] };
   if (event.originalStart !== null) {
     throw createFieldError('invalid_input', 'rule', 'One event of a series cannot repeat by itself.');
+  }
+
+  if (getDurationMs(event) > MAX_OCCURRENCE_DAYS * MS_PER_DAY) {
+    throw createFieldError('invalid_input', 'end', 'Each event of a series can last at most a year.');
   }
 
   const parts = parseRule(rule);

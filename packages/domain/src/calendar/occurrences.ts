@@ -11,6 +11,9 @@ import { findUntil, formatCompactTime, formatRule, parseRule, type RuleParts } f
 const CALENDAR_CYCLE_DAYS = 28 * 366;
 const SEARCH_RANGES_IN_DAYS = [32, 370, CALENDAR_CYCLE_DAYS];
 
+/** A daily rule takes one iteration for each day of the longest search range, and of an occurrence before it. */
+const MAX_ITERATION_COUNT = CALENDAR_CYCLE_DAYS + 400;
+
 export interface Occurrence {
   readonly event: CalendarEvent;
   readonly start: string;
@@ -22,6 +25,7 @@ function createRecurrence(parts: RuleParts, firstStart: number): RRuleTemporal {
   const start = formatCompactTime(toTimestamp(firstStart), false);
   return new RRuleTemporal({
     rruleString: `DTSTART:${start}\nRRULE:${formatRule({ ...parts, UNTIL: undefined })}`,
+    maxIterations: MAX_ITERATION_COUNT,
   });
 }
 
@@ -45,7 +49,8 @@ function listRuleStarts(event: PortableEvent, from: string, to: string): string[
   if (until < from) return [];
 
   const firstStart = toWallClock(event.start, timeZone);
-  return expandRule(parts, firstStart, Date.parse(from) - MS_PER_DAY, Date.parse(to) + MS_PER_DAY)
+  const lastStart = Math.min(Date.parse(to), Date.parse(until));
+  return expandRule(parts, firstStart, Date.parse(from) - MS_PER_DAY, lastStart + MS_PER_DAY)
     .map((wallClock) => (wallClock === firstStart ? event.start : fromWallClock(wallClock, timeZone)))
     .filter((start) => start >= from && start < to && start <= until);
 }

@@ -134,6 +134,7 @@ test.each([
   { isAllDay: true },
   { timeZone: 'Europe/Nowhere' },
   { rule: 'FREQ=SECONDLY' },
+  { rule: 'FREQ=DAILY', end: '2200-01-01T00:00:00Z' },
   { rule: 'FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30' },
   { rule: 'FREQ=DAILY;BYMONTH=2;BYMONTHDAY=29;COUNT=999' },
 ])('event.create refuses %o', async (fields) => {
