@@ -3,12 +3,14 @@ import { z } from 'zod';
 /** Lower case, because ids are compared as strings and PostgreSQL returns them in lower case. */
 export const idField = z.uuid().toLowerCase();
 
+const STORABLE_YEAR = /^(?!0000)\d{4}-/;
 const NORMALIZED_TIMESTAMP_END = /\.\d{3}Z$/;
 
 /** Normalised to UTC with milliseconds, so that string order equals time order. */
 export const timestampField = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((value) => (NORMALIZED_TIMESTAMP_END.test(value) ? value : new Date(value).toISOString()));
+  .overwrite((value) => (NORMALIZED_TIMESTAMP_END.test(value) ? value : new Date(value).toISOString()))
+  .refine((value) => STORABLE_YEAR.test(value), 'Use a year from 1 to 9999.');
 
 export const emailField = z
   .string()

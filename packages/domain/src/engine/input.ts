@@ -2,11 +2,13 @@ import type { z } from 'zod';
 
 import { MAX_INPUT_DEPTH } from './limits.ts';
 import { createFieldError, ProblemError } from './problem.ts';
+import { truncateText } from './text.ts';
 
 // PostgreSQL rejects NUL and lone surrogates. With the `u` flag the range skips surrogate pairs.
 // oxlint-disable-next-line no-control-regex
 const UNSTORABLE_CHARACTER = /[\u0000\uD800-\uDFFF]/u;
 const MAX_REPORTED_ERROR_COUNT = 20;
+const MAX_ERROR_LENGTH = 500;
 
 function assertStorable(value: unknown, path: string[]): void {
   if (typeof value === 'string' && UNSTORABLE_CHARACTER.test(value)) {
@@ -27,10 +29,16 @@ function assertStorable(value: unknown, path: string[]): void {
   }
 }
 
+/** An issue can quote a field name from the input, and a device's refusals are stored. */
+function sanitizeIssueText(text: string): string {
+  return truncateText(text, MAX_ERROR_LENGTH).split(UNSTORABLE_CHARACTER).join('\uFFFD');
+}
+
 export function toValidationError(error: z.ZodError): ProblemError {
-  const errors = error.issues
-    .slice(0, MAX_REPORTED_ERROR_COUNT)
-    .map((issue) => ({ field: issue.path.join('.'), detail: issue.message }));
+  const errors = error.issues.slice(0, MAX_REPORTED_ERROR_COUNT).map((issue) => ({
+    field: sanitizeIssueText(issue.path.join('.')),
+    detail: sanitizeIssueText(issue.message),
+  }));
   const detail = errors
     .map((entry) => (entry.field ? `${entry.field}: ${entry.detail}` : entry.detail))
     .join(' ');

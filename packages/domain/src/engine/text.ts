@@ -1,9 +1,14 @@
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
-/** Shortens `text` to one line of at most `maxLength` code units, without splitting a surrogate pair. */
+/** Takes at most `maxLength` code units, without splitting a surrogate pair, which could not be stored. */
+export function sliceText(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE, '');
+}
+
+/** Shortens `text` to one line of at most `maxLength` code units. */
 export function truncateText(text: string, maxLength: number): string {
   const line = text.replaceAll(/\s+/g, ' ');
   if (line.length <= maxLength) return line;
 
-  return `${line.slice(0, maxLength - 1).replace(TRAILING_HIGH_SURROGATE, '')}…`;
+  return `${sliceText(line, maxLength - 1)}…`;
 }

@@ -1,6 +1,6 @@
 import { getOrCreate } from '../engine/collections.ts';
 import type { RowReader } from '../engine/row-reader.ts';
-import { truncateText } from '../engine/text.ts';
+import { sliceText, truncateText } from '../engine/text.ts';
 import { deleteRow, insertRow, updateRow, type Write } from '../engine/writes.ts';
 import { mailFolderKind, type MailMessage, mailMessageKind } from './rows.ts';
 
@@ -15,8 +15,7 @@ export interface MessageChange {
 
 export function buildPreview(text: string): string {
   return truncateText(
-    text
-      .slice(0, 20 * PREVIEW_LENGTH)
+    sliceText(text, 20 * PREVIEW_LENGTH)
       .replace(QUOTED_LINE, '')
       .trim(),
     PREVIEW_LENGTH,

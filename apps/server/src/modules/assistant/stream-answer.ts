@@ -4,6 +4,7 @@ import { dropUnknownCitations } from '@atrium/domain/assistant/citations';
 import type { ModelSettings } from '@atrium/domain/assistant/model-connection';
 import { ASSISTANT, type AssistantTurn, assistantTurnKind } from '@atrium/domain/assistant/rows';
 import { ProblemError } from '@atrium/domain/engine/problem';
+import { sliceText } from '@atrium/domain/engine/text';
 import { updateRow } from '@atrium/domain/engine/writes';
 
 import type { Platform } from '#platform/platform';
@@ -50,9 +51,10 @@ async function readStream(
       controller.signal,
     )) {
       timer.refresh();
-      text = (text + piece).slice(0, MAX_ANSWER_LENGTH);
+      const isAtLimit = text.length + piece.length >= MAX_ANSWER_LENGTH;
+      text = sliceText(text + piece, MAX_ANSWER_LENGTH);
       onText(text);
-      if (text.length === MAX_ANSWER_LENGTH) return { status: 'stopped', error: null };
+      if (isAtLimit) return { status: 'stopped', error: null };
     }
     return text.trim() ? { status: 'done', error: null } : { status: 'failed', error: t('emptyAnswer') };
   } catch (error) {

@@ -60,6 +60,20 @@ test.each([
   expect((await postBody(body)).status).toBe(expectedStatus);
 });
 
+test('a refusal does not repeat an oversize field name', async () => {
+  const response = await postBody(JSON.stringify({ ['a'.repeat(500_000)]: 1 }));
+
+  expect((await response.text()).length).toBeLessThan(5000);
+});
+
+test('a time that its offset moves past the year 9999 is refused at its field', async () => {
+  const task = { id: createId(), title: 'Late', reminderAt: '9999-12-31T23:59:59-01:00' };
+
+  expect(await (await postBody(JSON.stringify(task))).json()).toMatchObject({
+    errors: [{ field: 'reminderAt' }],
+  });
+});
+
 test('an unknown command is not found', async () => {
   expect((await postBody('{}', '/commands/task.explode')).status).toBe(404);
 });

@@ -23,6 +23,13 @@ test("today starts at the asker's midnight", () => {
   expect(findPeriod('today', FRIDAY, 13 * 60).from).toBe('2027-01-08T11:00:00.000Z');
 });
 
+test.each(['What ends on 9999-12-31?', 'What is due in 999999999 days?'])(
+  '"%s" names no storable period',
+  (question) => {
+    expect(findPeriod(question, FRIDAY, 0)).toBeUndefined();
+  },
+);
+
 test('a name that is also a month is no period', () => {
   expect(findPeriod('Where does April work?', FRIDAY, 0)).toBeUndefined();
 });

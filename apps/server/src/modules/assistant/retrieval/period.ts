@@ -1,3 +1,4 @@
+import { eventTimeField } from '@atrium/domain/calendar/rows';
 import { en } from 'chrono-node';
 
 const MS_PER_MINUTE = 60_000;
@@ -30,6 +31,10 @@ function getUnitStart(date: Date, unit: string, offset: number): number {
   return Date.UTC(year, month, day - daysSinceMonday + offset * DAYS_PER_WEEK);
 }
 
+function isSupportedDate(date: Date): boolean {
+  return eventTimeField.safeParse(date.toJSON()).success;
+}
+
 /** Finds the days that an English question is about, such as "today", "last week" or "on 5 March". */
 export function findPeriod(question: string, now: Date, utcOffsetMinutes: number): Period | undefined {
   function getBoundary(time: Date, unit: string, offset: number): string {
@@ -50,6 +55,7 @@ export function findPeriod(question: string, now: Date, utcOffsetMinutes: number
   const isAboutPast = PAST_TENSE.test(question);
   const result = en
     .parse(question, { instant: now, timezone: utcOffsetMinutes }, { forwardDate: !isAboutPast })
+    .filter(({ start, end }) => isSupportedDate(start.date()) && isSupportedDate((end ?? start).date()))
     .find(({ start }) => start.isCertain('day') || start.isCertain('weekday'));
   if (!result) return undefined;
 

@@ -75,9 +75,10 @@ export async function serveRoomSocket(
     transport.sendEvent({ type: 'ping' });
   }, PING_INTERVAL_MS);
 
-  async function handleRequest(request: RoomRequest): Promise<void> {
+  async function handleMessage(data: Buffer): Promise<void> {
     if (!connection && !transport.isOpen()) return;
 
+    const request = parseRequest(data);
     // A client closes its socket right after `end` and `leave`, so queued requests outlast the socket.
     if (connection) {
       await connection.handleRequest(request).catch((error: unknown) => {
@@ -103,7 +104,7 @@ export async function serveRoomSocket(
     if (requestCount > MAX_REQUESTS_PER_PING) {
       transport.closeWithError(new ProblemError('rate_limited', 'This device sent too many messages.'));
     } else {
-      enqueue(() => handleRequest(parseRequest(data))).catch(transport.closeWithError);
+      void enqueue(() => handleMessage(data).catch(transport.closeWithError));
     }
   });
 
