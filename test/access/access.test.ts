@@ -21,10 +21,11 @@ import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { uploadImage } from '../support/attachments.ts';
 import { waitForJobs } from '../support/jobs.ts';
+import { loadAccessCases } from '../support/populate.ts';
 import { startTestServer } from '../support/server.ts';
 import { expectRefusal } from '../support/verify-command.ts';
 
-const cases = Object.values(import.meta.glob('./cases/*.ts', { eager: true, import: 'cases' })).flat();
+const cases = await loadAccessCases();
 const allPaths = Object.values(import.meta.glob('./paths/*.ts', { eager: true, import: 'paths' })).flat();
 
 const server = await startTestServer();
