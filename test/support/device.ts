@@ -22,10 +22,11 @@ export async function createTestStorage() {
 export async function openTestDevice(
   server,
   person,
-  { storage, tabs = singleTabGroup, isWatchingAll = true } = {},
+  { storage, tabs = singleTabGroup, isWatchingAll = true, isOnline = true } = {},
 ) {
   const { registry, database } = server.platform;
   const network = createTestNetwork();
+  network.isOnline = isOnline;
   const clientOptions = {
     registry,
     tabs,

@@ -28,8 +28,13 @@ export function findFreePort() {
 }
 
 /** Starts a real server on a database of its own. Another server's `databaseUrl` makes it a second process of that one. */
-export async function openTestServer({ databaseUrl, ports, environment, ...options } = {}) {
-  const clock = createAdjustableClock();
+export async function openTestServer({
+  databaseUrl,
+  ports,
+  environment,
+  clock = createAdjustableClock(),
+  ...options
+} = {}) {
   const baseEnvironment = createTestEnvironment(databaseUrl ?? (await createTestDatabase()));
   const port = await findFreePort();
   const settings = parseSettings({
