@@ -49,16 +49,19 @@ async function createPopulatedWorkspace() {
 const [workspace, foreignWorkspace] = [await createPopulatedWorkspace(), await createPopulatedWorkspace()];
 const { administrator, maya, priya } = workspace;
 await administrator.sendCommand(updateUser, { id: maya.id, roleIds: administrator.roleIds });
-await configureMediaServer(server.platform, workspace.id);
 await connectMailer(workspace);
 workspace.subjects.push({ kind: eventKind, id: await createEvent(maya, { rule: 'FREQ=WEEKLY' }) });
+
+// Joining a room changes its meeting's row, so it stays outside the workspaces that are compared.
+const roomWorkspace = await server.createWorkspace();
+await configureMediaServer(server.platform, roomWorkspace.id);
 
 const listTargets = (person) => [
   ...listRouteTargets(server, person, routes),
   ...listSocketTargets(server, person),
 ];
 const targets = [
-  ...listRoomTargets(server, maya, await createMeeting(server, workspace)),
+  ...listRoomTargets(server, roomWorkspace.maya, await createMeeting(server, roomWorkspace)),
   ...listTargets(maya),
 ];
 
@@ -91,11 +94,18 @@ async function sendInputs(selectedTargets, label, generatorOptions, createInput)
 const generateValidInput = (generator, schema) => generator.generateInput(schema);
 const isRefused = ({ status }) => status >= 400 && status < 500;
 
+function generateInputWithId(generator, schema, { name, references }) {
+  for (let count = 0; count < 1000; count += 1) {
+    const input = generator.generateInput(schema);
+    if (references.some(({ path }) => listIdsAtPath(input, path).length > 0)) return input;
+  }
+  throw new Error(`No generated input of ${name} has an id`);
+}
+
 function describeOutcome({ target, input, status }) {
   return `${status} ${target.name} ${JSON.stringify(input)?.slice(0, 500)}`;
 }
 
-/** Reads every row of both workspaces. */
 function readAllRows() {
   const { database, registry } = server.platform;
   const readTable = (connection, kind) =>
@@ -144,22 +154,9 @@ test.each([
   ['a colleague', priya, workspace.subjects.filter(({ audience }) => audience !== 'workspace')],
 ])('the ids of %s are refused everywhere, and change nothing', async (label, sender, subjects) => {
   const rowsBefore = await readAllRows();
-  const hasReference = ({ references }, input) =>
-    references.some(({ path }) => listIdsAtPath(input, path).length > 0);
   const referringTargets = listTargets(sender).filter(({ operation }) => operation?.references.length > 0);
 
-  const outcomes = await sendInputs(
-    referringTargets,
-    label,
-    { ...workspace, subjects },
-    (generator, schema, operation) => {
-      for (let count = 0; count < 1000; count += 1) {
-        const input = generator.generateInput(schema);
-        if (hasReference(operation, input)) return input;
-      }
-      throw new Error(`No generated input of ${operation.name} has an id`);
-    },
-  );
+  const outcomes = await sendInputs(referringTargets, label, { ...workspace, subjects }, generateInputWithId);
 
   expect(outcomes.filter((outcome) => !isRefused(outcome)).map(describeOutcome)).toEqual([]);
   expect(await readAllRows()).toEqual(rowsBefore);
