@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
+import { gzipAsync } from '@gfx/zopfli';
 import { build } from 'esbuild';
 import { execa } from 'execa';
 import { generateSW } from 'workbox-build';
@@ -73,9 +74,20 @@ async function compressFiles(directory: string): Promise<void> {
   }
 }
 
+/** Zopfli writes 3% smaller gzip files than zlib but takes seconds, so it gets only the first download. */
+async function compressEntryScripts(): Promise<void> {
+  const html = await readFile(join(APP_DIRECTORY, 'index.html'), 'utf8');
+
+  for (const [scriptPath] of html.matchAll(/(?<=<script src=")[^"]+/g)) {
+    const path = join(APP_DIRECTORY, scriptPath);
+    await writeFile(`${path}.gz`, await gzipAsync(await readFile(path), { numiterations: 1 }));
+  }
+}
+
 await runTool({ cwd: 'apps/client' })`expo export --platform web`;
 await runTool({ cwd: 'apps/console' })`vite build --logLevel error`;
 await addBuildId();
 await addServiceWorker();
 await compressFiles(APP_DIRECTORY);
+await compressEntryScripts();
 await compressFiles(CONSOLE_DIRECTORY);
