@@ -68,6 +68,15 @@ export async function openIndexedDbStorage(name: string): Promise<DeviceStorage>
       return stored.map(({ record }) => record);
     },
 
+    async readRange({ kind, orderBy, after, limit }) {
+      const keyRange = IDBKeyRange.bound([kind, after], [kind, []], true);
+      const stored =
+        orderBy === 'id'
+          ? await database.getAll('records', keyRange, limit)
+          : await database.getAllFromIndex('records', 'partition', keyRange, limit);
+      return stored.map(({ record }) => record);
+    },
+
     async writeBatches(batches) {
       // Rows can be fetched again after a power cut. A command, and the number it was sent under, cannot.
       const hasCommand = batches.some(({ entries }) =>

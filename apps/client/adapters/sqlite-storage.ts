@@ -61,6 +61,14 @@ export async function createSqliteStorage(
 ): Promise<DeviceStorage> {
   await database.execAsync(SCHEMA);
 
+  async function selectRecords(clause: string, parameters: (string | number)[]): Promise<RowRecord[]> {
+    const rows = await database.getAllAsync<{ record: string }>(
+      `select record from records where ${clause}`,
+      parameters,
+    );
+    return rows.map((row) => JSON.parse(row.record) as RowRecord);
+  }
+
   return {
     async readEntries() {
       const rows = await database.getAllAsync<{ section: string; key: string; value: string }>(
@@ -70,15 +78,19 @@ export async function createSqliteStorage(
       return rows.map((row) => ({ ...row, value: JSON.parse(row.value) as unknown }));
     },
 
-    async readRecords({ kind, partition, id }) {
+    readRecords({ kind, partition, id }) {
       const conditions = Object.entries({ kind, partition_value: partition, id }).flatMap(([column, value]) =>
         value === undefined ? [] : { column, value },
       );
-      const rows = await database.getAllAsync<{ record: string }>(
-        `select record from records where ${conditions.map(({ column }) => `${column} = ?`).join(' and ')}`,
+      return selectRecords(
+        conditions.map(({ column }) => `${column} = ?`).join(' and '),
         conditions.map(({ value }) => value),
       );
-      return rows.map((row) => JSON.parse(row.record) as RowRecord);
+    },
+
+    readRange({ kind, orderBy, after, limit }) {
+      const column = orderBy === 'id' ? 'id' : 'partition_value';
+      return selectRecords(`kind = ? and ${column} > ? order by ${column} limit ?`, [kind, after, limit]);
     },
 
     writeBatches: (batches) =>

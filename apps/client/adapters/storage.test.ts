@@ -45,6 +45,21 @@ describe.each([
     expect(await readIds({ kind: 'message', partition: 'second' })).toEqual(['b']);
   });
 
+  test('reads the records of one kind after an id', async () => {
+    const range = { kind: 'message', orderBy: 'id', after: 'a', limit: 10 };
+
+    expect(await storage.readRange(range)).toEqual([records[1].record]);
+  });
+
+  test('reads the first records in partition order', async () => {
+    const earliest = createStoredRecord('message', 'c', 'earliest');
+    await writeBatch({ records: [earliest] });
+
+    const range = { kind: 'message', orderBy: 'partition', after: '', limit: 2 };
+
+    expect(await storage.readRange(range)).toEqual([earliest.record, records[0].record]);
+  });
+
   test('moves a record whose partition changed', async () => {
     await writeBatch({ records: [createStoredRecord('message', 'a', 'second')] });
 

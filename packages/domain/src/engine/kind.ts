@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import type { Attachment } from '../attachments/attachment.ts';
+import { foldText } from '../search/fold.ts';
 import type { RowAccess } from './access.ts';
 
 export interface Row {
@@ -103,7 +104,8 @@ export function defineKind<TRow extends Row>(
   return definition;
 }
 
-/** The partition of a row on a device. Kinds that sync whole have a single one. */
+/** The partition of a row on a device. For a kind that syncs whole it is the folded title, which orders the rows. */
 export function getPartition(kind: RowKind, row: Row): string {
-  return kind.paging ? String(row[kind.paging.partitionBy]) : '';
+  if (kind.paging) return String(row[kind.paging.partitionBy]);
+  return foldText(kind.getSearchText?.(row)?.title ?? '');
 }

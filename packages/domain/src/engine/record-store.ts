@@ -32,6 +32,19 @@ function buildIndex(table: Table, field: string): FieldIndex {
   return index;
 }
 
+function listCandidates(table: Table, filter: Filter): RowRecord[] {
+  const field = Object.keys(filter).find((name) => filter[name] !== undefined && !isRange(filter[name]));
+  if (field === undefined) return [...table.recordsById.values()];
+
+  if (field === 'id') {
+    const record = table.recordsById.get(filter.id as string);
+    return record ? [record] : [];
+  }
+
+  const index = getOrCreate(table.indexesByField, field, () => buildIndex(table, field));
+  return [...(index.get(filter[field]) ?? [])];
+}
+
 /** Records in memory. The first equality field of a filter is indexed on first use. */
 export class RecordStore implements RecordSource {
   private readonly tables = new Map<string, Table>();
@@ -41,14 +54,7 @@ export class RecordStore implements RecordSource {
   }
 
   listRecords(kind: string, filter: Filter): RowRecord[] {
-    const table = this.getTable(kind);
-    const field = Object.keys(filter).find((name) => filter[name] !== undefined && !isRange(filter[name]));
-    const candidates =
-      field === undefined
-        ? table.recordsById.values()
-        : getOrCreate(table.indexesByField, field, () => buildIndex(table, field)).get(filter[field]);
-
-    return [...(candidates ?? [])].filter((record) => matchesFilter(record.row, filter));
+    return listCandidates(this.getTable(kind), filter).filter((record) => matchesFilter(record.row, filter));
   }
 
   putRecord(record: RowRecord): void {

@@ -12,11 +12,15 @@ import {
   type DeviceState,
   EMPTY_STATE,
   getPosition,
+  hasRowChanges,
   listPatchEntries,
+  type OutboxEntry,
   type Update,
 } from './state.ts';
 import { StorageQueue } from './storage-queue.ts';
 import type { DeviceStorage, RecordScope } from './storage.ts';
+
+export const READ_BATCH_SIZE = 2500;
 
 export type AccountIds = Pick<Viewer, 'userId' | 'workspaceId'>;
 
@@ -45,6 +49,9 @@ export class Replica {
   private readonly loadedScopeKeys = new Set<string>();
   private readonly scopeLoads = new Map<string, Promise<void>>();
   private readonly updateRecorders = new Set<Update[]>();
+  private replayedEntries: readonly OutboxEntry[] = [];
+  /** Counts the times that the rows in memory were dropped. */
+  private resetCount = 0;
 
   constructor(
     readonly registry: Registry,
@@ -89,6 +96,7 @@ export class Replica {
         if (getPosition(state).revision === getPosition(this.state).revision) return this.rebase(state, []);
 
         this.loadedScopeKeys.clear();
+        this.resetCount += 1;
         this.rebase(state, [{ clearedKinds: this.kindNames, patch: {} }]);
       },
     );
@@ -103,20 +111,69 @@ export class Replica {
 
   /** Never rejects: after a failed read, the scope counts as loaded and the failure is reported. */
   loadScope(scope: RecordScope): Promise<void> {
-    const key = getScopeKey(scope);
-    const readRecords = (storage: DeviceStorage): Promise<RowRecord[]> =>
-      storage.readRecords(scope).catch((error: unknown) => {
+    if (this.isLoaded(scope)) return Promise.resolve();
+
+    return getOrCreate(this.scopeLoads, getScopeKey(scope), () =>
+      this.registry.getKind(scope.kind).paging ? this.loadPagedScope(scope) : this.loadWholeKind(scope.kind),
+    );
+  }
+
+  /** For a kind that syncs whole, loads the rows that sort first by title, so that a list can show before the rest. */
+  loadFirstRows(kind: string, limit: number): Promise<void> {
+    return this.readRecords(
+      (storage) => storage.readRange({ kind, orderBy: 'partition', after: '', limit }),
+      (_records, updates) => this.rebase(this.state, updates),
+    );
+  }
+
+  private loadPagedScope(scope: RecordScope): Promise<void> {
+    return this.readRecords(
+      (storage) => storage.readRecords(scope),
+      (records, updates) => {
+        this.markLoaded(scope);
+        this.rebase(this.state, updates);
+        this.events.emit('scopeLoaded', scope, records);
+      },
+    );
+  }
+
+  /** Reads in batches, so that a large kind blocks neither input nor other reads and writes. */
+  private async loadWholeKind(kind: string): Promise<void> {
+    let cursor = { after: '', resetCount: this.resetCount };
+
+    while (!this.isLoaded({ kind })) {
+      const { resetCount } = this;
+      const after = cursor.resetCount === resetCount ? cursor.after : '';
+
+      await this.readRecords(
+        (storage) => storage.readRange({ kind, orderBy: 'id', after, limit: READ_BATCH_SIZE }),
+        (records, updates) => {
+          cursor = { after: records.at(-1)?.row.id ?? '', resetCount };
+          if (records.length < READ_BATCH_SIZE && resetCount === this.resetCount) this.markLoaded({ kind });
+          this.rebase(this.state, updates);
+        },
+      );
+    }
+  }
+
+  private markLoaded(scope: RecordScope): void {
+    this.scopeLoads.delete(getScopeKey(scope));
+    this.loadedScopeKeys.add(getScopeKey(scope));
+  }
+
+  /** `merge` gets the records, and the updates that bring memory up to date with them. */
+  private readRecords(
+    read: (storage: DeviceStorage) => Promise<RowRecord[]>,
+    merge: (records: readonly RowRecord[], updates: readonly Update[]) => void,
+  ): Promise<void> {
+    const readOrReport = (storage: DeviceStorage): Promise<RowRecord[]> =>
+      read(storage).catch((error: unknown) => {
         this.events.emit('storageError', error);
         return [];
       });
 
-    return getOrCreate(this.scopeLoads, key, () =>
-      this.readStorage(readRecords, (records, laterUpdates) => {
-        this.scopeLoads.delete(key);
-        this.loadedScopeKeys.add(key);
-        this.rebase(this.state, [{ records, patch: {} }, ...laterUpdates]);
-        this.events.emit('scopeLoaded', scope, records);
-      }),
+    return this.readStorage(readOrReport, (records, laterUpdates) =>
+      merge(records, [{ records, patch: {} }, ...laterUpdates]),
     );
   }
 
@@ -137,7 +194,8 @@ export class Replica {
 
   private rebase(state: DeviceState, rowUpdates: readonly Update[]): void {
     const { access } = state.device;
-    if (access !== this.state.device.access) {
+    const hasAccessChanged = access !== this.state.device.access;
+    if (hasAccessChanged) {
       this.confirmedViewer = {
         ...this.confirmedViewer,
         keys: new Set(access?.keys),
@@ -146,17 +204,25 @@ export class Replica {
     }
     this.state = state;
 
-    this.store.rollBack();
-    for (const update of rowUpdates) this.store.applyConfirmed(update, this.kindNames);
-    this.replayOutbox();
+    // A replay gives every pending row a new identity, which renders its screens again.
+    const entries = listPendingEntries(state.outbox);
+    const hasReplayedPrefix = this.replayedEntries.every(({ id }, index) => id === entries[index]?.id);
+    if (hasAccessChanged || !hasReplayedPrefix || rowUpdates.some(hasRowChanges)) {
+      this.store.rollBack();
+      for (const update of rowUpdates) this.store.applyConfirmed(update, this.kindNames);
+      this.viewer = this.confirmedViewer;
+      this.replayEntries(entries);
+    } else {
+      this.replayEntries(entries.slice(this.replayedEntries.length));
+    }
+
+    this.replayedEntries = entries;
     this.events.emit('change', this.store.takeTouchedRows());
   }
 
   /** A command that no longer applies shows nothing. It is still sent, and the server decides. */
-  private replayOutbox(): void {
-    this.viewer = this.confirmedViewer;
-
-    for (const entry of listPendingEntries(this.state.outbox)) {
+  private replayEntries(entries: readonly OutboxEntry[]): void {
+    for (const entry of entries) {
       const { changes, scopes } = tryEntry(this.registry, this.store, this.viewer, entry);
       this.viewer = applyOptimistically(this.store, this.viewer, changes);
 

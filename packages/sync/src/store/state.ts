@@ -87,6 +87,10 @@ export function getPosition(state: DeviceState): FeedPosition {
   return state.device.position ?? { cursor: null, acknowledgedNumber: 0, revision: 0 };
 }
 
+export function hasRowChanges({ clearedKinds = [], eviction, removals = [], records = [] }: Update): boolean {
+  return eviction !== undefined || clearedKinds.length + removals.length + records.length > 0;
+}
+
 export function listPatchEntries(patch: StatePatch): StateEntry[] {
   return Object.entries(patch).flatMap(([section, values]) =>
     Object.entries<unknown>(values).map(([key, value]) => ({ section, key, value })),

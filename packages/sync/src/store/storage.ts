@@ -9,6 +9,14 @@ export interface RecordScope {
   readonly id?: string;
 }
 
+/** The first `limit` records of a kind whose `orderBy` value is greater than `after`. */
+export interface RecordRange {
+  readonly kind: string;
+  readonly orderBy: 'id' | 'partition';
+  readonly after: string;
+  readonly limit: number;
+}
+
 export interface StoredRecord extends Link {
   readonly partition: string;
   readonly record: RowRecord;
@@ -27,6 +35,7 @@ export interface StorageBatch {
 export interface DeviceStorage {
   readEntries(): Promise<StateEntry[]>;
   readRecords(scope: RecordScope): Promise<RowRecord[]>;
+  readRange(range: RecordRange): Promise<RowRecord[]>;
   /** Writes all the batches, in order, or none. */
   writeBatches(batches: readonly StorageBatch[]): Promise<void>;
   close(): Promise<void>;

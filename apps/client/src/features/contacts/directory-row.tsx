@@ -1,4 +1,4 @@
-import { type Company, companyKind, type Contact } from '@atrium/domain/contacts/rows';
+import { type Company, companyKind, type Contact, contactKind } from '@atrium/domain/contacts/rows';
 import type { User } from '@atrium/domain/organisation/rows';
 import type { Team } from '@atrium/domain/organisation/teams';
 import { router } from 'expo-router';
@@ -88,7 +88,9 @@ function LinkRow({
   );
 }
 
-function ContactRow({ contact, ...options }: RowOptions & { contact: Contact }): ReactNode {
+function ContactRow({ contact: listedContact, ...options }: RowOptions & { contact: Contact }): ReactNode {
+  // An edit shows here before the list has been filtered again.
+  const { row: contact = listedContact } = useRow(contactKind, listedContact.id);
   const { row: company } = useRow(companyKind, contact.companyId);
 
   return (

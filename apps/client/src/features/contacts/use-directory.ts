@@ -3,12 +3,7 @@ import { userKind } from '@atrium/domain/organisation/rows';
 import { teamKind } from '@atrium/domain/organisation/teams';
 import { useDeferredValue, useMemo } from 'react';
 
-import {
-  filterEntries,
-  type FilterEntry,
-  listQueryWords,
-  mergeSortedEntries,
-} from '#platform/data/filter-index.ts';
+import { filterEntries, type FilterEntry, mergeSortedEntries } from '#platform/data/filter-index.ts';
 import type { LoadState } from '#platform/data/rows.ts';
 import { useFilterIndex } from '#platform/data/use-filter-index.ts';
 
@@ -23,27 +18,18 @@ export interface DirectoryFilter {
   readonly query: string;
 }
 
-/** Also matches a contact by its company's name, and a colleague by number. */
-function filterItems(
+/** Lets a contact match by its company's name, and a colleague by number. */
+function listRelatedTexts(
   entries: readonly FilterEntry<DirectoryItem>[],
-  query: string,
   companyEntries: readonly FilterEntry<Company>[],
-): DirectoryItem[] {
-  const words = listQueryWords(query);
-  const matchingCompanies = companyEntries.filter(({ sortKey }) =>
-    words.some((word) => sortKey.includes(word)),
-  );
-  // Reading the fields of every row is the slowest part of a scan, so it is skipped when it cannot match.
-  if (matchingCompanies.length === 0 && !words.some((word) => /^\+?\d+$/.test(word))) {
-    return filterEntries(entries, query);
-  }
-
+): (string | undefined)[] {
   const companyNamesById = new Map<string | null, string>(
-    matchingCompanies.map(({ row, sortKey }) => [row.id, sortKey]),
+    companyEntries.map(({ row, sortKey }) => [row.id, sortKey]),
   );
-  return filterEntries(entries, query, (item) => {
-    if ('companyId' in item) return companyNamesById.get(item.companyId);
-    return 'roleIds' in item ? [item.phoneExtension, item.businessNumber].join(' ') : undefined;
+
+  return entries.map(({ row }) => {
+    if ('companyId' in row) return companyNamesById.get(row.companyId);
+    return 'roleIds' in row ? [row.phoneExtension, row.businessNumber].join(' ') : undefined;
   });
 }
 
@@ -59,8 +45,10 @@ export function useDirectory(
   { view, scope, query }: DirectoryFilter,
   favouriteIds: ReadonlySet<string>,
 ): LoadState & { items: DirectoryItem[] } {
-  // Deferred, so that an edit is painted before the list is filtered again.
-  const contacts = useDeferredValue(useFilterIndex(contactKind));
+  // After the first rows, a change is painted before the list is filtered again.
+  const currentContacts = useFilterIndex(contactKind);
+  const deferredContacts = useDeferredValue(currentContacts);
+  const contacts = deferredContacts.entries.length > 0 ? deferredContacts : currentContacts;
   const users = useFilterIndex(userKind);
   const companies = useFilterIndex(companyKind);
   const teams = useFilterIndex(teamKind);
@@ -74,13 +62,19 @@ export function useDirectory(
     [scope, contacts.entries, users.entries],
   );
 
-  const people = { ...(scope === 'colleagues' ? users : contacts), entries: peopleEntries };
-  const { entries, isLoaded, isComplete } = { people, companies, teams }[view];
+  const source = { people: scope === 'colleagues' ? users : contacts, companies, teams }[view];
+  const entries = view === 'people' ? peopleEntries : source.entries;
 
+  // Reading a field of every row is the slowest part of a scan, so it is not repeated for each keystroke.
+  const hasQuery = query !== '';
+  const relatedTexts = useMemo(
+    () => (hasQuery ? listRelatedTexts(entries, companies.entries) : []),
+    [hasQuery, entries, companies.entries],
+  );
   const items = useMemo(
-    () => moveFavouritesFirst(filterItems(entries, query, companies.entries), favouriteIds),
-    [entries, query, companies.entries, favouriteIds],
+    () => moveFavouritesFirst(filterEntries<DirectoryItem>(entries, query, relatedTexts), favouriteIds),
+    [entries, query, relatedTexts, favouriteIds],
   );
 
-  return { items, isLoaded, isComplete };
+  return { items, isLoaded: source.isLoaded || source.entries.length > 0, isComplete: source.isComplete };
 }

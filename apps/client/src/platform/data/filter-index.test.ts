@@ -17,8 +17,8 @@ const index = buildIndex([
   { id: '2', title: 'joanna Brandt', body: '(202) 555-0142' },
   { id: '3', title: 'Émile Roux', body: 'emile@northwind.example' },
 ]);
-const listTitles = (query, getRelatedText) =>
-  filterEntries(index.getEntries(), query, getRelatedText).map((row) => row.title);
+const listTitles = (query, relatedTexts) =>
+  filterEntries(index.getEntries(), query, relatedTexts).map((row) => row.title);
 
 test('rows are sorted by title, ignoring case and accents', () => {
   expect(listTitles(' ')).toEqual(['Émile Roux', 'joanna Brandt', 'Zoë Annen']);
@@ -40,9 +40,7 @@ test.each([
 });
 
 test('words can match the text of a related row', () => {
-  expect(listTitles('ann haldwick', (row) => (row.id === '2' ? 'haldwick tools' : undefined))).toEqual([
-    'joanna Brandt',
-  ]);
+  expect(listTitles('ann haldwick', [undefined, 'haldwick tools'])).toEqual(['joanna Brandt']);
 });
 
 test('an updated index equals one built from scratch', () => {

@@ -74,12 +74,12 @@ export class FilterIndex<TRow extends Row> {
   }
 
   private replaceStaleEntries(): void {
-    const staleIndexes = new Set<number>();
+    const staleFlags = new Uint8Array(this.entries.length);
     const newEntries: FilterEntry<TRow>[] = [];
 
     for (const id of this.staleIds) {
       const staleEntry = this.entriesById.get(id);
-      if (staleEntry) staleIndexes.add(findLowerBound(this.entries, staleEntry));
+      if (staleEntry) staleFlags[findLowerBound(this.entries, staleEntry)] = 1;
       this.entriesById.delete(id);
 
       const row = this.findRow(id);
@@ -95,24 +95,24 @@ export class FilterIndex<TRow extends Row> {
       newEntries.push(entry);
     }
 
-    const keptEntries = this.entries.filter((_entry, index) => !staleIndexes.has(index));
+    const keptEntries = this.entries.filter((_entry, index) => staleFlags[index] === 0);
     this.entries = mergeSortedEntries(keptEntries, newEntries.sort(compareEntries));
     this.staleIds.clear();
   }
 }
 
-export function listQueryWords(query: string): string[] {
+function listQueryWords(query: string): string[] {
   return (toFilterText(query).match(/\S+/g) ?? []).map((word) => word.replace(DIALLING_PREFIX, ''));
 }
 
 /**
  * Lists the rows that hold every word of `query`, first those with a title word that starts with its first word.
- * `getRelatedText` adds folded text from another row, such as the name of a contact's company.
+ * `relatedTexts` adds folded text to the entry at the same index, such as the name of a contact's company.
  */
 export function filterEntries<TRow>(
   entries: readonly FilterEntry<TRow>[],
   query: string,
-  getRelatedText?: (row: TRow) => string | undefined,
+  relatedTexts: readonly (string | undefined)[] = [],
 ): TRow[] {
   const words = listQueryWords(query);
   const [firstWord] = words;
@@ -122,11 +122,11 @@ export function filterEntries<TRow>(
   const titleMatches: TRow[] = [];
   const otherMatches: TRow[] = [];
 
-  for (const { row, sortKey, filterText } of entries) {
-    if (!words.every((word) => filterText.includes(word) || getRelatedText?.(row)?.includes(word))) continue;
+  entries.forEach(({ row, sortKey, filterText }, index) => {
+    if (!words.every((word) => filterText.includes(word) || relatedTexts[index]?.includes(word))) return;
 
     const isTitleMatch = sortKey.startsWith(firstWord) || sortKey.includes(laterWordStart);
     (isTitleMatch ? titleMatches : otherMatches).push(row);
-  }
+  });
   return titleMatches.concat(otherMatches);
 }

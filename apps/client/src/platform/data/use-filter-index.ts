@@ -9,6 +9,8 @@ import { type FilterEntry, FilterIndex } from './filter-index.ts';
 import { type LoadState, useRow } from './rows.ts';
 
 const NIL_ID = '00000000-0000-0000-0000-000000000000';
+/** Enough for the first screen of a list. */
+const FIRST_ROW_COUNT = 50;
 
 /** An index lives as long as its replica, so a list or picker that opens again has nothing to fold or sort. */
 const indexesByReplica = new WeakMap<Replica, Map<RowKind, FilterIndex<Row>>>();
@@ -22,6 +24,7 @@ function createLiveIndex(replica: Replica, kind: RowKind): FilterIndex<Row> {
 
   index.invalidateRows(replica.store.listRecords(kind.name, {}).map((record) => record.row));
   replica.events.on('change', (touchedRows) => index.invalidateRows(touchedRows.get(kind.name) ?? []));
+  if (!replica.isLoaded({ kind: kind.name })) void replica.loadFirstRows(kind.name, FIRST_ROW_COUNT);
   return index;
 }
 
