@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { type Glyph, Icon } from './icon.tsx';
@@ -6,6 +6,7 @@ import { Text } from './text.tsx';
 import { createStyleHook, useTheme } from './theme.tsx';
 import type { ColorName } from './tokens.ts';
 import { Touchable, type TouchableProps } from './touchable.tsx';
+import { useStableHandler } from './use-stable-handler.ts';
 
 const CONTENT_COLORS = {
   primary: 'onSolid',
@@ -30,7 +31,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'children' | 'disabled
   isBusy?: boolean;
 }
 
-export function Button({
+const ButtonView = memo(function ButtonView({
   label,
   icon,
   variant = 'secondary',
@@ -79,6 +80,10 @@ export function Button({
       )}
     </Touchable>
   );
+});
+
+export function Button({ onPress, ...props }: ButtonProps): ReactNode {
+  return <ButtonView {...props} onPress={useStableHandler(onPress)} />;
 }
 
 export function IconButton({ variant = 'quiet', ...props }: ButtonProps & { icon: Glyph }): ReactNode {

@@ -8,14 +8,17 @@ const DAYS_PER_WEEK = 7;
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
 /** Follows the device's locale and time zone. */
-export function formatDate(timestamp: string, options: Intl.DateTimeFormatOptions): string {
+export function getDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
   // A format keeps the zone in which it was created, and a phone can travel while the app runs.
-  const format = getOrCreate(
+  return getOrCreate(
     dateFormats,
     `${new Date().getTimezoneOffset()} ${JSON.stringify(options)}`,
     () => new Intl.DateTimeFormat(undefined, options),
   );
-  return format.format(new Date(timestamp));
+}
+
+export function formatDate(timestamp: string, options: Intl.DateTimeFormatOptions): string {
+  return getDateFormat(options).format(new Date(timestamp));
 }
 
 export function formatTime(timestamp: string): string {
@@ -65,12 +68,13 @@ export const compareText: (left: string, right: string) => number = new Intl.Col
 }).compare;
 
 const FILE_SIZE_UNITS = ['B', 'KB', 'MB', 'GB'];
+const FILE_SIZE_FORMAT = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
 
 export function formatFileSize(byteCount: number): string {
   const exponent = Math.min(Math.floor(Math.log2(byteCount || 1) / 10), FILE_SIZE_UNITS.length - 1);
   const value = byteCount / 1024 ** exponent;
 
-  return `${value.toLocaleString(undefined, { maximumFractionDigits: value < 10 ? 1 : 0 })} ${FILE_SIZE_UNITS[exponent]}`;
+  return `${FILE_SIZE_FORMAT.format(value < 10 ? value : Math.round(value))} ${FILE_SIZE_UNITS[exponent]}`;
 }
 
 /** Minutes and seconds, such as 0:42. */

@@ -1,5 +1,5 @@
 import Check from '@lucide/icons/icons/check';
-import { type ReactNode, type Ref, useState } from 'react';
+import { createRef, type ReactNode, type Ref, useState } from 'react';
 import { type LayoutRectangle, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Dialog } from './dialog.tsx';
@@ -30,7 +30,8 @@ interface MenuTrigger {
 
 interface MenuProps {
   label: string;
-  items: readonly MenuItem[];
+  /** A function is called only while the menu is open, which spares each row of a list the work. */
+  items: readonly MenuItem[] | (() => readonly MenuItem[]);
   /** Further `MenuRow`s, after `items`. */
   renderExtraRows?: (onClose: () => void) => ReactNode;
   /** Spread the argument onto the control that opens the menu. */
@@ -92,7 +93,7 @@ export function MenuOverlay({
   const viewport = useWindowDimensions();
   const rows = (
     <>
-      {items.map((item, index) => (
+      {(typeof items === 'function' ? items() : items).map((item, index) => (
         <MenuRow key={index} item={item} onClose={onClose} />
       ))}
       {renderExtraRows?.(onClose)}
@@ -116,17 +117,20 @@ export function MenuOverlay({
 /** A sheet on phones, and a popover at its trigger on larger screens. */
 export function Menu({ renderTrigger, ...props }: MenuProps): ReactNode {
   const { isPhone } = useTheme();
-  const [trigger, setTrigger] = useState<View | null>(null);
+  const [trigger] = useState(() => createRef<View>());
   const [placement, setPlacement] = useState<Pick<MenuOverlayProps, 'anchor'>>();
 
   function openMenu(): void {
-    if (isPhone) setPlacement({});
-    else trigger?.measureInWindow((x, y, width, height) => setPlacement({ anchor: { x, y, width, height } }));
+    if (isPhone) return setPlacement({});
+
+    trigger.current?.measureInWindow((x, y, width, height) =>
+      setPlacement({ anchor: { x, y, width, height } }),
+    );
   }
 
   return (
     <>
-      {renderTrigger({ ref: setTrigger, onPress: openMenu })}
+      {renderTrigger({ ref: trigger, onPress: openMenu })}
       {placement && <MenuOverlay {...props} {...placement} onClose={() => setPlacement(undefined)} />}
     </>
   );

@@ -1,7 +1,7 @@
 import type { Occurrence } from '@atrium/domain/calendar/occurrences';
 import { shiftDate } from '@atrium/domain/engine/wall-clock';
 
-import { countDaysBetween, formatDate, formatTime } from '#ui/format.ts';
+import { countDaysBetween, formatDate, formatTime, getDateFormat } from '#ui/format.ts';
 
 export const DAYS_PER_WEEK = 7;
 export const FULL_DATE: Intl.DateTimeFormatOptions = {
@@ -32,7 +32,7 @@ export function formatDateRange(
   lastDate: string,
   month: 'short' | 'long' = 'long',
 ): string {
-  const format = new Intl.DateTimeFormat(undefined, {
+  const format = getDateFormat({
     day: 'numeric',
     month,
     year: 'numeric',

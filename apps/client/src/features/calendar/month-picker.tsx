@@ -1,7 +1,7 @@
 import { shiftDate } from '@atrium/domain/engine/wall-clock';
 import ChevronLeft from '@lucide/icons/icons/chevron-left';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { IconButton } from '#ui/button.tsx';
 import { Column, Row } from '#ui/stack.tsx';
@@ -20,6 +20,34 @@ const MAX_DAYS_PER_MONTH = 31;
 function getMonthStart(date: string): string {
   return `${date.slice(0, 7)}-01`;
 }
+
+interface DayButtonProps {
+  date: string;
+  isToday: boolean;
+  isMuted: boolean;
+  isMarked: boolean;
+  onSelect: (date: string) => void;
+}
+
+const DayButton = memo(function DayButton({
+  date,
+  isToday,
+  isMuted,
+  isMarked,
+  onSelect,
+}: DayButtonProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      aria-label={formatPlainDate(date, FULL_DATE)}
+      style={[styles.day, isMarked && styles.marked]}
+      onPress={() => onSelect(date)}
+    >
+      <DayNumber date={date} isToday={isToday} isMuted={isMuted} />
+    </Touchable>
+  );
+});
 
 interface MonthPickerProps {
   date: string;
@@ -60,14 +88,14 @@ export function MonthPicker({ date: selectedDate, isWeekMarked, onSelect }: Mont
       {weeks.map((dates) => (
         <Row key={dates[0]} style={isWeekMarked && dates.includes(selectedDate) && styles.marked}>
           {dates.map((date) => (
-            <Touchable
+            <DayButton
               key={date}
-              aria-label={formatPlainDate(date, FULL_DATE)}
-              style={[styles.day, !isWeekMarked && date === selectedDate && styles.marked]}
-              onPress={() => onSelect(date)}
-            >
-              <DayNumber date={date} isToday={date === today} isMuted={getMonthStart(date) !== month} />
-            </Touchable>
+              date={date}
+              isToday={date === today}
+              isMuted={getMonthStart(date) !== month}
+              isMarked={!isWeekMarked && date === selectedDate}
+              onSelect={onSelect}
+            />
           ))}
         </Row>
       ))}

@@ -11,7 +11,7 @@ import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { Badge } from '#ui/badge.tsx';
 import { Divider } from '#ui/divider.tsx';
 import { formatDay, formatTime } from '#ui/format.ts';
-import { Column, Row } from '#ui/stack.tsx';
+import { Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook, useTheme } from '#ui/theme.tsx';
 import { GUTTER } from '#ui/tokens.ts';
@@ -26,6 +26,7 @@ import type { TimelineItem } from './timeline.ts';
 import { t } from './translations.ts';
 
 const AVATAR_SIZE = 36;
+const TEXT_INDENT = AVATAR_SIZE + 10;
 
 function MessageHeading({ message }: { message: Message }): ReactNode {
   const styles = useStyles();
@@ -80,7 +81,7 @@ export const MessageRow = memo(function MessageRow({
     usesLongPress && hasActions ? (): void => showOverlay({ type: 'menu', item }) : undefined;
 
   return (
-    <View>
+    <>
       {startsDay && <Divider label={formatDay(message.createdAt)} />}
       {isFirstUnread && <Divider label={t('new')} isAccented />}
       <View role="article" {...(!usesLongPress && { ...activityProps, tabIndex: 0 })}>
@@ -96,29 +97,29 @@ export const MessageRow = memo(function MessageRow({
           ]}
           onLongPress={handleLongPress}
         >
-          <View {...(handleLongPress && getMenuButtonProps(handleLongPress))} style={styles.gutter}>
-            {hasHeading && <UserAvatar userId={message.authorId} size={AVATAR_SIZE} />}
-          </View>
-          <Column isFlexible gap={2}>
-            {hasHeading && <MessageHeading message={message} />}
-            <MessageBody message={message} isUnsent={entryId !== undefined} isSelectable={!usesLongPress} />
-            <AttachmentList attachments={message.attachments} onLongPress={handleLongPress} />
-            {reactions && <ReactionBar item={item} />}
-            {message.replyCount > 0 && !isInThread && <ThreadSummary message={message} />}
-            <MessageStatus status={status} entryId={entryId} />
-          </Column>
+          {(hasHeading || handleLongPress) && (
+            <View {...(handleLongPress && getMenuButtonProps(handleLongPress))} style={styles.gutter}>
+              {hasHeading && <UserAvatar userId={message.authorId} size={AVATAR_SIZE} />}
+            </View>
+          )}
+          {hasHeading && <MessageHeading message={message} />}
+          <MessageBody message={message} isUnsent={entryId !== undefined} isSelectable={!usesLongPress} />
+          <AttachmentList attachments={message.attachments} onLongPress={handleLongPress} />
+          {reactions && <ReactionBar item={item} />}
+          {message.replyCount > 0 && !isInThread && <ThreadSummary message={message} />}
+          <MessageStatus status={status} entryId={entryId} />
         </Pressable>
         {isActive && hasActions && <MessageToolbar item={item} />}
       </View>
-    </View>
+    </>
   );
 });
 
 const useStyles = createStyleHook(({ colors, isPhone }) => ({
   row: {
-    flexDirection: 'row',
-    gap: 10,
-    paddingHorizontal: isPhone ? GUTTER : 20,
+    gap: 2,
+    paddingStart: (isPhone ? GUTTER : 20) + TEXT_INDENT,
+    paddingEnd: isPhone ? GUTTER : 20,
     paddingVertical: 4,
     cursor: 'auto',
     outlineOffset: -2,
@@ -128,6 +129,6 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
   active: { backgroundColor: colors.panel },
   mentioned: { backgroundColor: colors.accentSoft },
   linked: { backgroundColor: colors.warningSoft },
-  gutter: { width: AVATAR_SIZE },
+  gutter: { position: 'absolute', top: 8, bottom: 0, start: isPhone ? GUTTER : 20, width: AVATAR_SIZE },
   author: { flexShrink: 1 },
 }));

@@ -16,6 +16,8 @@ import { useFolderItems } from './queries.ts';
 import { t } from './translations.ts';
 import { useUpload } from './use-upload.ts';
 
+const PRELOADED_FOLDER_COUNT = 12;
+
 export function AddButtons({ folderId }: { folderId: string | null }): ReactNode {
   const { isPhone } = useTheme();
   const { pickFiles, pickPhotos } = useUpload({ folderId });
@@ -44,6 +46,12 @@ export function AddButtons({ folderId }: { folderId: string | null }): ReactNode
   );
 }
 
+/** Loads a subfolder's first page from storage or the server, so that opening it waits for neither. */
+function FolderPreload({ folderId }: { folderId: string }): ReactNode {
+  useFolderItems(folderId);
+  return null;
+}
+
 export function FolderContents({
   folderId,
   canEdit,
@@ -52,18 +60,23 @@ export function FolderContents({
   canEdit: boolean;
 }): ReactNode {
   const { pickFiles, uploadFiles } = useUpload({ folderId });
+  const result = useFolderItems(folderId);
+  const preloadedFolders = result.rows.slice(0, PRELOADED_FOLDER_COUNT).filter((item) => item.isFolder);
 
   return (
     <FileDropZone onFiles={canEdit ? uploadFiles : undefined} style={styles.zone}>
       <ItemList
         view="folder"
-        result={useFolderItems(folderId)}
+        result={result}
         emptyAction={
           canEdit && (
             <Button variant="primary" isLarge icon={Upload} label={t('uploadFiles')} onPress={pickFiles} />
           )
         }
       />
+      {preloadedFolders.map(({ id }) => (
+        <FolderPreload key={id} folderId={id} />
+      ))}
     </FileDropZone>
   );
 }

@@ -71,7 +71,7 @@ export function ItemMenu({ item }: { item: FileItem }): ReactNode {
     <>
       <Menu
         label={name}
-        items={listMenuItems()}
+        items={listMenuItems}
         renderTrigger={(trigger) => (
           <IconButton {...trigger} icon={Ellipsis} label={t('actionsFor', { name })} />
         )}

@@ -2,11 +2,11 @@ import { compareRanks } from '@atrium/domain/engine/rank';
 import { taskCommands } from '@atrium/domain/tasks/commands';
 import { type Task, TASK_COLUMNS } from '@atrium/domain/tasks/rows';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
-import { Board } from '#ui/board/lazy-board.tsx';
+import { Board } from '#platform/lazy-board.ts';
 import type { CardMove } from '#ui/board/types.ts';
 import { useClock } from '#ui/use-clock.ts';
 
@@ -22,6 +22,8 @@ export function TaskBoard({ tasks, selectedId }: { tasks: readonly Task[]; selec
     return { id: column, title: t(column), summary: cards.length.toLocaleString(), cards };
   });
 
+  const renderCard = useCallback((task: Task) => <TaskSummary task={task} today={today} />, [today]);
+
   function moveTask({ columnId, ...placement }: CardMove): void {
     void dispatch(taskCommands.move, { ...placement, column: columnId as Task['column'] });
   }
@@ -33,7 +35,7 @@ export function TaskBoard({ tasks, selectedId }: { tasks: readonly Task[]; selec
   return (
     <Board
       columns={columns}
-      renderCard={(task) => <TaskSummary task={task} today={today} />}
+      renderCard={renderCard}
       selectedId={selectedId}
       onOpen={({ id }) => router.navigate(`/tasks/${id}`)}
       onMove={canWrite ? moveTask : undefined}

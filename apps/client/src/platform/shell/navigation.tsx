@@ -1,6 +1,6 @@
 import LayoutGrid from '@lucide/icons/icons/layout-grid';
 import { router, usePathname } from 'expo-router';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '#ui/icon.tsx';
@@ -9,7 +9,8 @@ import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
 import { PANE_WIDTH, RADIUS } from '#ui/tokens.ts';
-import { Touchable } from '#ui/touchable.tsx';
+import { Touchable, type TouchableProps } from '#ui/touchable.tsx';
+import { useStableHandler } from '#ui/use-stable-handler.ts';
 
 import { useDestinations } from '../data/viewer.ts';
 import type { Destination } from '../feature.ts';
@@ -19,16 +20,44 @@ import { useCurrentDestination } from './use-current-destination.ts';
 
 const MORE: Destination = { label: t('more'), icon: LayoutGrid, href: '/more', placement: 'tab' };
 
-/** Leads to where the person left the module. Pressed again, it leads to the module's first screen. */
-function NavigationItem({
-  destination,
-  isSelected,
-}: {
+interface NavigationItemProps {
   destination: Destination;
   isSelected: boolean;
-}): ReactNode {
-  const { label, icon, href, hotkey, Badge } = destination;
+}
+
+const NavigationLink = memo(function NavigationLink({
+  destination: { label, icon, Badge },
+  isSelected,
+  onPress,
+}: NavigationItemProps & Pick<TouchableProps, 'onPress'>): ReactNode {
   const styles = useStyles();
+
+  return (
+    <Touchable
+      role="link"
+      aria-current={isSelected && 'page'}
+      style={[styles.item, isSelected && styles.selected]}
+      activeStyle={isSelected ? styles.selected : undefined}
+      onPress={onPress}
+    >
+      <Icon glyph={icon} size={20} color={isSelected ? 'accent' : 'text2'} />
+      <Text
+        variant="micro"
+        weight={isSelected ? 600 : 500}
+        color={isSelected ? 'accent' : 'text3'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {label}
+      </Text>
+      <View style={styles.badge}>{Badge && <Badge />}</View>
+    </Touchable>
+  );
+});
+
+/** Leads to where the person left the module. Pressed again, it leads to the module's first screen. */
+function NavigationItem({ destination, isSelected }: NavigationItemProps): ReactNode {
+  const { label, href, hotkey } = destination;
   const pathname = usePathname();
   const currentDestination = useCurrentDestination();
   const lastPathname = useRef(href);
@@ -46,25 +75,11 @@ function NavigationItem({
   useHotkeys([hotkey !== undefined && { keys: [`g ${hotkey}`], label, run: openDestination }], 'navigation');
 
   return (
-    <Touchable
-      role="link"
-      aria-current={isSelected && 'page'}
-      style={[styles.item, isSelected && styles.selected]}
-      activeStyle={isSelected ? styles.selected : undefined}
-      onPress={openDestination}
-    >
-      <Icon glyph={icon} size={20} color={isSelected ? 'accent' : 'text2'} />
-      <Text
-        variant="micro"
-        weight={isSelected ? 600 : 500}
-        color={isSelected ? 'accent' : 'text3'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-      >
-        {label}
-      </Text>
-      <View style={styles.badge}>{Badge && <Badge />}</View>
-    </Touchable>
+    <NavigationLink
+      destination={destination}
+      isSelected={isSelected}
+      onPress={useStableHandler(openDestination)}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import Plus from '@lucide/icons/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -23,37 +23,48 @@ interface ColumnViewProps<TCard extends Card> {
   width: number;
 }
 
+interface ColumnItemProps<TCard extends Card> extends Pick<BoardProps<TCard>, 'selectedId' | 'renderCard'> {
+  card: TCard;
+  controller: DragController<TCard>;
+  canMove: boolean;
+}
+
 function ColumnItem<TCard extends Card>({
-  board: { columns, isSorted, selectedId, renderCard, onOpen, onMove },
-  column,
-  controller,
   card,
-  index,
-}: ColumnViewProps<TCard> & { card: TCard; index: number }): ReactNode {
+  controller,
+  selectedId,
+  canMove,
+  renderCard,
+}: ColumnItemProps<TCard>): ReactNode {
   const isDragged = useStore(controller.store, ({ draggedCard }) => draggedCard?.id === card.id);
 
   return (
     <View style={[styles.item, isDragged && styles.dragged]}>
-      <CardFrame title={card.title} isSelected={card.id === selectedId} onPress={() => onOpen(card)}>
+      <CardFrame
+        title={card.title}
+        isSelected={card.id === selectedId}
+        onPress={() => controller.getOptions().onOpen?.(card)}
+      >
         {renderCard(card)}
       </CardFrame>
-      {onMove && (
-        <MoveMenu
-          card={card}
-          index={index}
-          column={column}
-          columns={columns}
-          isSorted={isSorted}
-          onMove={onMove}
-        />
-      )}
+      {canMove && <MoveMenu card={card} controller={controller} />}
     </View>
   );
 }
 
-export function ColumnView<TCard extends Card>(props: ColumnViewProps<TCard>): ReactNode {
-  const { board, column, controller, width } = props;
+export function ColumnView<TCard extends Card>({
+  board,
+  column,
+  controller,
+  width,
+}: ColumnViewProps<TCard>): ReactNode {
   const { geometry } = controller;
+  const { selectedId, renderCard } = board;
+  const canMove = board.onMove !== undefined;
+  const itemProps = useMemo(
+    () => ({ controller, selectedId, canMove, renderCard }),
+    [controller, selectedId, canMove, renderCard],
+  );
 
   return (
     <View role="group" aria-label={column.title} style={{ width }}>
@@ -79,10 +90,10 @@ export function ColumnView<TCard extends Card>(props: ColumnViewProps<TCard>): R
       <List
         ref={(list) => geometry.setList(column.id, list)}
         data={column.cards}
-        extraData={board}
+        extraData={itemProps}
         estimatedItemSize={ESTIMATED_CARD_HEIGHT}
         maintainVisibleContentPosition={false}
-        renderItem={({ item, index }) => <ColumnItem {...props} card={item} index={index} />}
+        renderItem={({ item }) => <ColumnItem {...itemProps} card={item} />}
       />
     </View>
   );

@@ -8,7 +8,8 @@ import type { BoardProps, Card, CardMove, DragHandler, Point } from './types.ts'
 /** Bounds the scroll distance of one frame, so that a stalled frame does not cause a jump. */
 const MAX_FRAME_MS = 50;
 
-type DragOptions<TCard extends Card> = Pick<BoardProps<TCard>, 'columns' | 'isSorted' | 'onMove'>;
+export type BoardOptions<TCard extends Card> = Pick<BoardProps<TCard>, 'columns' | 'isSorted' | 'onMove'> &
+  Partial<Pick<BoardProps<TCard>, 'onOpen'>>;
 
 interface Drag {
   readonly cardId: string;
@@ -24,10 +25,15 @@ export class DragController<TCard extends Card> implements DragHandler {
   readonly store = createStore<{ draggedCard?: TCard }>(() => ({}));
   readonly cardPosition = new Animated.ValueXY();
   readonly markerPosition = new Animated.ValueXY();
-  private options: DragOptions<TCard> = { columns: [] };
+  private options: BoardOptions<TCard> = { columns: [] };
   private drag: Drag | undefined;
 
-  setOptions(options: DragOptions<TCard>): void {
+  /** Cards read the board's props here when they are used, so that a change of the board does not render each. */
+  getOptions(): BoardOptions<TCard> {
+    return this.options;
+  }
+
+  setOptions(options: BoardOptions<TCard>): void {
     this.options = options;
   }
 

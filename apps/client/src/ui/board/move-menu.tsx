@@ -10,31 +10,28 @@ import { Menu, type MenuItem } from '../menu.tsx';
 import { createStyleHook } from '../theme.tsx';
 import { RADIUS } from '../tokens.ts';
 import { Touchable } from '../touchable.tsx';
+import type { BoardOptions, DragController } from './drag-controller.ts';
 import { describeMove, describeSortedMove } from './moves.ts';
 import { t } from './translations.ts';
-import type { BoardColumn, Card, CardMove } from './types.ts';
+import type { Card, CardMove } from './types.ts';
 
-interface MoveMenuProps {
-  card: Card;
-  index: number;
-  column: BoardColumn<Card>;
-  columns: readonly BoardColumn<Card>[];
-  isSorted?: boolean;
-  onMove: (move: CardMove) => void;
+interface MoveMenuProps<TCard extends Card> {
+  card: TCard;
+  controller: DragController<TCard>;
 }
 
-function listMenuItems({
-  card: { id },
-  index,
-  column,
-  columns,
-  isSorted,
-  onMove,
-}: MoveMenuProps): MenuItem[] {
+function listMenuItems<TCard extends Card>(
+  id: string,
+  { columns, isSorted, onMove }: BoardOptions<TCard>,
+): MenuItem[] {
+  const column = columns.find(({ cards }) => cards.some((card) => card.id === id));
+  if (!column) return [];
+
+  const index = column.cards.findIndex((card) => card.id === id);
   const items: MenuItem[] = [];
 
   function addItem(label: string, icon: Glyph, move: CardMove | undefined): void {
-    if (move) items.push({ label, icon, onSelect: () => onMove(move) });
+    if (move) items.push({ label, icon, onSelect: () => onMove?.(move) });
   }
 
   if (!isSorted) {
@@ -52,14 +49,14 @@ function listMenuItems({
 }
 
 /** Offers every move without dragging, for keyboards and screen readers. */
-export function MoveMenu(props: MoveMenuProps): ReactNode {
+export function MoveMenu<TCard extends Card>({ card, controller }: MoveMenuProps<TCard>): ReactNode {
   const styles = useStyles();
-  const label = t('move', { title: props.card.title });
+  const label = t('move', { title: card.title });
 
   return (
     <Menu
       label={label}
-      items={listMenuItems(props)}
+      items={() => listMenuItems(card.id, controller.getOptions())}
       renderTrigger={(trigger) => (
         <Touchable {...trigger} aria-label={label} style={styles.button}>
           <Icon glyph={Ellipsis} size={16} color="text3" />

@@ -23,7 +23,7 @@ export interface CardMove {
 
 export interface BoardProps<TCard extends Card> {
   columns: readonly BoardColumn<TCard>[];
-  /** The content under a card's title. Return a memoised component. */
+  /** The content under a card's title. Every card renders again when this function's identity changes. */
   renderCard: (card: TCard) => ReactNode;
   selectedId?: string;
   /** Set it while a sort decides the order. Cards then move only between columns. */

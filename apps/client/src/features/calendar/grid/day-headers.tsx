@@ -39,9 +39,9 @@ export const DayHeaders = memo(function DayHeaders({
 
   return (
     <Row align="stretch" style={styles.headers}>
-      {days.map(({ date, occurrences, tasks }) => (
+      {days.map(({ date, occurrences, tasks }, columnIndex) => (
         <Column
-          key={date}
+          key={columnIndex}
           role="group"
           aria-label={`${t('allDay')}, ${formatPlainDate(date, { weekday: 'long' })}`}
           isFlexible

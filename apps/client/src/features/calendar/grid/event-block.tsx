@@ -1,7 +1,7 @@
 import type { Block } from '@atrium/domain/calendar/day-layout';
 import type { Occurrence } from '@atrium/domain/calendar/occurrences';
-import { memo, type ReactNode } from 'react';
-import { Platform, View, type ViewStyle } from 'react-native';
+import { memo, type ReactNode, useState } from 'react';
+import { View, type ViewStyle } from 'react-native';
 
 import { useUserId } from '#platform/data/viewer.ts';
 import { formatTime } from '#ui/format.ts';
@@ -17,6 +17,7 @@ import { t } from '../translations.ts';
 import { RESIZE_MINUTES } from './drag.ts';
 import { MINUTE_HEIGHT } from './types.ts';
 
+const BLOCK_MARGIN = 1;
 const MINUTES_PER_LINE = 17;
 
 export function getBlockFrame({
@@ -28,10 +29,9 @@ export function getBlockFrame({
   return {
     position: 'absolute',
     top: startMinute * MINUTE_HEIGHT,
-    height: (endMinute - startMinute) * MINUTE_HEIGHT,
+    height: (endMinute - startMinute) * MINUTE_HEIGHT - 2 * BLOCK_MARGIN,
     left: `${(100 * columnIndex) / columnCount}%`,
-    width: `${100 / columnCount}%`,
-    padding: 1,
+    right: `${100 - (100 * (columnIndex + 1)) / columnCount}%`,
   };
 }
 
@@ -50,6 +50,7 @@ export const EventBlock = memo(function EventBlock({
 }: EventBlockProps): ReactNode {
   const styles = useStyles();
   const userId = useUserId();
+  const [isHovered, setIsHovered] = useState(false);
   const { event } = occurrence;
   const response = findOwnResponse(event, userId);
   const hasAttendees = event.attendeeIds.length + event.guestEmails.length > 0 || response !== undefined;
@@ -59,45 +60,44 @@ export const EventBlock = memo(function EventBlock({
   const hasTime = !isNarrow && (isAlone || lineCount > 1);
 
   return (
-    <View style={block && getBlockFrame(block)}>
-      <Touchable
-        role="link"
-        aria-label={[
-          event.title,
-          event.isAllDay ? t('allDay') : formatTimeRange(occurrence),
-          response && t(response),
-        ]
-          .filter(Boolean)
-          .join(', ')}
-        style={[
-          styles.block,
-          isAccented && styles.accented,
-          response === 'unanswered' && styles.unanswered,
-          lineCount === 1 && styles.singleLine,
-          isNarrow && styles.narrow,
-        ]}
-        activeStyle={styles.active}
-        onPress={() => openOccurrence(occurrence)}
+    <Touchable
+      role="link"
+      aria-label={[
+        event.title,
+        event.isAllDay ? t('allDay') : formatTimeRange(occurrence),
+        response && t(response),
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      style={[
+        styles.block,
+        isAccented && styles.accented,
+        response === 'unanswered' && styles.unanswered,
+        lineCount === 1 && styles.singleLine,
+        isNarrow && styles.narrow,
+        block && [styles.spaced, getBlockFrame(block)],
+      ]}
+      activeStyle={styles.active}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      onPress={() => openOccurrence(occurrence)}
+    >
+      <Text
+        variant={isNarrow ? 'micro' : 'caption'}
+        weight={600}
+        color={isAccented ? 'accent' : 'text'}
+        numberOfLines={Math.max(1, hasTime ? lineCount - 1 : lineCount)}
+        style={[styles.title, response === 'declined' && styles.declined]}
       >
-        <Text
-          variant={isNarrow ? 'micro' : 'caption'}
-          weight={600}
-          color={isAccented ? 'accent' : 'text'}
-          numberOfLines={Math.max(1, hasTime ? lineCount - 1 : lineCount)}
-          style={[styles.title, response === 'declined' && styles.declined]}
-        >
-          {event.title}
+        {event.title}
+      </Text>
+      {hasTime && (
+        <Text variant="caption" color="text2" numberOfLines={1} style={styles.time}>
+          {isAlone && lineCount > 1 ? formatTimeRange(occurrence) : formatTime(occurrence.start)}
         </Text>
-        {hasTime && (
-          <Text variant="caption" color="text2" numberOfLines={1} style={styles.time}>
-            {isAlone && lineCount > 1 ? formatTimeRange(occurrence) : formatTime(occurrence.start)}
-          </Text>
-        )}
-        {Platform.OS === 'web' && block && event.organiserId === userId && (
-          <View style={styles.resizeHandle} />
-        )}
-      </Touchable>
-    </View>
+      )}
+      {isHovered && block && event.organiserId === userId && <View style={styles.resizeHandle} />}
+    </Touchable>
   );
 });
 
@@ -124,6 +124,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     columnGap: 4,
     rowGap: 16,
   },
+  spaced: { margin: BLOCK_MARGIN },
   narrow: { paddingHorizontal: 1 },
   title: { flexShrink: 1 },
   time: { flexShrink: 0 },

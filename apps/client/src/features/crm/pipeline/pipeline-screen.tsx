@@ -1,6 +1,6 @@
 import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
 import type { PipelineView } from '@atrium/domain/crm/pipeline-view';
-import { CRM, opportunityKind } from '@atrium/domain/crm/rows';
+import { CRM, type Opportunity, opportunityKind } from '@atrium/domain/crm/rows';
 import Handshake from '@lucide/icons/icons/handshake';
 import Plus from '@lucide/icons/icons/plus';
 import { router, useGlobalSearchParams } from 'expo-router';
@@ -10,9 +10,9 @@ import { useDispatch, useLocalValue } from '#platform/data/client.ts';
 import { useRows } from '#platform/data/rows.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
 import { ImportExportMenu } from '#platform/imports/import-export-menu.tsx';
+import { Board } from '#platform/lazy-board.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
-import { Board } from '#ui/board/lazy-board.tsx';
 import type { CardMove } from '#ui/board/types.ts';
 import { Button, HeaderButton } from '#ui/button.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
@@ -31,6 +31,10 @@ const NEW_OPPORTUNITY_BUTTON = {
   label: t('newOpportunity'),
   onPress: (): void => router.navigate('/crm/new'),
 } as const;
+
+function renderCard(opportunity: Opportunity): ReactNode {
+  return <OpportunityCard opportunity={opportunity} />;
+}
 
 export function PipelineScreen(): ReactNode {
   const { opportunityId } = useGlobalSearchParams<{ opportunityId?: string }>();
@@ -76,7 +80,7 @@ export function PipelineScreen(): ReactNode {
       {hasOpportunities ? (
         <Board
           columns={columns}
-          renderCard={(opportunity) => <OpportunityCard opportunity={opportunity} />}
+          renderCard={renderCard}
           selectedId={opportunityId}
           isSorted={(view.sort ?? 'manual') !== 'manual'}
           onOpen={({ id }) => router.navigate(`/crm/${id}`)}

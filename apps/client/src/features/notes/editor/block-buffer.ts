@@ -1,5 +1,6 @@
 import { createId } from '@atrium/domain/engine/ids';
 import { editNote } from '@atrium/domain/notes/edit-command';
+import { listOrdinals } from '@atrium/domain/notes/markdown';
 import {
   type BlockContent,
   MAX_BLOCK_LENGTH,
@@ -25,9 +26,16 @@ export interface BlockChange {
   readonly next: Block | undefined;
 }
 
+interface OutlineItem {
+  readonly id: string;
+  readonly ordinal: number | undefined;
+}
+
 interface BufferState {
   readonly blocks: readonly Block[];
   readonly blocksById: ReadonlyMap<string, Block>;
+  /** The order and numbering of the blocks. It keeps its identity while only their text changes. */
+  readonly outline: readonly OutlineItem[];
 }
 
 export function compareBlocks(left: Block, right: Block): number {
@@ -35,9 +43,18 @@ export function compareBlocks(left: Block, right: Block): number {
   return left[field] < right[field] ? -1 : 1;
 }
 
+function updateOutline(outline: readonly OutlineItem[], blocks: readonly Block[]): readonly OutlineItem[] {
+  const ordinals = listOrdinals(blocks);
+  const isUnchanged =
+    outline.length === blocks.length &&
+    outline.every(({ id, ordinal }, index) => id === blocks[index]?.id && ordinal === ordinals[index]);
+
+  return isUnchanged ? outline : blocks.map(({ id }, index) => ({ id, ordinal: ordinals[index] }));
+}
+
 /** A note's live blocks, overlaid with local changes that it sends as one command per `FLUSH_DELAY_MS`. */
 export class BlockBuffer {
-  readonly store = createStore<BufferState>(() => ({ blocks: [], blocksById: new Map() }));
+  readonly store = createStore<BufferState>(() => ({ blocks: [], blocksById: new Map(), outline: [] }));
   isComposing = false;
   private readonly blockQuery: LiveQuery<NoteBlock>;
   private readonly noteQuery: LiveQuery<Note>;
@@ -149,6 +166,10 @@ export class BlockBuffer {
     if (blocks.length === 0 && this.isLoaded) blocks.push((this.placeholder ??= this.createPlaceholder()));
 
     blocks.sort(compareBlocks);
-    this.store.setState({ blocks, blocksById: new Map(blocks.map((block) => [block.id, block])) });
+    this.store.setState({
+      blocks,
+      blocksById: new Map(blocks.map((block) => [block.id, block])),
+      outline: updateOutline(this.store.getState().outline, blocks),
+    });
   }
 }

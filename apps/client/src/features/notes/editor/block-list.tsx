@@ -1,9 +1,7 @@
-import { listOrdinals } from '@atrium/domain/notes/markdown';
 import type { Note } from '@atrium/domain/notes/rows';
 import { type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { List, type ListHandle } from '#ui/list.tsx';
 import { Touchable } from '#ui/touchable.tsx';
@@ -21,15 +19,7 @@ interface BlockListProps {
 
 /** It follows only the order of the blocks. Each row subscribes to its own text, so typing renders one row. */
 export function BlockList({ note, editor, canEdit }: BlockListProps): ReactNode {
-  const ids = useStore(
-    editor.buffer.store,
-    useShallow(({ blocks }) => blocks.map(({ id }) => id)),
-  );
-  const ordinals = useStore(
-    editor.buffer.store,
-    useShallow(({ blocks }) => listOrdinals(blocks)),
-  );
-  const items = useMemo(() => ids.map((id, index) => ({ id, ordinal: ordinals[index] })), [ids, ordinals]);
+  const outline = useStore(editor.buffer.store, (state) => state.outline);
 
   // The active block stays mounted out of view, so that it keeps the focus and can receive it.
   const activeBlockId = useStore(editor.store, (state) => state.activeBlockId);
@@ -37,7 +27,7 @@ export function BlockList({ note, editor, canEdit }: BlockListProps): ReactNode 
 
   const listRef = useRef<ListHandle>(null);
   const targetId = useStore(editor.store, (state) => state.selection?.headId ?? state.activeBlockId);
-  const hasTarget = targetId !== undefined && ids.includes(targetId);
+  const hasTarget = targetId !== undefined && outline.some(({ id }) => id === targetId);
   const revealActiveBlock = useCallback(() => {
     const list = listRef.current;
     if (!list || !hasTarget) return;
@@ -53,7 +43,7 @@ export function BlockList({ note, editor, canEdit }: BlockListProps): ReactNode 
       ref={listRef}
       // The on-screen keyboard shrinks the list.
       onLayout={revealActiveBlock}
-      data={items}
+      data={outline}
       extraData={canEdit}
       itemsAreEqual={(left, right) => left.id === right.id && left.ordinal === right.ordinal}
       estimatedItemSize={30}
@@ -67,7 +57,7 @@ export function BlockList({ note, editor, canEdit }: BlockListProps): ReactNode 
           disabled={!canEdit}
           style={styles.footer}
           activeStyle={styles.footer}
-          onPress={() => editor.focusBlockAt(ids.length - 1, Infinity)}
+          onPress={() => editor.focusBlockAt(outline.length - 1, Infinity)}
         />
       }
       renderItem={({ item }) => <BlockRow {...item} editor={editor} canEdit={canEdit} />}
