@@ -134,3 +134,29 @@ test('a pinned message opens from the list of pins', async ({ page, workspace })
   await expect(getMessage(page, 'Message 20.')).toBeInViewport();
   await expect(getMessage(page, 'Message 20.')).toContainText('Pinned');
 });
+
+test('a conversation is still at its end after messages arrived behind another module', async ({ page, workspace }) => {
+  const { conversationId } = await createHistory(workspace);
+  await signIn(page, workspace.maya, `/chat/${conversationId}`);
+  await expect(getMessage(page, 'Message 130.')).toBeInViewport();
+  const navigation = page.getByRole('navigation');
+  await navigation.getByRole('link', { name: 'Tasks' }).click();
+  await expect(page.getByRole('heading', { name: 'Tasks', exact: true })).toBeVisible();
+
+  await postMessage(workspace.jonas, conversationId, `Long${'\nMore'.repeat(10)}`);
+  await postMessage(workspace.jonas, conversationId, 'Newest');
+  await navigation.getByRole('link', { name: 'Chat' }).filter({ hasText: '2' }).click();
+
+  await expect(getMessage(page, 'Newest')).toBeInViewport();
+});
+
+test('the last message stays in view as the composer grows', async ({ page, workspace }) => {
+  const { conversationId } = await createHistory(workspace);
+  await signIn(page, workspace.maya, `/chat/${conversationId}`);
+  await expect(getMessage(page, 'Message 130.')).toBeInViewport();
+
+  await page.getByRole('textbox', { name: 'Message', exact: true }).fill('Line\n'.repeat(7));
+
+  await waitUntilStill(getMessage(page, 'Message 130.'));
+  await expect(getMessage(page, 'Message 130.')).toBeInViewport({ ratio: 0.9 });
+});

@@ -24,11 +24,13 @@ import { useTheme } from '#ui/theme.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
 import { ConversationRow } from './conversation-row.tsx';
-import { NewConversationDialog } from './new-conversation-dialog.tsx';
-import { OpenGroupsDialog } from './open-groups-dialog.tsx';
+import { getChatComponent } from './lazy.ts';
 import { t } from './translations.ts';
 import { type ConversationSummary, useConversations } from './use-conversations.ts';
 import { useStartConversation } from './use-start-conversation.ts';
+
+const NewConversationDialog = getChatComponent('NewConversationDialog');
+const OpenGroupsDialog = getChatComponent('OpenGroupsDialog');
 
 type Filter = 'all' | 'unread' | 'mentions' | 'archived';
 

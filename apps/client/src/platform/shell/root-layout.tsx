@@ -1,5 +1,4 @@
 import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
-import { useFonts } from 'expo-font';
 import {
   DarkTheme,
   DefaultTheme,
@@ -9,12 +8,12 @@ import {
 } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode, useMemo } from 'react';
-import { Platform, useColorScheme, View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 
 import { Button } from '#ui/button.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
 import { focusManager } from '#ui/focus-manager.ts';
-import { FONT_FILES } from '#ui/fonts.ts';
+import { useFontsReady } from '#ui/font-loading.ts';
 import { KeyboardRoot } from '#ui/keyboard.ts';
 import { ThemeProvider } from '#ui/theme.tsx';
 import { ToastHost } from '#ui/toast.tsx';
@@ -45,11 +44,10 @@ function ThemedRoot({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function RootLayout(): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const areFontsReady = useFontsReady();
   useEffect(() => focusManager.enhanceControls(), []);
 
-  // A browser swaps the font in when it arrives. A phone would keep the fallback's text layout.
-  if (!areFontsLoaded && !fontError && Platform.OS !== 'web') return null;
+  if (!areFontsReady) return null;
 
   return (
     <KeyboardRoot>

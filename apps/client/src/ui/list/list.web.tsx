@@ -96,7 +96,6 @@ export function List<TItem extends { id: string }>({ ref, ...props }: ListProps<
       ref={scrollViewRef}
       style={styles.list}
       contentContainerStyle={[props.alignItemsAtEnd && styles.alignedAtEnd, props.contentContainerStyle]}
-      keyboardDismissMode={props.keyboardDismissMode}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScroll={props.onScroll}

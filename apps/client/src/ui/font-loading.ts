@@ -1,0 +1,1 @@
+export { useFontsReady } from './font-loading/use-fonts-ready';
