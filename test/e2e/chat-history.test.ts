@@ -135,7 +135,10 @@ test('a pinned message opens from the list of pins', async ({ page, workspace })
   await expect(getMessage(page, 'Message 20.')).toContainText('Pinned');
 });
 
-test('a conversation is still at its end after messages arrived behind another module', async ({ page, workspace }) => {
+test('a conversation is still at its end after messages arrived behind another module', async ({
+  page,
+  workspace,
+}) => {
   const { conversationId } = await createHistory(workspace);
   await signIn(page, workspace.maya, `/chat/${conversationId}`);
   await expect(getMessage(page, 'Message 130.')).toBeInViewport();

@@ -1,11 +1,12 @@
 import { type Company, companyKind, contactKind } from '@atrium/domain/contacts/rows';
 import { userKind } from '@atrium/domain/organisation/rows';
 import { teamKind } from '@atrium/domain/organisation/teams';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { filterEntries, type FilterEntry, mergeSortedEntries } from '#platform/data/filter-index.ts';
 import type { LoadState } from '#platform/data/rows.ts';
 import { useFilterIndex } from '#platform/data/use-filter-index.ts';
+import { useAfterPaint } from '#ui/use-after-paint.ts';
 
 import type { DirectoryItem } from './directory-row.tsx';
 
@@ -47,8 +48,8 @@ export function useDirectory(
 ): LoadState & { items: DirectoryItem[] } {
   // After the first rows, a change is painted before the list is filtered again.
   const currentContacts = useFilterIndex(contactKind);
-  const deferredContacts = useDeferredValue(currentContacts);
-  const contacts = deferredContacts.entries.length > 0 ? deferredContacts : currentContacts;
+  const paintedContacts = useAfterPaint(currentContacts);
+  const contacts = paintedContacts.entries.length > 0 ? paintedContacts : currentContacts;
   const users = useFilterIndex(userKind);
   const companies = useFilterIndex(companyKind);
   const teams = useFilterIndex(teamKind);

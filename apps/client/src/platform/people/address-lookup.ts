@@ -1,10 +1,11 @@
 import type { AddressNormalizer, AddressOwner } from '@atrium/domain/engine/addresses';
+import { getOrCreate } from '@atrium/domain/engine/collections';
 import { createRowReader } from '@atrium/domain/engine/row-reader';
 import { userKind, workspaceKind } from '@atrium/domain/organisation/rows';
 import { findUserByAddress } from '@atrium/domain/organisation/user-lookup';
 import type { SyncClient } from '@atrium/sync/client';
 import type { RecordScope } from '@atrium/sync/store/storage';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -33,6 +34,12 @@ async function prepareLookup(client: SyncClient): Promise<Normalizer> {
   ]);
   useNormalizerStore.setState({ normalizeAddress });
   return normalizeAddress;
+}
+
+function memoizeNormalizer(normalizeAddress: Normalizer): Normalizer {
+  const results = new Map<string, string>();
+  return (address, country) =>
+    getOrCreate(results, `${country} ${address}`, () => normalizeAddress(address, country));
 }
 
 function bindCountry({ replica }: SyncClient, normalizeAddress: Normalizer): AddressNormalizer {
@@ -69,10 +76,16 @@ export function useAddressOwner(address: string | null | undefined): AddressOwne
     if (needsPreparation) prepareLookup(client).catch(showError);
   }, [client, needsPreparation]);
 
+  // The selector runs at every change of the store, and parsing a phone number is slow.
+  const normalizeOnce = useMemo(
+    () => normalizeAddress && memoizeNormalizer(normalizeAddress),
+    [normalizeAddress],
+  );
+
   return useClientState(
     useShallow(() =>
-      address && normalizeAddress
-        ? findLoadedOwner(client, address, bindCountry(client, normalizeAddress))
+      address && normalizeOnce
+        ? findLoadedOwner(client, address, bindCountry(client, normalizeOnce))
         : undefined,
     ),
   );
