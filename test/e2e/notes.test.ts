@@ -7,15 +7,10 @@ import { addNote } from '../support/notes.ts';
 import { expectAccessible, getButton, getField, goOffline, signIn } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
 
-/** In visual order, which a virtualised list does not keep in the DOM. */
 function readBlocks(page) {
   return page
     .locator('main textarea:not([aria-label=Title])')
-    .evaluateAll((inputs) =>
-      inputs
-        .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
-        .map((input) => input.value),
-    );
+    .evaluateAll((inputs) => inputs.map((input) => input.value));
 }
 
 async function expectBlocks(page, texts) {

@@ -10,15 +10,10 @@ export const getColumn = (page, name) => page.getByRole('group', { name, exact: 
 export const getCard = (scope, title) =>
   scope.getByTestId('board-card').and(scope.getByRole('link', { name: new RegExp(`^${title}\\b`) }));
 
-/** From top to bottom on the screen, since a virtualised list reorders its elements only later. */
 export function listCardTitles(page, columnName) {
   return getColumn(page, columnName)
     .getByRole('link')
-    .evaluateAll((cards) =>
-      cards
-        .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
-        .map((card) => card.firstElementChild.textContent),
-    );
+    .evaluateAll((cards) => cards.map((card) => card.firstElementChild.textContent));
 }
 
 function createMouse(page) {

@@ -8,13 +8,8 @@ export const getMessage = (page, text) => getMessages(page).filter({ hasText: te
 /** Anchored, because a notification is a link that names the conversation too. */
 export const getConversationRow = (page, title) => page.getByRole('link', { name: new RegExp(`^${title}`) });
 
-/** From top to bottom. The virtualised list positions its rows, so their order in the document can differ. */
 export function readMessageTexts(page) {
-  return getMessages(page).evaluateAll((elements) =>
-    elements
-      .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
-      .map((element) => element.textContent),
-  );
+  return getMessages(page).evaluateAll((elements) => elements.map((element) => element.textContent));
 }
 
 export async function sendFromComposer(page, text) {
