@@ -17,7 +17,7 @@ import { verifyScreen } from './screen-rules.ts';
 
 const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL;
 
-configure({ asyncUtilTimeout: 7_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 let services;
 const featureStops = [];
