@@ -133,6 +133,7 @@ test('the documented backup restores rows and files, and ends sessions', async (
   await runDocumentedCommands('docs/backup.md', '\npg_dump', options);
 
   await services.stopServer();
+  await execa`dropdb atrium`;
   await rm(join(dataDirectory, 'blobs'), { recursive: true });
   await runDocumentedCommands('docs/backup.md', '\npg_restore', options);
   await services.startServer();

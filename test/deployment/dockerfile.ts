@@ -9,10 +9,11 @@ const DECLARATIONS = new Set(['ARG', 'EXPOSE', 'VOLUME']);
 const CACHE_CLEANUP = ' && npm cache clean --force';
 
 /** As in a container, no variable or program of the calling npm script is visible. */
-export const BASE_ENVIRONMENT = {
+const BASE_ENVIRONMENT = {
   ...Object.fromEntries(
     Object.entries(process.env).filter(([name]) => !/^(npm_config_local_prefix|npm_package_|PG)/.test(name)),
   ),
+  npm_config_prefer_offline: 'true',
   PATH: process.env.PATH.replaceAll(/[^:]*node_modules\/\.bin:/g, ''),
 };
 
