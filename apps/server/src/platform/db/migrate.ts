@@ -1,8 +1,12 @@
 import { readdir, readFile } from 'node:fs/promises';
 
+import { retry } from 'es-toolkit';
 import type pg from 'pg';
 
 import { ConfigurationError } from '../settings.ts';
+import { isDeadlock } from './errors.ts';
+
+const MAX_DEADLOCK_RETRY_COUNT = 10;
 
 interface Migration {
   readonly name: string;
@@ -71,13 +75,11 @@ async function applyPendingMigrations(
   await client.query('commit');
 }
 
-/** Applies all pending migrations in one transaction. Processes that start together take turns. */
-export async function migrateDatabase(
+async function migrateExclusively(
   pool: pg.Pool,
-  directories: readonly URL[],
+  migrations: readonly Migration[],
   migrateJobQueue: () => Promise<void>,
 ): Promise<void> {
-  const migrations = await listMigrations(directories);
   const client = await pool.connect();
 
   try {
@@ -88,4 +90,19 @@ export async function migrateDatabase(
     // Closing the connection releases the lock and rolls back a failed migration.
     client.release(true);
   }
+}
+
+/** Applies all pending migrations in one transaction. Processes that start together take turns. */
+export async function migrateDatabase(
+  pool: pg.Pool,
+  directories: readonly URL[],
+  migrateJobQueue: () => Promise<void>,
+): Promise<void> {
+  const migrations = await listMigrations(directories);
+
+  // Migrating locks every table, while processes of the previous release may still be serving.
+  await retry(() => migrateExclusively(pool, migrations, migrateJobQueue), {
+    retries: MAX_DEADLOCK_RETRY_COUNT,
+    shouldRetry: isDeadlock,
+  });
 }

@@ -15,6 +15,7 @@ import { expect, test, vi } from 'vitest';
 
 import { createMemoryMailbox } from '../../../../../dev/mailbox.ts';
 import { runStatement } from '../../../../../dev/postgres.ts';
+import { markRestored } from './recovery.ts';
 
 const ports = { mailbox: createMemoryMailbox(), mailer: { sendMail: vi.fn() } };
 const sendUserMail = vi.spyOn(ports.mailbox, 'sendMessage');
@@ -104,4 +105,13 @@ test('the next start ends no session, also after the tables are rewritten', asyn
   await restartServer();
 
   expect(await administrator.listRows(mailMessageKind)).toEqual([]);
+});
+
+test('a database that the operator marks counts as restored', async () => {
+  await signIn(administrator);
+  await markRestored(server.platform.database);
+
+  await restartServer();
+
+  await expectRefusal(administrator.listRows(mailMessageKind), 'session_expired');
 });
