@@ -59,12 +59,48 @@ test('a direct transfer connects the caller with the colleague', async ({ worksp
   await expectToHear(jonas, 'Priya');
   await expect(getCall(priya)).toContainText('Jonas Lind');
   await pressCallButton(jonas, 'Hang up');
-  await expectCallLog(workspace.priya, [{ direction: 'in', status: 'ended' }]);
+  await expectCallLog(workspace.priya, [{ direction: 'in', from: '202', status: 'ended' }]);
   await expectCallLog(workspace.jonas, [{ direction: 'out', status: 'ended' }]);
   await expectCallLog(workspace.maya, [
     { to: '203', status: 'ended' },
     { from: '202', status: 'ended' },
   ]);
+});
+
+test('a direct transfer of an outgoing call rings with the name of the person called', async ({
+  workspace,
+  openBrowser,
+}) => {
+  const [maya, jonas, priya] = await openPhones(
+    openBrowser,
+    workspace.maya,
+    workspace.jonas,
+    workspace.priya,
+  );
+  await connectCall(maya, '202', jonas);
+
+  await pressCallButton(maya, 'Transfer');
+  await chooseTarget(maya, 'Priya Raman');
+
+  await expect(getCall(priya)).toContainText('Jonas Lind');
+});
+
+test('a direct transfer to voicemail is not logged as missed while it records', async ({
+  asterisk,
+  workspace,
+  openBrowser,
+}) => {
+  const [maya, jonas] = await openPhones(openBrowser, workspace.maya, workspace.jonas);
+  await connectCall(jonas, '201', maya);
+
+  await pressCallButton(maya, 'Transfer');
+  await chooseTarget(maya, 'Priya Raman');
+  await expectCallLog(workspace.maya, [{ status: 'ended' }, { status: 'ended' }]);
+  await expect.poll(() => asterisk.runCommand('core show channels')).toContain('Record(');
+
+  await expectCallLog(workspace.priya, [{ status: 'ringing' }]);
+  await pressCallButton(jonas, 'Hang up');
+  await expectCallLog(workspace.priya, [{ from: '202', heard: false }]);
 });
 
 test('an attended transfer lets the colleagues speak first', async ({ workspace, openBrowser }) => {
@@ -87,6 +123,7 @@ test('an attended transfer lets the colleagues speak first', async ({ workspace,
   await expect(getCall(maya)).toBeHidden();
   await expectToHear(priya, 'Jonas');
   await expectToHear(jonas, 'Priya');
+  await expect(getCall(priya)).toContainText('Jonas Lind');
 });
 
 test('a transfer to a busy colleague returns the call', async ({ workspace, openBrowser }) => {
@@ -106,6 +143,7 @@ test('a transfer to a busy colleague returns the call', async ({ workspace, open
   await expect(maya.getByText('Target busy')).toBeVisible();
   await expectToHear(maya, 'Jonas');
   await expectToHear(jonas, 'Maya');
+  await expectCallLog(workspace.priya, [{ status: 'ended', forwardedTo: '201' }, { status: 'active' }]);
 });
 
 test('in a conference each hears the other two, and the last one left is hung up', async ({
