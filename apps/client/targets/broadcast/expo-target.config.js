@@ -1,0 +1,11 @@
+/**
+ * The plugin reads no TypeScript.
+ * @type {import('@bacons/apple-targets/app.plugin').ConfigFunction}
+ */
+module.exports = (config) => ({
+  type: 'broadcast-upload',
+  displayName: config.name,
+  bundleIdentifier: '.broadcast',
+  deploymentTarget: '16.4',
+  entitlements: { 'com.apple.security.application-groups': [`group.${config.ios.bundleIdentifier}`] },
+});
