@@ -54,9 +54,9 @@ export class Leg {
     return this.device.legs.has(this.dialog['Call-ID']);
   }
 
-  async ringDevice(): Promise<void> {
+  async ringDevice(headers: SipHeaders): Promise<void> {
     const offer = await this.audio.createOffer();
-    if (this.isOpen) this.sendRequest('INVITE', {}, offer);
+    if (this.isOpen) this.sendRequest('INVITE', headers, offer);
   }
 
   /** Responds to the device's INVITE, unless it is already answered. */
@@ -87,11 +87,11 @@ export class Leg {
     );
   }
 
-  hangUp(refusalStatus = '480 Temporarily Unavailable'): void {
+  hangUp(refusalStatus = '480 Temporarily Unavailable', cancelHeaders: SipHeaders = {}): void {
     if (!this.isOpen) return;
 
     if (this.isAnswered) this.sendRequest('BYE');
-    else if (typeof this.origin === 'string') this.sendRequest('CANCEL');
+    else if (typeof this.origin === 'string') this.sendRequest('CANCEL', cancelHeaders);
     else this.sendResponse(refusalStatus);
     this.close();
   }

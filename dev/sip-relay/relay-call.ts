@@ -4,18 +4,18 @@ import { listUserNumbers } from '@atrium/domain/calls/numbers';
 import type { ForwardRule } from '@atrium/domain/calls/rows';
 import type { CallEvent, PbxUser } from '@atrium/server/ports/pbx';
 
-import { type Device, Leg } from './leg.ts';
+import type { Leg } from './leg.ts';
+import { type RingContext, ringDevices } from './ring-devices.ts';
 import { RELAY_HOST } from './sip-message.ts';
 import { startRecording } from './voicemail.ts';
 
 const ECHO_NUMBER = '600';
 
-export interface RelayContext {
+export interface RelayContext extends RingContext {
   readonly ringSeconds: number;
   readonly calls: Set<RelayCall>;
   readonly recordings: Map<string, Buffer>;
   readonly listUsers: () => readonly PbxUser[];
-  readonly listDevices: (userId: string) => Device[];
   readonly logEvent: (event: Omit<CallEvent, 'id' | 'at'>) => void;
 }
 
@@ -40,6 +40,8 @@ export class RelayCall {
     leg: Leg,
     from: string,
     private isTransfer: boolean,
+    /** In a direct transfer, the number of the party who is being transferred. */
+    private readonly heldNumber?: string,
   ) {
     this.caller = { leg, number: from, callId: this.id };
     this.visitedUserIds.add(leg.device.userId);
@@ -56,9 +58,13 @@ export class RelayCall {
     return this.listParties().some((party) => party.leg === leg);
   }
 
+  findPeer(leg: Leg | undefined): Party | undefined {
+    return this.listParties().find((party) => party.leg !== leg);
+  }
+
   /** Makes the party opposite `transferrer` the caller of `consultation`. Returns false if there is none. */
   transferPeer(transferrer: Leg, consultation: RelayCall): boolean {
-    const peer = this.listParties().find((party) => party.leg !== transferrer);
+    const peer = this.findPeer(transferrer);
     if (!peer) return false;
 
     this.context.calls.delete(this);
@@ -96,24 +102,31 @@ export class RelayCall {
     const isBusy =
       devices.some(({ legs }) => legs.size > 0) ||
       user.allowedCallers?.includes(this.caller.number) === false;
+    const isReachable = devices.length > 0 || user.accounts.some((account) => account.isWokenByPush);
 
     if (isBusy && this.isTransfer) {
-      this.logEvent('missed', user.id);
+      if (this.heldNumber === undefined) this.logEvent('missed', user.id);
+      else this.logEvent('forwarded', user.id, this.caller.number);
       this.endCall('486 Busy Here');
-    } else if (isBusy || devices.length === 0) {
+    } else if (isBusy || !isReachable) {
       this.handleUnanswered(user, isBusy ? 'busy' : 'noAnswer');
     } else {
-      this.ringDevices(user, number, devices);
+      this.ringUser(user, number);
     }
   }
 
-  private ringDevices(user: PbxUser, number: string, devices: readonly Device[]): void {
-    const legs = devices.map((device) => new Leg(device, this.caller.number));
-
+  private ringUser(user: PbxUser, number: string): void {
+    const stopDevices = ringDevices(this.context, user, this.heldNumber ?? this.caller.number, {
+      onDecline: () => abandonRinging('busy'),
+      onAnswer: (leg) => {
+        stopRinging(leg);
+        this.connectCallee({ leg, number, callId: this.id });
+      },
+    });
     const stopRinging = (answeredLeg?: Leg): void => {
       clearTimeout(timer);
       this.finishUnanswered = undefined;
-      for (const leg of legs) if (leg !== answeredLeg) leg.hangUp();
+      stopDevices(answeredLeg);
     };
     const abandonRinging = (mode: ForwardRule['mode']): void => {
       stopRinging();
@@ -125,14 +138,6 @@ export class RelayCall {
       stopRinging();
       this.logEvent('missed', user.id);
     };
-    for (const leg of legs) {
-      leg.onEnd = () => abandonRinging('busy');
-      leg.onAnswer = () => {
-        stopRinging(leg);
-        this.connectCallee({ leg, number, callId: this.id });
-      };
-      leg.ringDevice().catch(() => leg.hangUp());
-    }
     this.isTransfer = false;
     this.caller.leg.sendResponse('180 Ringing');
   }
@@ -204,7 +209,8 @@ export class RelayCall {
   }
 
   private logEvent(type: CallEvent['type'], userId: string, to = ''): void {
-    this.context.logEvent({ type, callId: this.id, userId, from: this.caller.number, to });
+    const from = type === 'placed' ? this.caller.number : (this.heldNumber ?? this.caller.number);
+    this.context.logEvent({ type, callId: this.id, userId, from, to });
   }
 
   private logEnd({ leg, callId }: Party): void {

@@ -28,6 +28,11 @@ function handleRefer({ calls }: RelayContext, leg: Leg, request: SipMessage): vo
   if (isTransferred) leg.sendRequest('NOTIFY', TRANSFER_DONE_HEADERS, 'SIP/2.0 200 OK');
 }
 
+function findHeldNumber({ calls }: RelayContext, device: Device): string | undefined {
+  const [heldLeg] = device.legs.values();
+  return [...calls].find((call) => call.hasLeg(heldLeg))?.findPeer(heldLeg)?.number;
+}
+
 function handleCallMessage(context: RelayContext, device: Device, message: SipMessage): void {
   const { method, statusCode, getHeader } = message;
   const leg = device.legs.get(getHeader('Call-ID'));
@@ -43,7 +48,9 @@ function handleCallMessage(context: RelayContext, device: Device, message: SipMe
     .listUsers()
     .filter(({ id }) => id === device.userId)
     .flatMap(listUserNumbers);
-  const call = new RelayCall(context, new Leg(device, message), from, getHeader('X-Atrium-Transfer') !== '');
+  const transferMode = getHeader('X-Atrium-Transfer');
+  const heldNumber = transferMode === 'direct' ? findHeldNumber(context, device) : undefined;
+  const call = new RelayCall(context, new Leg(device, message), from, transferMode !== '', heldNumber);
   call.dialNumber(getUriUser(getHeader('To')));
 }
 
@@ -61,6 +68,8 @@ function connect(_workspaceId: string, settings: PbxSettings, listeners: PbxList
     ringSeconds: settings.ringSeconds,
     calls: new Set(),
     recordings: new Map(),
+    wakeHandlers: new Map(),
+    requestWake: listeners.onWakeRequest,
     listUsers: () => users,
     listDevices: (userId) => [...devices.values()].filter((device) => device.userId === userId),
     logEvent(event) {
@@ -120,7 +129,10 @@ function connect(_workspaceId: string, settings: PbxSettings, listeners: PbxList
       Promise.reject(
         new ProblemError('conflict', 'The development relay has no conferences. They need Asterisk.'),
       ),
-    resumeRinging: async () => false,
+    async resumeRinging(_accountName, wakeKey) {
+      context.wakeHandlers.get(wakeKey)?.();
+      return context.wakeHandlers.has(wakeKey);
+    },
     close() {
       for (const socket of server.clients) socket.terminate();
       server.close();

@@ -27,3 +27,17 @@ test('joining from the preview reports that the workspace has no media server', 
 
   expect(await screen.findByText(/no media server yet/)).toBeOnTheScreen();
 });
+
+test('a denied camera only turns the video off', async () => {
+  const { maya } = await createWorkspace();
+  const microphoneStream = await mediaDevices.getUserMedia({ audio: true });
+  mediaDevices.getUserMedia
+    .mockResolvedValueOnce(microphoneStream)
+    .mockRejectedValueOnce({ name: 'SecurityError' });
+  await signIn(maya, '/meetings');
+
+  await pressControl('Start now');
+
+  expect(await screen.findByText(/^Video is off/)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Join now' })).toBeEnabled();
+});

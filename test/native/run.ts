@@ -5,6 +5,7 @@ import { execa } from 'execa';
 import { createPushOutbox } from '../../dev/push-outbox.ts';
 import setUpTemplateDatabase from '../support/global-setup.ts';
 import { openTestServer } from '../support/open-server.ts';
+import { callPorts, callTestRoutes } from './call-services.ts';
 
 /** Packages that ship only ES modules, Flow or JSX. */
 const TRANSFORMED_PACKAGES = [
@@ -61,8 +62,8 @@ await runProgram(async () => {
       })),
   };
   const server = await openTestServer({
-    modules: [...serverModules, testRoutes],
-    ports: { push: createPushOutbox({ isExpoEnabled: true, vapidPublicKey: null }) },
+    modules: [...serverModules, testRoutes, callTestRoutes],
+    ports: { ...callPorts, push: createPushOutbox({ isExpoEnabled: true, vapidPublicKey: null }) },
   });
 
   // Expo's own fetch is a native module. Without it, Node's stays in place.

@@ -1,10 +1,12 @@
 import {
+  type AudioMode,
   AudioModule,
   createAudioPlayer,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from 'expo-audio';
+import { getActiveCallSession } from 'expo-callkit-telecom';
 
 import type { Audio, Playback, Recording } from '#ports/audio.ts';
 
@@ -12,12 +14,21 @@ import { deletePath, readFileSize, toPath } from './phone-paths.ts';
 
 const PROGRESS_INTERVAL_MS = 200;
 
+/** A call or meeting owns the audio session, and another mode would cut off its microphone. */
+async function setAudioMode(mode: Partial<AudioMode>): Promise<void> {
+  if (!(await getActiveCallSession())) await setAudioModeAsync(mode);
+}
+
 function startPlayback({ uri, startSeconds, onProgress, onEnd, onError }: Playback): () => void {
-  const player = createAudioPlayer({ uri }, { updateInterval: PROGRESS_INTERVAL_MS });
+  // By default iOS deactivates the session when a player stops, which would silence a call after its ringback.
+  const player = createAudioPlayer(
+    { uri },
+    { updateInterval: PROGRESS_INTERVAL_MS, keepAudioSessionActive: true },
+  );
   let phase: 'loading' | 'started' | 'stopped' = 'loading';
 
   async function seekAndPlay(): Promise<void> {
-    await Promise.all([setAudioModeAsync({ playsInSilentMode: true }), player.seekTo(startSeconds)]);
+    await Promise.all([setAudioMode({ playsInSilentMode: true }), player.seekTo(startSeconds)]);
     if (phase === 'started') player.play();
   }
 
@@ -51,7 +62,7 @@ async function startRecording(): Promise<Recording> {
     bitRate: 64_000,
     isMeteringEnabled: true,
   };
-  await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+  await setAudioMode({ allowsRecording: true, playsInSilentMode: true });
   const recorder = new AudioModule.AudioRecorder(options);
   await recorder.prepareToRecordAsync(options);
   recorder.record();
@@ -60,7 +71,7 @@ async function startRecording(): Promise<Recording> {
     await recorder.stop();
     const { uri } = recorder;
     recorder.release();
-    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+    await setAudioMode({ allowsRecording: false, playsInSilentMode: true });
 
     if (!uri) throw new Error('The recorder produced no file');
     return uri;

@@ -1,5 +1,4 @@
 import { type MediaStreamTrack as NativeTrack, registerGlobals } from '@livekit/react-native-webrtc';
-import { setAudioModeAsync } from 'expo-audio';
 import { Linking } from 'react-native';
 
 import type { Media } from '#ports/media.ts';
@@ -27,14 +26,6 @@ export const phoneMedia: Media = {
 
   // Native WebRTC plays each remote audio track for as long as its connection is open.
   playTrack: () => () => undefined,
-
-  setSpeakerphone: (isOn) =>
-    setAudioModeAsync({
-      allowsRecording: true,
-      playsInSilentMode: true,
-      interruptionMode: 'doNotMix',
-      shouldRouteThroughEarpiece: !isOn,
-    }),
 };
 
 export const phonePermissions: Permissions = {

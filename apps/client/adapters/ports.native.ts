@@ -7,7 +7,8 @@ import { Appearance } from 'react-native';
 
 import type { Ports } from '#ports/ports.ts';
 
-import { webRtcMeetings } from './meetings/webrtc-meetings.ts';
+import { phoneMeetings } from './meetings/phone-meetings.ts';
+import { createNativeCalls } from './native-calls/native-calls.ts';
 import { phoneAudio } from './phone-audio.ts';
 import { openPhoneFileStore } from './phone-file-store.ts';
 import { phoneFiles } from './phone-files.ts';
@@ -39,7 +40,8 @@ export function createProductionPorts(): Ports {
     userFiles: phoneFiles,
     audio: phoneAudio,
     media: phoneMedia,
-    meetings: webRtcMeetings,
+    meetings: phoneMeetings,
+    nativeCalls: createNativeCalls(),
     permissions: phonePermissions,
     phone: createSipPhone({ media: phoneMedia, onNetworkChange: watchPhoneNetwork }),
     openTabGroup: () => singleTabGroup,

@@ -11,6 +11,7 @@ import { createProductionPorts } from '../../../apps/client/adapters/ports.nativ
 import { features } from '../../../apps/client/src/features.ts';
 import { AppContext, createAppServices } from '../../../apps/client/src/platform/app.ts';
 import { PASSWORD } from '../../support/settings.ts';
+import { callKitModule, phoneSystem } from './callkit.ts';
 import { resetAppState } from './device.ts';
 import { RouteRecorder, ROUTES_DIRECTORY } from './routes.ts';
 import { verifyScreen } from './screen-rules.ts';
@@ -37,6 +38,7 @@ function trackFeature(feature) {
 export async function quitApp() {
   cleanup();
   for (const stopFeature of featureStops.splice(0)) stopFeature();
+  callKitModule.removeAllListeners();
   await services?.sessions.store.getState().client?.close('keep');
 }
 
@@ -45,6 +47,7 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   Storage.clearSync();
   resetAppState();
+  phoneSystem.reset();
 });
 
 afterEach(quitApp);

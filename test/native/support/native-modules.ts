@@ -2,6 +2,8 @@
 import 'react-native-gesture-handler/jestSetup';
 import { WebSocket } from 'ws';
 
+import './call-modules.ts';
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -17,7 +19,10 @@ jest.mock('react-native-blob-util', () => jest.requireActual('./blob-util.ts'));
 jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('@livekit/react-native-webrtc', () => jest.requireActual('./webrtc.ts'));
-jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn(async () => {}) }));
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: () => ({ addListener: () => ({ remove() {} }), pause() {}, remove() {}, release() {} }),
+}));
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
 jest.mock('expo-image', () => ({
   Image: Object.assign(() => null, { clearDiskCache: async () => true, clearMemoryCache: async () => true }),

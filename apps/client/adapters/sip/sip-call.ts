@@ -56,7 +56,7 @@ export class SipCall implements PhoneCall {
     this.attachSession(session);
   }
 
-  receive(session: RTCSession, wakeKey: string | undefined): void {
+  receive(session: RTCSession, wakeKey: string): void {
     this.wakeKey = wakeKey;
     this.store.setState({
       phase: 'incoming',

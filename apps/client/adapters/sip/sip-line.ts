@@ -1,4 +1,5 @@
 import type { SipAccount } from '@atrium/domain/calls/requests';
+import { createId } from '@atrium/domain/engine/ids';
 import { UA, WebSocketInterface } from 'jssip';
 import type { RTCSessionEvent } from 'jssip/lib/UA';
 
@@ -110,7 +111,7 @@ export class SipLine implements Line {
       if ((originator as string) !== 'remote') return;
 
       const call = this.createCall();
-      call.receive(session, request.getHeader('X-Atrium-Wake-Key'));
+      call.receive(session, request.getHeader('X-Atrium-Wake-Key') ?? createId());
       this.listeners.onIncomingCall(call);
     });
     agent.on('registrationFailed', () => this.handleFailure());

@@ -18,7 +18,16 @@ const REASONS_BY_CAUSE: Readonly<Record<string, EndReason>> = {
   [C.causes.RTP_TIMEOUT]: 'connectionLost',
 };
 
+/** RFC 3326. */
+const COMPLETED_ELSEWHERE = /^SIP\s*;\s*cause=200\b/i;
+
 export function describeEnd({ cause, message }: EndEvent): Pick<CallState, 'endReason' | 'endDetail'> {
+  const isCancelled = cause === (C.causes.CANCELED as string);
+  const reasonHeaders = (message as IncomingResponse | null)?.getHeaders('Reason') ?? [];
+  if (isCancelled && reasonHeaders.some((header) => COMPLETED_ELSEWHERE.test(header))) {
+    return { endReason: 'answeredElsewhere' };
+  }
+
   return {
     endReason: REASONS_BY_CAUSE[cause] ?? 'failed',
     endDetail: (message as Partial<IncomingResponse> | null)?.reason_phrase ?? cause,

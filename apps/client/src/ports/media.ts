@@ -19,6 +19,4 @@ export interface Media {
   playTrack(track: MediaStreamTrack): () => void;
   /** Only in browsers. Applies to current and later playback. */
   readonly selectSpeaker?: (deviceId: string) => Promise<void>;
-  /** Only on phones. */
-  readonly setSpeakerphone?: (isOn: boolean) => Promise<void>;
 }

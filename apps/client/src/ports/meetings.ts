@@ -9,6 +9,7 @@ import type {
   TileRequest,
   TrackSource,
 } from '@atrium/domain/meetings/protocol';
+import type { ComponentType, ReactNode } from 'react';
 
 /** What this device sends. A missing track is a source that is switched off. */
 export interface LocalMedia extends Readonly<Partial<Record<TrackSource, MediaStreamTrack>>> {
@@ -69,9 +70,21 @@ export interface PictureInPicture {
   setAutoOpenHandler(handler: (() => void) | null): void;
 }
 
+export interface PictureInPictureViewProps {
+  /** For a system that draws the video itself. */
+  readonly track: MediaStreamTrack | undefined;
+  /** For a system that shows the app's own views. */
+  readonly children: ReactNode;
+  /** The video is received, also in the background, until the returned function is called. */
+  readonly receiveVideo: () => () => void;
+}
+
 export interface Meetings {
   joinRoom(target: RoomTarget, media: LocalMedia, listener: RoomListener): Promise<JoinedRoom>;
   /** Only where a screen can be shared. Resolves to `undefined` if the person cancels. */
   readonly captureScreen?: () => Promise<MediaStreamTrack | undefined>;
+  /** Only in browsers. */
   readonly pictureInPicture?: PictureInPicture;
+  /** Only on phones. While it is mounted, leaving the app starts picture-in-picture. */
+  readonly PictureInPictureView?: ComponentType<PictureInPictureViewProps>;
 }

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand';
 
 export type EndReason =
   | 'hungUp'
+  | 'answeredElsewhere'
   | 'transferred'
   | 'busy'
   | 'forbidden'
@@ -37,7 +38,7 @@ export interface CallState {
 /** It outlives a network drop. It owns the tracks that it is given, and releases them. */
 export interface PhoneCall {
   readonly store: StoreApi<CallState>;
-  /** Equals the `serverCallId` of the push that announced this call. */
+  /** Identifies an incoming call, and equals the `serverCallId` of its push, if it had one. */
   readonly wakeKey: string | undefined;
   answer(microphone: MediaStreamTrack): void;
   /** Also declines and cancels. */

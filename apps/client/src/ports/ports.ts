@@ -7,6 +7,7 @@ import type { TabGroup } from '@atrium/sync/tabs';
 import type { Audio } from './audio.ts';
 import type { Media } from './media.ts';
 import type { Meetings } from './meetings.ts';
+import type { NativeCalls } from './native-calls.ts';
 import type { Notifications } from './notifications.ts';
 import type { Permissions } from './permissions.ts';
 import type { Phone } from './phone.ts';
@@ -41,6 +42,8 @@ export interface Ports {
   readonly audio: Audio;
   readonly media: Media;
   readonly meetings: Meetings;
+  /** Only on phones. */
+  readonly nativeCalls?: NativeCalls;
   readonly permissions: Permissions;
   readonly phone: Phone;
   readonly openTabGroup: (name: string) => TabGroup;

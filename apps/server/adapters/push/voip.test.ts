@@ -1,21 +1,56 @@
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { createSecureServer } from 'node:http2';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
 import { json } from 'node:stream/consumers';
 
 import apn from '@parse/node-apn';
 import { generate } from 'selfsigned';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
+import { buildIncomingCallPush } from '../../src/modules/calls/wake-phone.ts';
 import { createApnsVoipSender } from './apns-voip.ts';
 import { createFcmVoipSender } from './fcm-voip.ts';
 
-const CALL = {
-  eventId: 'event',
-  serverCallId: '7',
-  hasVideo: false,
-  caller: { id: '202', displayName: 'Jonas' },
-};
+/** A withheld number, since the phone refuses a push with an empty field. */
+const CALL = buildIncomingCallPush('7', '', 'Withheld number');
+
+const LIBRARY_DIRECTORY = dirname(
+  createRequire(import.meta.url).resolve('expo-callkit-telecom/package.json'),
+);
+const KOTLIN_DIRECTORY = 'android/src/main/java/expo/modules/callkittelecom';
+
+function readNativeSource(path) {
+  return readFileSync(join(LIBRARY_DIRECTORY, path), 'utf8');
+}
+
+/**
+ * Swift and Kotlin both read a field as `name["key"] as? Type`. They default a required one to "", and then refuse it.
+ * Returns the fields that `source` reads from `dictionaryName`.
+ */
+function listParsedFields(source, dictionaryName) {
+  const pattern = /(\w+)\["(\w+)"\] as\? (String|Bool)?\w*( \?[?:] ""|,\s+!\w+\.isEmpty)?/g;
+
+  return [...source.matchAll(pattern)]
+    .filter(([, name]) => name === dictionaryName)
+    .map(([, , key, nativeType, requirement]) => ({
+      key,
+      type: { String: 'string', Bool: 'boolean' }[nativeType] ?? 'object',
+      isRequired: requirement !== undefined,
+    }));
+}
+
+function expectParsable(object, parsedFields) {
+  const requiredKeys = parsedFields.filter((field) => field.isRequired).map((field) => field.key);
+
+  expect(requiredKeys).not.toEqual([]);
+  for (const key of requiredKeys) expect(object).toHaveProperty(key, expect.stringMatching(/\S/));
+  for (const [key, value] of Object.entries(object)) {
+    expect(parsedFields).toContainEqual(expect.objectContaining({ key, type: typeof value }));
+  }
+}
 
 async function startMockService(server, status, responseBody = {}) {
   const requests = [];
@@ -57,6 +92,16 @@ describe('APNs', () => {
     });
   });
 
+  test("the library's Swift parser reads every field, and finds those that it requires", async () => {
+    const source = readNativeSource('ios/Models/IncomingCallEvent.swift');
+    const [, wrapperKey] = /let event = \(payload\["(\w+)"\]/.exec(source);
+
+    const event = (await sendPush(200)).requests[0].body[wrapperKey];
+
+    expectParsable(event, listParsedFields(source, 'event'));
+    expectParsable(event.caller, listParsedFields(source, 'callerDict'));
+  });
+
   test.each([
     [410, 'Unregistered', 'unregistered'],
     [400, 'BadDeviceToken', 'unregistered'],
@@ -87,6 +132,20 @@ describe('FCM', () => {
       data: { messageType: 'incomingCall', incomingCall: JSON.stringify(CALL) },
       android: { priority: 'HIGH', ttl: '30s' },
     });
+  });
+
+  test("the library's Kotlin parser reads every field, and finds those that it requires", async () => {
+    const service = readNativeSource(`${KOTLIN_DIRECTORY}/services/ExpoCallKitTelecomMessagingService.kt`);
+    const readConstant = (name) => new RegExp(`val ${name} = [^"]*"(\\w+)"`).exec(service)[1];
+    const models = readNativeSource(`${KOTLIN_DIRECTORY}/models/CallModels.kt`);
+    const [callerParser] = /\): Caller =.*?\n\s+\)/s.exec(models);
+
+    const { data } = (await sendPush(200)).requests[0].body.message;
+    const event = JSON.parse(data[readConstant('KEYS_INCOMING_CALL')]);
+
+    expect(data[readConstant('KEY_MESSAGE_TYPE')]).toBe(readConstant('MESSAGE_TYPE_INCOMING_CALL'));
+    expectParsable(event, listParsedFields(models, 'event'));
+    expectParsable(event.caller, listParsedFields(callerParser, 'map'));
   });
 
   test.each([

@@ -8,6 +8,13 @@ import { CALLS } from './rows.ts';
 /** The PBX connected, or its settings changed. Devices request their account again. */
 export const pbxChangedSignal = defineSignal({ name: 'pbx.changed', module: CALLS, payload: z.object({}) });
 
+/** Accompanies the push for a call, for a phone that is in a meeting and discards that push. */
+export const phoneWakingSignal = defineSignal({
+  name: 'line.waking',
+  module: CALLS,
+  payload: z.object({ wakeKey: z.string() }),
+});
+
 /** Stops the ringing on the user's other devices, which the PBX would continue. */
 export const callDeclinedSignal = defineSignal({
   name: 'call.declined',

@@ -88,6 +88,8 @@ export const t = defineTranslations('meetings', {
   waitingCount: '{{count, number}} waiting',
   mute: 'Mute',
   unmute: 'Unmute',
+  callInProgress: 'Finish your call first.',
+  refusedBySystem: "Your phone couldn't start the meeting's audio. End any other call and try again.",
   camera: 'Camera',
   cameraOff: 'Camera off',
   share: 'Share',

@@ -4,4 +4,6 @@ export interface VideoViewProps {
   fit: 'cover' | 'contain';
   /** For the person's own camera. On Android it also draws above other video. */
   isMirrored?: boolean;
+  /** On Android, draws above every view and every other video. */
+  isTopmost?: boolean;
 }

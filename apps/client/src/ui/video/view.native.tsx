@@ -1,20 +1,23 @@
-import { MediaStream, type MediaStreamTrack, RTCView } from '@livekit/react-native-webrtc';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { RTCView } from '@livekit/react-native-webrtc';
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { VideoViewProps } from './types.ts';
+import { useStreamUrl } from './use-stream-url.ts';
 
-export function VideoView({ track, fit, isMirrored }: VideoViewProps): ReactNode {
-  const stream = useMemo(() => new MediaStream([track as unknown as MediaStreamTrack]), [track]);
-  // With `false`, the track stays alive for its owner.
-  useEffect(() => () => stream.release(false), [stream]);
+export function VideoView({ track, fit, isMirrored, isTopmost }: VideoViewProps): ReactNode {
+  const streamUrl = useStreamUrl(track);
+  const ordinaryZOrder = isMirrored ? 1 : 0;
+  // Nobody touches the screen while watching.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <RTCView
-      streamURL={stream.toURL()}
+      streamURL={streamUrl}
       objectFit={fit}
       mirror={isMirrored}
-      zOrder={isMirrored ? 1 : 0}
+      zOrder={isTopmost ? 2 : ordinaryZOrder}
       style={StyleSheet.absoluteFill}
     />
   );

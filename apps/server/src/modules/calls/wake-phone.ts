@@ -1,10 +1,13 @@
 import type { VoipToken } from '@atrium/domain/calls/requests';
+import { phoneWakingSignal } from '@atrium/domain/calls/signals';
+import { getUserKey } from '@atrium/domain/engine/access';
 import { createId } from '@atrium/domain/engine/ids';
 import { sql } from 'kysely';
 
 import type { Connection } from '#platform/db/connection';
 import type { JobContext } from '#platform/jobs/job';
 import type { WakeRequest } from '#ports/pbx';
+import type { IncomingCallPush } from '#ports/voip-push';
 
 import { getCallerName } from './caller-name.ts';
 
@@ -14,12 +17,22 @@ export async function deleteVoipToken(connection: Connection, { address }: VoipT
   );
 }
 
+/** It has no `phoneNumber`, with which iOS would ignore `displayName` and look in the phone's own contacts. */
+export function buildIncomingCallPush(wakeKey: string, from: string, displayName: string): IncomingCallPush {
+  return {
+    eventId: createId(),
+    serverCallId: wakeKey,
+    hasVideo: false,
+    caller: { id: from || 'withheld', displayName },
+  };
+}
+
 /** Resolves to `skipped` if another process sends the push, or the session has ended. */
 export async function wakePhone(
   context: JobContext,
   { wakeKey, accountName, from }: WakeRequest,
 ): Promise<'sent' | 'skipped' | 'failed'> {
-  const { database, ports, logger } = context.platform;
+  const { database, feed, ports, logger } = context.platform;
   const [account] = await database.writeTables(context.workspaceId, (connection) =>
     connection.query(sql<{ userId: string; voipToken: VoipToken | null }>`
       update sip_accounts set last_wake_key = ${wakeKey} from sessions
@@ -33,13 +46,13 @@ export async function wakePhone(
   const sendPush = voipToken && ports.voipPush[voipToken.service];
   if (!sendPush) return 'failed';
 
-  const result = await sendPush(voipToken.address, {
-    eventId: createId(),
-    serverCallId: wakeKey,
-    hasVideo: false,
-    caller: { id: from || 'withheld', displayName: await getCallerName(context, userId, from) },
-  });
-  if (result.status === 'accepted') return 'sent';
+  const displayName = await getCallerName(context, userId, from);
+  const result = await sendPush(voipToken.address, buildIncomingCallPush(wakeKey, from, displayName));
+  if (result.status === 'accepted') {
+    const address = { workspaceId: context.workspaceId, key: getUserKey(userId) };
+    await feed.sendSignal(address, phoneWakingSignal, { wakeKey });
+    return 'sent';
+  }
 
   if (result.status === 'unregistered') {
     await database.writeTables(context.workspaceId, (connection) => deleteVoipToken(connection, voipToken));

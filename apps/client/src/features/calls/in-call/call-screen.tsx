@@ -5,12 +5,13 @@ import ChevronDown from '@lucide/icons/icons/chevron-down';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { router, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { getLinkHref } from '#platform/links/link-href.ts';
+import { useTopOverlay } from '#platform/shell/top-overlay.ts';
 import { Slot } from '#platform/slot.tsx';
 import type { PhoneCall } from '#ports/phone.ts';
 import { IconTile } from '#ui/avatar.tsx';
@@ -40,12 +41,14 @@ function openLink(link: Link): void {
 
 function useMinimiseOnNavigation(): void {
   const pathname = usePathname();
-  const [coveredPathname] = useState(pathname);
+  const previousPathname = useRef(pathname);
 
   useEffect(() => {
-    // The dialer returns to the log as its call starts.
-    if (pathname !== coveredPathname && pathname !== '/calls') minimiseCall();
-  }, [pathname, coveredPathname]);
+    // An app that a call started redirects from `/`, and the dialer returns to the log as its call starts.
+    const isAutomatic = previousPathname.current === '/' || pathname === '/calls';
+    if (pathname !== previousPathname.current && !isAutomatic) minimiseCall();
+    previousPathname.current = pathname;
+  }, [pathname]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -65,6 +68,7 @@ export function CallScreen({ call }: { call: PhoneCall }): ReactNode {
   const { owner, name, company, details } = useParty(state.remoteNumber);
   const { controls, dialog } = useCallControls(call);
   useMinimiseOnNavigation();
+  useTopOverlay();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

@@ -13,18 +13,20 @@ import { useStore } from 'zustand';
 import type { PhoneCall } from '#ports/phone.ts';
 import type { CallControlProps } from '#ui/call-control.tsx';
 
-import { answerCall, declineCall, setSpeaker, startInput } from '../line/call-actions.ts';
+import { answerCall, declineCall, startInput } from '../line/call-actions.ts';
 import { useLineStore } from '../line/line-store.ts';
 import { cancelTransfer, completeTransfer } from '../line/transfer.ts';
 import { t } from '../translations.ts';
 import { useCallServices } from '../use-call-services.ts';
 import { CallDialog, type CallDialogName } from './call-dialog.tsx';
+import { useSpeakerControl } from './use-speaker-control.ts';
 
 /** The buttons that the call screen and the call bar both show, and the dialog that one of them opened. */
 export function useCallControls(call: PhoneCall): { controls: CallControlProps[]; dialog: ReactNode } {
   const services = useCallServices();
   const { phase, isMuted, isHeld, localVideo } = useStore(call.store);
-  const { consultation, isSpeakerOn = false } = useLineStore();
+  const { consultation } = useLineStore();
+  const speakerControl = useSpeakerControl(services.ports.nativeCalls);
   const [dialogName, setDialogName] = useState<CallDialogName>();
   const isDisabled = phase !== 'active';
 
@@ -35,18 +37,11 @@ export function useCallControls(call: PhoneCall): { controls: CallControlProps[]
 
   const incomingControls: CallControlProps[] = [
     { label: t('decline'), icon: PhoneOff, variant: 'hangUp', onPress: () => declineCall(services, call) },
-    { label: t('answer'), icon: Phone, variant: 'answer', onPress: () => void answerCall(services, call) },
+    { label: t('answer'), icon: Phone, variant: 'answer', onPress: () => answerCall(services, call) },
   ];
   const audioControls: CallControlProps[] = [
     { label: t('mute'), icon: MicOff, isOn: isMuted, onPress: () => call.setMuted(!isMuted) },
-    services.ports.media.setSpeakerphone
-      ? {
-          label: t('speaker'),
-          icon: Volume2,
-          isOn: isSpeakerOn,
-          onPress: () => setSpeaker(services, !isSpeakerOn),
-        }
-      : { label: t('devices'), icon: Volume2, onPress: () => setDialogName('devices') },
+    speakerControl ?? { label: t('devices'), icon: Volume2, onPress: () => setDialogName('devices') },
     { label: t('keypad'), icon: Grip, isDisabled, onPress: () => setDialogName('keypad') },
   ];
   const consultationControls: CallControlProps[] = [

@@ -3,7 +3,6 @@ import { callDeclinedSignal } from '@atrium/domain/calls/signals';
 import type { SyncClient } from '@atrium/sync/client';
 
 import { pausePlayback } from '#platform/attachments/use-playback.ts';
-import { showError } from '#platform/errors.ts';
 import { requestTrack } from '#platform/media/capture.ts';
 import type { CaptureKind } from '#ports/media.ts';
 import type { CallState, PhoneCall } from '#ports/phone.ts';
@@ -13,6 +12,8 @@ import { showToast } from '#ui/toast.tsx';
 import { playTone } from '../tones/play-tone.ts';
 import { t } from '../translations.ts';
 import { useLineStore } from './line-store.ts';
+import { findNativeCall, linkNativeCall } from './native-call.ts';
+import { getNativeParty } from './native-party.ts';
 
 export interface CallServices {
   readonly client: SyncClient;
@@ -30,7 +31,7 @@ export function followCall(
   function enterPhase(state: CallState): void {
     stopTone?.();
     stopTone = undefined;
-    if (state.phase === 'incoming') stopTone = playTone(ports.audio, 'ringtone');
+    if (state.phase === 'incoming' && !ports.nativeCalls) stopTone = playTone(ports.audio, 'ringtone');
     if (state.phase === 'ringing') stopTone = playTone(ports.audio, 'ringback');
     handlePhase(state);
   }
@@ -43,15 +44,10 @@ export function reportCallEnd(
   { client }: CallServices,
   { endReason = 'hungUp', endDetail = '' }: CallState,
 ): void {
-  if (endReason === 'hungUp') return;
+  if (endReason === 'hungUp' || endReason === 'answeredElsewhere') return;
 
   const lacksRight = endReason === 'forbidden' && !canCallOutside(client.replica.viewer);
   showToast({ message: lacksRight ? t('outsideForbidden') : t(`end.${endReason}`, { detail: endDetail }) });
-}
-
-export function setSpeaker({ ports }: CallServices, isSpeakerOn: boolean): void {
-  useLineStore.setState({ isSpeakerOn });
-  ports.media.setSpeakerphone?.(isSpeakerOn).catch(showError);
 }
 
 function setCurrentCall(services: CallServices, call: PhoneCall): void {
@@ -59,16 +55,26 @@ function setCurrentCall(services: CallServices, call: PhoneCall): void {
   useLineStore.setState({ call, isMinimised: false });
 
   followCall(services, call, (state) => {
-    if (state.phase === 'calling' || state.phase === 'connecting') setSpeaker(services, false);
     if (state.phase !== 'ended') return;
 
     const { consultation } = useLineStore.getState();
     useLineStore.setState({ call: undefined, consultation: undefined, isHandingOver: false });
     consultation?.hangUp();
-    // Ringtones and voice clips play through the loudspeaker.
-    setSpeaker(services, true);
     reportCallEnd(services, state);
   });
+}
+
+/** A phone gives no audio to a call that the system does not know, so a refusal ends `call`. */
+async function startNativeCall({ client, ports }: CallServices, call: PhoneCall): Promise<void> {
+  if (!ports.nativeCalls) return;
+
+  try {
+    const party = await getNativeParty(client, call.store.getState().remoteNumber);
+    linkNativeCall(call, await ports.nativeCalls.startCall(party, { hasVideo: false }));
+  } catch {
+    call.hangUp();
+    showToast({ message: t('refusedBySystem') });
+  }
 }
 
 /** Resolves to whether the call was started. If not, it has shown the reason. */
@@ -83,13 +89,15 @@ export async function placeCall(services: CallServices, number: string): Promise
   const microphone = await requestTrack(services.ports, 'microphone');
   if (!microphone) return false;
 
-  if (useLineStore.getState().call) {
+  if (useLineStore.getState().call || services.ports.nativeCalls?.hasCall()) {
     services.ports.media.releaseTrack(microphone);
-    showToast({ message: t('callInProgress') });
+    showToast({ message: t(useLineStore.getState().call ? 'callInProgress' : 'meetingInProgress') });
     return false;
   }
 
-  setCurrentCall(services, line.placeCall(number, microphone));
+  const call = line.placeCall(number, microphone);
+  setCurrentCall(services, call);
+  void startNativeCall(services, call);
   return true;
 }
 
@@ -98,9 +106,21 @@ export function receiveCall(services: CallServices, call: PhoneCall): void {
   else setCurrentCall(services, call);
 }
 
-export async function answerCall({ ports }: CallServices, call: PhoneCall): Promise<void> {
-  const microphone = await requestTrack(ports, 'microphone');
-  if (microphone) call.answer(microphone);
+export async function connectIncomingCall(services: CallServices, call: PhoneCall): Promise<void> {
+  const microphone = await requestTrack(services.ports, 'microphone');
+  const nativeCall = findNativeCall(call);
+  if (!microphone) return nativeCall?.end('failed');
+
+  call.answer(microphone);
+  useLineStore.setState({ isMinimised: false });
+  if (!nativeCall && call.store.getState().phase !== 'ended') await startNativeCall(services, call);
+}
+
+/** A call that rings natively is answered through the system, which then leads to `connectIncomingCall`. */
+export function answerCall(services: CallServices, call: PhoneCall): void {
+  const nativeCall = findNativeCall(call);
+  if (nativeCall) nativeCall.answer();
+  else void connectIncomingCall(services, call);
 }
 
 export function declineCall({ client }: CallServices, call: PhoneCall): void {
@@ -117,6 +137,8 @@ export async function startInput({ ports }: CallServices, call: PhoneCall, kind:
   const track = await requestTrack(ports, kind);
   if (!track) return;
 
-  if (kind === 'camera') call.setCamera(track);
-  else call.setMicrophone(track);
+  if (kind === 'microphone') return call.setMicrophone(track);
+
+  call.setCamera(track);
+  if (ports.nativeCalls?.audioRoute.getState() === 'earpiece') ports.nativeCalls.setSpeaker(true);
 }

@@ -14,7 +14,6 @@ interface LineState {
   /** The PBX is joining `call` and `consultation`. */
   readonly isHandingOver?: boolean;
   readonly isMinimised?: boolean;
-  readonly isSpeakerOn?: boolean;
 }
 
 /** It lives outside React, so that a call goes on across screens and without any. */

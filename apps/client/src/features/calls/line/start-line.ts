@@ -11,6 +11,8 @@ import type { Ports } from '#ports/ports.ts';
 import { type CallServices, receiveCall } from './call-actions.ts';
 import { reportInvite } from './conference.ts';
 import { type LineStatus, useLineStore } from './line-store.ts';
+import { findNativeCall } from './native-call.ts';
+import { startNativeCalls } from './start-native-calls.ts';
 
 const RETRY_DELAY_MS = 15_000;
 
@@ -35,7 +37,10 @@ async function applyAccount(services: CallServices, account: SipAccount | null):
 
 function stopRinging(): void {
   const { call } = useLineStore.getState();
-  if (call?.store.getState().phase === 'incoming') call.hangUp();
+  if (call?.store.getState().phase !== 'incoming') return;
+
+  findNativeCall(call)?.end('declinedElsewhere');
+  call.hangUp();
 }
 
 /** Keeps the device registered. An open line does not depend on the server, so a call survives its restart. */
@@ -77,6 +82,7 @@ export function startLine(client: SyncClient, ports: Ports): () => void {
   ports.guardExit?.(() => useLineStore.getState().call !== undefined);
 
   const stops = [
+    ...startNativeCalls({ client, ports }),
     userQuery.subscribe(checkNumber),
     client.subscribe(checkNumber),
     client.onConnectionChange((isOnline) => isOnline && scheduleRefresh()),

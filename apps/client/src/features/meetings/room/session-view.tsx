@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { BackHandler, Platform, StyleSheet, type View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useHasTopOverlay } from '#platform/shell/top-overlay.ts';
 import { ThemeProvider } from '#ui/theme.tsx';
 import { COLORS } from '#ui/tokens.ts';
 
@@ -10,6 +11,7 @@ import { closeActiveSession } from '../active-session.ts';
 import type { MeetingSession } from '../session/meeting-session.ts';
 import { t } from '../translations.ts';
 import { MiniWindow } from './mini-window.tsx';
+import { PhonePictureInPicture } from './phone-picture-in-picture.tsx';
 import { PreviewScreen } from './preview-screen.tsx';
 import { RoomScreen } from './room-screen.tsx';
 import { SessionContext, useMeetingSession, useMeetingState } from './session-context.ts';
@@ -49,6 +51,7 @@ function CurrentScreen(): ReactNode {
 /** Not a `Modal`, which would cover toasts, alerts and incoming calls. */
 function SessionWindow(): ReactNode {
   const minimisedRoom = useMeetingState(({ isMinimised, room }) => (isMinimised ? room : undefined));
+  const isCovered = useHasTopOverlay();
   if (minimisedRoom) return <MiniWindow room={minimisedRoom} />;
 
   return (
@@ -56,7 +59,7 @@ function SessionWindow(): ReactNode {
       ref={focusView}
       tabIndex={-1}
       role="dialog"
-      aria-modal
+      aria-modal={!isCovered}
       aria-label={t('meeting')}
       style={[StyleSheet.absoluteFill, styles.window]}
     >
@@ -71,6 +74,7 @@ export function SessionView({ session }: { session: MeetingSession }): ReactNode
     <SessionContext value={session}>
       <ThemeProvider scheme="dark">
         <SessionWindow />
+        <PhonePictureInPicture />
       </ThemeProvider>
     </SessionContext>
   );

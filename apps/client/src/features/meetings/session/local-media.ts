@@ -48,14 +48,15 @@ export class LocalMediaController {
   async startCapture(source: TrackSource): Promise<void> {
     if (this.media[source] || this.pendingSources.has(source)) return;
 
-    this.pendingSources.add(source);
+    // iOS does not report a dismissed screen picker, so that request can be repeated.
+    if (source !== 'screen') this.pendingSources.add(source);
     const request =
       source === 'screen' ? this.ports.meetings.captureScreen?.() : requestTrack(this.ports, source);
     const track = await request?.catch(showError);
     this.pendingSources.delete(source);
 
     if (!track) return;
-    if (this.store.getState().outcome) return this.ports.media.releaseTrack(track);
+    if (this.store.getState().outcome || this.media[source]) return this.ports.media.releaseTrack(track);
     this.watchTrack(source, track);
     this.updateMedia({ [source]: track });
   }

@@ -1,13 +1,14 @@
 import { translateMessage } from '@atrium/domain/engine/i18n';
 import type { ChatMessage, CloseReason, HostAction } from '@atrium/domain/meetings/protocol';
 
-import { showError } from '#platform/errors.ts';
 import type { JoinedRoom, RoomListener, RoomTarget } from '#ports/meetings.ts';
+import type { NativeCalls } from '#ports/native-calls.ts';
 import type { Ports } from '#ports/ports.ts';
 import { showToast } from '#ui/toast.tsx';
 
 import { t } from '../translations.ts';
 import { LocalMediaController } from './local-media.ts';
+import { linkNativeCall } from './native-call.ts';
 import { playRemoteAudio } from './remote-audio.ts';
 import { createSessionStore, type Panel, type SessionStore } from './state.ts';
 import { VisibleVideos } from './visible-videos.ts';
@@ -46,7 +47,11 @@ export class MeetingSession {
   async join(): Promise<void> {
     const { store, ports } = this;
     if (!store.getState().isPreview) return;
+    if (ports.nativeCalls?.hasCall()) return showToast({ message: t('callInProgress') });
     store.setState({ isPreview: false });
+
+    if (ports.nativeCalls) await this.startNativeCall(ports.nativeCalls);
+    if (store.getState().outcome) return;
 
     try {
       this.room = await ports.meetings.joinRoom(this.target, store.getState().media, this.createListener());
@@ -55,7 +60,6 @@ export class MeetingSession {
     }
 
     if (store.getState().outcome) this.room.leave();
-    else ports.media.setSpeakerphone?.(true).catch(showError);
   }
 
   leave(): void {
@@ -82,6 +86,20 @@ export class MeetingSession {
 
   setMinimised(isMinimised: boolean): void {
     this.store.setState({ isMinimised, panel: undefined });
+  }
+
+  /** A phone gives audio, also in the background, only to a meeting that the system knows as a call. */
+  private async startNativeCall(nativeCalls: NativeCalls): Promise<void> {
+    const party = { id: 'meeting', displayName: this.target.title };
+
+    try {
+      linkNativeCall(this.store, await nativeCalls.startCall(party, { hasVideo: true }), {
+        setMuted: (isMuted) => void this.localMedia.setMuted(isMuted),
+        leave: () => this.leave(),
+      });
+    } catch {
+      this.finish('unavailable', t('refusedBySystem'));
+    }
   }
 
   private createListener(): RoomListener {

@@ -86,3 +86,8 @@ export function selectFeaturedVideo(state: SessionState): VideoReference | undef
   const participant = selectFeaturedParticipant(state);
   return participant?.isCameraOn ? { participantId: participant.id, source: 'camera' } : undefined;
 }
+
+export function selectFeaturedTrack(state: SessionState): MediaStreamTrack | undefined {
+  const video = selectFeaturedVideo(state);
+  return video && selectTrack(state, video.participantId, video.source);
+}

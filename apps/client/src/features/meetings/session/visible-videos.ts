@@ -4,13 +4,14 @@ import { AppState } from 'react-native';
 import { showError } from '#platform/errors.ts';
 import type { PictureInPicture, PictureInPictureWindow } from '#ports/meetings.ts';
 
-import { selectFeaturedVideo, selectTrack, type SessionStore } from './state.ts';
+import { selectFeaturedTrack, selectFeaturedVideo, type SessionStore } from './state.ts';
 
 /** Tracks which videos are on screen, in tiles or in picture-in-picture, so that only those are received. */
 export class VisibleVideos {
   private readonly tiles = new Set<TileRequest>();
   private readonly appStateSubscription = AppState.addEventListener('change', () => this.scheduleUpdate());
   private pictureWindow: PictureInPictureWindow | undefined;
+  private isFeaturedVideoNeeded = false;
   private reportedJson = '[]';
 
   constructor(
@@ -33,8 +34,19 @@ export class VisibleVideos {
     };
   }
 
+  /** For a phone's picture-in-picture. It applies in the background too, until the returned function is called. */
+  receiveFeaturedVideo(): () => void {
+    this.isFeaturedVideoNeeded = true;
+    this.scheduleUpdate();
+
+    return () => {
+      this.isFeaturedVideoNeeded = false;
+      this.scheduleUpdate();
+    };
+  }
+
   openPictureInPicture(): void {
-    const track = this.getFeaturedTrack();
+    const track = selectFeaturedTrack(this.store.getState());
     if (!track || this.pictureWindow) return;
 
     this.pictureInPicture
@@ -53,12 +65,6 @@ export class VisibleVideos {
     this.scheduleUpdate();
   }
 
-  private getFeaturedTrack(): MediaStreamTrack | undefined {
-    const state = this.store.getState();
-    const video = selectFeaturedVideo(state);
-    return video && selectTrack(state, video.participantId, video.source);
-  }
-
   /** A render removes and adds its tiles in one task. Waiting for its end avoids a needless renegotiation. */
   private scheduleUpdate(): void {
     queueMicrotask(() => this.update());
@@ -66,13 +72,14 @@ export class VisibleVideos {
 
   private update(): void {
     const tiles = AppState.currentState === 'background' ? [] : [...this.tiles];
+    const state = this.store.getState();
+    const video = selectFeaturedVideo(state);
 
-    if (this.pictureWindow) {
-      const video = selectFeaturedVideo(this.store.getState());
-      if (video) tiles.push({ ...video, quality: 'medium' });
-      else this.pictureWindow.close();
-      this.pictureWindow.setTrack(this.getFeaturedTrack());
+    if (video && (this.pictureWindow || this.isFeaturedVideoNeeded)) {
+      tiles.push({ ...video, quality: 'medium' });
     }
+    if (!video) this.pictureWindow?.close();
+    this.pictureWindow?.setTrack(selectFeaturedTrack(state));
 
     const json = JSON.stringify(tiles);
     if (json !== this.reportedJson) this.onChange(tiles);

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+
+/** Two modal siblings would hide each other from screen readers, so the lower overlay must know. */
+export const useHasTopOverlay = create(() => false);
+
+/** For an overlay that covers those of other features. */
+export function useTopOverlay(): void {
+  useEffect(() => {
+    useHasTopOverlay.setState(true);
+    return () => useHasTopOverlay.setState(false);
+  }, []);
+}
