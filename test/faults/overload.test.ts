@@ -1,9 +1,9 @@
-import { companyKind } from '@atrium/domain/contacts/rows';
 import { insertRow } from '@atrium/domain/engine/writes';
 import { taskKind } from '@atrium/domain/tasks/rows';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 
+import { listCalls } from '../support/calls.ts';
 import { openRawSocket } from '../support/raw-socket.ts';
 import { buildTask } from '../support/tasks.ts';
 import { expectRefusal } from '../support/verify-command.ts';
@@ -63,10 +63,10 @@ test('a socket that floods the server is closed alone', async () => {
 test('a flood of slow reads from one account leaves connections for the others', async () => {
   let reads;
 
-  // The lock makes each read last until the writers have made progress.
+  // The writers never read this table, and its lock makes each read last until they have finished.
   await cluster.platform.database.writeTables(workspace.id, async (connection) => {
-    await connection.query(sql`lock table companies`);
-    reads = Array.from({ length: 1001 }, () => administrator.api.fetchPage(companyKind));
+    await connection.query(sql`lock table calls`);
+    reads = Array.from({ length: 1001 }, () => listCalls(administrator));
 
     await expectRefusal(Promise.race(reads), 'rate_limited');
     await writers.expectConvergence();
