@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { createId } from '@atrium/domain/engine/ids';
 import { taskKind } from '@atrium/domain/tasks/rows';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 
 import { runStatement } from '../../dev/postgres.ts';
 import { expectRefusal } from '../support/verify-command.ts';
@@ -34,6 +34,8 @@ test('commands and jobs resume after an outage', async () => {
 });
 
 test('commands wait while PostgreSQL reports a full disk', async () => {
+  const dropTrigger = () => runStatement(databaseUrl, 'drop trigger if exists disk_full on change_log');
+  onTestFinished(dropTrigger);
   await runStatement(
     databaseUrl,
     `create function raise_disk_full() returns trigger language plpgsql as 'begin raise disk_full; end';
@@ -41,7 +43,7 @@ test('commands wait while PostgreSQL reports a full disk', async () => {
   );
   await setTimeout(OUTAGE_MS);
   await expect.poll(() => writers.devices.every((device) => device.hasReceived('"unavailable"'))).toBe(true);
-  await runStatement(databaseUrl, 'drop trigger disk_full on change_log');
+  await dropTrigger();
 
   await writers.expectConvergence();
 });
