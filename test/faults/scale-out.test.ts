@@ -100,7 +100,7 @@ test('the feed and signals resume after the listening connections are cut', asyn
   await writers.expectConvergence();
 });
 
-test('clients converge after all database connections are cut 10 times', async () => {
+test('commands, signals and jobs resume after all database connections are cut 10 times', async () => {
   const writers = await startWriters(cluster);
 
   for (let count = 0; count < 10; count += 1) {
@@ -109,5 +109,6 @@ test('clients converge after all database connections are cut 10 times', async (
   }
 
   await writers.expectConvergence();
+  await expectTypingAcrossProcesses(writers.workspace, writers.conversationId);
   await expectReminderDelivery(cluster, writers.workspace.administrator);
 });

@@ -11,6 +11,7 @@ import type { Stop } from '../module.ts';
 import { createRunnerLease } from './runner-lease.ts';
 import { ServiceLimits } from './service-limits.ts';
 
+/** Counted from the database's return. The channels reconnect sooner, so they can carry the alerts of overdue jobs. */
 const RESTART_DELAY_MS = 1000;
 
 /** `stop` rejects if the runner has already stopped by itself. `promise` waits for its running jobs. */
@@ -72,6 +73,7 @@ export async function startSupervisedRunner(
 
     while (!signal.aborted) {
       try {
+        await pool.query('select');
         await setTimeout(RESTART_DELAY_MS, undefined, { signal });
         return await startRunner();
       } catch (error) {
