@@ -1,11 +1,10 @@
-import { conversationKind, messageKind } from '@atrium/domain/chat/rows';
 import { createId } from '@atrium/domain/engine/ids';
 import { taskCommands } from '@atrium/domain/tasks/commands';
 import { taskKind } from '@atrium/domain/tasks/rows';
 import { getPosition } from '@atrium/sync/store/state';
 import { expect, onTestFinished } from 'vitest';
 
-import { createGroup, dispatchMessage, fetchMessageBodies } from '../../support/chat.ts';
+import { createGroup, dispatchMessage, fetchMessageBodies, getMessageBodies } from '../../support/chat.ts';
 
 const WRITE_INTERVAL_MS = 500;
 const BURST_SIZE = 5;
@@ -16,14 +15,10 @@ const listTitles = (tasks) => tasks.map((task) => task.title).sort();
 
 /** Each write is a message and a task, since only the first kind of command commits in batches. */
 async function openWriter(cluster, person, conversationId) {
-  const device = await cluster.connectDevice(person, { isWatchingAll: false });
-  const messageQuery = device.watchQuery(messageKind);
-  const taskQuery = device.watchQuery(taskKind);
-  const conversationQuery = device.watchQuery(conversationKind);
+  const device = await cluster.connectDevice(person);
   const texts = [];
   const dispatches = [];
   onTestFinished(() => device.setOnline(false));
-  await expect.poll(() => conversationQuery.getResult().rows.map(({ id }) => id)).toContain(conversationId);
 
   return {
     person,
@@ -31,13 +26,7 @@ async function openWriter(cluster, person, conversationId) {
     texts,
     dispatches,
     getAcknowledgedNumber: () => getPosition(device.client.replica.state).acknowledgedNumber,
-    getView: () => ({
-      bodies: messageQuery
-        .getResult()
-        .rows.map((message) => message.body)
-        .reverse(),
-      titles: listTitles(taskQuery.getResult().rows),
-    }),
+    getView: () => ({ bodies: getMessageBodies(device), titles: listTitles(device.getRows(taskKind)) }),
 
     writeNext() {
       const text = `${person.name} ${texts.length}`;
