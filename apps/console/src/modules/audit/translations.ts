@@ -52,5 +52,10 @@ export const translateAction = defineTranslations<string>('auditActions', {
   'task.handOver': 'Handed over tasks',
   'file.handOver': 'Handed over shared files',
   'note.handOver': 'Handed over a shared note',
-  'crm.handOver': 'Handed over deals and tickets',
+  'opportunity.handOver': 'Handed over deals',
+  'ticket.handOver': 'Handed over tickets',
+  'contact.handOver': 'Handed over contacts',
+  'company.handOver': 'Handed over companies',
+  'event.handOver': 'Handed over events',
+  'meeting.handOver': 'Handed over meetings',
 });

@@ -1,33 +1,19 @@
-import { CALENDAR, eventKind } from '@atrium/domain/calendar/rows';
+import { eventKind } from '@atrium/domain/calendar/rows';
 import { updateRow } from '@atrium/domain/engine/writes';
-import { userDisabled } from '@atrium/domain/organisation/events';
-import { sql } from 'kysely';
+import { without } from 'es-toolkit';
 
-import { defineListener } from '#platform/jobs/job';
-import { selectRecords } from '#platform/rows/select';
+import { defineHandOver } from '#platform/organisation/hand-over';
 
 /** Only its organiser can cancel an event. Events without attendees are private, and stay with their owner. */
-export const handOverEvents = defineListener(
-  'calendar.handOver',
-  userDisabled,
-  ({ platform, workspaceId }, events) =>
-    platform.runTransaction({ workspaceId, module: CALENDAR }, async (transaction) => {
-      for (const { userId, successorId } of events) {
-        if (successorId === null) continue;
+export const handOverEvents = defineHandOver({
+  kind: eventKind,
+  userField: 'organiserId',
+  planWrites({ id, attendeeIds, rule, end }, { successorId, now }) {
+    const isOver = rule === null && end <= now;
+    if (isOver || attendeeIds.length === 0) return [];
 
-        const records = await selectRecords(
-          transaction,
-          eventKind,
-          sql`organiser_id = ${userId} and attendee_ids <> '{}' and (rule is not null or "end" > ${transaction.now})`,
-        );
-        await transaction.write(
-          records.map(({ row }) =>
-            updateRow(eventKind, row.id, {
-              organiserId: successorId,
-              attendeeIds: row.attendeeIds.filter((id) => id !== successorId),
-            }),
-          ),
-        );
-      }
-    }),
-);
+    return [
+      updateRow(eventKind, id, { organiserId: successorId, attendeeIds: without(attendeeIds, successorId) }),
+    ];
+  },
+});

@@ -12,12 +12,12 @@ import { sql } from 'kysely';
 import type { ImportAction, ImportCaller, ImportEntry, Importer } from '#platform/imports/importer';
 import { parseInSubprocess } from '#platform/imports/parsing/subprocess';
 import { buildAudienceCondition } from '#platform/rows/conditions';
+import { readRows } from '#platform/rows/read-rows';
 import { selectRecords } from '#platform/rows/select';
 
 import { scheduleFollowUps } from './follow-ups.ts';
 import { generateCalendar } from './ics/format.ts';
 import type { CalendarEntry, CalendarFile, ParsedCalendar } from './ics/parse.ts';
-import { readRows } from './read-rows.ts';
 
 export function parseCalendarFile(input: CalendarFile): Promise<ParsedCalendar> {
   return parseInSubprocess(new URL('./ics/calendar.process.ts', import.meta.url), input);

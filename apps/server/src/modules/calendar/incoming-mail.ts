@@ -20,11 +20,11 @@ import { union } from 'es-toolkit';
 import type { z } from 'zod';
 
 import { defineListener, type JobContext } from '#platform/jobs/job';
+import { readRows } from '#platform/rows/read-rows';
 import type { Transaction } from '#platform/rows/transaction';
 
 import { scheduleFollowUps } from './follow-ups.ts';
 import { parseCalendarFile } from './importer.ts';
-import { readRows } from './read-rows.ts';
 
 type CalendarPart = z.infer<typeof calendarPartReceived.payload>;
 

@@ -2,10 +2,9 @@ import { eventAnnounced } from '@atrium/domain/calendar/events';
 import { type CalendarEvent, eventKind } from '@atrium/domain/calendar/rows';
 import { userKind } from '@atrium/domain/organisation/rows';
 
-import { defineListener } from '#platform/jobs/job';
-import { type Notification, sendNotifications } from '#platform/notify/send-notifications';
+import { defineNotifier } from '#platform/notify/notify-from-rows';
+import type { Notification } from '#platform/notify/send-notifications';
 
-import { readRows } from './read-rows.ts';
 import { t } from './translations.ts';
 
 export function buildNotification(
@@ -21,22 +20,17 @@ export function buildNotification(
   };
 }
 
-export const notifyAttendees = defineListener(
+export const notifyAttendees = defineNotifier(
   'calendar.notifyAttendees',
   eventAnnounced,
-  async (context, announcements) => {
-    const notifications = await readRows(context, (rows) =>
-      announcements.flatMap(({ eventId, invitedIds, rescheduledIds }) => {
-        const event = rows.find(eventKind, eventId);
-        if (!event) return [];
+  (rows, { eventId, invitedIds, rescheduledIds }) => {
+    const event = rows.find(eventKind, eventId);
+    if (!event) return [];
 
-        const { name } = rows.get(userKind, event.organiserId);
-        return [
-          buildNotification(event, t('invited', { name }), invitedIds),
-          buildNotification(event, t('rescheduled', { name }), rescheduledIds),
-        ];
-      }),
-    );
-    await sendNotifications(context, notifications);
+    const { name } = rows.get(userKind, event.organiserId);
+    return [
+      buildNotification(event, t('invited', { name }), invitedIds),
+      buildNotification(event, t('rescheduled', { name }), rescheduledIds),
+    ];
   },
 );

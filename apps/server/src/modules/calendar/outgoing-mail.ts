@@ -22,11 +22,11 @@ import { extendCommand } from '#platform/commands/steps';
 import { readConnection } from '#platform/connections/store';
 import { defineJob, defineListener, type JobContext } from '#platform/jobs/job';
 import { sendNotifications } from '#platform/notify/send-notifications';
+import { readRows } from '#platform/rows/read-rows';
 import type { Transaction } from '#platform/rows/transaction';
 
 import { type CalendarOptions, formatCalendar } from './ics/format.ts';
 import { buildNotification } from './notifications.ts';
-import { readRows } from './read-rows.ts';
 import { t } from './translations.ts';
 
 /** The backoff spreads them over about a day. */

@@ -4,8 +4,8 @@ import { workspaceKind } from '@atrium/domain/organisation/rows';
 import { findUserByAddress } from '@atrium/domain/organisation/user-lookup';
 
 import type { JobContext } from '#platform/jobs/job';
+import { RecordCache } from '#platform/rows/record-cache';
 
-import { readRows } from './read-rows.ts';
 import { t } from './translations.ts';
 
 /** The name that `userId` may see for `number`, or else the formatted number. */
@@ -22,7 +22,7 @@ export async function getCallerName(
       ({ name }) => viewer && hasLevel(viewer, name, 'read'),
     );
 
-    return readRows(platform, connection, (rows) => {
+    return new RecordCache(connection, platform.registry).read((rows) => {
       const { country } = rows.get(workspaceKind, workspaceId);
       const normalize = (address: string): string => normalizeAddress(address, country);
       const owner =

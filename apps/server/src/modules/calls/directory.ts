@@ -13,9 +13,9 @@ import { queryBuilder } from '#platform/db/connection';
 import type { WorkspaceConnection } from '#platform/db/database';
 import type { Platform } from '#platform/platform';
 import { selectDoNotDisturbUserIds } from '#platform/presence/queries';
+import { RecordCache } from '#platform/rows/record-cache';
 import type { PbxAccount, PbxDirectory } from '#ports/pbx';
 
-import { readRows } from './read-rows.ts';
 import { getAccountPassword } from './sip-accounts.ts';
 
 /** The most recently opened ones. */
@@ -61,7 +61,8 @@ export async function selectDirectory(
   connection: WorkspaceConnection,
   settings: PbxSettings,
 ): Promise<PbxDirectory> {
-  const { country, users, forwardRules } = await readRows(platform, connection, (rows) => ({
+  const cache = new RecordCache(connection, platform.registry);
+  const { country, users, forwardRules } = await cache.read((rows) => ({
     country: rows.get(workspaceKind, connection.workspaceId).country,
     users: rows.list(userKind).filter((user) => listUserNumbers(user).length > 0),
     forwardRules: new Map(rows.list(forwardRuleKind, { enabled: true }).map((rule) => [rule.id, rule])),
@@ -72,9 +73,7 @@ export async function selectDirectory(
     selectAccountsByUser(platform, connection),
     selectDoNotDisturbUserIds(connection, userIds),
   ]);
-  const allowedCallers = await readRows(
-    platform,
-    connection,
+  const allowedCallers = await cache.read(
     (rows) => new Map([...doNotDisturbIds].map((id) => [id, listFavouriteNumbers(rows, id, country)])),
   );
 

@@ -7,6 +7,8 @@ import type { Identity } from '#platform/auth/tokens';
 import { type Connection, queryBuilder } from '#platform/db/connection';
 import type { Platform } from '#platform/platform';
 import { deriveKey } from '#platform/secrets';
+import { addDays } from '#platform/time';
+import { createTurnCredentials } from '#platform/turn-credentials';
 
 declare module '#platform/db/tables' {
   interface Tables {
@@ -21,7 +23,7 @@ declare module '#platform/db/tables' {
 }
 
 /** As long as an idle session. A device gets new credentials each time it connects. */
-const TURN_CREDENTIAL_SECONDS = 30 * 86_400;
+const TURN_CREDENTIAL_LIFETIME_DAYS = 30;
 
 export function getAccountName(sessionId: string): string {
   return `atrium${sessionId.replaceAll('-', '')}`;
@@ -45,16 +47,17 @@ export async function storeAccount(
   );
 }
 
-/** TURN credentials follow the shared-secret scheme that coturn calls `use-auth-secret`. */
 function listIceServers(
   { stunUrl, turnUrl, turnSecret }: PbxSettings,
   userId: string,
   now: Date,
 ): SipAccount['iceServers'] {
-  const username = `${Math.floor(now.getTime() / 1000) + TURN_CREDENTIAL_SECONDS}:${userId}`;
-  const credential = createHmac('sha1', turnSecret).update(username).digest('base64');
-
-  return [{ urls: stunUrl }, { urls: turnUrl, username, credential }].filter((server) => server.urls);
+  const credentials = createTurnCredentials(
+    turnSecret,
+    userId,
+    addDays(now.toISOString(), TURN_CREDENTIAL_LIFETIME_DAYS),
+  );
+  return [{ urls: stunUrl }, { urls: turnUrl, ...credentials }].filter((server) => server.urls);
 }
 
 export function describeAccount(platform: Platform, settings: PbxSettings, identity: Identity): SipAccount {

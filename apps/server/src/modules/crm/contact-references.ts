@@ -4,8 +4,7 @@ import { ticketKind } from '@atrium/domain/crm/ticket-rows';
 import { updateRow } from '@atrium/domain/engine/writes';
 
 import { defineListener, type JobContext } from '#platform/jobs/job';
-
-import { updateMatchingRows } from './update-matching-rows.ts';
+import { updateMatchingRows } from '#platform/rows/matching-rows';
 
 async function replaceCompany(
   context: JobContext,

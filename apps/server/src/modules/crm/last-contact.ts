@@ -5,8 +5,7 @@ import { type Opportunity, opportunityKind } from '@atrium/domain/crm/rows';
 import type { Write } from '@atrium/domain/engine/writes';
 
 import { defineListener } from '#platform/jobs/job';
-
-import { updateMatchingRows } from './update-matching-rows.ts';
+import { updateMatchingRows } from '#platform/rows/matching-rows';
 
 export const updateLastContact = defineListener(
   'crm.updateLastContact',

@@ -9,7 +9,7 @@ import type { ServerModule } from '#platform/module';
 
 import { accountHandlers, accountListeners } from './accounts.ts';
 import { folderHandlers } from './folder-handlers.ts';
-import { notifyOwner } from './notify.ts';
+import { notifyOwner } from './notifications.ts';
 import { searchHandler } from './search.ts';
 import { deliverMail, scheduleDelivery, withholdQueuedMail } from './send.ts';
 import { queueChanges } from './sync/changes.ts';

@@ -18,7 +18,7 @@ import { getConnectionFailure, hasReason } from './failures.ts';
 import { findLogin } from './logins.ts';
 import { renderDraft } from './mime/body.ts';
 import { buildSource } from './mime/build.ts';
-import { notifyOwner } from './notify.ts';
+import { notifyOwner } from './notifications.ts';
 import { type OwnerContext, runOwnerTransaction, writeMessages } from './owner.ts';
 import { queueChanges } from './sync/changes.ts';
 

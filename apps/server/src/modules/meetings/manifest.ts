@@ -3,10 +3,12 @@ import { meetingsDomain } from '@atrium/domain/meetings/module';
 import type { ServerModule } from '#platform/module';
 
 import { assignCode } from './codes.ts';
-import { meetingListeners } from './listeners.ts';
+import { handOverMeetings } from './hand-over.ts';
 import { deleteOrphanedLiveFiles } from './live/files.ts';
 import { registerLiveRoutes } from './live/routes.ts';
 import { mediaServerHandler } from './media-settings.ts';
+import { notifyAttendees } from './notifications.ts';
+import { planListeners } from './plans.ts';
 import { registerRoomRoutes } from './room/routes.ts';
 import { roomJobs } from './room/store.ts';
 
@@ -14,7 +16,7 @@ export const meetingsModule: ServerModule = {
   domain: meetingsDomain,
   migrations: new URL('./migrations/', import.meta.url),
   steps: [assignCode],
-  jobs: [...meetingListeners, ...roomJobs],
+  jobs: [...planListeners, ...roomJobs, notifyAttendees, handOverMeetings],
   connections: [mediaServerHandler],
   runMaintenance: deleteOrphanedLiveFiles,
   registerRoutes(app, platform) {

@@ -1,5 +1,3 @@
-import { createHmac } from 'node:crypto';
-
 import { ProblemError } from '@atrium/domain/engine/problem';
 import {
   mediaServerConnection,
@@ -11,6 +9,8 @@ import type { IceServer } from '@atrium/domain/meetings/protocol';
 import { handleConnection } from '#platform/connections/handler';
 import { readConnection } from '#platform/connections/store';
 import type { Platform } from '#platform/platform';
+import { addSeconds } from '#platform/time';
+import { createTurnCredentials } from '#platform/turn-credentials';
 
 const TURN_CREDENTIAL_LIFETIME_SECONDS = 12 * 3600;
 
@@ -29,7 +29,6 @@ export async function loadMediaSettings(
   return settings;
 }
 
-/** Creates expiring credentials in the format of coturn's `use-auth-secret`. */
 export function createIceServers(
   settings: MediaServerSettings,
   participantId: string,
@@ -38,8 +37,6 @@ export function createIceServers(
   const urls = splitTurnUrls(settings.turnUrls);
   if (urls.length === 0) return [];
 
-  const username = `${Math.floor(now.getTime() / 1000) + TURN_CREDENTIAL_LIFETIME_SECONDS}:${participantId}`;
-  return [
-    { urls, username, credential: createHmac('sha1', settings.turnSecret).update(username).digest('base64') },
-  ];
+  const expiresAt = addSeconds(now.toISOString(), TURN_CREDENTIAL_LIFETIME_SECONDS);
+  return [{ urls, ...createTurnCredentials(settings.turnSecret, participantId, expiresAt) }];
 }

@@ -15,7 +15,7 @@ export const notifyAssignee = defineJob({
   name: 'tasks.notifyAssignee',
   payload: z.object({ id: idField, assigneeId: idField, actorId: idField }),
   run: (context, { id, assigneeId, actorId }) =>
-    notifyFromRows(context, taskKind.module, (rows) => {
+    notifyFromRows(context, (rows) => {
       const task = rows.find(taskKind, id);
       if (task?.assigneeId !== assigneeId) return [];
 

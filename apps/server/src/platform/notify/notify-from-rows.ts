@@ -1,17 +1,25 @@
+import type { DomainEvent } from '@atrium/domain/engine/event';
 import type { RowReader } from '@atrium/domain/engine/row-reader';
 
-import type { JobContext } from '../jobs/job.ts';
+import { defineListener, type Job, type JobContext } from '../jobs/job.ts';
+import { readRows } from '../rows/read-rows.ts';
 import { type Notification, sendNotifications } from './send-notifications.ts';
 
-/** Sends what `build` makes of the current rows of `module`. `build` must be pure. */
+/** Sends what `buildNotifications` makes of the current rows. It must be pure. */
 export async function notifyFromRows(
   context: JobContext,
-  module: string,
-  build: (rows: RowReader) => Notification[],
+  buildNotifications: (rows: RowReader) => Notification[],
 ): Promise<void> {
-  const scope = { workspaceId: context.workspaceId, module };
-  await sendNotifications(
-    context,
-    await context.platform.runTransaction(scope, (transaction) => transaction.read(build)),
+  await sendNotifications(context, await readRows(context, buildNotifications));
+}
+
+/** A listener that calls `notifyFromRows` for each `event`. */
+export function defineNotifier<TPayload>(
+  name: string,
+  event: DomainEvent<TPayload>,
+  buildNotifications: (rows: RowReader, payload: TPayload) => Notification | Notification[],
+): Job<TPayload[]> {
+  return defineListener(name, event, (context, payloads) =>
+    notifyFromRows(context, (rows) => payloads.flatMap((payload) => buildNotifications(rows, payload))),
   );
 }

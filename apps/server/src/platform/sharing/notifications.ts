@@ -4,8 +4,8 @@ import { userKind } from '@atrium/domain/organisation/rows';
 import { teamMemberKind } from '@atrium/domain/organisation/teams';
 import { defineSharedEvent, type SharedRow } from '@atrium/domain/sharing/shares';
 
-import { defineListener, type Job } from '../jobs/job.ts';
-import { notifyFromRows } from '../notify/notify-from-rows.ts';
+import type { Job } from '../jobs/job.ts';
+import { defineNotifier } from '../notify/notify-from-rows.ts';
 
 const t = defineTranslations('shareNotifications', {
   untitled: 'Untitled',
@@ -13,22 +13,22 @@ const t = defineTranslations('shareNotifications', {
 });
 
 export function defineShareNotifier(kind: RowKind<SharedRow>): Job {
-  return defineListener(`${kind.module}.notifyShare`, defineSharedEvent(kind), (context, events) =>
-    notifyFromRows(context, kind.module, (rows) =>
-      events.flatMap(({ id, granteeId, actorId }) => {
-        const row = rows.find(kind, id);
-        if (!row?.sharedWith.includes(granteeId)) return [];
+  return defineNotifier(
+    `${kind.module}.notifyShare`,
+    defineSharedEvent(kind),
+    (rows, { id, granteeId, actorId }) => {
+      const row = rows.find(kind, id);
+      if (!row?.sharedWith.includes(granteeId)) return [];
 
-        const grantees = row.teamIds.includes(granteeId)
-          ? rows.list(teamMemberKind, { teamId: granteeId })
-          : [{ userId: granteeId }];
-        return {
-          link: { kind: kind.name, id },
-          title: kind.getSearchText?.(row)?.title || t('untitled'),
-          text: t('shared', { name: rows.get(userKind, actorId).name }),
-          recipients: grantees.filter(({ userId }) => userId !== actorId && userId !== row.ownerId),
-        };
-      }),
-    ),
+      const grantees = row.teamIds.includes(granteeId)
+        ? rows.list(teamMemberKind, { teamId: granteeId })
+        : [{ userId: granteeId }];
+      return {
+        link: { kind: kind.name, id },
+        title: kind.getSearchText?.(row)?.title || t('untitled'),
+        text: t('shared', { name: rows.get(userKind, actorId).name }),
+        recipients: grantees.filter(({ userId }) => userId !== actorId && userId !== row.ownerId),
+      };
+    },
   );
 }

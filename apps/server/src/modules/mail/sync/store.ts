@@ -8,7 +8,7 @@ import type { Transaction } from '#platform/rows/transaction';
 import { addSeconds } from '#platform/time';
 
 import { listCommunicationEvents } from '../communications.ts';
-import { notifyOwner } from '../notify.ts';
+import { notifyOwner } from '../notifications.ts';
 import { writeMessages } from '../owner.ts';
 import { queueChanges } from './changes.ts';
 import { buildCopyUpsert, type Copy } from './copies.ts';

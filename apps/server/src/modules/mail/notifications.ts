@@ -5,8 +5,8 @@ import { type MailMessage, mailMessageKind } from '@atrium/domain/mail/rows';
 import { z } from 'zod';
 
 import { defineJob } from '#platform/jobs/job';
-import { type Notification, sendNotifications } from '#platform/notify/send-notifications';
-import { selectRecordsByField } from '#platform/rows/select';
+import { notifyFromRows } from '#platform/notify/notify-from-rows';
+import type { Notification } from '#platform/notify/send-notifications';
 
 const t = defineTranslations('mailNotifications', {
   failed: 'Your mail was not sent',
@@ -29,13 +29,8 @@ function buildNotification({ id, ownerId, from, subject, preview, sendState }: M
 export const notifyOwner = defineJob({
   name: 'mail.notify',
   payload: z.object({ ids: z.array(idField) }),
-  async run(context, { ids }) {
-    const records = await context.platform.database.readSnapshot(context.workspaceId, (connection) =>
-      selectRecordsByField(connection, mailMessageKind, 'id', ids),
-    );
-    await sendNotifications(
-      context,
-      records.map(({ row }) => buildNotification(row)),
-    );
-  },
+  run: (context, { ids }) =>
+    notifyFromRows(context, (rows) =>
+      ids.flatMap((id) => rows.find(mailMessageKind, id) ?? []).map(buildNotification),
+    ),
 });
