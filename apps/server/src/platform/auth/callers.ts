@@ -3,7 +3,7 @@ import { ProblemError } from '@atrium/domain/engine/problem';
 import { sql } from 'kysely';
 
 import type { WorkspaceConnection } from '../db/database.ts';
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 import { limitReads } from '../user-concurrency.ts';
 import type { Identity } from './tokens.ts';
 

@@ -5,7 +5,7 @@ import { type User, workspaceKind } from '@atrium/domain/organisation/rows';
 import { sql } from 'kysely';
 
 import { type Connection, queryBuilder } from '../db/connection.ts';
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 import type { Transaction } from '../rows/transaction.ts';
 import type { Settings } from '../settings.ts';
 import { addSeconds } from '../time.ts';

@@ -11,7 +11,7 @@ import { createId } from '@atrium/domain/engine/ids';
 
 import type { ByteRange, ByteSource } from '#ports/blob-store';
 
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 import { registerBlob, updateBlob } from './blob-rows.ts';
 
 /**

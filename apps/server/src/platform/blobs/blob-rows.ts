@@ -3,7 +3,7 @@ import type { UpdateObject } from 'kysely';
 
 import { queryBuilder } from '../db/connection.ts';
 import type { Tables } from '../db/tables.ts';
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 import type { BlobRow } from './tables.ts';
 
 /** Inserts the row, or postpones the clean-up of an identical one. It precedes the bytes, so that no object is untracked. */

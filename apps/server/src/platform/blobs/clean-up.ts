@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 import { addDays } from '../time.ts';
 import { listObjectKeys } from './keys.ts';
 import type { BlobRow } from './tables.ts';

@@ -7,7 +7,7 @@ import { hasProblemCode, ProblemError } from '@atrium/domain/engine/problem';
 import pLimit from 'p-limit';
 import sharp, { type ResizeOptions } from 'sharp';
 
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 import { readAttachment } from './attachments.ts';
 import { getThumbnailKey } from './keys.ts';
 

@@ -1,10 +1,10 @@
 import type { Viewer } from '@atrium/domain/engine/access';
 import type { ConnectionDefinition, ConnectionSettings } from '@atrium/domain/organisation/connections';
 
-import type { Platform } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 
 export interface ConnectionTestContext<TSettings = ConnectionSettings> {
-  readonly platform: Platform;
+  readonly platform: Foundation;
   readonly viewer: Viewer;
   readonly settings: TSettings;
   /** Aborts when the test times out. */

@@ -8,7 +8,7 @@ import { attempt, omit, pick } from 'es-toolkit';
 import { buildPublishStatement } from '../db/channels.ts';
 import { queryBuilder } from '../db/connection.ts';
 import { listWorkspaceIds, type WorkspaceConnection } from '../db/database.ts';
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 import { decryptSecret, encryptSecret } from '../secrets.ts';
 
 declare module '../db/tables.ts' {

@@ -1,7 +1,7 @@
 import { deleteFromGroup, getOrCreate } from '@atrium/domain/engine/collections';
 import type { FeedCursor } from '@atrium/domain/engine/protocol';
 
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 import { readLogHead, readTurn } from './change-log.ts';
 import { deliverTurn, type Recipient } from './delivery.ts';
 import type { Commit, Turn } from './turn.ts';

@@ -4,9 +4,12 @@ import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { Statement } from '../db/connection.ts';
-import type { Job, QueuedJob } from './job.ts';
+import type { JobDefinition, QueuedJob } from './definition.ts';
 
-export function listListenerJobs(jobs: readonly Job[], events: readonly RaisedEvent[]): QueuedJob[] {
+export function listListenerJobs(
+  jobs: readonly JobDefinition[],
+  events: readonly RaisedEvent[],
+): QueuedJob[] {
   return Object.entries(groupBy(events, (event) => event.name)).flatMap(([eventName, group]) =>
     jobs
       .filter((job) => job.eventName === eventName)
@@ -14,7 +17,10 @@ export function listListenerJobs(jobs: readonly Job[], events: readonly RaisedEv
   );
 }
 
-export function listChangeListenerJobs(jobs: readonly Job[], changes: readonly RowChange[]): QueuedJob[] {
+export function listChangeListenerJobs(
+  jobs: readonly JobDefinition[],
+  changes: readonly RowChange[],
+): QueuedJob[] {
   const changedKindNames = new Set(changes.map((change) => change.kind.name));
 
   return jobs

@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 
 import { BatchQueue } from '../batch-queue.ts';
 import type { Statement } from '../db/connection.ts';
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
+import type { JobDefinition } from './definition.ts';
 import { buildJobStatements, listListenerJobs } from './enqueue.ts';
-import type { Job } from './job.ts';
 
 /** Covers the events of a process that ended, or lost its connection, right after a commit. */
 const SWEEP_INTERVAL_MS = 5000;
@@ -21,7 +21,7 @@ export class EventOutbox {
 
   constructor(
     private readonly foundation: Foundation,
-    private readonly jobs: readonly Job[],
+    private readonly jobs: readonly JobDefinition[],
   ) {
     const { logger } = foundation;
     this.listenedEventNames = new Set(jobs.map((job) => job.eventName));

@@ -3,7 +3,7 @@ import type { RowKind } from '@atrium/domain/engine/kind';
 import { z } from 'zod';
 
 import type { Platform } from '../platform.ts';
-import type { ExternalService } from './service-limits.ts';
+import type { JobDefinition } from './definition.ts';
 
 export interface JobContext {
   readonly platform: Platform;
@@ -11,31 +11,8 @@ export interface JobContext {
 }
 
 /** Work that runs after a commit. It is retried when it throws and can run twice, so `run` must be idempotent. */
-export interface Job<TPayload = unknown> {
-  readonly name: string;
-  readonly payload: z.ZodType<TPayload>;
-  /** Defaults to 25, which the exponential backoff spreads over three days. */
-  readonly maxAttempts?: number;
-  /** Runs one at a time per workspace, so that a backlog of slow jobs cannot occupy every worker. */
-  readonly isSerial?: boolean;
-  /** The external service that `run` waits for. One that hangs then occupies only its own share of the workers. */
-  readonly service?: ExternalService;
-  /** The name of the event that enqueues the job, if it is a listener. */
-  readonly eventName?: string;
-  /** The names of the kinds whose changes enqueue the job, if it is a change listener. */
-  readonly kindNames?: readonly string[];
+export interface Job<TPayload = unknown> extends JobDefinition<TPayload> {
   run(context: JobContext, payload: TPayload): Promise<void>;
-}
-
-export interface JobOptions {
-  readonly runAt?: Date;
-  /** A waiting job with the same name and key is replaced. */
-  readonly key?: string;
-}
-
-export interface QueuedJob extends JobOptions {
-  readonly job: Job;
-  readonly payload: unknown;
 }
 
 export function defineJob<TPayload>(job: Job<TPayload>): Job<TPayload> {

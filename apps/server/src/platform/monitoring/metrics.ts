@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { Counter, Gauge, Histogram, type Registry } from 'prom-client';
 
 import type { CommandScheduler } from '../commands/scheduler.ts';
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 import { queryWithTimeout } from './readiness.ts';
 
 const DURATION_BUCKETS_SECONDS = [0.005, 0.025, 0.1, 0.5, 2.5, 10];

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 
 import type { Connection, Statement } from '../db/connection.ts';
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 
 const PROBE_TIMEOUT_MS = 5000;
 

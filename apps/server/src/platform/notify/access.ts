@@ -3,7 +3,7 @@ import { getRecordKey } from '@atrium/domain/engine/change-set';
 import type { Link } from '@atrium/domain/engine/kind';
 
 import type { WorkspaceConnection } from '../db/database.ts';
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 import { selectLinkedRecords } from '../rows/select.ts';
 
 export type LinkAccessCheck = (userId: string, link: Link) => boolean;

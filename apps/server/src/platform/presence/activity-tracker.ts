@@ -7,7 +7,7 @@ import { chunk } from 'es-toolkit';
 
 import { BatchQueue } from '../batch-queue.ts';
 import { buildBatchPublishStatement } from '../db/channels.ts';
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 import type { TransactionRunner } from '../rows/transaction-runner.ts';
 import { buildInvalidationStatement, PresenceBroadcaster } from './broadcaster.ts';
 import { buildLeaseStatement } from './queries.ts';

@@ -6,7 +6,7 @@ import { chunk } from 'es-toolkit';
 import { BatchQueue } from '../batch-queue.ts';
 import { buildBatchPublishStatement } from '../db/channels.ts';
 import type { Statement } from '../db/connection.ts';
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 import { selectPresenceStates } from './queries.ts';
 
 const INVALIDATION_TOPIC = 'presence';

@@ -9,10 +9,10 @@ import { isDeadlock } from '../db/errors.ts';
 import { appendLogEntry } from '../feed/change-log.ts';
 import type { Feed } from '../feed/feed.ts';
 import { type Commit, summarizeChanges } from '../feed/turn.ts';
+import type { Foundation } from '../foundation.ts';
+import type { JobDefinition } from '../jobs/definition.ts';
 import { buildJobStatements, listChangeListenerJobs } from '../jobs/enqueue.ts';
 import type { EventOutbox } from '../jobs/event-outbox.ts';
-import type { Job } from '../jobs/job.ts';
-import type { Foundation } from '../platform.ts';
 import { listAttachmentIndexJobs } from '../search/index-attachments.ts';
 import type { ThrottledTask } from '../throttled-task.ts';
 import { buildLockStatement, getLaneName, type LockScope } from './locks.ts';
@@ -34,7 +34,7 @@ interface CommitConsumers {
   readonly feed: Feed;
   readonly eventOutbox: EventOutbox;
   readonly indexMerger: ThrottledTask;
-  readonly jobs: readonly Job[];
+  readonly jobs: readonly JobDefinition[];
 }
 
 export function createTransactionRunner(

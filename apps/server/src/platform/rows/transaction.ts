@@ -13,7 +13,7 @@ import { buildBlobReferenceStatements } from '../blobs/references.ts';
 import type { Connection, Statement } from '../db/connection.ts';
 import type { WorkspaceConnection } from '../db/database.ts';
 import type { DeviceAcknowledgement } from '../feed/turn.ts';
-import type { Job, JobOptions, QueuedJob } from '../jobs/job.ts';
+import type { JobDefinition, JobOptions, QueuedJob } from '../jobs/definition.ts';
 import { buildSearchStatements } from '../search/index-rows.ts';
 import { RecordCache } from './record-cache.ts';
 import { buildRowStatements } from './store-rows.ts';
@@ -28,7 +28,7 @@ export interface Transaction extends WorkspaceConnection {
   runCommand(invocation: Omit<Invocation, 'now'>): Promise<void>;
   /** Sends the writes so far to the database, so that `query` sees them. Committing does it too. */
   flush(): Promise<void>;
-  enqueueJob<TPayload>(job: Job<TPayload>, payload: TPayload, options?: JobOptions): void;
+  enqueueJob<TPayload>(job: JobDefinition<TPayload>, payload: TPayload, options?: JobOptions): void;
   /** Makes the sockets of `subject`, a user key or the workspace key, check their session and access again. */
   markAccessChanged(subject: string): void;
 }
@@ -90,7 +90,7 @@ export class StagedTransaction implements Transaction {
     ];
   }
 
-  enqueueJob<TPayload>(job: Job<TPayload>, payload: TPayload, options: JobOptions = {}): void {
+  enqueueJob<TPayload>(job: JobDefinition<TPayload>, payload: TPayload, options: JobOptions = {}): void {
     this.jobs.push({ ...options, job, payload });
   }
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { Foundation } from '../platform.ts';
+import type { Foundation } from '../foundation.ts';
 import { ThrottledTask } from '../throttled-task.ts';
 
 const MERGE_INTERVAL_MS = 200;
