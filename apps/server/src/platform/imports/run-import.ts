@@ -12,11 +12,13 @@ import type { CommandStep } from '../commands/steps.ts';
 import { findRefusal } from '../db/errors.ts';
 import { getTable } from '../rows/table.ts';
 import type { StagedTransaction } from '../rows/transaction.ts';
+import { settleAll } from '../settle.ts';
 import type { EntryPlan, ImportCaller, ImportEntry, Importer } from './importer.ts';
 import { startRun, updateRun } from './runs.ts';
 
 /** Other commands of the module wait for one chunk at most. */
-const CHUNK_SIZE = 200;
+const CHUNK_SIZE = 400;
+const ENTRIES_PER_FLUSH = 50;
 
 export interface ImportRequest extends ImportCaller {
   readonly importer: Importer;
@@ -66,11 +68,18 @@ async function storeEntries(
   }
 
   const results: EntryResult[] = [];
-  for (const entry of entries) {
-    results.push(await storeEntry(entry));
-    // An entry awaits no I/O, so without this the whole chunk would block the event loop.
-    await setImmediate();
+
+  async function stageGroup(group: readonly ImportEntry[]): Promise<void> {
+    for (const entry of group) {
+      results.push(await storeEntry(entry));
+      // An entry awaits no I/O, so without this the whole group would block the event loop.
+      await setImmediate();
+    }
   }
+
+  // PostgreSQL stores one group while the next is staged.
+  for (const group of chunk(entries, ENTRIES_PER_FLUSH))
+    await settleAll([transaction.flush(), stageGroup(group)]);
   return results;
 }
 
