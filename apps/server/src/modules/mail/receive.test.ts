@@ -102,6 +102,22 @@ describe('arriving mail', () => {
   });
 });
 
+test('a backlog of several batches is stored with its attachments', async () => {
+  const maya = await addMailUser(workspace);
+  const names = Array.from({ length: 110 }, (_, index) => `photo-${index}.png`);
+  const sources = names.map((filename) =>
+    buildMailSource({ subject: filename, attachments: [{ filename, content: filename }] }),
+  );
+
+  await createMailClient(mailbox, maya).appendMessages('Archive', sources);
+  await connectTestMailbox(maya);
+
+  const messages = await waitForMail(maya, 'archive', names.length);
+  expect(
+    new Set(messages.map(({ subject, attachments: [{ name, size }] }) => [subject, name, size].join())),
+  ).toEqual(new Set(names.map((name) => [name, name, name.length].join())));
+});
+
 describe('search', () => {
   beforeAll(async () => {
     const client = createMailClient(mailbox, jonas);

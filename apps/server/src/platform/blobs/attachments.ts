@@ -21,7 +21,7 @@ import { registerBlob, updateBlob } from './blob-rows.ts';
 export async function storeAttachment(
   foundation: Foundation,
   owner: { readonly workspaceId: string; readonly userId?: string },
-  metadata: Omit<FileMetadata, 'size'>,
+  { id = createId(), ...metadata }: Omit<FileMetadata, 'size'> & { readonly id?: string },
   source: ByteSource,
 ): Promise<Attachment> {
   const { workspaceId, userId: uploaderId = null } = owner;
@@ -35,7 +35,7 @@ export async function storeAttachment(
     }
   }
 
-  const blob = await registerBlob(foundation, { workspaceId, id: createId(), uploaderId, size });
+  const blob = await registerBlob(foundation, { workspaceId, id, uploaderId, size });
   await foundation.ports.blobStore.putObject(getStorageKey(workspaceId, blob.id), countBytes());
   await updateBlob(foundation, blob, { size, isComplete: true });
   return buildAttachment(workspaceId, blob.id, { ...metadata, size });

@@ -1,6 +1,7 @@
 import { getDigits } from '@atrium/domain/engine/addresses';
 import { getFullText, listFacetKeys, type SearchDocument } from '@atrium/domain/search/document';
 import { splitWords, tokenizeText } from '@atrium/domain/search/tokens';
+import { sumBy } from 'es-toolkit';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
 const PHONE_NUMBER_CANDIDATE = /\+?\(?\d[\d ().-]{5,22}\d/g;
@@ -9,6 +10,7 @@ const MAX_NAME_LENGTH = 48;
 const MAX_KEY_LENGTH = 254;
 /** A tsvector holds less than 1 MiB. */
 const MAX_LEXEME_BYTES = 900_000;
+const MAX_BYTES_PER_CODE_UNIT = 3;
 
 /** A condition on a row's tokens. An operator needs at least one operand. */
 export type TokenQuery =
@@ -37,6 +39,17 @@ function listPhoneNumberForms(candidate: string): string[] {
   return spellings.map(getDigits).flatMap((digits) => [digits, digits.slice(-4)]);
 }
 
+function limitLexemes(lexemes: string[]): string[] {
+  // Counting bytes takes longer than tokenising, and few documents come near the limit.
+  if (MAX_BYTES_PER_CODE_UNIT * sumBy(lexemes, ({ length }) => length) <= MAX_LEXEME_BYTES) return lexemes;
+
+  let byteCount = 0;
+  return lexemes.filter((lexeme) => {
+    byteCount += Buffer.byteLength(lexeme);
+    return byteCount <= MAX_LEXEME_BYTES;
+  });
+}
+
 export function listLexemes(document: SearchDocument): string[] {
   const text = getFullText(document);
   const tokens = [
@@ -46,13 +59,7 @@ export function listLexemes(document: SearchDocument): string[] {
     ...(text.match(PHONE_NUMBER_CANDIDATE) ?? []).flatMap(listPhoneNumberForms),
   ];
 
-  let byteCount = 0;
-  return tokens
-    .map((token) => toLexeme(document.kind, token))
-    .filter((lexeme) => {
-      byteCount += Buffer.byteLength(lexeme);
-      return byteCount <= MAX_LEXEME_BYTES;
-    });
+  return limitLexemes(tokens.map((token) => toLexeme(document.kind, token)));
 }
 
 export function matchAll(operands: readonly TokenQuery[]): TokenQuery {

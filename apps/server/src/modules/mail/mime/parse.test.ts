@@ -3,8 +3,7 @@ import { expect, test } from 'vitest';
 
 import { parseMessage } from './parse.ts';
 
-const parseSource = (source) =>
-  parseMessage(Buffer.from(source), async ({ name }) => ({ id: `id-of-${name}`, name }));
+const parseSource = (source) => parseMessage(Buffer.from(source));
 
 test.each([
   ['ISO-8859-1', 'it=B9s fine', 'it¹s fine'],
@@ -18,11 +17,11 @@ test.each([
 test('an inline image refers to its attachment', async () => {
   const attachments = [{ filename: 'logo.png', cid: 'logo@northwind', content: 'PNG' }];
 
-  const { html } = await parseSource(
+  const { html, parts } = await parseSource(
     await buildMailSource({ html: '<img src="cid:logo@northwind">', attachments }),
   );
 
-  expect(html).toContain('<img data-attachment-id="id-of-logo.png"');
+  expect(html).toContain(`<img data-attachment-id="${parts[0].id}"`);
 });
 
 test('a message that is nested too deeply keeps its headers', async () => {
@@ -48,5 +47,5 @@ test.each([
 });
 
 test('bytes that are no message yield an empty one', async () => {
-  expect(await parseSource([0, 255, 254, 0])).toMatchObject({ from: '', subject: '', attachments: [] });
+  expect(await parseSource([0, 255, 254, 0])).toMatchObject({ from: '', subject: '', parts: [] });
 });

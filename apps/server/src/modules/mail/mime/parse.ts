@@ -1,4 +1,7 @@
-import { type Attachment, type FileMetadata, isImageType } from '@atrium/domain/attachments/attachment';
+import { setImmediate } from 'node:timers/promises';
+
+import { type FileMetadata, isImageType } from '@atrium/domain/attachments/attachment';
+import { createId } from '@atrium/domain/engine/ids';
 import { formatAddress } from '@atrium/domain/mail/addresses';
 import {
   MAX_ADDRESS_LENGTH,
@@ -41,15 +44,17 @@ const convertHtmlToText = compile({
 
 type HeaderField = 'from' | 'to' | 'cc' | 'bcc' | 'replyTo' | 'subject' | 'ancestorIds';
 
-export interface ParsedMessage extends Pick<
-  MailMessage,
-  HeaderField | 'html' | 'text' | 'attachments' | 'isIncomplete'
-> {
+/** An attachment that is not stored yet. The message's HTML refers to it by `id`. */
+interface ParsedPart extends Omit<FileMetadata, 'size'> {
+  readonly id: string;
+  readonly content: Buffer;
+}
+
+export interface ParsedMessage extends Pick<MailMessage, HeaderField | 'html' | 'text' | 'isIncomplete'> {
+  readonly parts: readonly ParsedPart[];
   readonly internetId: string | undefined;
   readonly calendarText: string | undefined;
 }
-
-type StorePart = (metadata: Omit<FileMetadata, 'size'>, content: Buffer) => Promise<Attachment>;
 
 /** PostgreSQL refuses NUL and lone surrogates. Encoding as UTF-8 replaces the latter. */
 function toStorableText(text: string | null | undefined, maxLength: number): string {
@@ -99,9 +104,9 @@ function readBody(
   return body ?? { html: '', text, isIncomplete: true };
 }
 
-export async function parseMessage(source: Buffer, storePart: StorePart): Promise<ParsedMessage> {
+export async function parseMessage(source: Buffer): Promise<ParsedMessage> {
   const { email, hasBody } = await parseMime(source);
-  const attachments: Attachment[] = [];
+  const parts: ParsedPart[] = [];
   const attachmentIdsByContentId = new Map<string, string>();
   let calendarText: string | undefined;
 
@@ -109,14 +114,11 @@ export async function parseMessage(source: Buffer, storePart: StorePart): Promis
     const content = Buffer.from(part.content as ArrayBuffer);
     const mime = toStorableText(part.mimeType, 255);
     const name = toStorableText(part.filename ?? DEFAULT_FILE_NAMES.get(mime), MAX_HEADER_LENGTH);
-    const attachment = await storePart(
-      { name, mime, kind: mime === 'message/rfc822' ? 'mail' : undefined },
-      content,
-    );
+    const id = createId();
 
-    attachments.push(attachment);
+    parts.push({ id, name, mime, kind: mime === 'message/rfc822' ? 'mail' : undefined, content });
     if (part.contentId && isImageType(mime)) {
-      attachmentIdsByContentId.set(part.contentId.replaceAll(/[<>]/g, ''), attachment.id);
+      attachmentIdsByContentId.set(part.contentId.replaceAll(/[<>]/g, ''), id);
     }
     if (mime === 'text/calendar') calendarText ??= toStorableText(content.toString(), MAX_HTML_LENGTH);
   }
@@ -136,8 +138,18 @@ export async function parseMessage(source: Buffer, storePart: StorePart): Promis
     ),
     html: body.html,
     text: toStorableText(body.text, MAX_TEXT_LENGTH).trimEnd(),
-    attachments,
+    parts,
     calendarText,
     isIncomplete: !hasBody || body.isIncomplete || email.attachments.length > MAX_PART_COUNT,
   };
+}
+
+export async function parseMessages(sources: readonly Buffer[]): Promise<ParsedMessage[]> {
+  const messages: ParsedMessage[] = [];
+  for (const source of sources) {
+    messages.push(await parseMessage(source));
+    // Parsing is synchronous work, so other requests get a turn after each message.
+    await setImmediate();
+  }
+  return messages;
 }

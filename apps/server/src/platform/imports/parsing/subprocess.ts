@@ -7,18 +7,18 @@ import pLimit from 'p-limit';
 const MAX_HEAP_MEGABYTES = 1024;
 const TIMEOUT_MS = 60_000;
 const IDLE_TIMEOUT_MS = 60_000;
-const MAX_PROCESS_COUNT = 2;
+const MAX_PROCESS_COUNT = 3;
 
 type ParserReply<TResult> = { result: TResult } | { problem: Problem } | { error: Error };
 
 const limitProcesses = pLimit(MAX_PROCESS_COUNT);
 
-/** By script. Starting a process takes most of a second, and an import usually follows its preview. */
-const idleProcesses = new LRUCache<string, ChildProcess>({
+/** With the script of each. Starting a process takes most of a second, and an import usually follows its preview. */
+const idleProcesses = new LRUCache<ChildProcess, string>({
   max: MAX_PROCESS_COUNT,
   ttl: IDLE_TIMEOUT_MS,
   ttlAutopurge: true,
-  dispose: (child, _script, reason) => {
+  dispose: (_script, child, reason) => {
     if (reason !== 'delete') child.kill();
   },
 });
@@ -40,8 +40,8 @@ function startProcess(script: URL): ChildProcess {
 }
 
 function takeProcess(script: URL): ChildProcess {
-  const child = idleProcesses.get(script.href);
-  idleProcesses.delete(script.href);
+  const child = [...idleProcesses.keys()].find((candidate) => idleProcesses.peek(candidate) === script.href);
+  if (child) idleProcesses.delete(child);
   return child?.connected ? child : startProcess(script);
 }
 
@@ -49,7 +49,7 @@ function takeProcess(script: URL): ChildProcess {
 function releaseProcess(script: URL, child: ChildProcess): void {
   child.removeAllListeners('exit').removeAllListeners('error').unref();
   child.channel?.unref();
-  idleProcesses.set(script.href, child);
+  idleProcesses.set(child, script.href);
 }
 
 async function runParser<TResult>(script: URL, input: object): Promise<TResult> {
