@@ -2,17 +2,17 @@ import type { Viewer } from '@atrium/domain/engine/access';
 import type { Link, RowKind } from '@atrium/domain/engine/kind';
 import type { Registry } from '@atrium/domain/engine/registry';
 import { listSearchableKinds } from '@atrium/domain/search/document';
-import { countBy, uniq } from 'es-toolkit';
-import { type RawBuilder, sql } from 'kysely';
+import { countBy, orderBy, uniq } from 'es-toolkit';
+import { sql } from 'kysely';
 
 import type { Connection } from '../db/connection.ts';
-import { type Condition, joinConditions } from '../rows/conditions.ts';
+import { lookUpEntries, sampleEntries, scanNewestEntries, type SearchTarget } from './entry-queries.ts';
 import { formatTsquery, type TokenQuery } from './index-tokens.ts';
+import { planSearch } from './plan.ts';
 import type { Recurrence } from './recurrence.ts';
 
-/** How many of a kind's newest entries are scanned before the GIN index is used. Paged kinds grow largest. */
-const RECENT_ENTRY_COUNTS = { paged: 5000, whole: 500 };
-const NEWEST_FIRST = sql`order by starts_at desc nulls last, row_id desc`;
+/** How many of a kind's newest entries a listing without a query covers. Paged kinds grow largest. */
+const LISTED_ENTRY_COUNTS = { paged: 5000, whole: 500 };
 
 export interface SearchScope {
   readonly connection: Connection;
@@ -33,42 +33,23 @@ export interface EntryCriteria extends TimeRange {
   readonly query?: TokenQuery;
   /** Per kind. */
   readonly limit: number;
+  /** Overrides `limit`. */
+  readonly limitsByKind?: Readonly<Record<string, number>>;
 }
 
 export interface FoundEntry extends Link {
   readonly at: string | null;
 }
 
-/** `candidates` selects the entries of the kind `target.kind` to filter. */
-function selectEntries(
-  { connection, viewer }: SearchScope,
-  kinds: readonly RowKind[],
-  { query, from, to, limit }: EntryCriteria,
-  candidates: RawBuilder<unknown>,
-): Promise<FoundEntry[]> {
-  const targets = kinds.map(({ name, paging }) => ({
-    kind: name,
-    query: query && formatTsquery(name, query),
-    recent_count: RECENT_ENTRY_COUNTS[paging ? 'paged' : 'whole'],
-  }));
-
-  const conditions: Condition[] = [sql`workspace_id = ${viewer.workspaceId}`];
-  if (from) conditions.push(sql`ends_at >= ${from}`);
-  if (to) conditions.push(sql`starts_at < ${to}`);
-  conditions.push(
-    sql`exists (select from unnest(audience) as key where key = any(${[...viewer.keys]}::text[]))`,
-  );
-
-  return connection.query(
-    sql<FoundEntry>`
-      select target.kind, entry.row_id as id, entry.starts_at as at
-      from json_to_recordset(${JSON.stringify(targets)}) as target(kind text, query tsquery, recent_count integer)
-      cross join lateral (
-        select row_id, starts_at from (${candidates}) as candidate
-        where ${joinConditions(conditions)} ${NEWEST_FIRST} limit ${limit}
-      ) as entry ${NEWEST_FIRST}`,
-    { isPrepared: false },
-  );
+/** A target that uses the GIN index for the whole query. */
+function createTarget(kind: string, { query, limit, limitsByKind }: EntryCriteria): SearchTarget {
+  return {
+    kind,
+    limit: limitsByKind?.[kind] ?? limit,
+    scanCount: 0,
+    indexQuery: query,
+    indexesAudience: false,
+  };
 }
 
 /** `findEntries` for a `query` that few rows match. */
@@ -77,38 +58,41 @@ export function findRareEntries(
   criteria: EntryCriteria & { query: TokenQuery },
 ): Promise<FoundEntry[]> {
   const { kinds = listSearchableKinds(scope.registry, scope.viewer) } = criteria;
-
-  // `offset 0` keeps the planner from walking the time index in search of a match.
-  return selectEntries(
+  return lookUpEntries(
     scope,
-    kinds,
+    kinds.map(({ name }) => createTarget(name, criteria)),
     criteria,
-    sql`select * from search_entries where tokens @@ target.query offset 0`,
   );
 }
 
-/**
- * Returns the newest readable entries of each kind. A common term is found among the recent entries,
- * where the GIN index would collect every match first. A rare term then uses the index.
- */
+/** Returns the newest readable entries of each kind. */
 export async function findEntries(scope: SearchScope, criteria: EntryCriteria): Promise<FoundEntry[]> {
-  const { kinds = listSearchableKinds(scope.registry, scope.viewer), query, to, limit } = criteria;
-  const recentCandidates = sql`
-    select * from (
-      select * from search_entries
-      where workspace_id = ${scope.viewer.workspaceId} and kind = target.kind ${to ? sql`and starts_at < ${to}` : sql``}
-      ${NEWEST_FIRST} limit target.recent_count
-    ) as recent ${query ? sql`where tokens @@ target.query` : sql``}`;
+  const { kinds = listSearchableKinds(scope.registry, scope.viewer), query } = criteria;
+  if (!query) {
+    const listings = kinds.map(({ name, paging }) => ({
+      ...createTarget(name, criteria),
+      scanCount: LISTED_ENTRY_COUNTS[paging ? 'paged' : 'whole'],
+    }));
+    return scanNewestEntries(scope, listings, criteria);
+  }
 
-  const recentEntries = await selectEntries(scope, kinds, criteria, recentCandidates);
-  if (!query) return recentEntries;
+  const targets = (await sampleEntries(scope, kinds, { ...criteria, query })).map((sample) => {
+    const target = createTarget(sample.kind, criteria);
+    return { ...target, ...planSearch(query, sample, target.limit) };
+  });
+  const scannedEntries = await scanNewestEntries(
+    scope,
+    targets.filter(({ scanCount }) => scanCount > 0),
+    criteria,
+  );
+  const countsByKind = countBy(scannedEntries, (entry) => entry.kind);
+  const sparseTargets = targets.filter(({ kind, limit }) => countsByKind[kind] !== limit);
 
-  const countsByKind = countBy(recentEntries, (entry) => entry.kind);
-  const sparseKinds = kinds.filter(({ name }) => countsByKind[name] !== limit);
-  return [
-    ...recentEntries.filter(({ kind }) => countsByKind[kind] === limit),
-    ...(await findRareEntries(scope, { ...criteria, query, kinds: sparseKinds })),
+  const entries = [
+    ...scannedEntries.filter((entry) => !sparseTargets.some(({ kind }) => kind === entry.kind)),
+    ...(await lookUpEntries(scope, sparseTargets, criteria)),
   ];
+  return orderBy(entries, [({ at }) => at ?? '', 'id'], ['desc', 'desc']);
 }
 
 /** Returns the ids of those `links` that match `query`. Checks no access. */

@@ -82,6 +82,15 @@ export function matchName(words: readonly string[]): TokenQuery {
   return { token: getNameToken(words).slice(0, MAX_KEY_LENGTH) };
 }
 
+/** The conditions that must all hold. */
+export function listOperands(query: TokenQuery): TokenQuery[] {
+  return 'operator' in query && query.operator === '&' ? query.operands.flatMap(listOperands) : [query];
+}
+
+export function hasPrefix(query: TokenQuery): boolean {
+  return 'operator' in query ? query.operands.some(hasPrefix) : query.isPrefix === true;
+}
+
 export function formatTsquery(kind: string, query: TokenQuery): string {
   if ('operator' in query) {
     return `(${query.operands.map((operand) => formatTsquery(kind, operand)).join(query.operator)})`;

@@ -9,6 +9,7 @@ import { buildHit } from '@atrium/domain/search/hits';
 import { addNumberOwners, type NumberOwners } from '@atrium/domain/search/number-owners';
 import { containsPhrases, type ParsedQuery, parseQuery } from '@atrium/domain/search/query';
 import type { SearchGroup, SearchInput } from '@atrium/domain/search/requests';
+import { tokenizeText } from '@atrium/domain/search/tokens';
 import { chunk, groupBy, uniqBy } from 'es-toolkit';
 
 import { findNumberOwners, loadAddressNormalizer } from './addresses.ts';
@@ -20,11 +21,17 @@ import {
   type FoundEntry,
   type SearchScope,
 } from './entries.ts';
-import { matchAll, matchAnyKey, matchName, matchPrefixes, type TokenQuery } from './index-tokens.ts';
+import { matchAll, matchAnyKey, matchName, type TokenQuery } from './index-tokens.ts';
 
 /** The index has no positions or occurrences, so phrases and dates are checked against this many rows of each kind. */
 const MAX_CANDIDATE_COUNT = 1000;
 const DOCUMENTS_PER_READ = 100;
+
+/** Only the last word of a phrase can be incomplete, and the index finds a whole token faster than a prefix. */
+function matchTokens({ tokens, phrases }: ParsedQuery): TokenQuery {
+  const wholeTokens = phrases.flatMap((phrase) => phrase.split(' ').slice(0, -1).flatMap(tokenizeText));
+  return matchAll(tokens.map((token) => ({ token, isPrefix: !wholeTokens.includes(token) })));
+}
 
 async function buildFilters(
   scope: SearchScope,
@@ -85,18 +92,21 @@ export async function searchRows(scope: SearchScope, input: SearchInput): Promis
   );
   const normalize = await loadAddressNormalizer(scope);
   const filters = await buildFilters(scope, input, normalize);
-  const owners = await findNumberOwners(scope, query, normalize);
   const criteria = {
     kinds,
     from,
     to,
-    limit: query.phrases.length > 0 || from ? MAX_CANDIDATE_COUNT : limit + 1,
+    limit: query.phrases.length > 0 ? MAX_CANDIDATE_COUNT : limit + 1,
+    limitsByKind: from
+      ? Object.fromEntries(scope.recurrences.map(({ kind }) => [kind.name, MAX_CANDIDATE_COUNT]))
+      : {},
   };
-  const entries = await Promise.all([
+  const [owners, ...entries] = await Promise.all([
+    findNumberOwners(scope, query, normalize),
     findRareEntries(scope, { ...criteria, query: matchAll([matchName(query.words), ...filters]) }),
-    findEntries(scope, { ...criteria, query: matchAll([matchPrefixes(query.tokens), ...filters]) }),
-    findEntriesByNumber(scope, criteria, owners, filters),
+    findEntries(scope, { ...criteria, query: matchAll([matchTokens(query), ...filters]) }),
   ]);
+  entries.push(await findEntriesByNumber(scope, criteria, owners, filters));
 
   const groups = await Promise.all(
     Object.entries(groupBy(entries.flat(), (entry) => entry.kind)).map(async ([kind, entriesOfKind]) => {

@@ -1,0 +1,69 @@
+import { hasPrefix, listOperands, matchAll, type TokenQuery } from './index-tokens.ts';
+
+/** An entry that the GIN index finds is read from a random page, which costs as much as scanning this many. */
+const SCANS_PER_FETCH = 8;
+/** As many postings of a prefix are collected in the time of one such read. */
+const POSTINGS_PER_FETCH = 10;
+const MAX_SCAN_COUNT = 100_000;
+const MIN_COSTLY_POSTING_COUNT = 20_000;
+const MIN_COSTLY_FETCH_COUNT = 500;
+
+/** What fractions of a kind's newest entries match. */
+export interface EntrySample {
+  /** PostgreSQL's estimate for the kind's table. Like the GIN index, it covers all workspaces. */
+  readonly rowCount: number;
+  readonly matchShare: number;
+  /** For the first of `listOperands`. */
+  readonly operandShares: readonly number[];
+  /** `null` for a viewer with too many keys to look up in the GIN index. */
+  readonly readableShare: number | null;
+}
+
+/** How to find the newest matches in one kind. Every plan gives the same result. */
+export interface SearchPlan {
+  /** How many of the newest entries are scanned before the GIN index is used. */
+  readonly scanCount: number;
+  /** The part of the query that the GIN index evaluates. The entries that it finds are checked for the rest. */
+  readonly indexQuery: TokenQuery | undefined;
+  readonly indexesAudience: boolean;
+}
+
+/** The index collects every posting of a prefix, however few entries the other conditions leave. */
+function omitCostlyPrefixes(
+  query: TokenQuery,
+  { rowCount, operandShares }: EntrySample,
+  audienceShare: number,
+): TokenQuery | undefined {
+  const minCostlyShare = Math.max(
+    POSTINGS_PER_FETCH * Math.min(audienceShare, ...operandShares),
+    MIN_COSTLY_POSTING_COUNT / rowCount,
+  );
+  const operands = listOperands(query);
+  const keptOperands = operands.filter(
+    (operand, index) => !hasPrefix(operand) || (operandShares[index] ?? 0) < minCostlyShare,
+  );
+
+  if (keptOperands.length === operands.length) return query;
+  return keptOperands.length > 0 ? matchAll(keptOperands) : undefined;
+}
+
+/**
+ * The GIN index has no order, so it reads every match, while a scan from the newest entry stops at `limit`.
+ * The scan may take as long as the index would, and is skipped where it is unlikely to find enough.
+ */
+export function planSearch(query: TokenQuery, sample: EntrySample, limit: number): SearchPlan {
+  const { rowCount, matchShare, operandShares, readableShare } = sample;
+  const indexesAudience =
+    readableShare !== null && rowCount * Math.min(...operandShares) >= MIN_COSTLY_FETCH_COUNT;
+  const audienceShare = indexesAudience ? readableShare : 1;
+
+  const fetchCount = rowCount * matchShare * audienceShare;
+  const scanCount = Math.min(Math.ceil(SCANS_PER_FETCH * fetchCount), MAX_SCAN_COUNT);
+
+  return {
+    // Twice the limit, since some matches are not readable.
+    scanCount: scanCount * matchShare >= 2 * limit ? scanCount : 0,
+    indexQuery: omitCostlyPrefixes(query, sample, audienceShare),
+    indexesAudience,
+  };
+}
