@@ -15,7 +15,7 @@ import { sql } from 'kysely';
 
 import type { AccessChange } from '../access/access-changes.ts';
 import { type Connection, queryBuilder } from '../db/connection.ts';
-import { selectReadableRecords, selectRecordsByKeys } from '../rows/select.ts';
+import { filterKindsByKeys, selectReadableRecords, selectRecordsByKeys } from '../rows/select.ts';
 import { fromItemsAfter, type LoggedRow, readLogHead } from './change-log.ts';
 import { BULK_ROW_COUNT } from './turn.ts';
 
@@ -91,9 +91,10 @@ async function readRevealedRows(
   { connection, registry, viewer }: CatchUpContext,
   gainedKeys: readonly string[],
 ): Promise<Difference> {
-  const kinds = registry.kinds.filter(
-    (kind) => gainedKeys.length > 0 && !kind.paging && hasLevel(viewer, kind.module, 'read'),
-  );
+  const wholeKinds = registry.kinds.filter((kind) => !kind.paging);
+  const revealedKinds =
+    gainedKeys.length > 0 ? await filterKindsByKeys(connection, wholeKinds, gainedKeys) : [];
+  const kinds = revealedKinds.filter((kind) => hasLevel(viewer, kind.module, 'read'));
   const groups = await Promise.all(
     kinds.map(async (kind) => {
       const records = await selectRecordsByKeys(connection, kind, gainedKeys, BULK_ROW_COUNT + 1);

@@ -1,3 +1,4 @@
+import { getUserKey } from '@atrium/domain/engine/access';
 import type { RowKind } from '@atrium/domain/engine/kind';
 import { createFieldError } from '@atrium/domain/engine/problem';
 import { type Filter, isRange, type Range, type Scalar } from '@atrium/domain/engine/query';
@@ -6,6 +7,9 @@ import { type RawBuilder, sql } from 'kysely';
 import { type Column, getTable } from './table.ts';
 
 export type Condition = RawBuilder<boolean>;
+
+/** Looking up more keys than this in an index costs more than it saves. */
+export const MAX_INDEXED_KEY_COUNT = 100;
 
 const RANGE_OPERATORS: Record<keyof Range, string> = { gt: '>', gte: '>=', lt: '<', lte: '<=' };
 
@@ -56,7 +60,28 @@ export function buildFilterCondition(kind: RowKind, filter: Filter): Condition {
   );
 }
 
-/** The SQL form of `holdsAnyKey`, for the `audience` column in scope. */
+/**
+ * The SQL form of `holdsAnyKey`, for the `audience` column in scope. The keys of a
+ * JSON object are found by binary search, where `&&` would compare each row with all of them.
+ */
 export function buildAudienceCondition(keys: Iterable<string>): Condition {
-  return sql`audience && ${[...keys]}::text[]`;
+  const properties = Array.from(keys, (key) => `${JSON.stringify(key)}:null`);
+  const json = `{${properties.join()}}`;
+
+  // Row-level security hides the column's statistics. The planner would expect
+  // the bare operator to match 1% of the rows, and sort a whole table for each page.
+  return sql`coalesce(${json}::jsonb ?| audience, false)`;
+}
+
+/** The values of `get_audience_bucket` that an audience with one of `keys` can have. */
+export function listAudienceBuckets(keys: readonly string[]): string[] {
+  const hasUserKey = keys.some((key) => key.startsWith(getUserKey('')));
+  return [...keys, 'mixed', ...(hasUserKey ? ['users'] : [])];
+}
+
+/** Like `buildAudienceCondition`, and lets the planner use the audience index of a kind that syncs whole. */
+export function buildIndexedAudienceCondition(kind: RowKind, keys: readonly string[]): Condition {
+  if (kind.paging || keys.length > MAX_INDEXED_KEY_COUNT) return buildAudienceCondition(keys);
+
+  return sql`get_audience_bucket(audience) = any(${listAudienceBuckets(keys)}) and ${buildAudienceCondition(keys)}`;
 }

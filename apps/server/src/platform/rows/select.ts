@@ -9,12 +9,13 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Connection, QueryOptions } from '../db/connection.ts';
 import {
-  buildAudienceCondition,
   buildFilterCondition,
+  buildIndexedAudienceCondition,
   buildSortExpression,
   type Condition,
   getComparableColumn,
   joinConditions,
+  listAudienceBuckets,
 } from './conditions.ts';
 import { getTable } from './table.ts';
 
@@ -45,7 +46,26 @@ export function selectRecords<TRow extends Row>(
   return queryRecords(connection, kind, sql`where ${condition} ${limitClause}`);
 }
 
-/** Selects the rows whose audience has one of a few `keys`, through the audience indexes of `whole_row`. */
+/** Leaves out the kinds that have no row for `keys`, with one prepared statement. `kinds` must sync whole. */
+export async function filterKindsByKeys(
+  connection: Connection,
+  kinds: readonly RowKind[],
+  keys: readonly string[],
+): Promise<RowKind[]> {
+  // The order makes the planner take the audience index, whatever its statistics say.
+  const probes = kinds.map(
+    (kind) => sql`(
+      select get_audience_bucket(audience) = bucket from ${sql.id(getTable(kind).name)}
+      where get_audience_bucket(audience) >= bucket order by get_audience_bucket(audience) limit 1)`,
+  );
+  const rows = await connection.query(sql<{ matches: (boolean | null)[] }>`
+    select array[${sql.join(probes)}] as matches
+    from json_array_elements_text(${JSON.stringify(listAudienceBuckets(keys))}) as bucket`);
+
+  return kinds.filter((_kind, index) => rows.some(({ matches }) => matches[index]));
+}
+
+/** Selects the rows whose audience has one of `keys`. */
 export function selectRecordsByKeys(
   connection: Connection,
   kind: RowKind,
@@ -56,8 +76,7 @@ export function selectRecordsByKeys(
   return queryRecords(
     connection,
     kind,
-    sql`where (audience[1] = any(${keys}) or audience[2] is not null) and ${buildAudienceCondition(keys)}
-      limit ${limit}`,
+    sql`where ${buildIndexedAudienceCondition(kind, keys)} limit ${limit}`,
     { isPrepared: false },
   );
 }
@@ -125,7 +144,10 @@ export async function selectPage(
 
   const sortExpression = buildSortExpression(sortColumn);
   const [direction, comparison] = query.direction === 'asc' ? [sql`asc`, sql`>`] : [sql`desc`, sql`<`];
-  const conditions = [buildFilterCondition(kind, query.where), buildAudienceCondition(viewer.keys)];
+  const conditions = [
+    buildFilterCondition(kind, query.where),
+    buildIndexedAudienceCondition(kind, [...viewer.keys]),
+  ];
   if (after) conditions.push(sql`(${sortExpression}, id) ${comparison} (${after[0]}, ${after[1]})`);
 
   // Unprepared, because the best index depends on the filter's values and on the limit.

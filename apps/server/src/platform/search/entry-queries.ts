@@ -1,9 +1,14 @@
-import type { Viewer } from '@atrium/domain/engine/access';
 import type { RowKind } from '@atrium/domain/engine/kind';
 import { compact, groupBy } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 
-import { type Condition, joinConditions } from '../rows/conditions.ts';
+import {
+  buildAudienceCondition,
+  type Condition,
+  joinConditions,
+  listAudienceBuckets,
+  MAX_INDEXED_KEY_COUNT,
+} from '../rows/conditions.ts';
 import { getTable } from '../rows/table.ts';
 import type { EntryCriteria, FoundEntry, SearchScope } from './entries.ts';
 import { formatTsquery, listOperands, type TokenQuery } from './index-tokens.ts';
@@ -11,13 +16,9 @@ import type { EntrySample, SearchPlan } from './plan.ts';
 
 const NEWEST_FIRST = sql`order by starts_at desc nulls last, row_id desc`;
 /** The second column of the GIN index. */
-const AUDIENCE_TOKEN = `array[kind || ':' || case when audience[2] is null then audience[1] else '' end]`;
+const AUDIENCE_TOKEN = `array[kind || ':' || get_audience_bucket(audience)]`;
 const SAMPLE_SIZE = sql`least(greatest(reltuples / 500, 30), 1500)`;
 const MAX_SAMPLED_OPERAND_COUNT = 8;
-/** The GIN index compares each match with every key. */
-const MAX_INDEXED_KEY_COUNT = 100;
-
-const keyObjectsByViewer = new WeakMap<Viewer, string>();
 
 export interface SearchTarget extends SearchPlan {
   readonly kind: string;
@@ -32,15 +33,6 @@ function selectNewest(
   return sql`select * from search_entries
     where workspace_id = ${viewer.workspaceId} and kind = target.kind ${to ? sql`and starts_at < ${to}` : sql``}
     ${NEWEST_FIRST} limit ${count}`;
-}
-
-/** A key of a JSON object is found by binary search, where `&&` would compare each row with every key. */
-function buildReadableCondition(viewer: Viewer): Condition {
-  const json =
-    keyObjectsByViewer.get(viewer) ??
-    JSON.stringify(Object.fromEntries([...viewer.keys].map((key) => [key, null])));
-  keyObjectsByViewer.set(viewer, json);
-  return sql`${json}::jsonb ?| audience`;
 }
 
 function selectShare(condition: Condition): RawBuilder<number> {
@@ -64,7 +56,7 @@ export function sampleEntries(
     selectShare(sql`tokens @@ target.operands[${sql.lit(index + 1)}]`),
   );
   const readableShare =
-    viewer.keys.size <= MAX_INDEXED_KEY_COUNT ? selectShare(buildReadableCondition(viewer)) : sql`null`;
+    viewer.keys.size <= MAX_INDEXED_KEY_COUNT ? selectShare(buildAudienceCondition(viewer.keys)) : sql`null`;
 
   return scope.connection.query(
     sql<EntrySample & { kind: string }>`
@@ -94,13 +86,15 @@ async function selectEntries(
     max_count: limit,
     scan_count: scanCount,
     index_query: indexQuery && formatTsquery(kind, indexQuery),
-    audience_tokens: indexesAudience ? ['', ...viewer.keys].map((key) => `${kind}:${key}`) : null,
+    audience_tokens: indexesAudience
+      ? listAudienceBuckets([...viewer.keys]).map((bucket) => `${kind}:${bucket}`)
+      : null,
     filter: filter && formatTsquery(kind, filter),
   }));
   const conditions: Condition[] = [
     sql`(target.filter is null or tokens @@ target.filter)`,
     sql`workspace_id = ${viewer.workspaceId}`,
-    buildReadableCondition(viewer),
+    buildAudienceCondition(viewer.keys),
   ];
   if (from) conditions.push(sql`ends_at >= ${from}`);
   if (to) conditions.push(sql`starts_at < ${to}`);

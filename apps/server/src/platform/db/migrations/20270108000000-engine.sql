@@ -15,11 +15,18 @@ create table paged_row (
   editors text[] not null
 );
 
+-- Stands for an audience in an index: its only key, or 'users' for several user keys, or else 'mixed'.
+-- Under row-level security an index serves only leakproof operators, as these are and `&&` is not.
+create function get_audience_bucket(audience text[]) returns text language sql immutable as $$
+  select case
+    when audience[2] is null then audience[1]
+    when 'user:' ~<~ all(audience) and 'user;' ~>~ all(audience) then 'users'
+    else 'mixed'
+  end $$;
+
 create table whole_row (like paged_row including all);
 create index on whole_row (workspace_id, id);
--- Under row-level security the planner uses only leakproof operators in an index, and `&&` is not one.
-create index on whole_row (workspace_id, (audience[1]));
-create index on whole_row (workspace_id) where audience[2] is not null;
+create index on whole_row (workspace_id, get_audience_bucket(audience));
 
 create table log_heads (
   workspace_id uuid primary key default current_workspace_id() references tenants,

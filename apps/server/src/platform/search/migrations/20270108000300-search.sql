@@ -11,6 +11,6 @@ create table search_entries (
 );
 create index on search_entries (workspace_id, kind, starts_at nulls first, row_id);
 
--- The second column narrows a search to the reader's keys. All rows with several keys share one value.
+-- The second column narrows a search to the reader's keys.
 create index search_entries_tokens on search_entries
-  using gin (tokens, (array[kind || ':' || case when audience[2] is null then audience[1] else '' end]));
+  using gin (tokens, (array[kind || ':' || get_audience_bucket(audience)]));
