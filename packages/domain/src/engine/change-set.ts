@@ -60,7 +60,11 @@ class ChangePlanner {
     const result = kind.schema.safeParse(unvalidatedRow);
     if (!result.success) throw toValidationError(result.error);
 
-    const row = result.data;
+    this.putValidRow(kind, result.data, current);
+  }
+
+  /** A child whose access changes keeps its `row` object, by which the server stores only that change. */
+  private putValidRow(kind: RowKind, row: Row, current: RowRecord | undefined): void {
     const { audience, editors } = kind.getAccess(row, () => this.getParentAccess(kind, row, current));
     const next = { kind: kind.name, row, audience, editors };
     this.written.putRecord(next);
@@ -68,7 +72,7 @@ class ChangePlanner {
 
     if (current && !(areKeysEqual(current.audience, audience) && areKeysEqual(current.editors, editors))) {
       for (const child of this.listChildren(kind, row.id)) {
-        this.putRow(this.registry.getKind(child.kind), child.row, child);
+        this.putValidRow(this.registry.getKind(child.kind), child.row, child);
       }
     }
   }

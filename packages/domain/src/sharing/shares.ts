@@ -50,15 +50,19 @@ export function createPrivateSharing(ownerId: string): Sharing {
   return { ownerId, sharedWith: [], editorIds: [], teamIds: [], isShared: false };
 }
 
-export function getSharedAccess(sharing: Sharing, inherited?: RowAccess): RowAccess {
-  const getKey = (id: string): string => (sharing.teamIds.includes(id) ? getTeamKey(id) : getUserKey(id));
-  const listKeys = (granteeIds: readonly string[], inheritedKeys: readonly string[] = []): string[] => [
-    ...new Set([getUserKey(sharing.ownerId), ...granteeIds.map(getKey), ...inheritedKeys]),
-  ];
+function listKeys(
+  { ownerId, teamIds }: Sharing,
+  granteeIds: readonly string[],
+  inheritedKeys: readonly string[] = [],
+): string[] {
+  const granteeKeys = granteeIds.map((id) => (teamIds.includes(id) ? getTeamKey(id) : getUserKey(id)));
+  return [...new Set([getUserKey(ownerId), ...granteeKeys, ...inheritedKeys])];
+}
 
+export function getSharedAccess(sharing: Sharing, inherited?: RowAccess): RowAccess {
   return {
-    audience: listKeys(sharing.sharedWith, inherited?.audience),
-    editors: listKeys(sharing.editorIds, inherited?.editors),
+    audience: listKeys(sharing, sharing.sharedWith, inherited?.audience),
+    editors: listKeys(sharing, sharing.editorIds, inherited?.editors),
   };
 }
 

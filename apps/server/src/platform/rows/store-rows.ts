@@ -1,6 +1,7 @@
 import type { RowChange } from '@atrium/domain/engine/change-set';
 import { getOrCreate } from '@atrium/domain/engine/collections';
 import type { RowKind, RowRecord } from '@atrium/domain/engine/kind';
+import { groupBy } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Statement } from '../db/connection.ts';
@@ -30,9 +31,24 @@ function buildUpdate(kind: RowKind, records: readonly RowRecord[]): Statement {
   return sql`${buildInsert(kind, records)} on conflict (id) do update set ${assignments}`;
 }
 
+function buildAccessUpdates(kind: RowKind, records: readonly RowRecord[]): Statement[] {
+  const groups = groupBy(records, ({ audience, editors }) => `${audience.join()}/${editors.join()}`);
+
+  return Object.values(groups).map(
+    (group) => sql`
+      update ${sql.id(getTable(kind).name)} set audience = ${group[0]?.audience}, editors = ${group[0]?.editors}
+      where id = any(${group.map(({ row }) => row.id)})`,
+  );
+}
+
 function buildKindStatements(kind: RowKind, changes: readonly RowChange[]): Statement[] {
   const deletedIds = changes.filter(({ previous, next }) => previous && !next).map(({ id }) => id);
-  const updated = changes.flatMap(({ previous, next }) => (previous && next ? next : []));
+  const updated = changes.flatMap(({ previous, next }) =>
+    previous && next && previous.row !== next.row ? next : [],
+  );
+  const accessUpdated = changes.flatMap(({ previous, next }) =>
+    next && previous?.row === next.row ? next : [],
+  );
   const inserted = changes.flatMap(({ previous, next }) => (!previous && next ? next : []));
 
   // In this order, a unique value that one row gives up is free for the next.
@@ -42,10 +58,10 @@ function buildKindStatements(kind: RowKind, changes: readonly RowChange[]): Stat
   }
   if (updated.length > 0) statements.push(buildUpdate(kind, updated));
   if (inserted.length > 0) statements.push(buildInsert(kind, inserted));
-  return statements;
+  return [...statements, ...buildAccessUpdates(kind, accessUpdated)];
 }
 
-/** At most three statements per table, however many rows changed. */
+/** At most three statements per table, and one for each access that unchanged rows inherit. */
 export function buildRowStatements(changes: readonly RowChange[]): Statement[] {
   const changesByKind = new Map<RowKind, RowChange[]>();
   for (const change of changes) getOrCreate(changesByKind, change.kind, () => []).push(change);

@@ -22,6 +22,7 @@ function toIndexEntry(kind: RowKind, record: RowRecord | undefined): IndexEntry 
 export function affectsDocument({ kind, previous, next }: RowChange): boolean {
   if (!('getSearchText' in kind)) return false;
   if (!previous || !next) return true;
+  if (previous.row === next.row) return false;
 
   return (
     !isEqual(toSearchDocument(kind, previous.row), toSearchDocument(kind, next.row)) ||

@@ -1,3 +1,4 @@
+-- Sharing a folder updates every file and version in it. Free space keeps those updates off the indexes.
 create table files (
   like paged_row including all,
   folder_id uuid references files initially deferred,
@@ -13,7 +14,7 @@ create table files (
   version_count bigint not null,
   trash_state text not null check (trash_state in ('none', 'direct', 'inherited')),
   updated_at timestamptz not null
-);
+) with (fillfactor = 45);
 create index on files (folder_id, sort_key collate "C", id);
 create index on files (folder_id) where is_folder;
 create index on files (owner_id, sort_key collate "C", id) where folder_id is null;
@@ -32,4 +33,4 @@ create table file_versions (
   by_id uuid not null references users initially deferred,
   attachment jsonb not null,
   unique (file_id, n)
-);
+) with (fillfactor = 45);
