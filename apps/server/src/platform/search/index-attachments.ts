@@ -100,6 +100,7 @@ export const indexAttachments = defineJob({
 export function listAttachmentIndexJobs(changes: readonly RowChange[]): QueuedJob[] {
   const links = changes
     .filter(({ kind, next }) => next && listTextAttachments(kind, next.row).length > 0)
+    .filter(({ kind, next }) => next && kind.getSearchText?.(next.row))
     .filter(affectsDocument)
     .map(({ kind, id }) => ({ kind: kind.name, id }));
 

@@ -103,7 +103,7 @@ export async function searchRows(scope: SearchScope, input: SearchInput): Promis
   };
   const [owners, ...entries] = await Promise.all([
     findNumberOwners(scope, query, normalize),
-    findRareEntries(scope, { ...criteria, query: matchAll([matchName(query.words), ...filters]) }),
+    findEntries(scope, { ...criteria, query: matchAll([matchName(query.words), ...filters]) }),
     findEntries(scope, { ...criteria, query: matchAll([matchTokens(query), ...filters]) }),
   ]);
   entries.push(await findEntriesByNumber(scope, criteria, owners, filters));

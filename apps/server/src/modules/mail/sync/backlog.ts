@@ -38,8 +38,8 @@ function recordFailure({ fetchFailureCounts }: SyncContext, { folder, uids }: Ba
 }
 
 /**
- * The newest screenful of every folder comes first. The messages of a batch that failed once are fetched one by one,
- * which isolates an unreadable one. After its second failure it is left out.
+ * The newest screenful of every folder comes first. The messages of a batch that failed once are fetched
+ * one by one, which isolates an unreadable one. After its second failure it is left out.
  */
 function planBatches({ fetchFailureCounts }: SyncContext, backlogs: readonly Batch[]): Batch[] {
   const listUids = ({ folder, uids }: Batch, failureCount: number): number[] =>
