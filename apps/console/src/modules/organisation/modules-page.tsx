@@ -3,7 +3,7 @@ import { setModuleEnabled } from '@atrium/domain/organisation/commands';
 import { getModuleLabel } from '@atrium/domain/organisation/module-labels';
 import { listModules } from '@atrium/domain/organisation/requests';
 import { workspaceKind } from '@atrium/domain/organisation/rows';
-import { Divider, Group, Paper, Text, Switch } from '@mantine/core';
+import { Divider, Paper, Switch } from '@mantine/core';
 import { Fragment, type ReactNode } from 'react';
 
 import { useAllRows, useCommand, useRequestResult } from '#platform/api.ts';
@@ -25,6 +25,11 @@ const getModuleSummary = defineTranslations<string>('moduleSummaries', {
   assistant: 'Answers and drafts. Needs a language model.',
 });
 
+const SWITCH_STYLES = {
+  body: { alignItems: 'center', justifyContent: 'space-between' },
+  label: { fontWeight: 500 },
+};
+
 function ModuleSwitch({ module }: { module: string }): ReactNode {
   const workspace = useAllRows(workspaceKind).data?.[0];
   const label = getModuleLabel(module);
@@ -34,21 +39,17 @@ function ModuleSwitch({ module }: { module: string }): ReactNode {
     : (workspace?.enabledModules.includes(module) ?? false);
 
   return (
-    <Group justify="space-between" wrap="nowrap" px="lg" py="sm">
-      <div>
-        <Text size="sm" fw={500}>
-          {label}
-        </Text>
-        <Text size="sm" c="dimmed">
-          {getModuleSummary(module)}
-        </Text>
-      </div>
-      <Switch
-        aria-label={label}
-        checked={isEnabled}
-        onChange={() => change.mutate({ module, isEnabled: !isEnabled })}
-      />
-    </Group>
+    <Switch
+      aria-label={label}
+      label={label}
+      description={getModuleSummary(module)}
+      labelPosition="left"
+      px="lg"
+      py="sm"
+      styles={SWITCH_STYLES}
+      checked={isEnabled}
+      onChange={() => change.mutate({ module, isEnabled: !isEnabled })}
+    />
   );
 }
 
