@@ -1,5 +1,7 @@
+import Lock from '@lucide/icons/icons/lock';
 import type { ReactNode } from 'react';
 
+import { Banner } from './banner.tsx';
 import { Button } from './button.tsx';
 import { Divider } from './divider.tsx';
 import { FormScrollView } from './keyboard.ts';
@@ -13,7 +15,7 @@ interface FormLayoutProps {
   form: { isDirty: boolean; saveForm: () => void; discardDraft: () => void };
   /** Defaults to Save. */
   submitLabel?: string;
-  /** Leaves the buttons out. */
+  /** Shows a notice in place of the buttons. */
   isReadOnly?: boolean;
   onCancel: () => void;
   children: ReactNode;
@@ -39,7 +41,9 @@ export function FormLayout({
           {children}
         </Column>
       </FormScrollView>
-      {!isReadOnly && (
+      {isReadOnly ? (
+        <Banner tone="accent" icon={Lock} title={t('readOnly')} />
+      ) : (
         <>
           <Divider />
           <Row gap={8} style={{ maxWidth: MAX_WIDTH, paddingHorizontal: GUTTER, paddingVertical: 8 }}>

@@ -19,6 +19,7 @@ export const t = defineTranslations('ui', {
   pause: 'Pause',
   play: 'Play',
   playbackPosition: 'Playback position',
+  readOnly: 'Your role can read this, but not change it.',
   save: 'Save',
   send: 'Send',
   showPassword: 'Show password',

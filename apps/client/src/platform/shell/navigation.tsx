@@ -88,7 +88,7 @@ export function TabBar(): ReactNode {
   const pathname = usePathname();
   const destinations = useDestinations();
   const current = useCurrentDestination();
-  if (current?.isFullScreen?.(pathname)) return null;
+  if (destinations.length === 0 || current?.isFullScreen?.(pathname)) return null;
 
   const tabs = [...destinations.filter((destination) => destination.placement === 'tab'), MORE];
   const selectedTab = current?.placement === 'tab' ? current : MORE;
@@ -113,10 +113,12 @@ export function Rail(): ReactNode {
 
   return (
     <Column role="navigation" aria-label={t('navigation')} style={styles.rail}>
-      <ScrollView showsVerticalScrollIndicator={false}>
+      <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.railItems}>
         {destinations.filter((destination) => destination.placement !== 'footer').map(renderItem)}
       </ScrollView>
-      {destinations.filter((destination) => destination.placement === 'footer').map(renderItem)}
+      <Column>
+        {destinations.filter((destination) => destination.placement === 'footer').map(renderItem)}
+      </Column>
     </Column>
   );
 }
@@ -130,13 +132,13 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
     borderEndWidth: 1,
     borderColor: colors.line,
   },
+  railItems: { flexGrow: 1 },
   item: {
-    flex: isPhone ? 1 : undefined,
+    // The rail's items shrink before it scrolls, so that all fit on a laptop.
+    ...(isPhone ? { flex: 1, minHeight: 52 } : { flexGrow: 1, minHeight: 44, maxHeight: 54 }),
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
-    minHeight: 52,
-    marginBottom: isPhone ? 0 : 2,
     borderRadius: RADIUS.row,
   },
   selected: { backgroundColor: isPhone ? 'transparent' : colors.accentSoft },
