@@ -125,8 +125,9 @@ test('a draft goes above the quote of a reply and is not sent @phone', async ({
   const [{ id }] = await waitForMail(maya, 'inbox');
   await signIn(page, maya, `/mail/${id}`);
 
-  for (const name of ['Reply', 'Draft with the assistant', 'Draft a reply', 'Insert'])
+  for (const name of ['Reply', 'Draft with the assistant', 'Draft a reply', 'Insert']) {
     await getButton(page, name).click();
+  }
 
   await expect(getField(page, 'Message')).toHaveValue(/^This is a stand-in.*Depot rollout.*\n> Hello$/s);
   await expect.poll(() => listMail(maya, 'drafts')).toMatchObject([{ sendState: null }]);

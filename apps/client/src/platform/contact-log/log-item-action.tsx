@@ -47,8 +47,9 @@ export function LogItemAction({
     const fullText = `${title}\n${text}`;
     const note =
       fullText.length > MAX_LOG_NOTE_LENGTH ? truncateText(fullText, MAX_LOG_NOTE_LENGTH) : fullText;
-    if (!(await dispatch(type.commands.create, { id, [type.recordField]: recordId, channel, at, note })))
+    if (!(await dispatch(type.commands.create, { id, [type.recordField]: recordId, channel, at, note }))) {
       return;
+    }
 
     showToast({
       message: t('itemLogged'),

@@ -55,8 +55,9 @@ async function readCustomFolder(request: RequestContext<{ id: string }>): Promis
   const folder = await readOwnerRows(getOwnerContext(request), (rows) =>
     rows.get(mailFolderKind, request.input.id),
   );
-  if (folder.role !== null)
+  if (folder.role !== null) {
     throw new ProblemError('conflict', 'A standard folder cannot be renamed or deleted.');
+  }
   return folder;
 }
 

@@ -14,7 +14,7 @@ import { MailboxError } from '#ports/mailbox';
 const server = await startTestServer();
 const workspace = await server.createWorkspace();
 const { mailbox } = server.platform.ports;
-const { openSession } = mailbox;
+const openSession = mailbox.openSession.bind(mailbox);
 await saveMailServers(workspace);
 let maya, otherClient, ids, refusedMethods;
 

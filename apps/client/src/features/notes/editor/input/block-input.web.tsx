@@ -5,7 +5,7 @@ import { TextInput } from '#ui/text-input.tsx';
 
 import { diffText, mapOffset } from '../text-change.ts';
 import { findKeyAction } from './browser-key-actions.ts';
-import { startMouseSelection } from './mouse-selection.ts';
+import { startMouseSelection } from './mouse-selection.web.ts';
 import type { BlockInputProps } from './types.ts';
 
 const CONTENT_SIZED = { fieldSizing: 'content' } as TextStyle;
@@ -55,8 +55,9 @@ export function BlockInput({ editor, block, caretRequest, style, ...props }: Blo
     input.addEventListener('mousedown', (event) => startMouseSelection(editor, block.id, event), options);
     input.addEventListener('compositionstart', () => editor.buffer.setComposing(true), options);
     input.addEventListener('compositionend', () => editor.buffer.setComposing(false), options);
-    for (const type of ['beforeinput', 'compositionstart'])
+    for (const type of ['beforeinput', 'compositionstart']) {
       input.addEventListener(type, selectReplacedText, options);
+    }
     return () => controller.abort();
   }, [editor, block.id]);
 

@@ -11,8 +11,9 @@ function followDrag(editor: NoteEditor, input: HTMLTextAreaElement): void {
     const blockId = target instanceof HTMLTextAreaElement ? target.dataset.blockId : undefined;
 
     if (target === input) editor.clearSelection();
-    else if (blockId && blockId !== editor.selection?.headId)
+    else if (blockId && blockId !== editor.selection?.headId) {
       editor.selectBlocks(editor.getBlockIndex(blockId));
+    }
   }
 
   function endDrag(): void {
