@@ -11,7 +11,8 @@ const BURST_SIZE = 5;
 /** Without a limit, the outboxes would grow faster than a slow machine empties them. */
 const MAX_PENDING_COUNT = 12;
 
-const listTitles = (tasks) => tasks.map((task) => task.title).sort();
+const sortTexts = (texts) => texts.toSorted((left, right) => left.localeCompare(right));
+const listTitles = (tasks) => sortTexts(tasks.map((task) => task.title));
 
 /** Each write is a message and a task, since only the first kind of command commits in batches. */
 async function openWriter(cluster, person, conversationId) {
@@ -91,7 +92,7 @@ export async function startWriters(cluster, existingWorkspace) {
         const titles = listTitles(await person.listRows(taskKind));
         expect(device.listFailedEntries()).toEqual([]);
         expect(bodies.filter((body) => body.startsWith(person.name))).toEqual(texts);
-        expect(titles).toEqual([...texts].sort());
+        expect(titles).toEqual(sortTexts(texts));
         await expect.poll(getView).toEqual({ bodies, titles });
       }
       expect(cluster.processes.every(({ isRunning }) => isRunning())).toBe(true);
