@@ -78,6 +78,21 @@ test('Back from a linked conversation leads to the list and the tab bar @phone',
   await expect(getNavigation(page)).toBeVisible();
 });
 
+test("the browser's Back button passes the redirect of a link", async ({
+  page,
+  workspace: { maya, jonas },
+}) => {
+  await signIn(page, maya, '/tasks');
+  await getButton(page, 'Search everything').click();
+  await page.getByRole('searchbox').fill('Jonas');
+  await page.getByRole('link', { name: 'Jonas Lind' }).click();
+  await expect(page).toHaveURL(`/contacts/colleagues/${jonas.id}`);
+
+  await page.goBack();
+
+  await expect(page).toHaveURL('/tasks');
+});
+
 test('the browser finds the app installable @offline', async ({ page, context }) => {
   await page.goto('/');
   await page.waitForFunction(() => navigator.serviceWorker.controller);

@@ -25,6 +25,8 @@ const TRANSFORMED_PACKAGES = [
 
 const JEST_CONFIG = {
   testTimeout: 180_000,
+  // On two cores, Jest's default would run the platforms one after the other.
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -48,6 +50,8 @@ const JEST_CONFIG = {
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
       '/node_modules/@react-native/babel-preset/',
+      // Large, and already CommonJS.
+      '/node_modules/(expo-router/build|expo/virtual/streams|react-native/Libraries/Renderer/implementations)',
     ],
   })),
 };

@@ -48,8 +48,9 @@ export async function setScheduledAlerts(alerts: readonly ScheduledAlert[]): Pro
 
   // Android can deliver an alarm late, so one that is already due is not cancelled.
   const obsoleteRequests = requests.filter(({ identifier }) => !entries.some(({ id }) => id === identifier));
-  for (const { identifier } of obsoleteRequests)
+  for (const { identifier } of obsoleteRequests) {
     await ExpoNotifications.cancelScheduledNotificationAsync(identifier);
+  }
 
   for (const [id, alert] of alertsById) {
     const content = requests.find(({ identifier }) => identifier === id)?.content;

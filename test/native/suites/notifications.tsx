@@ -102,7 +102,7 @@ describe('a tap opens the linked row', () => {
     await pressControl('New');
     await screen.findByText('Start conversation');
 
-    act(() => ExpoNotifications.addNotificationResponseReceivedListener.mock.lastCall[0](response));
+    act(() => void ExpoNotifications.addNotificationResponseReceivedListener.mock.lastCall[0](response));
 
     await screen.findByDisplayValue('Order scanners');
     expect(screen.queryByTestId('modal', { includeHiddenElements: true })).toBeNull();
@@ -214,12 +214,12 @@ describe('registration', () => {
 
 test("a denied permission leads from Settings to the system's settings", async () => {
   const { maya } = await createWorkspace();
-  Linking.openSettings.mockClear().mockResolvedValue();
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockClear().mockResolvedValue();
   ExpoNotifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: false });
   await signIn(maya, '/settings');
 
   await pressControl('Open Settings');
 
   expect(screen.getByText(/Incoming calls may be missed/)).toBeOnTheScreen();
-  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });

@@ -10,6 +10,7 @@ import { Storage } from 'expo-sqlite/kv-store';
 import { createProductionPorts } from '../../../apps/client/adapters/ports.native.ts';
 import { features } from '../../../apps/client/src/features.ts';
 import { AppContext, createAppServices } from '../../../apps/client/src/platform/app.ts';
+import { hideToast } from '../../../apps/client/src/ui/toast.tsx';
 import { PASSWORD } from '../../support/settings.ts';
 import { callKitModule, phoneSystem } from './callkit.ts';
 import { resetAppState } from './device.ts';
@@ -37,6 +38,7 @@ function trackFeature(feature) {
 
 export async function quitApp() {
   cleanup();
+  hideToast();
   for (const stopFeature of featureStops.splice(0)) stopFeature();
   callKitModule.removeAllListeners();
   await services?.sessions.store.getState().client?.close('keep');

@@ -1,5 +1,6 @@
 /** Replaces what only a phone has. Everything above these modules, the app's adapters included, is the real code. */
 import 'react-native-gesture-handler/jestSetup';
+import { Platform } from 'react-native';
 import { WebSocket } from 'ws';
 
 import './call-modules.ts';
@@ -76,3 +77,6 @@ globalThis.WebSocket = class extends WebSocket {
     this.on('error', () => {});
   }
 };
+
+// Babel would inline it, but does not transform expo-router here.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
