@@ -6,12 +6,13 @@ import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { router, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { getLinkHref } from '#platform/links/link-href.ts';
 import { useTopOverlay } from '#platform/shell/top-overlay.ts';
+import { useBackButton } from '#platform/shell/use-back-button.ts';
 import { Slot } from '#platform/slot.tsx';
 import type { PhoneCall } from '#ports/phone.ts';
 import { IconTile } from '#ui/avatar.tsx';
@@ -50,15 +51,7 @@ function useMinimiseOnNavigation(): void {
     previousPathname.current = pathname;
   }, [pathname]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      minimiseCall();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useBackButton(minimiseCall);
 }
 
 /** A view and not a modal, so that toasts and the microphone prompt show above it. */

@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect } from 'react';
-import { BackHandler, Platform, StyleSheet, type View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, type View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useHasTopOverlay } from '#platform/shell/top-overlay.ts';
+import { useBackButton } from '#platform/shell/use-back-button.ts';
 import { ThemeProvider } from '#ui/theme.tsx';
 import { COLORS } from '#ui/tokens.ts';
 
@@ -18,18 +19,10 @@ import { SessionContext, useMeetingSession, useMeetingState } from './session-co
 import { OutcomeScreen, WaitingScreen } from './status-screens.tsx';
 
 /** Android's back button minimises a meeting in progress, and closes any other step. */
-function useBackButton(session: MeetingSession): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      const { room, outcome } = session.store.getState();
-      if (room && !outcome) session.setMinimised(!session.target.isGuest);
-      else closeActiveSession();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [session]);
+function handleBack(session: MeetingSession): void {
+  const { room, outcome } = session.store.getState();
+  if (room && !outcome) session.setMinimised(!session.target.isGuest);
+  else closeActiveSession();
 }
 
 /** Takes the keyboard focus from the screen underneath. */
@@ -41,7 +34,8 @@ function CurrentScreen(): ReactNode {
   const outcome = useMeetingState((state) => state.outcome);
   const isPreview = useMeetingState((state) => state.isPreview);
   const room = useMeetingState((state) => state.room);
-  useBackButton(useMeetingSession());
+  const session = useMeetingSession();
+  useBackButton(() => handleBack(session));
 
   if (outcome) return <OutcomeScreen {...outcome} />;
   if (isPreview) return <PreviewScreen />;
