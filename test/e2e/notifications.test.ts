@@ -109,6 +109,7 @@ test('a hidden tab shows a system notification until another device opens the to
   await setPermission(page, 'granted');
   await context.addInitScript(installTray);
   await signIn(page, jonas, '/tasks');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await setTabVisibility(page, 'hidden');
   await waitForLease(server, jonas, { isForeground: false });
 

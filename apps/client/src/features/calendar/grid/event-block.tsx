@@ -19,6 +19,8 @@ import { MINUTE_HEIGHT } from './types.ts';
 
 const BLOCK_MARGIN = 1;
 const MINUTES_PER_LINE = 17;
+/** A block's height stands for its duration, and cannot grow with the text. */
+const MAX_FONT_SCALE = 1.1;
 
 export function getBlockFrame({
   startMinute,
@@ -83,6 +85,7 @@ export const EventBlock = memo(function EventBlock({
       onPress={() => openOccurrence(occurrence)}
     >
       <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         variant={isNarrow ? 'micro' : 'caption'}
         weight={600}
         color={isAccented ? 'accent' : 'text'}
@@ -92,7 +95,13 @@ export const EventBlock = memo(function EventBlock({
         {event.title}
       </Text>
       {hasTime && (
-        <Text variant="caption" color="text2" numberOfLines={1} style={styles.time}>
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="caption"
+          color="text2"
+          numberOfLines={1}
+          style={styles.time}
+        >
           {isAlone && lineCount > 1 ? formatTimeRange(occurrence) : formatTime(occurrence.start)}
         </Text>
       )}
