@@ -1,8 +1,10 @@
+// As in the app's entry point, the polyfills precede the domain code that needs them.
+import '../../apps/client/adapters/hermes-globals.ts';
 import { callKind } from '@atrium/domain/calls/rows';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { launchApp, pressControl, quitApp, signIn, typeText } from './support/app.tsx';
+import { expectRows, launchApp, pressControl, quitApp, signIn, typeText } from './support/app.tsx';
 import { callKitModule, phoneSystem } from './support/callkit.ts';
 import {
   createWorkspaceWithPbx,
@@ -83,11 +85,7 @@ describe('a pushed call', () => {
 
     await expectPhase(call, 'active');
     call.hangUp();
-    await waitFor(async () =>
-      expect(await maya.api.fetchAllRows(callKind, { userId: maya.id })).toMatchObject([
-        { status: 'missed' },
-      ]),
-    );
+    await expectRows(maya, callKind, [{ status: 'missed' }], { userId: maya.id });
   });
 
   test('stops ringing when the caller gave up before the app started', async () => {

@@ -1,11 +1,9 @@
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { createSecureServer } from 'node:http2';
-import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
 import { json } from 'node:stream/consumers';
 
+import { KOTLIN_DIRECTORY, listParsedFields, readNativeSource } from '@atrium/test/call-library-source';
 import apn from '@parse/node-apn';
 import { generate } from 'selfsigned';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -16,31 +14,6 @@ import { createFcmVoipSender } from './fcm-voip.ts';
 
 /** A withheld number, since the phone refuses a push with an empty field. */
 const CALL = buildIncomingCallPush('7', '', 'Withheld number');
-
-const LIBRARY_DIRECTORY = dirname(
-  createRequire(import.meta.url).resolve('expo-callkit-telecom/package.json'),
-);
-const KOTLIN_DIRECTORY = 'android/src/main/java/expo/modules/callkittelecom';
-
-function readNativeSource(path) {
-  return readFileSync(join(LIBRARY_DIRECTORY, path), 'utf8');
-}
-
-/**
- * Swift and Kotlin both read a field as `name["key"] as? Type`. They default a required one to "", and then refuse it.
- * Returns the fields that `source` reads from `dictionaryName`.
- */
-function listParsedFields(source, dictionaryName) {
-  const pattern = /(\w+)\["(\w+)"\] as\? (String|Bool)?\w*( \?[?:] ""|,\s+!\w+\.isEmpty)?/g;
-
-  return [...source.matchAll(pattern)]
-    .filter(([, name]) => name === dictionaryName)
-    .map(([, , key, nativeType, requirement]) => ({
-      key,
-      type: { String: 'string', Bool: 'boolean' }[nativeType] ?? 'object',
-      isRequired: requirement !== undefined,
-    }));
-}
 
 function expectParsable(object, parsedFields) {
   const requiredKeys = parsedFields.filter((field) => field.isRequired).map((field) => field.key);
