@@ -97,12 +97,12 @@ describe.each(formatVersions)('format %s', (formatVersion) => {
     expect(manifest.jobs.filter((job) => !isHandled(job))).toEqual([]);
   });
 
-  describe.each(DEVICE_ENGINES)('$fileName', ({ fileName, openDatabase }) => {
+  describe.each(DEVICE_ENGINES)('$fileName', (engine) => {
     let device;
 
     beforeAll(async () => {
-      const { storage } = await openDatabase(await readFixture(fileName));
-      device = await openTestDevice(server, owner, { storage, isOnline: false });
+      const { storage } = await engine.openDatabase(await readFixture(engine.fileName));
+      device = await openTestDevice(server, owner, { storage, startsOnline: false });
       cleanups.push(device.close);
       for (const [id, text] of Object.entries(manifest.stagedFiles)) {
         await device.client.files.saveFile(id, Buffer.from(text));

@@ -77,8 +77,9 @@ async function freezeFormat(server) {
   const { conversationId, ...samples } = await addServerData(server, workspace);
 
   const stagedFiles = {};
-  for (const engine of DEVICE_ENGINES)
+  for (const engine of DEVICE_ENGINES) {
     Object.assign(stagedFiles, await freezeDevice(server, maya, conversationId, engine));
+  }
 
   const rowLines = [];
   for (const kind of registry.kinds) {

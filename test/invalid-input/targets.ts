@@ -50,8 +50,9 @@ export function listRouteTargets(server, person, routes) {
 }
 
 function findStatus(reply, { number, id }) {
-  if (reply.type === 'closing' || (reply.type === 'response' && reply.id === id))
+  if (reply.type === 'closing' || (reply.type === 'response' && reply.id === id)) {
     return reply.problem?.status ?? 200;
+  }
   if (reply.type === 'commandError') return 500;
   if (reply.type === 'pong' || (reply.page && reply.page.id === id)) return 200;
   if (number === undefined || reply.acknowledgement?.number !== number) return undefined;

@@ -22,11 +22,11 @@ export async function createTestStorage() {
 export async function openTestDevice(
   server,
   person,
-  { storage, tabs = singleTabGroup, isWatchingAll = true, isOnline = true } = {},
+  { storage, tabs = singleTabGroup, isWatchingAll = true, startsOnline = true } = {},
 ) {
   const { registry, database } = server.platform;
   const network = createTestNetwork();
-  network.isOnline = isOnline;
+  network.isOnline = startsOnline;
   const clientOptions = {
     registry,
     tabs,
