@@ -22,7 +22,7 @@ import { useClock } from '#ui/use-clock.ts';
 import { formatPlainDate } from './dates.ts';
 import { DueTaskRow, isOverdue } from './due-tasks.tsx';
 import { openOccurrence } from './navigation.ts';
-import { findOwnResponse } from './responses.tsx';
+import { findOwnResponse } from './response-buttons.tsx';
 import { t } from './translations.ts';
 import { type Day, useDueTasks } from './use-days.ts';
 

@@ -13,7 +13,7 @@ import { createStyleHook } from '#ui/theme.tsx';
 import { RADIUS } from '#ui/tokens.ts';
 
 import { describeSpan } from './dates.ts';
-import { ResponseButtons } from './responses.tsx';
+import { ResponseButtons } from './response-buttons.tsx';
 import { describeSeries } from './rule-text.ts';
 import { t } from './translations.ts';
 

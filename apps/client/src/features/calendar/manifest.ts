@@ -5,8 +5,8 @@ import Calendar from '@lucide/icons/icons/calendar';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 
+import { ItemActions } from './item-actions.tsx';
 import { getCalendarComponent } from './lazy.ts';
-import { MakeEventAction } from './make-event-action.tsx';
 
 const t = defineTranslations('calendarManifest', {
   calendar: 'Calendar',
@@ -35,5 +35,5 @@ export const calendarFeature: Feature = {
       getHref: (event) => `/calendar/${event.id}`,
     }),
   ],
-  slots: { 'item.actions': MakeEventAction, 'mail.invitation': getCalendarComponent('InvitationCard') },
+  slots: { 'item.actions': ItemActions, 'mail.invitation': getCalendarComponent('InvitationCard') },
 };

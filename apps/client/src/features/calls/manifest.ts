@@ -7,7 +7,7 @@ import { defineLink, type Feature } from '#platform/feature.ts';
 import { ConversationCallButton } from './conversation-call-button.tsx';
 import { getCallsComponent } from './lazy.ts';
 import { startLine } from './line/start-line.ts';
-import { CallBarFill, CallOverlayFill, UnheardBadge } from './shell-fills.tsx';
+import { CallBarFill, CallOverlayFill, UnheardBadge } from './slots.tsx';
 import { t } from './translations.ts';
 
 export const callsFeature: Feature = {

@@ -1,4 +1,4 @@
-export { ConversationScreen } from './conversation-screen.tsx';
+export { ConversationScreen } from './conversation/conversation-screen.tsx';
 export { InsertDraftButton } from './insert-draft-button.tsx';
-export { NewConversationDialog } from './new-conversation-dialog.tsx';
-export { OpenGroupsDialog } from './open-groups-dialog.tsx';
+export { NewConversationDialog } from './list/new-conversation-dialog.tsx';
+export { OpenGroupsDialog } from './groups/open-groups-dialog.tsx';

@@ -9,10 +9,10 @@ import { Button } from '#ui/button.tsx';
 import { Dialog } from '#ui/dialog.tsx';
 import { List } from '#ui/list.tsx';
 
-import { ConversationRow } from './conversation-row.tsx';
-import { getScopeKey } from './timeline.ts';
+import { ConversationRow } from './list/conversation-row.tsx';
+import { useConversations } from './list/use-conversations.ts';
+import { getScopeKey } from './timeline/timeline.ts';
 import { t } from './translations.ts';
-import { useConversations } from './use-conversations.ts';
 
 export function InsertDraftButton({ text }: SlotProps['draft.targets']): ReactNode {
   const client = useClient();

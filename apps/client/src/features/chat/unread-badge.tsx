@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { CountBadge } from '#ui/badge.tsx';
 
-import { useConversations } from './use-conversations.ts';
+import { useConversations } from './list/use-conversations.ts';
 
 export function UnreadBadge(): ReactNode {
   const { summaries } = useConversations();

@@ -7,7 +7,7 @@ import { useDispatch } from '#platform/data/client.ts';
 import { useRows } from '#platform/data/rows.ts';
 import { useUserId } from '#platform/data/viewer.ts';
 
-import type { GroupSettings } from './group-fields.tsx';
+import type { GroupSettings } from './groups/group-fields.tsx';
 
 type StartConversation = (memberIds: string[], group?: GroupSettings) => Promise<boolean>;
 

@@ -14,9 +14,9 @@ import { Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
 import { ScrollView } from '#ui/scroll-view.tsx';
 
-import { joinDetails } from './directory-row.tsx';
+import { joinDetails } from './directory/directory-row.tsx';
 import { FavouriteButton } from './favourites.tsx';
-import { AddressRow, PROFILE_PICTURE_SIZE, ProfileSection, RelatedSection } from './profile.tsx';
+import { AddressRow, PROFILE_PICTURE_SIZE, ProfileSection, RelatedSection } from './profile-section.tsx';
 import { t } from './translations.ts';
 
 function ColleaguePage({ user }: { user: User }): ReactNode {

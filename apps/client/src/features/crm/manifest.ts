@@ -6,9 +6,9 @@ import Ticket from '@lucide/icons/icons/ticket';
 
 import { defineLink, type Feature } from '#platform/feature.ts';
 
+import { AssignedCount, OpenCount } from './destination-counts.tsx';
 import { ItemActions } from './item-actions.tsx';
 import { getCrmComponent } from './lazy.ts';
-import { AssignedCount, OpenCount } from './summaries.tsx';
 import { t } from './translations.ts';
 
 export const crmFeature: Feature = {

@@ -9,7 +9,7 @@ import { closeActiveSession } from './active-session.ts';
 import { meetingSlots } from './slots.tsx';
 
 // The feature's other text stays out of the first download.
-const t = defineTranslations('meetingsNavigation', {
+const t = defineTranslations('meetingsManifest', {
   meetings: 'Meetings',
   newMeeting: 'New meeting',
   joinMeeting: 'Join a meeting',

@@ -24,7 +24,7 @@ import { Menu, type MenuItem } from '#ui/menu.tsx';
 import { showToast } from '#ui/toast.tsx';
 
 import type { NoteEditor } from './editor/note-editor.ts';
-import { HistoryDialog } from './history.tsx';
+import { HistoryDialog } from './history/history-dialog.tsx';
 import { t } from './translations.ts';
 
 interface NoteActionsProps {

@@ -1,1 +1,1 @@
-export { PhotoSection } from './photo-section.tsx';
+export { PhotoSection } from './settings-section.tsx';

@@ -2,8 +2,8 @@ import { ORGANISATION } from '@atrium/domain/organisation/rows';
 
 import type { Feature } from '#platform/feature.ts';
 
-import { PaletteHost, SearchBox, SearchButton } from './entry-points.tsx';
 import { getSearchComponent } from './lazy.ts';
+import { PaletteHost, SearchBox, SearchButton } from './slots.tsx';
 
 export const searchFeature: Feature = {
   module: ORGANISATION,

@@ -5,7 +5,7 @@ import SquareCheck from '@lucide/icons/icons/square-check';
 import { defineLink, type Feature } from '#platform/feature.ts';
 
 import { DueCount } from './due-count.tsx';
-import { MakeTaskAction } from './make-task-action.tsx';
+import { ItemActions } from './item-actions.tsx';
 import { t } from './translations.ts';
 
 export const tasksFeature: Feature = {
@@ -22,7 +22,7 @@ export const tasksFeature: Feature = {
     Summary: DueCount,
   },
   createActions: [{ label: t('newTask'), icon: SquareCheck, href: '/tasks/new' }],
-  slots: { 'item.actions': MakeTaskAction },
+  slots: { 'item.actions': ItemActions },
   links: [
     defineLink({
       kind: taskKind,

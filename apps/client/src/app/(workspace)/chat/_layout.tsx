@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ConversationListScreen } from '#features/chat/conversation-list-screen.tsx';
+import { ConversationListScreen } from '#features/chat/list/conversation-list-screen.tsx';
 import { ModuleLayout } from '#platform/shell/module-layout.tsx';
 
 export default function ChatLayout(): ReactNode {

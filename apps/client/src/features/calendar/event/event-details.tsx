@@ -31,7 +31,7 @@ import { Text } from '#ui/text.tsx';
 import { useClock } from '#ui/use-clock.ts';
 
 import { describeSpan } from '../dates.ts';
-import { ResponseButtons } from '../responses.tsx';
+import { ResponseButtons } from '../response-buttons.tsx';
 import { describeSeries } from '../rule-text.ts';
 import { t } from '../translations.ts';
 import { describeReminder } from './reminder-field.tsx';

@@ -12,7 +12,7 @@ import { Touchable } from '#ui/touchable.tsx';
 
 import { formatTimeRange } from '../dates.ts';
 import { openOccurrence } from '../navigation.ts';
-import { findOwnResponse } from '../responses.tsx';
+import { findOwnResponse } from '../response-buttons.tsx';
 import { t } from '../translations.ts';
 import { RESIZE_MINUTES } from './drag.ts';
 import { MINUTE_HEIGHT } from './types.ts';

@@ -18,7 +18,7 @@ import { Menu } from '#ui/menu.tsx';
 import { Toolbar } from '#ui/toolbar.tsx';
 
 import { t as translateStatus } from '../translations.ts';
-import { groupByStatus, type TicketFilter } from './ticket-list.ts';
+import { groupByStatus, type TicketFilter } from './ticket-groups.ts';
 import { StatusHeadingRow, TicketRow } from './ticket-row.tsx';
 import { t } from './translations.ts';
 

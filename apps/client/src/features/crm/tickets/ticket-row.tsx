@@ -10,7 +10,7 @@ import { Text } from '#ui/text.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
 import { t as translateStatus } from '../translations.ts';
-import type { StatusHeading } from './ticket-list.ts';
+import type { StatusHeading } from './ticket-groups.ts';
 import { t } from './translations.ts';
 import { useRequester } from './use-requester.ts';
 
