@@ -11,8 +11,8 @@ import { api, setSessionUser, useAllRows, useSessionUser } from './api.ts';
 import { showError } from './errors.ts';
 import logoUrl from './logo.svg';
 import { type ConsoleModule, type ConsolePage, ModulesContext } from './module.ts';
-import { QueryView } from './page.tsx';
 import { PublicUrlNotice } from './public-url-notice.tsx';
+import { QueryView } from './query-view.tsx';
 import { SignInPage } from './sign-in/sign-in-page.tsx';
 import { t } from './translations.ts';
 

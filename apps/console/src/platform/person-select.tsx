@@ -1,11 +1,10 @@
-import { type User, userKind } from '@atrium/domain/organisation/rows';
+import type { User } from '@atrium/domain/organisation/rows';
 import { matchesFilterText } from '@atrium/domain/search/fold';
 import { type OptionsFilter, Select, type SelectProps } from '@mantine/core';
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { useRowsByName } from './api.ts';
 import { t } from './translations.ts';
+import { usePeople } from './use-people.ts';
 
 const MAX_VISIBLE_OPTION_COUNT = 50;
 
@@ -13,11 +12,6 @@ const filterOptions: OptionsFilter = ({ options, search }) =>
   options
     .filter((option) => 'label' in option && matchesFilterText(option.label, search))
     .slice(0, MAX_VISIBLE_OPTION_COUNT);
-
-/** Everyone in the workspace, by name. All pages share one cached result. */
-export function usePeople(): UseQueryResult<User[]> {
-  return useRowsByName(userKind);
-}
 
 export function PersonSelect({
   isOffered = () => true,

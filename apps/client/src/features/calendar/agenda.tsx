@@ -24,7 +24,8 @@ import { DueTaskRow, isOverdue } from './due-tasks.tsx';
 import { openOccurrence } from './navigation.ts';
 import { findOwnResponse } from './response-buttons.tsx';
 import { t } from './translations.ts';
-import { type Day, useDueTasks } from './use-days.ts';
+import type { Day } from './use-days.ts';
+import { useDueTasks } from './use-due-tasks.ts';
 
 function describeTimes({ event, start, end }: Occurrence, date: string, timeZone: string): string[] {
   if (event.isAllDay) return [t('allDay')];

@@ -15,7 +15,7 @@ import { Touchable } from '#ui/touchable.tsx';
 import { useClock } from '#ui/use-clock.ts';
 
 import { t } from './translations.ts';
-import { useDueTasks } from './use-days.ts';
+import { useDueTasks } from './use-due-tasks.ts';
 
 export function openTask({ id }: Task): void {
   router.navigate(getLinkHref({ kind: taskKind.name, id }));

@@ -1,15 +1,14 @@
 import { compareOccurrences, listOccurrences, type Occurrence } from '@atrium/domain/calendar/occurrences';
 import { type CalendarEvent, eventKind } from '@atrium/domain/calendar/rows';
 import { joinTimestamp, shiftDate } from '@atrium/domain/engine/wall-clock';
-import { splitDue } from '@atrium/domain/tasks/due';
-import { type Task, taskKind } from '@atrium/domain/tasks/rows';
+import type { Task } from '@atrium/domain/tasks/rows';
 import { useMemo } from 'react';
 
 import { type LoadState, useRows } from '#platform/data/rows.ts';
-import { useUserId } from '#platform/data/viewer.ts';
 import { useClock } from '#ui/use-clock.ts';
 
 import { listDates } from './dates.ts';
+import { useDueTasks } from './use-due-tasks.ts';
 
 export interface Day {
   readonly date: string;
@@ -34,20 +33,6 @@ function listNearbyOccurrences(
     .filter((event) => event.rule !== null || (event.end >= from && event.start < to))
     .flatMap((event) => listOccurrences(event, from, to))
     .sort(compareOccurrences);
-}
-
-/** The person's open tasks that are due, each with `due` as a date in the device's zone. */
-export function useDueTasks(): readonly Task[] {
-  const { rows } = useRows(taskKind, { where: { assigneeId: useUserId() } });
-  const timeZone = useClock('timeZone');
-
-  return useMemo(
-    () =>
-      rows
-        .filter((task) => task.due !== null && task.column !== 'done')
-        .map((task) => ({ ...task, due: splitDue(task.due, timeZone).date })),
-    [rows, timeZone],
-  );
 }
 
 export function useDays(firstDate: string, dayCount: number): LoadState & { days: Day[] } {

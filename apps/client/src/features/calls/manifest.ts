@@ -7,8 +7,9 @@ import { defineLink, type Feature } from '#platform/feature.ts';
 import { ConversationCallButton } from './conversation-call-button.tsx';
 import { getCallsComponent } from './lazy.ts';
 import { startLine } from './line/start-line.ts';
-import { CallBarFill, CallOverlayFill, UnheardBadge } from './slots.tsx';
+import { CallBarFill, CallOverlayFill } from './slots.tsx';
 import { t } from './translations.ts';
+import { UnheardBadge } from './unheard-badge.tsx';
 
 export const callsFeature: Feature = {
   module: callsDomain.name,

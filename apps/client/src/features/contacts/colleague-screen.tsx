@@ -16,7 +16,8 @@ import { ScrollView } from '#ui/scroll-view.tsx';
 
 import { joinDetails } from './directory/directory-row.tsx';
 import { FavouriteButton } from './favourites.tsx';
-import { AddressRow, PROFILE_PICTURE_SIZE, ProfileSection, RelatedSection } from './profile-section.tsx';
+import { AddressRow, PROFILE_PICTURE_SIZE, ProfileSection } from './profile-section.tsx';
+import { RelatedSection } from './related-section.tsx';
 import { t } from './translations.ts';
 
 function ColleaguePage({ user }: { user: User }): ReactNode {

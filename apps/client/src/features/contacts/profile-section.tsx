@@ -1,28 +1,22 @@
 import Copy from '@lucide/icons/icons/copy';
 import { setStringAsync } from 'expo-clipboard';
-import { type ReactNode, useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { showError } from '#platform/errors.ts';
 import type { SlotProps } from '#platform/slot-props.ts';
 import { Slot } from '#platform/slot.tsx';
-import { Button } from '#ui/button.tsx';
-import { compareText } from '#ui/format.ts';
 import { Icon } from '#ui/icon.tsx';
 import { Section } from '#ui/section.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
-import { createStyleHook } from '#ui/theme.tsx';
 import { showToast } from '#ui/toast.tsx';
-import { GUTTER, RADIUS } from '#ui/tokens.ts';
+import { RADIUS } from '#ui/tokens.ts';
 import { Touchable } from '#ui/touchable.tsx';
 
-import { type DirectoryItem, DirectoryRow } from './directory/directory-row.tsx';
 import { t } from './translations.ts';
 
 export const PROFILE_PICTURE_SIZE = 56;
-
-const INITIAL_ITEM_COUNT = 10;
-const ITEMS_PER_EXPANSION = 50;
 
 interface ProfileSectionProps {
   picture: ReactNode;
@@ -68,8 +62,6 @@ export function ProfileSection({
 
 /** A number or address, which is copied when pressed. */
 export function AddressRow({ label, value }: { label: string; value: string }): ReactNode {
-  const styles = useStyles();
-
   async function copyValue(): Promise<void> {
     if (await setStringAsync(value)) showToast({ message: t('copied') });
   }
@@ -91,72 +83,7 @@ export function AddressRow({ label, value }: { label: string; value: string }): 
   );
 }
 
-/** Renders the first few of `items` inside a scrolling page, with a button for more. */
-export function ExpandableItems<TItem>({
-  items,
-  renderItem,
-}: {
-  items: readonly TItem[];
-  renderItem: (item: TItem) => ReactNode;
-}): ReactNode {
-  const [shownCount, setShownCount] = useState(INITIAL_ITEM_COUNT);
-
-  return (
-    <>
-      {items.slice(0, shownCount).map(renderItem)}
-      {items.length > shownCount && (
-        <Button
-          variant="link"
-          label={t('showMore', { count: items.length - shownCount })}
-          onPress={() => setShownCount(shownCount + ITEMS_PER_EXPANSION)}
-        />
-      )}
-    </>
-  );
-}
-
-interface RelatedSectionProps {
-  title: string;
-  items: readonly DirectoryItem[];
-  /** Without it, an empty section is left out. */
-  emptyMessage?: string;
-  action?: ReactNode;
-  children?: ReactNode;
-}
-
-export function RelatedSection({
-  items,
-  emptyMessage,
-  children,
-  ...sectionProps
-}: RelatedSectionProps): ReactNode {
-  const styles = useStyles();
-  const sortedItems = useMemo(
-    () => [...items].sort((left, right) => compareText(left.name, right.name)),
-    [items],
-  );
-  if (items.length === 0 && emptyMessage === undefined) return null;
-
-  return (
-    <Section {...sectionProps}>
-      {items.length === 0 ? (
-        <Text variant="label" color="text3">
-          {emptyMessage}
-        </Text>
-      ) : (
-        <Column style={styles.rows}>
-          <ExpandableItems
-            items={sortedItems}
-            renderItem={(item) => <DirectoryRow key={item.id} item={item} />}
-          />
-        </Column>
-      )}
-      {children}
-    </Section>
-  );
-}
-
-const useStyles = createStyleHook(() => ({
+const styles = StyleSheet.create({
   address: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -166,6 +93,4 @@ const useStyles = createStyleHook(() => ({
     paddingVertical: 6,
     borderRadius: RADIUS.row,
   },
-  // List rows bring their own padding.
-  rows: { marginHorizontal: -GUTTER, marginVertical: -6 },
-}));
+});

@@ -10,7 +10,8 @@ import { IconTile } from '#ui/avatar.tsx';
 import { ScrollView } from '#ui/scroll-view.tsx';
 
 import { teamLink } from './links.ts';
-import { PROFILE_PICTURE_SIZE, ProfileSection, RelatedSection } from './profile-section.tsx';
+import { PROFILE_PICTURE_SIZE, ProfileSection } from './profile-section.tsx';
+import { RelatedSection } from './related-section.tsx';
 import { t } from './translations.ts';
 import { useTeamMembers } from './use-team-members.ts';
 

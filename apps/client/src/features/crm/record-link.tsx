@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '#ui/text.tsx';
-import { createStyleHook } from '#ui/theme.tsx';
 import { RADIUS } from '#ui/tokens.ts';
 import { Touchable } from '#ui/touchable.tsx';
 
@@ -16,8 +16,6 @@ export function RecordLink({
   title: string;
   detail?: string;
 }): ReactNode {
-  const styles = useStyles();
-
   return (
     <Touchable role="link" hitSlop={detail ? 0 : 8} style={styles.link} onPress={() => router.navigate(href)}>
       <Text color="accent" weight={500} numberOfLines={1}>
@@ -32,7 +30,7 @@ export function RecordLink({
   );
 }
 
-const useStyles = createStyleHook(() => ({
+const styles = StyleSheet.create({
   link: {
     flexShrink: 1,
     maxWidth: '100%',
@@ -41,4 +39,4 @@ const useStyles = createStyleHook(() => ({
     padding: 4,
     borderRadius: RADIUS.row,
   },
-}));
+});

@@ -8,7 +8,8 @@ import { SegmentedControl } from '#ui/segmented-control.tsx';
 import { useTheme } from '#ui/theme.tsx';
 import { Toolbar } from '#ui/toolbar.tsx';
 
-import { AddButtons, FolderContents } from './folder-contents.tsx';
+import { AddButtons } from './add-buttons.tsx';
+import { FolderContents } from './folder-contents.tsx';
 import { ItemList, LayoutButton } from './item-list.tsx';
 import { usePagedItems, useSharedItems } from './queries.ts';
 import { t } from './translations.ts';

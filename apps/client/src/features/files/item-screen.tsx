@@ -15,7 +15,8 @@ import { Banner } from '#ui/banner.tsx';
 import { useTheme, createStyleHook } from '#ui/theme.tsx';
 import { PANE_WIDTH } from '#ui/tokens.ts';
 
-import { AddButtons, FolderContents } from './folder-contents.tsx';
+import { AddButtons } from './add-buttons.tsx';
+import { FolderContents } from './folder-contents.tsx';
 import { ItemList, LayoutButton } from './item-list.tsx';
 import { ItemMenu } from './item-menu.tsx';
 import { FilePreview } from './preview/file-preview.tsx';

@@ -83,7 +83,3 @@ export function NoteListScreen(): ReactNode {
     </Screen>
   );
 }
-
-export function NoNoteSelected(): ReactNode {
-  return <EmptyState icon={NotebookPen} title={t('noSelectionTitle')} message={t('noSelectionMessage')} />;
-}

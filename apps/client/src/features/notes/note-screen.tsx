@@ -18,7 +18,7 @@ import { useTheme } from '#ui/theme.tsx';
 import { BlockList } from './editor/block-list.tsx';
 import { NoteEditor } from './editor/note-editor.ts';
 import { Toolbar } from './editor/toolbar.tsx';
-import { ConflictBanner } from './history/history-dialog.tsx';
+import { ConflictBanner } from './history/conflict-banner.tsx';
 import { NoteActions } from './note-actions.tsx';
 import { useSharingSummary } from './note-status.ts';
 import { PresenceContext, useNotePresence } from './presence.ts';

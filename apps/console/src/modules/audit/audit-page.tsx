@@ -9,8 +9,9 @@ import { api, useAllRows } from '#platform/api.ts';
 import { DataTable, type TableColumn } from '#platform/data-table.tsx';
 import { showError } from '#platform/errors.ts';
 import { formatTimestamp } from '#platform/format.ts';
-import { Page, QueryView } from '#platform/page.tsx';
-import { usePeople } from '#platform/person-select.tsx';
+import { Page } from '#platform/page.tsx';
+import { QueryView } from '#platform/query-view.tsx';
+import { usePeople } from '#platform/use-people.ts';
 
 import { type AuditFilter, AuditFilters } from './audit-filters.tsx';
 import { describeAction, describeDetails, type NamesById } from './describe-entry.ts';

@@ -4,7 +4,8 @@ import { type ReactNode, use } from 'react';
 
 import { useRequestResult } from '#platform/api.ts';
 import { type ConsoleConnection, ModulesContext } from '#platform/module.ts';
-import { Page, QueryView } from '#platform/page.tsx';
+import { Page } from '#platform/page.tsx';
+import { QueryView } from '#platform/query-view.tsx';
 
 import { ConnectionForm } from './connection-form.tsx';
 import { t } from './translations.ts';

@@ -9,7 +9,8 @@ import { Plus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 
 import { useAllRows, useCommand } from '#platform/api.ts';
-import { Page, QueryView } from '#platform/page.tsx';
+import { Page } from '#platform/page.tsx';
+import { QueryView } from '#platform/query-view.tsx';
 
 import { RemoveStageDialog } from './remove-stage-dialog.tsx';
 import { StageRow } from './stage-row.tsx';

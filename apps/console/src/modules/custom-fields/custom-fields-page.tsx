@@ -14,7 +14,8 @@ import { ActionMenu } from '#platform/action-menu.tsx';
 import { useAllRows, useCommand } from '#platform/api.ts';
 import { DataTable, type TableColumn } from '#platform/data-table.tsx';
 import { AddButton, openFormDialog } from '#platform/form-dialog.tsx';
-import { Page, QueryView } from '#platform/page.tsx';
+import { Page } from '#platform/page.tsx';
+import { QueryView } from '#platform/query-view.tsx';
 
 import { CustomFieldForm } from './custom-field-form.tsx';
 import { t } from './translations.ts';

@@ -7,7 +7,8 @@ import { Divider, Paper, Switch } from '@mantine/core';
 import { Fragment, type ReactNode } from 'react';
 
 import { useAllRows, useCommand, useRequestResult } from '#platform/api.ts';
-import { Page, QueryView } from '#platform/page.tsx';
+import { Page } from '#platform/page.tsx';
+import { QueryView } from '#platform/query-view.tsx';
 
 import { t } from './translations.ts';
 

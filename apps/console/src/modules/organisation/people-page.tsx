@@ -9,9 +9,10 @@ import { ActionMenu } from '#platform/action-menu.tsx';
 import { api, useRowsByName } from '#platform/api.ts';
 import { PagedTable, type TableColumn } from '#platform/data-table.tsx';
 import { AddButton } from '#platform/form-dialog.tsx';
-import { Page, QueryView } from '#platform/page.tsx';
-import { usePeople } from '#platform/person-select.tsx';
+import { Page } from '#platform/page.tsx';
+import { QueryView } from '#platform/query-view.tsx';
 import { Slot } from '#platform/slot.tsx';
+import { usePeople } from '#platform/use-people.ts';
 
 import { NewPersonForm } from './new-person-form.tsx';
 import { openEditPersonDialog, PersonMenuItems } from './person-menu-items.tsx';

@@ -10,7 +10,7 @@ import { ActionMenu } from '#platform/action-menu.tsx';
 import { useCommand } from '#platform/api.ts';
 import { askForConfirmation } from '#platform/confirm.tsx';
 import { openFormDialog } from '#platform/form-dialog.tsx';
-import { usePeople } from '#platform/person-select.tsx';
+import { usePeople } from '#platform/use-people.ts';
 
 import { NameForm } from './name-form.tsx';
 import { t } from './translations.ts';

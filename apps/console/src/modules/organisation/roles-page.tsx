@@ -8,7 +8,8 @@ import type { ReactNode } from 'react';
 
 import { useAllRows, useRequestResult } from '#platform/api.ts';
 import { AddButton } from '#platform/form-dialog.tsx';
-import { Page, QueryView } from '#platform/page.tsx';
+import { Page } from '#platform/page.tsx';
+import { QueryView } from '#platform/query-view.tsx';
 
 import { NameForm } from './name-form.tsx';
 import { ConsoleAccessSwitch, LevelSelect, RoleHeading } from './role-controls.tsx';

@@ -9,8 +9,10 @@ import { Link } from 'react-router';
 import { useAllRows, useCommand } from '#platform/api.ts';
 import { askForConfirmation } from '#platform/confirm.tsx';
 import { PagedTable, type TableColumn } from '#platform/data-table.tsx';
-import { Page, QueryView } from '#platform/page.tsx';
-import { PersonSelect, usePeople } from '#platform/person-select.tsx';
+import { Page } from '#platform/page.tsx';
+import { PersonSelect } from '#platform/person-select.tsx';
+import { QueryView } from '#platform/query-view.tsx';
+import { usePeople } from '#platform/use-people.ts';
 
 import { t } from './translations.ts';
 

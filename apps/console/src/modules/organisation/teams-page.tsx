@@ -9,7 +9,8 @@ import { useAllRows, useCommand, useRowsByName } from '#platform/api.ts';
 import { askForConfirmation } from '#platform/confirm.tsx';
 import { PagedTable, type TableColumn } from '#platform/data-table.tsx';
 import { AddButton, openFormDialog } from '#platform/form-dialog.tsx';
-import { Page, QueryView } from '#platform/page.tsx';
+import { Page } from '#platform/page.tsx';
+import { QueryView } from '#platform/query-view.tsx';
 
 import { NameForm } from './name-form.tsx';
 import { TeamPage } from './team-page.tsx';

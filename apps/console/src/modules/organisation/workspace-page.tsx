@@ -7,7 +7,9 @@ import { notifications } from '@mantine/notifications';
 import type { ReactNode } from 'react';
 
 import { useAllRows, useCommand } from '#platform/api.ts';
-import { Page, QueryView, Section } from '#platform/page.tsx';
+import { Page } from '#platform/page.tsx';
+import { QueryView } from '#platform/query-view.tsx';
+import { Section } from '#platform/section.tsx';
 import { Slot } from '#platform/slot.tsx';
 
 import { t } from './translations.ts';

@@ -6,8 +6,8 @@ import { type ReactNode, useState } from 'react';
 import { useRequestResult } from '#platform/api.ts';
 import { CopyButton } from '#platform/copy-button.tsx';
 import { openFormDialog } from '#platform/form-dialog.tsx';
-import { QueryView } from '#platform/page.tsx';
-import { usePeople } from '#platform/person-select.tsx';
+import { QueryView } from '#platform/query-view.tsx';
+import { usePeople } from '#platform/use-people.ts';
 
 import { InviteForm } from './invite-form.tsx';
 import type { Invitee } from './invitee-table.tsx';

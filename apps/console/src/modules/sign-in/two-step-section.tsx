@@ -5,7 +5,8 @@ import type { ReactNode } from 'react';
 
 import { useRequest, useRequestResult } from '#platform/api.ts';
 import { askForConfirmation } from '#platform/confirm.tsx';
-import { QueryView, Section } from '#platform/page.tsx';
+import { QueryView } from '#platform/query-view.tsx';
+import { Section } from '#platform/section.tsx';
 
 import { t } from './translations.ts';
 

@@ -21,9 +21,10 @@ import { t } from '../translations.ts';
 import { useMessageActions } from './message-actions.ts';
 import { MessageBody } from './message-body.tsx';
 import { MessageStatus } from './message-status.tsx';
-import { MessageToolbar, useIsHoveredOrFocused } from './message-toolbar.tsx';
+import { MessageToolbar } from './message-toolbar.tsx';
 import { ReactionBar } from './reactions.tsx';
 import { ThreadSummary } from './thread-summary.tsx';
+import { useIsHoveredOrFocused } from './use-is-hovered-or-focused.ts';
 
 const AVATAR_SIZE = 36;
 const TEXT_INDENT = AVATAR_SIZE + 10;

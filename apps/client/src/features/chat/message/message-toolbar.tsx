@@ -1,7 +1,7 @@
 import Ellipsis from '@lucide/icons/icons/ellipsis';
 import MessageSquareText from '@lucide/icons/icons/message-square-text';
-import { type ReactNode, useRef, useState } from 'react';
-import type { View, ViewProps } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import type { View } from 'react-native';
 
 import { IconButton } from '#ui/button.tsx';
 import { Row } from '#ui/stack.tsx';
@@ -13,30 +13,6 @@ import type { TimelineItem } from '../timeline/timeline.ts';
 import { t } from '../translations.ts';
 import { useMessageActions } from './message-actions.ts';
 import { QuickReactions } from './reactions.tsx';
-
-/** Tells whether a mouse or the keyboard focus is inside the view that gets the returned props. */
-export function useIsHoveredOrFocused(): [isActive: boolean, viewProps: ViewProps] {
-  const [isHovered, setIsHovered] = useState(false);
-  const [isFocused, setIsFocused] = useState(false);
-  const blurTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-
-  return [
-    isHovered || isFocused,
-    {
-      onPointerEnter: ({ nativeEvent }) => setIsHovered(nativeEvent.pointerType === 'mouse'),
-      onPointerLeave: () => {
-        setIsHovered(false);
-        setIsFocused(false);
-      },
-      onFocus: () => {
-        clearTimeout(blurTimer.current);
-        setIsFocused(true);
-      },
-      // Deferred, or the toolbar would unmount while the focus is on its way into it.
-      onBlur: () => (blurTimer.current = setTimeout(() => setIsFocused(false))),
-    },
-  ];
-}
 
 export function MessageToolbar({ item }: { item: TimelineItem }): ReactNode {
   const styles = useStyles();

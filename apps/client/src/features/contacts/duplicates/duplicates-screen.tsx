@@ -16,8 +16,9 @@ import { ScrollView } from '#ui/scroll-view.tsx';
 import { Row } from '#ui/stack.tsx';
 import { showToast } from '#ui/toast.tsx';
 
+import { ExpandableItems } from '../expandable-items.tsx';
 import { companyType, contactType, type PartyType } from '../party/party-types.ts';
-import { ExpandableItems, RelatedSection } from '../profile-section.tsx';
+import { RelatedSection } from '../related-section.tsx';
 import { t } from '../translations.ts';
 import { MergeDialog } from './merge-dialog.tsx';
 

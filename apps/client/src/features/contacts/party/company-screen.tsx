@@ -9,7 +9,8 @@ import { IconTile } from '#ui/avatar.tsx';
 import { Button } from '#ui/button.tsx';
 
 import { companyLink } from '../links.ts';
-import { PROFILE_PICTURE_SIZE, ProfileSection, RelatedSection } from '../profile-section.tsx';
+import { PROFILE_PICTURE_SIZE, ProfileSection } from '../profile-section.tsx';
+import { RelatedSection } from '../related-section.tsx';
 import { t } from '../translations.ts';
 import { CompanyForm } from './company-form.tsx';
 import { PartyScreen } from './party-screen.tsx';

@@ -10,7 +10,8 @@ import { Avatar } from '#ui/avatar.tsx';
 import { PropertyRow } from '#ui/section.tsx';
 
 import { FavouriteButton } from '../favourites.tsx';
-import { PROFILE_PICTURE_SIZE, ProfileSection, RelatedSection } from '../profile-section.tsx';
+import { PROFILE_PICTURE_SIZE, ProfileSection } from '../profile-section.tsx';
+import { RelatedSection } from '../related-section.tsx';
 import { t } from '../translations.ts';
 import { ContactForm } from './contact-form.tsx';
 import { PartyScreen } from './party-screen.tsx';

@@ -23,7 +23,7 @@ import { SendStateBanner } from '../compose/send-state-banner.tsx';
 import { getDraftHref } from '../hrefs.ts';
 import { t } from '../translations.ts';
 import { MessageMenu } from './message-menu.tsx';
-import { SenderAvatar } from './sender-pane.tsx';
+import { SenderAvatar } from './sender-avatar.tsx';
 
 interface MessageCardProps {
   message: MailMessage;

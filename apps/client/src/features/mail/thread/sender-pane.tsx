@@ -1,5 +1,5 @@
 import { companyKind, contactKind } from '@atrium/domain/contacts/rows';
-import { getAddressKey, getDisplayName, parseAddress } from '@atrium/domain/mail/addresses';
+import { getDisplayName, parseAddress } from '@atrium/domain/mail/addresses';
 import { userKind } from '@atrium/domain/organisation/rows';
 import X from '@lucide/icons/icons/x';
 import { router } from 'expo-router';
@@ -9,9 +9,7 @@ import { useRow } from '#platform/data/rows.ts';
 import { getLinkHref } from '#platform/links/link-href.ts';
 import { useAddressOwner } from '#platform/people/address-lookup.ts';
 import { useFormatPhoneNumber } from '#platform/people/use-format-phone-number.ts';
-import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { Slot } from '#platform/slot.tsx';
-import { Avatar } from '#ui/avatar.tsx';
 import { Button, IconButton } from '#ui/button.tsx';
 import { Dialog } from '#ui/dialog.tsx';
 import { Header } from '#ui/header.tsx';
@@ -22,13 +20,7 @@ import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
 
 import { t } from '../translations.ts';
-
-export function SenderAvatar({ sender, size }: { sender: string; size: number }): ReactNode {
-  const owner = useAddressOwner(getAddressKey(sender));
-  if (owner?.kind === userKind.name) return <UserAvatar userId={owner.id} size={size} />;
-
-  return <Avatar id={owner?.id ?? getAddressKey(sender)} name={getDisplayName(sender)} size={size} />;
-}
+import { SenderAvatar } from './sender-avatar.tsx';
 
 function SenderProfile({ sender }: { sender: string }): ReactNode {
   const styles = useStyles();

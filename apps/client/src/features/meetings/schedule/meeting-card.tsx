@@ -1,12 +1,9 @@
-import { conversationKind } from '@atrium/domain/chat/rows';
-import { meetingKind, MEETINGS } from '@atrium/domain/meetings/rows';
+import { meetingKind } from '@atrium/domain/meetings/rows';
 import Video from '@lucide/icons/icons/video';
 import type { ReactNode } from 'react';
 
 import { useRow } from '#platform/data/rows.ts';
-import { useCanEdit, useHasLevel } from '#platform/data/viewer.ts';
 import { IconTile } from '#ui/avatar.tsx';
-import { IconButton } from '#ui/button.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
@@ -15,20 +12,6 @@ import { RADIUS } from '#ui/tokens.ts';
 import { t } from '../translations.ts';
 import { JoinButton } from './join-button.tsx';
 import { describeMeetingTime, getMeetingStatus } from './meeting-status.ts';
-import { useStartMeeting } from './use-start-meeting.ts';
-
-export function StartMeetingButton({ conversationId }: { conversationId: string }): ReactNode {
-  const { row: conversation } = useRow(conversationKind, conversationId);
-  const canPost = useCanEdit(conversationKind, conversationId);
-  const canHost = useHasLevel(MEETINGS, 'write');
-  const buttonProps = useStartMeeting(conversation);
-
-  return (
-    conversation &&
-    canPost &&
-    canHost && <IconButton {...buttonProps} icon={Video} label={t('startMeeting')} />
-  );
-}
 
 /** Shows nothing to a reader who may not read the meeting. */
 export function MeetingCard({ meetingId }: { meetingId: string }): ReactNode {
