@@ -31,6 +31,7 @@ async function loadWhenOnline<TModule>(loadModule: () => Promise<TModule>): Prom
   } catch (error) {
     if (Platform.OS !== 'web' || navigator.onLine) throw error;
 
+    // oxlint-disable-next-line no-restricted-globals -- Only a browser gets here.
     await new Promise((resolve) => addEventListener('online', resolve, { once: true }));
     return loadWhenOnline(loadModule);
   }

@@ -73,8 +73,9 @@ function getTheme(scheme: ColorScheme, layout: Layout, hasLargeText = false): Th
 
 function getLayout(width: number, height: number): Layout {
   // A phone keeps its layout when it is turned, and the largest tablet still needs touch targets.
-  if (Platform.OS !== 'web')
+  if (Platform.OS !== 'web') {
     return width < BREAKPOINT.tablet || height < MIN_TABLET_HEIGHT ? 'phone' : 'tablet';
+  }
 
   if (width < BREAKPOINT.tablet) return 'phone';
   return width < BREAKPOINT.desktop ? 'tablet' : 'desktop';
