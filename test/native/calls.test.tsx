@@ -1,5 +1,3 @@
-// As in the app's entry point, the polyfills precede the domain code that needs them.
-import '../../apps/client/adapters/hermes-globals.ts';
 import { callKind } from '@atrium/domain/calls/rows';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';

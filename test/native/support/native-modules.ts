@@ -3,6 +3,8 @@ import 'react-native-gesture-handler/jestSetup';
 import { Platform } from 'react-native';
 import { WebSocket } from 'ws';
 
+// The app's entry point also loads them first.
+import '../../../apps/client/adapters/hermes-globals.ts';
 import './call-modules.ts';
 
 jest.mock('react-native-keyboard-controller', () =>
