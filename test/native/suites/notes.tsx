@@ -34,6 +34,20 @@ testRoute('/notes/[noteId]', 'splits a block at the caret on the return key', as
   );
 });
 
+test('blocks that are selected by taps are deleted', async () => {
+  const { maya } = await createWorkspace();
+  await signIn(maya, `/notes/${await maya.createRow(noteCommands.create)}`);
+  const input = await findInList(() => screen.getByLabelText('Text'));
+  fireEvent.changeText(input, 'North\nEast\nSouth');
+  await findInList(() => screen.getByDisplayValue('South'));
+
+  await pressControl('Select several lines');
+  await pressControl('Select up to: East');
+  await pressControl('Delete');
+
+  await expectRows(maya, noteBlockKind, [{ text: 'North' }, { text: '' }], { sort: 'position' });
+});
+
 testRoute('/notes', 'opens a note', async () => {
   const { maya } = await createWorkspace();
   await maya.createRow(noteCommands.create, { title: 'Site visit' });

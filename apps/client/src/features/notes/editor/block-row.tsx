@@ -47,7 +47,7 @@ export const BlockRow = memo(({ id, ordinal, editor, canEdit }: BlockRowProps): 
   const userIds = Object.keys(presence).filter((userId) => presence[userId] === id);
 
   return (
-    <View style={[styles.line, isSelected && styles.selectedLine]}>
+    <View style={[styles.line, isSelected && styles.selectedLine, extendsByTap && styles.target]}>
       {(type === 'bullet' || type === 'numbered') && (
         <Text color="text2" style={styles.marker}>
           {type === 'bullet' ? '•' : `${ordinal}.`}
@@ -81,7 +81,7 @@ export const BlockRow = memo(({ id, ordinal, editor, canEdit }: BlockRowProps): 
       {extendsByTap && (
         <Touchable
           aria-label={t('selectUpTo', { text })}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.target]}
           activeStyle={StyleSheet.absoluteFill}
           onPress={() => editor.selectBlocks(editor.getBlockIndex(id), true)}
         />

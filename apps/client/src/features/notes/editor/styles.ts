@@ -36,6 +36,7 @@ export const useEditorStyles = createStyleHook(({ colors, isPhone, targetSize, g
     paddingStart: isPhone ? GUTTER : 40,
     paddingEnd: isPhone ? 28 : 40,
   },
+  target: { minHeight: targetSize },
   selectedLine: { backgroundColor: colors.accentSoft },
   title: { ...getTextStyle('display'), flex: 1, marginTop: isPhone ? GUTTER : 32, marginBottom: 8 },
   input: { flex: 1, paddingTop: 4, paddingBottom: 4, textAlignVertical: 'top' },
