@@ -78,8 +78,9 @@ async function storeEntries(
   }
 
   // PostgreSQL stores one group while the next is staged.
-  for (const group of chunk(entries, ENTRIES_PER_FLUSH))
+  for (const group of chunk(entries, ENTRIES_PER_FLUSH)) {
     await settleAll([transaction.flush(), stageGroup(group)]);
+  }
   return results;
 }
 

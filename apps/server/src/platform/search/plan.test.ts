@@ -16,8 +16,9 @@ const query = matchPrefixes(['dep', 'roll']);
 
 const conversationId = await createGroup(maya, [jonas]);
 const matchingIds = [];
-for (let index = 0; index < 10; index += 1)
+for (let index = 0; index < 10; index += 1) {
   matchingIds.unshift(await postMessage(maya, conversationId, 'Depot rollout'));
+}
 await postMessage(maya, conversationId, 'Rollout');
 await postMessage(maya, await createGroup(maya, [priya]), 'Depot rollout');
 await database.pool.query('analyze messages');
