@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { modelConnection } from '@atrium/domain/assistant/model-connection';
+import { modelConnection } from '@atrium/domain/assistant/connection';
 import { truncateText } from '@atrium/domain/engine/text';
 import { writeConnection } from '@atrium/server/platform/connections/store';
 import type { Platform } from '@atrium/server/platform/platform';

@@ -1,4 +1,4 @@
-import { mailerConnection } from '@atrium/domain/auth/mailer-connection';
+import { mailerConnection } from '@atrium/domain/mailer/connection';
 import { writeConnection } from '@atrium/server/platform/connections/store';
 import type { Platform } from '@atrium/server/platform/platform';
 import type { Mailer } from '@atrium/server/ports/mailer';

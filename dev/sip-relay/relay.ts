@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { pbxConnection, type PbxSettings } from '@atrium/domain/calls/connection';
 import { listUserNumbers } from '@atrium/domain/calls/numbers';
-import { pbxConnection, type PbxSettings } from '@atrium/domain/calls/pbx-connection';
 import { ProblemError } from '@atrium/domain/engine/problem';
 import { writeConnection } from '@atrium/server/platform/connections/store';
 import type { Platform } from '@atrium/server/platform/platform';

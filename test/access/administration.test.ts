@@ -1,6 +1,12 @@
+import { listAuditActions, listAuditEntries } from '@atrium/domain/audit/requests';
+import {
+  deleteConnection,
+  getConnection,
+  saveConnection,
+  testConnection,
+} from '@atrium/domain/connections/requests';
 /** Who may call the operations at the `admin` level. */
 import { createId } from '@atrium/domain/engine/ids';
-import { listAuditActions, listAuditEntries } from '@atrium/domain/organisation/audit';
 import {
   disableUser,
   enableUser,
@@ -8,12 +14,6 @@ import {
   updateUser,
   updateWorkspace,
 } from '@atrium/domain/organisation/commands';
-import {
-  deleteConnection,
-  getConnection,
-  saveConnection,
-  testConnection,
-} from '@atrium/domain/organisation/connections';
 import { customFieldCommands } from '@atrium/domain/organisation/custom-field-commands';
 import { createUser, endUserSessions } from '@atrium/domain/organisation/requests';
 import { roleCommands } from '@atrium/domain/organisation/role-commands';

@@ -1,7 +1,7 @@
 import { removeMember } from '@atrium/domain/chat/conversation-commands';
-import { typingSignal } from '@atrium/domain/chat/events';
 import { deleteMessage, editMessage, setPinned, setReaction } from '@atrium/domain/chat/message-commands';
 import { conversationKind, messageKind, readMarkerKind, threadMarkerKind } from '@atrium/domain/chat/rows';
+import { typingSignal } from '@atrium/domain/chat/signals';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { createGroup, postMessage } from '../support/chat.ts';

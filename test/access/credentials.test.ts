@@ -1,3 +1,4 @@
+import { listAuditEntries } from '@atrium/domain/audit/requests';
 import {
   inviteUsers,
   listSignInStates,
@@ -5,7 +6,6 @@ import {
   setTwoStepRequired,
   setUserPassword,
 } from '@atrium/domain/auth/admin-requests';
-import { listAuditEntries } from '@atrium/domain/organisation/audit';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 

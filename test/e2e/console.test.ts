@@ -1,5 +1,5 @@
-import { saveConnection } from '@atrium/domain/organisation/connections';
-import { customFieldKind } from '@atrium/domain/organisation/custom-fields';
+import { saveConnection } from '@atrium/domain/connections/requests';
+import { customFieldKind } from '@atrium/domain/organisation/custom-field-rows';
 import { teamCommands } from '@atrium/domain/organisation/team-commands';
 import { taskCommands } from '@atrium/domain/tasks/commands';
 import { taskKind } from '@atrium/domain/tasks/rows';

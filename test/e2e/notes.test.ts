@@ -1,6 +1,6 @@
 import { text as readText } from 'node:stream/consumers';
 
-import { editNote } from '@atrium/domain/notes/edit-command';
+import { editNote } from '@atrium/domain/notes/edit-commands';
 import { noteBlockKind } from '@atrium/domain/notes/rows';
 
 import { addNote } from '../support/notes.ts';

@@ -1,11 +1,11 @@
 import { inviteUsers, listSignInStates } from '@atrium/domain/auth/admin-requests';
-import { pbxConnection } from '@atrium/domain/calls/pbx-connection';
+import { pbxConnection } from '@atrium/domain/calls/connection';
 import { openLine } from '@atrium/domain/calls/requests';
+import { saveConnection } from '@atrium/domain/connections/requests';
 import { mailConnection } from '@atrium/domain/mail/connection';
 import { sendMail } from '@atrium/domain/mail/draft-commands';
 import { MAIL, mailAccountKind } from '@atrium/domain/mail/rows';
 import { mediaServerConnection } from '@atrium/domain/meetings/connection';
-import { saveConnection } from '@atrium/domain/organisation/connections';
 import { writeAccount } from '@atrium/server/modules/mail/accounts';
 import { writeLogin } from '@atrium/server/modules/mail/logins';
 import { verifyAccessToken } from '@atrium/server/platform/auth/tokens';

@@ -1,6 +1,6 @@
 import { rm, writeFile } from 'node:fs/promises';
 
-import { setAvatar } from '@atrium/domain/attachments/avatar';
+import { setAvatar } from '@atrium/domain/organisation/profile-commands';
 import { beforeEach, expect, test } from 'vitest';
 
 import { downloadAttachment, signDownloadUrl, uploadImage } from '../support/attachments.ts';

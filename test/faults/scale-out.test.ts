@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
-import { setAvatar } from '@atrium/domain/attachments/avatar';
 import { listSessions, revokeSession } from '@atrium/domain/auth/account-requests';
-import { typingSignal } from '@atrium/domain/chat/events';
+import { typingSignal } from '@atrium/domain/chat/signals';
+import { setAvatar } from '@atrium/domain/organisation/profile-commands';
 import { taskKind } from '@atrium/domain/tasks/rows';
 import { PART_BYTES } from '@atrium/server/platform/blobs/keys';
 import { ApiClient } from '@atrium/sync/api/api-client';

@@ -1,8 +1,8 @@
 /** Opens what each released format stored, with today's code. */
 import { readdir, readFile } from 'node:fs/promises';
 
-import { mailerConnection } from '@atrium/domain/auth/mailer-connection';
 import { messageKind } from '@atrium/domain/chat/rows';
+import { mailerConnection } from '@atrium/domain/mailer/connection';
 import { serverModules } from '@atrium/server/modules';
 import { findLogin } from '@atrium/server/modules/mail/logins';
 import { readConnection } from '@atrium/server/platform/connections/store';

@@ -2,7 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { testConnection } from '@atrium/domain/organisation/connections';
+import { testConnection } from '@atrium/domain/connections/requests';
 import { openAiModel } from '@atrium/server/adapters/openai-model';
 import { execa } from 'execa';
 import { afterAll, expect, test } from 'vitest';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { setAvatar } from '@atrium/domain/attachments/avatar';
+import { setAvatar } from '@atrium/domain/organisation/profile-commands';
 import { PART_BYTES } from '@atrium/server/platform/blobs/keys';
 import { expect, test } from 'vitest';
 

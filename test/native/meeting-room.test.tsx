@@ -1,5 +1,5 @@
+import { saveConnection } from '@atrium/domain/connections/requests';
 import { mediaServerConnection } from '@atrium/domain/meetings/connection';
-import { saveConnection } from '@atrium/domain/organisation/connections';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 

@@ -1,7 +1,7 @@
+import { saveConnection } from '@atrium/domain/connections/requests';
 import { mailConnection } from '@atrium/domain/mail/connection';
 import { connectMailbox } from '@atrium/domain/mail/requests';
 import { getRoleFolderId, mailAccountKind, mailMessageKind } from '@atrium/domain/mail/rows';
-import { saveConnection } from '@atrium/domain/organisation/connections';
 import { noop } from 'es-toolkit';
 
 import { STAND_IN_MAIL_SERVERS } from '../../dev/mail-servers.ts';

@@ -1,5 +1,5 @@
 import { noteCommands, shareNote } from '@atrium/domain/notes/commands';
-import { editNote } from '@atrium/domain/notes/edit-command';
+import { editNote } from '@atrium/domain/notes/edit-commands';
 
 import { buildNoteBlocks } from '../../dev/note-blocks.ts';
 

@@ -1,9 +1,9 @@
 import { enableTwoStep, startTwoStepSetup } from '@atrium/domain/auth/account-requests';
-import { mailerConnection } from '@atrium/domain/auth/mailer-connection';
+import { SESSIONS_PATH } from '@atrium/domain/auth/protocol';
+import { saveConnection } from '@atrium/domain/connections/requests';
 import { createId } from '@atrium/domain/engine/ids';
-import { saveConnection } from '@atrium/domain/organisation/connections';
+import { mailerConnection } from '@atrium/domain/mailer/connection';
 import { createUser } from '@atrium/domain/organisation/requests';
-import { SESSIONS_PATH } from '@atrium/domain/organisation/sessions';
 import { fetchJson } from '@atrium/sync/api/http';
 import { TOTP } from 'otpauth';
 

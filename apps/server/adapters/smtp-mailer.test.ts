@@ -1,8 +1,8 @@
 import { text } from 'node:stream/consumers';
 import { callbackify } from 'node:util';
 
-import { mailerConnection } from '@atrium/domain/auth/mailer-connection';
-import { testConnection } from '@atrium/domain/organisation/connections';
+import { testConnection } from '@atrium/domain/connections/requests';
+import { mailerConnection } from '@atrium/domain/mailer/connection';
 import { startTestServer } from '@atrium/test/server';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';

@@ -1,4 +1,4 @@
-import type { SmtpSettings } from '@atrium/domain/auth/mailer-connection';
+import type { SmtpSettings } from '@atrium/domain/mailer/connection';
 import { createTransport, type NodemailerError } from 'nodemailer';
 
 import type { Mailer } from '#ports/mailer';

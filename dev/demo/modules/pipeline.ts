@@ -1,4 +1,4 @@
-import { contactLogCommands } from '@atrium/domain/crm/last-contact';
+import { contactLogCommands } from '@atrium/domain/crm/log-commands';
 import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
 import { DEFAULT_STAGE_ORDER, LOST_STAGE } from '@atrium/domain/crm/stages';
 

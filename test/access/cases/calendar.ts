@@ -1,5 +1,5 @@
 import { eventCommands } from '@atrium/domain/calendar/commands';
-import { answerInvitation } from '@atrium/domain/calendar/copies';
+import { answerInvitation } from '@atrium/domain/calendar/invitation-commands';
 import { eventKind, invitationKind } from '@atrium/domain/calendar/rows';
 
 import { buildCalendarText, createEvent, GUEST, receiveCalendarText } from '../../support/calendar.ts';

@@ -1,4 +1,4 @@
-import { contactLogCommands } from '@atrium/domain/crm/last-contact';
+import { contactLogCommands } from '@atrium/domain/crm/log-commands';
 import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
 import { setStages } from '@atrium/domain/crm/pipeline-commands';
 import { contactLogKind, opportunityKind, pipelineKind } from '@atrium/domain/crm/rows';

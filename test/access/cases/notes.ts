@@ -1,5 +1,5 @@
 import { shareNote } from '@atrium/domain/notes/commands';
-import { editNote } from '@atrium/domain/notes/edit-command';
+import { editNote } from '@atrium/domain/notes/edit-commands';
 import { noteBlockKind, noteKind, noteRevisionKind } from '@atrium/domain/notes/rows';
 
 import { addNote } from '../../support/notes.ts';

@@ -2,12 +2,12 @@ import { createId } from '@atrium/domain/engine/ids';
 import { updateRow } from '@atrium/domain/engine/writes';
 import { disableUser } from '@atrium/domain/organisation/commands';
 import { customFieldCommands } from '@atrium/domain/organisation/custom-field-commands';
-import { customFieldKind } from '@atrium/domain/organisation/custom-fields';
+import { customFieldKind } from '@atrium/domain/organisation/custom-field-rows';
 import { createUser } from '@atrium/domain/organisation/requests';
 import { getBuiltInRoleId } from '@atrium/domain/organisation/roles';
 import { ORGANISATION, roleKind, userKind, workspaceKind } from '@atrium/domain/organisation/rows';
 import { teamCommands } from '@atrium/domain/organisation/team-commands';
-import { getTeamMemberId, teamKind, teamMemberKind } from '@atrium/domain/organisation/teams';
+import { getTeamMemberId, teamKind, teamMemberKind } from '@atrium/domain/organisation/team-rows';
 
 import { PASSWORD } from '../../support/settings.ts';
 

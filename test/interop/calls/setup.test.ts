@@ -1,6 +1,6 @@
-import { pbxConnection } from '@atrium/domain/calls/pbx-connection';
+import { pbxConnection } from '@atrium/domain/calls/connection';
 import { openLine } from '@atrium/domain/calls/requests';
-import { testConnection } from '@atrium/domain/organisation/connections';
+import { testConnection } from '@atrium/domain/connections/requests';
 import { endUserSessions } from '@atrium/domain/organisation/requests';
 import { expect } from '@playwright/test';
 

@@ -1,11 +1,11 @@
 import { chmod, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { testConnection } from '@atrium/domain/connections/requests';
 import { deleteMessages, flagMessages } from '@atrium/domain/mail/commands';
 import { mailConnection } from '@atrium/domain/mail/connection';
 import { saveDraft, sendMail } from '@atrium/domain/mail/draft-commands';
 import { connectMailbox } from '@atrium/domain/mail/requests';
-import { testConnection } from '@atrium/domain/organisation/connections';
 import { imapSmtpMailbox } from '@atrium/server/adapters/mailbox/imap-smtp-mailbox';
 import { noop, range } from 'es-toolkit';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';

@@ -1,5 +1,5 @@
+import { testConnection } from '@atrium/domain/connections/requests';
 import { mediaServerConnection } from '@atrium/domain/meetings/connection';
-import { testConnection } from '@atrium/domain/organisation/connections';
 import { expect } from '@playwright/test';
 import { execa } from 'execa';
 

@@ -1,5 +1,5 @@
-import { pbxConnection } from '@atrium/domain/calls/pbx-connection';
-import { saveConnection } from '@atrium/domain/organisation/connections';
+import { pbxConnection } from '@atrium/domain/calls/connection';
+import { saveConnection } from '@atrium/domain/connections/requests';
 import { asteriskPbx } from '@atrium/server/adapters/asterisk/asterisk-pbx';
 
 import { expect, test as browserTest, WEB_ROOTS } from '../../e2e/support/fixtures.ts';

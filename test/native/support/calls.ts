@@ -1,7 +1,7 @@
-import { pbxConnection } from '@atrium/domain/calls/pbx-connection';
+import { pbxConnection } from '@atrium/domain/calls/connection';
 import { openLine } from '@atrium/domain/calls/requests';
+import { saveConnection } from '@atrium/domain/connections/requests';
 import { updateUser } from '@atrium/domain/organisation/commands';
-import { saveConnection } from '@atrium/domain/organisation/connections';
 import { fetchJson } from '@atrium/sync/api/http';
 import { waitFor } from '@testing-library/react-native';
 import getPort from 'get-port';

@@ -1,4 +1,4 @@
-import type { ConnectionDefinition } from '@atrium/domain/organisation/connections';
+import type { ConnectionDefinition } from '@atrium/domain/connections/definition';
 import type { User } from '@atrium/domain/organisation/rows';
 import type { LucideIcon } from 'lucide-react';
 import { type ComponentType, createContext } from 'react';

@@ -1,4 +1,4 @@
-import type { PbxSettings } from '@atrium/domain/calls/pbx-connection';
+import type { PbxSettings } from '@atrium/domain/calls/connection';
 
 import type { PbxAccount } from '#ports/pbx';
 

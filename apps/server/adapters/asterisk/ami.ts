@@ -3,7 +3,7 @@ import { EventEmitter, on } from 'node:events';
 import { connect, type Socket } from 'node:net';
 import { createInterface } from 'node:readline';
 
-import type { PbxSettings } from '@atrium/domain/calls/pbx-connection';
+import type { PbxSettings } from '@atrium/domain/calls/connection';
 
 const ACTION_TIMEOUT_MS = 15_000;
 

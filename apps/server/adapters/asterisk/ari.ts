@@ -1,4 +1,4 @@
-import type { PbxSettings } from '@atrium/domain/calls/pbx-connection';
+import type { PbxSettings } from '@atrium/domain/calls/connection';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 

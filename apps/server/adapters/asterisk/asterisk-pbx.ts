@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 
-import type { PbxSettings } from '@atrium/domain/calls/pbx-connection';
+import type { PbxSettings } from '@atrium/domain/calls/connection';
 import { ProblemError } from '@atrium/domain/engine/problem';
 
 import type { ParticipantInvite, Pbx, PbxClient, PbxListeners } from '#ports/pbx';

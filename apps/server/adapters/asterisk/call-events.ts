@@ -1,4 +1,4 @@
-import type { PbxSettings } from '@atrium/domain/calls/pbx-connection';
+import type { PbxSettings } from '@atrium/domain/calls/connection';
 import { getDigits } from '@atrium/domain/engine/addresses';
 import { z } from 'zod';
 

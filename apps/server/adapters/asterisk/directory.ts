@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 
+import type { PbxSettings } from '@atrium/domain/calls/connection';
 import { listUserNumbers } from '@atrium/domain/calls/numbers';
-import type { PbxSettings } from '@atrium/domain/calls/pbx-connection';
 
 import type { PbxDirectory, PbxUser } from '#ports/pbx';
 

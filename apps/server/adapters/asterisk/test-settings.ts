@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { PbxSettings } from '@atrium/domain/calls/pbx-connection';
+import type { PbxSettings } from '@atrium/domain/calls/connection';
 import { z } from 'zod';
 
 import { deleteAccount, getObjectPath, putAccount } from './accounts.ts';

@@ -1,4 +1,4 @@
-import type { ModelSettings } from '@atrium/domain/assistant/model-connection';
+import type { ModelSettings } from '@atrium/domain/assistant/connection';
 
 export interface PromptMessage {
   readonly role: 'system' | 'user' | 'assistant';

@@ -1,4 +1,4 @@
-import type { PbxSettings } from '@atrium/domain/calls/pbx-connection';
+import type { PbxSettings } from '@atrium/domain/calls/connection';
 import type { ForwardRule } from '@atrium/domain/calls/rows';
 import type { InviteOutcome } from '@atrium/domain/calls/signals';
 import type { User } from '@atrium/domain/organisation/rows';

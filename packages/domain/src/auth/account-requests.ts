@@ -5,12 +5,7 @@ import { idField, timestampField } from '../engine/fields.ts';
 import { uncheckedId } from '../engine/references.ts';
 import { defineRequest } from '../engine/request.ts';
 import { ORGANISATION } from '../organisation/rows.ts';
-import {
-  currentPasswordField,
-  newPasswordField,
-  twoStepCodeSchema,
-  twoStepSetupSchema,
-} from '../organisation/sessions.ts';
+import { currentPasswordField, newPasswordField, twoStepCodeSchema, twoStepSetupSchema } from './protocol.ts';
 
 export const changePassword = defineRequest({
   name: 'password.change',

@@ -4,7 +4,7 @@ import { idField, timestampField } from '../engine/fields.ts';
 import { requireEditable } from '../engine/references.ts';
 import { defineRequest } from '../engine/request.ts';
 import { ORGANISATION, userKind } from '../organisation/rows.ts';
-import { newPasswordField } from '../organisation/sessions.ts';
+import { newPasswordField } from './protocol.ts';
 
 const MAX_INVITATION_COUNT = 10_000;
 

@@ -4,7 +4,6 @@ import { type CommandContext, defineCommand } from '../engine/command.ts';
 import { deriveId, isDerivedId } from '../engine/ids.ts';
 import { createFieldError, ProblemError } from '../engine/problem.ts';
 import { requireEditable, requireReadable, uncheckedId } from '../engine/references.ts';
-import { defineRequest } from '../engine/request.ts';
 import { insertRow, updateRow, type Write } from '../engine/writes.ts';
 import { userKind } from '../organisation/rows.ts';
 import {
@@ -25,7 +24,6 @@ import {
   conversationTypeField,
   getMemberId,
   notificationLevelField,
-  openGroupKind,
   readMarkerKind,
 } from './rows.ts';
 
@@ -150,14 +148,4 @@ export const setNotificationLevel = defineCommand({
   apply: ({ input: { id, notificationLevel }, viewer }) => [
     updateRow(readMarkerKind, getMemberId(id, viewer.userId), { notificationLevel }),
   ],
-});
-
-/** A request, because the device does not hold the conversation before it has joined. */
-export const joinConversation = defineRequest({
-  name: 'conversation.join',
-  summary: 'Adds the caller to an open group.',
-  module: CHAT,
-  level: 'read',
-  input: z.strictObject({ id: requireReadable(openGroupKind) }),
-  output: z.object({}),
 });

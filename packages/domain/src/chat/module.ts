@@ -7,7 +7,6 @@ import {
   setNotificationLevel,
   updateConversation,
 } from './conversation-commands.ts';
-import { typingSignal } from './events.ts';
 import { deleteMessage, editMessage, sendMessage, setPinned, setReaction } from './message-commands.ts';
 import { markRead, markUnread } from './read-commands.ts';
 import {
@@ -20,6 +19,7 @@ import {
   readMarkerKind,
   threadMarkerKind,
 } from './rows.ts';
+import { typingSignal } from './signals.ts';
 
 export const chatDomain: DomainModule = {
   name: CHAT,

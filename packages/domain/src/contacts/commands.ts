@@ -7,8 +7,9 @@ import { emailField } from '../engine/fields.ts';
 import { ProblemError } from '../engine/problem.ts';
 import { newId, requireEditable, requireReadable } from '../engine/references.ts';
 import { deleteRow, insertRow, raiseEvent, updateRow } from '../engine/writes.ts';
-import { type CustomPatch, customPatchField, mergeCustomValues } from '../organisation/custom-fields.ts';
-import { teamKind } from '../organisation/teams.ts';
+import { type CustomPatch, customPatchField } from '../organisation/custom-field-rows.ts';
+import { mergeCustomValues } from '../organisation/custom-values.ts';
+import { teamKind } from '../organisation/team-rows.ts';
 import { companyDeleted, contactDeleted } from './events.ts';
 import { deletePartyLogs } from './log-commands.ts';
 import {

@@ -1,6 +1,6 @@
 import { getDigits } from '../engine/addresses.ts';
 import type { RowReader } from '../engine/row-reader.ts';
-import { teamKind } from '../organisation/teams.ts';
+import { teamKind } from '../organisation/team-rows.ts';
 import { foldText } from '../search/fold.ts';
 import { type Company, companyKind, type Contact, type Entry, type Party } from './rows.ts';
 

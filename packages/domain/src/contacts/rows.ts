@@ -11,7 +11,7 @@ import {
 } from '../engine/fields.ts';
 import { deriveId } from '../engine/ids.ts';
 import { defineKind, type RowOf, type SearchText } from '../engine/kind.ts';
-import { customValuesField } from '../organisation/custom-fields.ts';
+import { customValuesField } from '../organisation/custom-field-rows.ts';
 import { getLookupKey, getWebsiteDomainKey } from './lookup-keys.ts';
 
 export const CONTACTS = 'contacts';

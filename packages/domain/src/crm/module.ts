@@ -1,5 +1,5 @@
 import type { DomainModule } from '../engine/registry.ts';
-import { contactLogCommands } from './last-contact.ts';
+import { contactLogCommands } from './log-commands.ts';
 import { opportunityCommands } from './opportunity-commands.ts';
 import { setStages } from './pipeline-commands.ts';
 import { contactLogKind, CRM, opportunityKind, pipelineKind } from './rows.ts';

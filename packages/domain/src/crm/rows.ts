@@ -5,7 +5,7 @@ import { contactLogSchema, getLogSearchText } from '../contacts/log-rows.ts';
 import { getAdminKey, getUserKey, type RowAccess, WORKSPACE_KEY } from '../engine/access.ts';
 import { createRequiredTextField, createTextField, idField, timestampField } from '../engine/fields.ts';
 import { defineKind, type RowOf } from '../engine/kind.ts';
-import { customValuesField } from '../organisation/custom-fields.ts';
+import { customValuesField } from '../organisation/custom-field-rows.ts';
 import { ORGANISATION } from '../organisation/rows.ts';
 import { amountField } from './amount.ts';
 

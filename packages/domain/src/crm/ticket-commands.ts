@@ -4,13 +4,13 @@ import { contactKind, CONTACTS } from '../contacts/rows.ts';
 import { canRead } from '../engine/access.ts';
 import { type CommandContext, defineCommand } from '../engine/command.ts';
 import { defineCrudCommands, toPatchShape } from '../engine/crud.ts';
-import { defineEvent } from '../engine/event.ts';
-import { idField } from '../engine/fields.ts';
 import { createNoAccessError } from '../engine/problem.ts';
 import { newId, requireEditable, requireReadable, uncheckedId } from '../engine/references.ts';
 import { deleteRow, insertRow, raiseEvent, updateRow, type Write } from '../engine/writes.ts';
-import { customPatchField, mergeCustomValues } from '../organisation/custom-fields.ts';
+import { customPatchField } from '../organisation/custom-field-rows.ts';
+import { mergeCustomValues } from '../organisation/custom-values.ts';
 import { userKind } from '../organisation/rows.ts';
+import { ticketAssigned, ticketCommented } from './events.ts';
 import { assertOwnerRights } from './ownership.ts';
 import { CRM } from './rows.ts';
 import {
@@ -20,13 +20,6 @@ import {
   ticketFields,
   ticketKind,
 } from './ticket-rows.ts';
-
-export const ticketAssigned = defineEvent(
-  'ticket.assigned',
-  z.object({ ticketId: idField, assigneeId: idField, actorId: idField }),
-);
-
-export const ticketCommented = defineEvent('ticket.commented', z.object({ commentId: idField }));
 
 const inputFields = {
   ...ticketFields,

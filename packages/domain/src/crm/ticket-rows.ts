@@ -4,7 +4,7 @@ import { attachmentsField } from '../attachments/attachment.ts';
 import { WORKSPACE_KEY } from '../engine/access.ts';
 import { createRequiredTextField, createTextField, idField, timestampField } from '../engine/fields.ts';
 import { defineKind, type RowOf } from '../engine/kind.ts';
-import { customValuesField } from '../organisation/custom-fields.ts';
+import { customValuesField } from '../organisation/custom-field-rows.ts';
 import { CRM, getAuthoredAccess } from './rows.ts';
 
 export const TICKET_STATUSES = ['open', 'pending', 'solved', 'closed'] as const;

@@ -8,8 +8,8 @@ import {
   shareFile,
   uploadFile,
 } from './commands.ts';
+import { saveFileCopy } from './copy-commands.ts';
 import { fileKind, FILES, fileVersionKind } from './rows.ts';
-import { saveFileCopy } from './save-copy.ts';
 import { deleteFile, restoreFile, trashFile } from './trash-commands.ts';
 
 export const filesDomain: DomainModule = {

@@ -1,9 +1,6 @@
 import { z } from 'zod';
 
 import { idField } from '../engine/fields.ts';
-import { uncheckedId } from '../engine/references.ts';
-import { defineRequest } from '../engine/request.ts';
-import { ORGANISATION } from '../organisation/rows.ts';
 
 export const IMPORTS_PATH = '/imports';
 export const EXPORTS_PATH = '/exports';
@@ -75,21 +72,12 @@ export const importReportSchema = z.object({
 /** `path` is relative to the server's address. */
 export const exportLinkSchema = z.object({ path: z.string(), fileName: z.string() });
 
-const importProgressSchema = z.object({
+export const importProgressSchema = z.object({
   processedCount: z.int(),
   rowCount: z.int(),
   isRunning: z.boolean(),
   /** Null until the last row is stored. */
   report: importReportSchema.nullable(),
-});
-
-export const getImportProgress = defineRequest({
-  name: 'import.getProgress',
-  summary: "Tells how far one of the caller's imports has come, and gives its report once it has finished.",
-  module: ORGANISATION,
-  level: 'read',
-  input: z.strictObject({ id: uncheckedId }),
-  output: importProgressSchema,
 });
 
 export type Notation = z.infer<typeof notationSchema>;

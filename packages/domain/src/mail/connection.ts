@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { createHostField, defineConnection, portField } from '../connections/definition.ts';
 import { createTextField } from '../engine/fields.ts';
-import { createHostField, defineConnection, portField } from '../organisation/connections.ts';
 
 export const MAIL_SECURITY_MODES = ['tls', 'starttls'] as const;
 

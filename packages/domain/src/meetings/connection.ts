@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { defineConnection } from '../connections/definition.ts';
 import { createTextField } from '../engine/fields.ts';
-import { defineConnection } from '../organisation/connections.ts';
 
 export function splitTurnUrls(text: string): string[] {
   return text.split(/[\s,]+/).filter(Boolean);

@@ -6,7 +6,7 @@ import { createFieldError, ProblemError } from '../engine/problem.ts';
 import { newId, requireEditable } from '../engine/references.ts';
 import type { RowReader } from '../engine/row-reader.ts';
 import { insertRow, updateRow } from '../engine/writes.ts';
-import { type CustomField, customFieldKind, customFieldSchema, getOptionLabel } from './custom-fields.ts';
+import { type CustomField, customFieldKind, customFieldSchema, getOptionLabel } from './custom-field-rows.ts';
 import { ORGANISATION } from './rows.ts';
 
 const MAX_FIELDS_PER_ENTITY = 200;

@@ -1,5 +1,5 @@
 import { foldText } from '../search/fold.ts';
-import { type CustomField, getOptionLabel } from './custom-fields.ts';
+import { type CustomField, getOptionLabel } from './custom-field-rows.ts';
 
 const MAX_BASE_KEY_LENGTH = 56;
 

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { newPasswordField } from '../auth/protocol.ts';
 import { newId, requireEditable } from '../engine/references.ts';
 import { defineRequest } from '../engine/request.ts';
 import { roleIdsField } from './commands.ts';
 import { moduleNameField, ORGANISATION, userFields, userKind, userSchema } from './rows.ts';
-import { newPasswordField } from './sessions.ts';
 
 export const createUser = defineRequest({
   name: 'user.create',

@@ -5,7 +5,7 @@ import { newId, requireEditable, requireReadable } from '../engine/references.ts
 import { deleteRow, insertRow, raiseEvent, updateRow, upsertRow, type Write } from '../engine/writes.ts';
 import { teamDeleted } from './events.ts';
 import { ORGANISATION, userKind } from './rows.ts';
-import { getTeamMemberId, teamKind, teamMemberKind, teamNameField } from './teams.ts';
+import { getTeamMemberId, teamKind, teamMemberKind, teamNameField } from './team-rows.ts';
 import { assertUniqueName } from './uniqueness.ts';
 
 const MAX_USERS_PER_COMMAND = 5000;

@@ -8,7 +8,7 @@ import type { Row, RowKind } from '../engine/kind.ts';
 import { requireEditable, uncheckedId } from '../engine/references.ts';
 import { raiseEvent, updateRow } from '../engine/writes.ts';
 import { userKind } from '../organisation/rows.ts';
-import { getTeamKey, teamKind } from '../organisation/teams.ts';
+import { getTeamKey, teamKind } from '../organisation/team-rows.ts';
 
 const MAX_SHARE_COUNT = 100;
 

@@ -6,8 +6,8 @@ import { getLastRank, placementFields, placeRow } from '../engine/rank.ts';
 import { requireEditable, requireReadable } from '../engine/references.ts';
 import { updateRow } from '../engine/writes.ts';
 import { userKind } from '../organisation/rows.ts';
-import { teamKind } from '../organisation/teams.ts';
-import { TASK_COLUMNS, taskFields, taskKind } from './rows.ts';
+import { teamKind } from '../organisation/team-rows.ts';
+import { TASK_COLUMNS, taskFields, taskKind, TASKS } from './rows.ts';
 
 export const taskCommands = {
   ...defineCrudCommands(taskKind, {
@@ -28,7 +28,7 @@ export const taskCommands = {
   move: defineCommand({
     name: 'task.move',
     summary: 'Moves one task to a position in a column of the board.',
-    module: taskKind.module,
+    module: TASKS,
     input: z.strictObject({
       id: requireEditable(taskKind),
       column: z.enum(TASK_COLUMNS),

@@ -1,9 +1,9 @@
 import type { DomainModule } from '../engine/registry.ts';
 import { taskCommands } from './commands.ts';
-import { taskKind } from './rows.ts';
+import { taskKind, TASKS } from './rows.ts';
 
 export const tasksDomain: DomainModule = {
-  name: 'tasks',
+  name: TASKS,
   kinds: [taskKind],
   commands: Object.values(taskCommands),
 };

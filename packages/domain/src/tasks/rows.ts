@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { restrictToUsers } from '../engine/access.ts';
 import { createRequiredTextField, createTextField, idField, timestampField } from '../engine/fields.ts';
 import { defineKind, type RowOf } from '../engine/kind.ts';
-import { getTeamKey } from '../organisation/teams.ts';
+import { getTeamKey } from '../organisation/team-rows.ts';
+
+export const TASKS = 'tasks';
 
 export const TASK_COLUMNS = ['todo', 'doing', 'done'] as const;
 
@@ -34,7 +36,7 @@ export function hasDueTime(due: string): boolean {
 export const taskKind = defineKind({
   name: 'task',
   collection: 'tasks',
-  module: 'tasks',
+  module: TASKS,
   schema: z.object({
     id: idField,
     ...taskFields,

@@ -1,16 +1,16 @@
-import type { Command } from '@atrium/domain/engine/command';
-import type { Row, RowKind } from '@atrium/domain/engine/kind';
-import { MAX_PAGE_SIZE } from '@atrium/domain/engine/limits';
-import { hasProblemCode, ProblemError } from '@atrium/domain/engine/problem';
-import { API_PATH } from '@atrium/domain/engine/protocol';
-import type { OnlineRequest } from '@atrium/domain/engine/request';
 import {
   type SessionCookie,
   type SessionReference,
   SESSIONS_PATH,
   type SessionTokens,
   type SignInInput,
-} from '@atrium/domain/organisation/sessions';
+} from '@atrium/domain/auth/protocol';
+import type { Command } from '@atrium/domain/engine/command';
+import type { Row, RowKind } from '@atrium/domain/engine/kind';
+import { MAX_PAGE_SIZE } from '@atrium/domain/engine/limits';
+import { hasProblemCode, ProblemError } from '@atrium/domain/engine/problem';
+import { API_PATH } from '@atrium/domain/engine/protocol';
+import type { OnlineRequest } from '@atrium/domain/engine/request';
 import type { z } from 'zod';
 
 import { fetchJson, type HttpOptions } from './http.ts';

@@ -4,13 +4,13 @@ import { hasProblemCode } from '@atrium/domain/engine/problem';
 import { createFileTooLargeError, MAX_IMPORT_BYTES } from '@atrium/domain/imports/limits';
 import { findMappingError, listNotationQuestions, mapColumn } from '@atrium/domain/imports/mapping';
 import {
-  getImportProgress,
   type ImportPreview,
   type ImportProgress,
   type ImportReport,
   IMPORTS_PATH,
   type Notation,
 } from '@atrium/domain/imports/protocol';
+import { getImportProgress } from '@atrium/domain/imports/requests';
 import { createNanoEvents } from 'nanoevents';
 
 import type { ApiClient } from './api-client.ts';

@@ -1,10 +1,10 @@
-import { hasProblemCode } from '@atrium/domain/engine/problem';
 import {
   type AccountName,
   SESSIONS_PATH,
   type SignInInput,
   type TwoStepSetup,
-} from '@atrium/domain/organisation/sessions';
+} from '@atrium/domain/auth/protocol';
+import { hasProblemCode } from '@atrium/domain/engine/problem';
 
 import { fetchJson } from './http.ts';
 

@@ -1,4 +1,4 @@
-import { answerInvitation } from '@atrium/domain/calendar/copies';
+import { answerInvitation } from '@atrium/domain/calendar/invitation-commands';
 import { CALENDAR, eventKind, invitationKind } from '@atrium/domain/calendar/rows';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import { setColleagueFavourite } from '@atrium/domain/contacts/favourite-commands';
 import { type User, userKind } from '@atrium/domain/organisation/rows';
-import { teamKind, teamMemberKind } from '@atrium/domain/organisation/teams';
+import { teamKind, teamMemberKind } from '@atrium/domain/organisation/team-rows';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 

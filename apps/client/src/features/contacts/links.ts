@@ -1,7 +1,7 @@
 import { partyLogKind } from '@atrium/domain/contacts/log-rows';
 import { companyKind, contactKind } from '@atrium/domain/contacts/rows';
 import { userKind } from '@atrium/domain/organisation/rows';
-import { teamKind } from '@atrium/domain/organisation/teams';
+import { teamKind } from '@atrium/domain/organisation/team-rows';
 import Building from '@lucide/icons/icons/building';
 import Contact from '@lucide/icons/icons/contact';
 import User from '@lucide/icons/icons/user';

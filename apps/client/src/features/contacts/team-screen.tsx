@@ -1,5 +1,5 @@
 import { contactKind } from '@atrium/domain/contacts/rows';
-import { teamKind } from '@atrium/domain/organisation/teams';
+import { teamKind } from '@atrium/domain/organisation/team-rows';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 

@@ -1,6 +1,6 @@
 import { createRowReader } from '@atrium/domain/engine/row-reader';
 import { type User, userKind } from '@atrium/domain/organisation/rows';
-import { teamMemberKind } from '@atrium/domain/organisation/teams';
+import { teamMemberKind } from '@atrium/domain/organisation/team-rows';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useClientState } from '#platform/data/client.ts';

@@ -1,4 +1,4 @@
-import type { CustomFieldEntity, CustomValues } from '@atrium/domain/organisation/custom-fields';
+import type { CustomFieldEntity, CustomValues } from '@atrium/domain/organisation/custom-field-rows';
 import type { ReactNode } from 'react';
 
 import { CustomFieldValues } from '#platform/custom-fields/custom-field-values.tsx';

@@ -1,4 +1,4 @@
-import { contactLogCommands } from '@atrium/domain/crm/last-contact';
+import { contactLogCommands } from '@atrium/domain/crm/log-commands';
 import { contactLogKind } from '@atrium/domain/crm/rows';
 
 import type { LogType } from '#platform/contact-log/types.ts';

@@ -1,7 +1,7 @@
 import { defineTranslations } from '@atrium/domain/engine/i18n';
 import { createId } from '@atrium/domain/engine/ids';
+import { saveFileCopy } from '@atrium/domain/files/copy-commands';
 import { FILES } from '@atrium/domain/files/rows';
-import { saveFileCopy } from '@atrium/domain/files/save-copy';
 import Folder from '@lucide/icons/icons/folder';
 import FolderPlus from '@lucide/icons/icons/folder-plus';
 import { router } from 'expo-router';

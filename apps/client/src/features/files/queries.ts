@@ -1,7 +1,7 @@
 import { getUserKey } from '@atrium/domain/engine/access';
 import type { RowQuery } from '@atrium/domain/engine/query';
 import { type FileItem, fileKind } from '@atrium/domain/files/rows';
-import { getTeamKey } from '@atrium/domain/organisation/teams';
+import { getTeamKey } from '@atrium/domain/organisation/team-rows';
 import { useMemo, useState } from 'react';
 
 import { useClientState } from '#platform/data/client.ts';

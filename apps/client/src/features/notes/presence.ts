@@ -1,4 +1,5 @@
-import { focusSignal, reportFocus } from '@atrium/domain/notes/presence';
+import { reportFocus } from '@atrium/domain/notes/requests';
+import { focusSignal } from '@atrium/domain/notes/signals';
 import { createContext, useEffect, useState } from 'react';
 
 import { useClient } from '#platform/data/client.ts';

@@ -1,4 +1,4 @@
-import { setAvatar } from '@atrium/domain/attachments/avatar';
+import { setAvatar } from '@atrium/domain/organisation/profile-commands';
 import { type ReactNode, useState } from 'react';
 
 import { useAppServices } from '#platform/app.ts';

@@ -1,5 +1,5 @@
 import { disableTwoStep, enableTwoStep, startTwoStepSetup } from '@atrium/domain/auth/account-requests';
-import type { TwoStepSetup } from '@atrium/domain/organisation/sessions';
+import type { TwoStepSetup } from '@atrium/domain/auth/protocol';
 import { type ReactNode, useState } from 'react';
 
 import { useClient } from '#platform/data/client.ts';

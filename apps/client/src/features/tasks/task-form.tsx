@@ -1,5 +1,5 @@
 import { createId } from '@atrium/domain/engine/ids';
-import { teamKind } from '@atrium/domain/organisation/teams';
+import { teamKind } from '@atrium/domain/organisation/team-rows';
 import { taskCommands } from '@atrium/domain/tasks/commands';
 import { type Task, TASK_COLUMNS } from '@atrium/domain/tasks/rows';
 import { useLocalSearchParams } from 'expo-router';

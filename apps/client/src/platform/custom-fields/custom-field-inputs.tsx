@@ -7,8 +7,8 @@ import {
   type CustomValues,
   findOwnValue,
   getOptionLabel,
-  parseCustomValue,
-} from '@atrium/domain/organisation/custom-fields';
+} from '@atrium/domain/organisation/custom-field-rows';
+import { parseCustomValue } from '@atrium/domain/organisation/custom-values';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 

@@ -5,7 +5,7 @@ import {
   type CustomValues,
   findOwnValue,
   getOptionLabel,
-} from '@atrium/domain/organisation/custom-fields';
+} from '@atrium/domain/organisation/custom-field-rows';
 import type { ReactNode } from 'react';
 
 import { formatDate } from '#ui/format.ts';

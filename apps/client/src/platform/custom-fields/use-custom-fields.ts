@@ -2,7 +2,7 @@ import {
   type CustomField,
   type CustomFieldEntity,
   customFieldKind,
-} from '@atrium/domain/organisation/custom-fields';
+} from '@atrium/domain/organisation/custom-field-rows';
 
 import { useRows } from '../data/rows.ts';
 

@@ -1,5 +1,5 @@
+import { MIN_PASSWORD_LENGTH } from '@atrium/domain/auth/protocol';
 import { t } from '@atrium/domain/auth/translations';
-import { MIN_PASSWORD_LENGTH } from '@atrium/domain/organisation/sessions';
 
 const PLAIN_TEXT = {
   autoCapitalize: 'none',

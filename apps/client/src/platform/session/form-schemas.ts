@@ -1,5 +1,5 @@
+import { accountNameSchema, currentPasswordField } from '@atrium/domain/auth/protocol';
 import { t } from '@atrium/domain/auth/translations';
-import { accountNameSchema, currentPasswordField } from '@atrium/domain/organisation/sessions';
 import { z } from 'zod';
 
 // The field also takes a server's address, which `parseWorkspaceAddress` reduces to a domain.

@@ -1,6 +1,6 @@
+import type { AccountName, SignInInput } from '@atrium/domain/auth/protocol';
 import { t } from '@atrium/domain/auth/translations';
 import type { Problem } from '@atrium/domain/engine/problem';
-import type { AccountName, SignInInput } from '@atrium/domain/organisation/sessions';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 

@@ -1,5 +1,5 @@
+import type { AccountName } from '@atrium/domain/auth/protocol';
 import { t } from '@atrium/domain/auth/translations';
-import type { AccountName } from '@atrium/domain/organisation/sessions';
 import { requestPasswordReset } from '@atrium/sync/api/sign-in-steps';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';

@@ -1,6 +1,6 @@
+import type { SignInInput } from '@atrium/domain/auth/protocol';
 import { type Problem, ProblemError, toProblem } from '@atrium/domain/engine/problem';
 import type { Registry } from '@atrium/domain/engine/registry';
-import type { SignInInput } from '@atrium/domain/organisation/sessions';
 import { ApiClient, type SessionUser } from '@atrium/sync/api/api-client';
 import { resolveSignInStep, type SignInStep } from '@atrium/sync/api/sign-in-steps';
 import { SyncClient } from '@atrium/sync/client';

@@ -1,6 +1,6 @@
+import type { SignInInput } from '@atrium/domain/auth/protocol';
 import { t } from '@atrium/domain/auth/translations';
 import type { Problem } from '@atrium/domain/engine/problem';
-import type { SignInInput } from '@atrium/domain/organisation/sessions';
 import type { SignInStep } from '@atrium/sync/api/sign-in-steps';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';

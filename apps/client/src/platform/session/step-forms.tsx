@@ -1,11 +1,11 @@
-import { t } from '@atrium/domain/auth/translations';
 import {
   type AccountName,
   newPasswordStepSchema,
   type SignInInput,
   twoStepCodeSchema,
   type TwoStepSetup,
-} from '@atrium/domain/organisation/sessions';
+} from '@atrium/domain/auth/protocol';
+import { t } from '@atrium/domain/auth/translations';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '#ui/button.tsx';

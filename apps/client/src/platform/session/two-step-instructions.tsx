@@ -1,5 +1,5 @@
+import type { TwoStepSetup } from '@atrium/domain/auth/protocol';
 import { t } from '@atrium/domain/auth/translations';
-import type { TwoStepSetup } from '@atrium/domain/organisation/sessions';
 import Check from '@lucide/icons/icons/check';
 import Copy from '@lucide/icons/icons/copy';
 import { setStringAsync } from 'expo-clipboard';

@@ -1,7 +1,7 @@
 import { getUserKey, type RowAccess } from '@atrium/domain/engine/access';
 import type { RowKind } from '@atrium/domain/engine/kind';
 import { userKind } from '@atrium/domain/organisation/rows';
-import { getTeamKey, teamKind } from '@atrium/domain/organisation/teams';
+import { getTeamKey, teamKind } from '@atrium/domain/organisation/team-rows';
 import type { ShareCommand, SharedRow, ShareLevel } from '@atrium/domain/sharing/shares';
 import UserPlus from '@lucide/icons/icons/user-plus';
 import Users from '@lucide/icons/icons/users';

@@ -1,4 +1,4 @@
-import { modelConnection } from '@atrium/domain/assistant/model-connection';
+import { modelConnection } from '@atrium/domain/assistant/connection';
 import { Sparkles } from 'lucide-react';
 
 import type { ConsoleModule } from '#platform/module.ts';

@@ -1,4 +1,4 @@
-import { listAuditActions, type listAuditEntries } from '@atrium/domain/organisation/audit';
+import { listAuditActions, type listAuditEntries } from '@atrium/domain/audit/requests';
 import { NativeSelect, SimpleGrid, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';

@@ -1,4 +1,4 @@
-import { type AuditEntry, listAuditEntries } from '@atrium/domain/organisation/audit';
+import { type AuditEntry, listAuditEntries } from '@atrium/domain/audit/requests';
 import { roleKind } from '@atrium/domain/organisation/rows';
 import { Button, Text } from '@mantine/core';
 import { useSetState } from '@mantine/hooks';

@@ -1,5 +1,5 @@
+import type { AuditEntry } from '@atrium/domain/audit/requests';
 import { truncateText } from '@atrium/domain/engine/text';
-import type { AuditEntry } from '@atrium/domain/organisation/audit';
 
 import { t, translateAction } from './translations.ts';
 

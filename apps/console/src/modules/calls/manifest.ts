@@ -1,4 +1,4 @@
-import { pbxConnection } from '@atrium/domain/calls/pbx-connection';
+import { pbxConnection } from '@atrium/domain/calls/connection';
 import { Phone } from 'lucide-react';
 
 import type { ConsoleModule } from '#platform/module.ts';

@@ -1,11 +1,11 @@
+import type { ConnectionSettings } from '@atrium/domain/connections/definition';
 import {
-  type ConnectionSettings,
   type ConnectionState,
   type ConnectionView,
   deleteConnection,
   saveConnection,
   testConnection,
-} from '@atrium/domain/organisation/connections';
+} from '@atrium/domain/connections/requests';
 import { Alert, Button, Group, Stack, Text } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import type { ReactNode } from 'react';

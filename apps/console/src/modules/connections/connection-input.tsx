@@ -1,4 +1,4 @@
-import type { ConnectionSettings } from '@atrium/domain/organisation/connections';
+import type { ConnectionSettings } from '@atrium/domain/connections/definition';
 import { CloseButton, NativeSelect, NumberInput, PasswordInput, Switch, TextInput } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import type { ReactNode } from 'react';

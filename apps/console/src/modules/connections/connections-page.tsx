@@ -1,4 +1,4 @@
-import { type ConnectionView, getConnection } from '@atrium/domain/organisation/connections';
+import { type ConnectionView, getConnection } from '@atrium/domain/connections/requests';
 import { Accordion, Badge, Group, Text } from '@mantine/core';
 import { type ReactNode, use } from 'react';
 

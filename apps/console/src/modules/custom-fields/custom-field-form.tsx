@@ -11,7 +11,7 @@ import {
   type CustomFieldEntity,
   customFieldKind,
   getOptionLabel,
-} from '@atrium/domain/organisation/custom-fields';
+} from '@atrium/domain/organisation/custom-field-rows';
 import { Button, CloseButton, Input, NativeSelect, Stack, TextInput } from '@mantine/core';
 import { isNotEmpty, useForm, type UseFormReturnType } from '@mantine/form';
 import { Plus } from 'lucide-react';

@@ -5,7 +5,7 @@ import {
   type CustomField,
   customFieldKind,
   getOptionLabel,
-} from '@atrium/domain/organisation/custom-fields';
+} from '@atrium/domain/organisation/custom-field-rows';
 import { Badge, Code, Group, Menu, Tabs, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useNavigate, useParams } from 'react-router';

@@ -1,6 +1,6 @@
 import type { User } from '@atrium/domain/organisation/rows';
 import { teamCommands } from '@atrium/domain/organisation/team-commands';
-import { type Team, teamMemberKind } from '@atrium/domain/organisation/teams';
+import { type Team, teamMemberKind } from '@atrium/domain/organisation/team-rows';
 import { Button } from '@mantine/core';
 import { ArrowLeft } from 'lucide-react';
 import { type ReactNode, useState } from 'react';

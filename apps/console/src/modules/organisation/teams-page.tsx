@@ -1,5 +1,5 @@
 import { teamCommands } from '@atrium/domain/organisation/team-commands';
-import { type Team, teamKind, type TeamMember, teamMemberKind } from '@atrium/domain/organisation/teams';
+import { type Team, teamKind, type TeamMember, teamMemberKind } from '@atrium/domain/organisation/team-rows';
 import { Anchor, Menu } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link, useNavigate, useParams } from 'react-router';

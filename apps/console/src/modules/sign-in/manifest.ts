@@ -1,4 +1,4 @@
-import { mailerConnection, SMTP_SECURITY_MODES } from '@atrium/domain/auth/mailer-connection';
+import { mailerConnection, SMTP_SECURITY_MODES } from '@atrium/domain/mailer/connection';
 import { Send } from 'lucide-react';
 import { lazy } from 'react';
 

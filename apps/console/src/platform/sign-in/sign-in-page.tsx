@@ -1,11 +1,11 @@
-import { t } from '@atrium/domain/auth/translations';
 import {
   MIN_PASSWORD_LENGTH,
   newPasswordStepSchema,
   passwordSignInSchema,
   type SignInInput,
   twoStepCodeSchema,
-} from '@atrium/domain/organisation/sessions';
+} from '@atrium/domain/auth/protocol';
+import { t } from '@atrium/domain/auth/translations';
 import { resolveSignInStep, type SignInStep } from '@atrium/sync/api/sign-in-steps';
 import { Anchor, Button, Center, PasswordInput, Stack, TextInput } from '@mantine/core';
 import { type ReactNode, useState } from 'react';

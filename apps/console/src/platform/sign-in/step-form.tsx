@@ -1,6 +1,6 @@
+import type { SignInInput } from '@atrium/domain/auth/protocol';
 import { t } from '@atrium/domain/auth/translations';
 import { hasProblemCode } from '@atrium/domain/engine/problem';
-import type { SignInInput } from '@atrium/domain/organisation/sessions';
 import { Alert, Button, Stack, Text, Title } from '@mantine/core';
 import { schemaResolver, useForm, type UseFormReturnType } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';

@@ -1,5 +1,5 @@
+import type { TwoStepSetup } from '@atrium/domain/auth/protocol';
 import { t } from '@atrium/domain/auth/translations';
-import type { TwoStepSetup } from '@atrium/domain/organisation/sessions';
 import { Code, Group, Image, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 

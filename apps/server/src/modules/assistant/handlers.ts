@@ -1,4 +1,4 @@
-import { modelConnection } from '@atrium/domain/assistant/model-connection';
+import { modelConnection } from '@atrium/domain/assistant/connection';
 import { askAssistant } from '@atrium/domain/assistant/requests';
 import { type AssistantTurn, assistantTurnKind } from '@atrium/domain/assistant/rows';
 import { ProblemError } from '@atrium/domain/engine/problem';

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { dropUnknownCitations } from '@atrium/domain/assistant/citations';
-import type { ModelSettings } from '@atrium/domain/assistant/model-connection';
+import type { ModelSettings } from '@atrium/domain/assistant/connection';
 import { ASSISTANT, type AssistantTurn, assistantTurnKind } from '@atrium/domain/assistant/rows';
 import { ProblemError } from '@atrium/domain/engine/problem';
 import { sliceText } from '@atrium/domain/engine/text';

@@ -1,5 +1,6 @@
 import { eventCommands } from '@atrium/domain/calendar/commands';
-import { answerInvitation, listCopies } from '@atrium/domain/calendar/copies';
+import { listCopies } from '@atrium/domain/calendar/copies';
+import { answerInvitation } from '@atrium/domain/calendar/invitation-commands';
 import {
   assertRulePossible,
   compareOccurrences,

@@ -1,7 +1,7 @@
-import { mailerConnection } from '@atrium/domain/auth/mailer-connection';
 import { eventCommands } from '@atrium/domain/calendar/commands';
-import { answerInvitation, listCopies } from '@atrium/domain/calendar/copies';
+import { listCopies } from '@atrium/domain/calendar/copies';
 import { eventAnnounced, guestsUninvited } from '@atrium/domain/calendar/events';
+import { answerInvitation } from '@atrium/domain/calendar/invitation-commands';
 import { listExceptions } from '@atrium/domain/calendar/plans';
 import {
   CALENDAR,
@@ -13,6 +13,7 @@ import {
 import { emailField, idField } from '@atrium/domain/engine/fields';
 import type { RowReader } from '@atrium/domain/engine/row-reader';
 import { toWallClock } from '@atrium/domain/engine/wall-clock';
+import { mailerConnection } from '@atrium/domain/mailer/connection';
 import { getMeetingUrl } from '@atrium/domain/meetings/codes';
 import { meetingKind } from '@atrium/domain/meetings/rows';
 import { userKind } from '@atrium/domain/organisation/rows';

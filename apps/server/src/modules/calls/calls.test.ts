@@ -1,12 +1,12 @@
 import { markCallHeard, setForwardRule } from '@atrium/domain/calls/commands';
-import { pbxConnection } from '@atrium/domain/calls/pbx-connection';
+import { pbxConnection } from '@atrium/domain/calls/connection';
 import { openLine, registerVoipToken } from '@atrium/domain/calls/requests';
+import { saveConnection } from '@atrium/domain/connections/requests';
 import { companyCommands } from '@atrium/domain/contacts/commands';
 import { companyKind } from '@atrium/domain/contacts/rows';
 import { createId } from '@atrium/domain/engine/ids';
 import { registerPushToken } from '@atrium/domain/notifications/requests';
 import { disableUser, setModuleEnabled } from '@atrium/domain/organisation/commands';
-import { saveConnection } from '@atrium/domain/organisation/connections';
 import { assignNumbers, createScriptedPbx, insertCall, listCalls, MAYA_NUMBER } from '@atrium/test/calls';
 import { waitForJobs } from '@atrium/test/jobs';
 import { openTestServer } from '@atrium/test/open-server';

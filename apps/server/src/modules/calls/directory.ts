@@ -1,6 +1,6 @@
+import type { PbxSettings } from '@atrium/domain/calls/connection';
 import { listEmergencyNumbers } from '@atrium/domain/calls/emergency-numbers';
 import { canCallOutside, listUserNumbers } from '@atrium/domain/calls/numbers';
-import type { PbxSettings } from '@atrium/domain/calls/pbx-connection';
 import { CALLS, forwardRuleKind } from '@atrium/domain/calls/rows';
 import { contactKind, favouriteKind } from '@atrium/domain/contacts/rows';
 import { hasLevel } from '@atrium/domain/engine/access';

@@ -1,6 +1,6 @@
 import { sessionEnded } from '@atrium/domain/auth/events';
+import { pbxConnection } from '@atrium/domain/calls/connection';
 import { callsDomain } from '@atrium/domain/calls/module';
-import { pbxConnection } from '@atrium/domain/calls/pbx-connection';
 import { forwardRuleKind } from '@atrium/domain/calls/rows';
 import { contactKind, favouriteKind } from '@atrium/domain/contacts/rows';
 import { roleKind, userKind, workspaceKind } from '@atrium/domain/organisation/rows';

@@ -1,4 +1,4 @@
-import type { PbxSettings } from '@atrium/domain/calls/pbx-connection';
+import type { PbxSettings } from '@atrium/domain/calls/connection';
 import { pbxChangedSignal } from '@atrium/domain/calls/signals';
 import { WORKSPACE_KEY } from '@atrium/domain/engine/access';
 import { sql } from 'kysely';

@@ -1,4 +1,4 @@
-import { pbxConnection } from '@atrium/domain/calls/pbx-connection';
+import { pbxConnection } from '@atrium/domain/calls/connection';
 import { isEqual } from 'es-toolkit';
 import pLimit from 'p-limit';
 

@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 
-import type { PbxSettings } from '@atrium/domain/calls/pbx-connection';
+import type { PbxSettings } from '@atrium/domain/calls/connection';
 import type { SipAccount, VoipToken } from '@atrium/domain/calls/requests';
 
 import type { Identity } from '#platform/auth/tokens';

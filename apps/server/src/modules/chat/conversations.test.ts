@@ -2,12 +2,12 @@ import {
   addMember,
   createConversation,
   getPairId,
-  joinConversation,
   leaveConversation,
   removeMember,
   setNotificationLevel,
   updateConversation,
 } from '@atrium/domain/chat/conversation-commands';
+import { joinConversation } from '@atrium/domain/chat/requests';
 import { conversationKind, memberKind, openGroupKind, readMarkerKind } from '@atrium/domain/chat/rows';
 import { createId } from '@atrium/domain/engine/ids';
 import {

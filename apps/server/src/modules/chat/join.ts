@@ -1,5 +1,5 @@
-import { joinConversation } from '@atrium/domain/chat/conversation-commands';
 import { planMemberAddition } from '@atrium/domain/chat/membership';
+import { joinConversation } from '@atrium/domain/chat/requests';
 
 import { handleRequest } from '#platform/commands/requests';
 

@@ -1,7 +1,7 @@
 import { companyCommands, contactCommands } from '@atrium/domain/contacts/commands';
 import { contactMade } from '@atrium/domain/contacts/events';
 import { CONTACTS } from '@atrium/domain/contacts/rows';
-import { contactLogCommands } from '@atrium/domain/crm/last-contact';
+import { contactLogCommands } from '@atrium/domain/crm/log-commands';
 import { opportunityKind } from '@atrium/domain/crm/rows';
 import { createId } from '@atrium/domain/engine/ids';
 import { raiseEvent } from '@atrium/domain/engine/writes';

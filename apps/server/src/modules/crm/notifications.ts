@@ -1,4 +1,4 @@
-import { ticketAssigned, ticketCommented } from '@atrium/domain/crm/ticket-commands';
+import { ticketAssigned, ticketCommented } from '@atrium/domain/crm/events';
 import { getTicketTitle, ticketCommentKind, ticketKind } from '@atrium/domain/crm/ticket-rows';
 import { defineTranslations } from '@atrium/domain/engine/i18n';
 import { userKind } from '@atrium/domain/organisation/rows';

@@ -1,6 +1,6 @@
 import { createId } from '@atrium/domain/engine/ids';
+import { saveFileCopy } from '@atrium/domain/files/copy-commands';
 import { fileKind } from '@atrium/domain/files/rows';
-import { saveFileCopy } from '@atrium/domain/files/save-copy';
 import { uploadAttachment } from '@atrium/test/attachments';
 import { createGroup, postMessage } from '@atrium/test/chat';
 import { startTestServer } from '@atrium/test/server';

@@ -1,8 +1,9 @@
 import { createId } from '@atrium/domain/engine/ids';
 import { dismissRevision, noteCommands, shareNote } from '@atrium/domain/notes/commands';
-import { editNote } from '@atrium/domain/notes/edit-command';
-import { focusSignal, reportFocus } from '@atrium/domain/notes/presence';
+import { editNote } from '@atrium/domain/notes/edit-commands';
+import { reportFocus } from '@atrium/domain/notes/requests';
 import { noteBlockKind, noteKind, noteRevisionKind } from '@atrium/domain/notes/rows';
+import { focusSignal } from '@atrium/domain/notes/signals';
 import { disableUser } from '@atrium/domain/organisation/commands';
 import { waitForJobs } from '@atrium/test/jobs';
 import { addNote } from '@atrium/test/notes';

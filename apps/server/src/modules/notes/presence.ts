@@ -1,5 +1,6 @@
-import { focusSignal, reportFocus } from '@atrium/domain/notes/presence';
+import { reportFocus } from '@atrium/domain/notes/requests';
 import { noteKind } from '@atrium/domain/notes/rows';
+import { focusSignal } from '@atrium/domain/notes/signals';
 
 import { handleRequest } from '#platform/commands/requests';
 import { selectRecordsByField } from '#platform/rows/select';

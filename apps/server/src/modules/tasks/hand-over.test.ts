@@ -1,5 +1,5 @@
+import { listAuditEntries } from '@atrium/domain/audit/requests';
 import { insertRow } from '@atrium/domain/engine/writes';
-import { listAuditEntries } from '@atrium/domain/organisation/audit';
 import { disableUser } from '@atrium/domain/organisation/commands';
 import { taskCommands } from '@atrium/domain/tasks/commands';
 import { taskKind } from '@atrium/domain/tasks/rows';

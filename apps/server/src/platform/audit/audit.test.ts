@@ -1,5 +1,5 @@
+import { listAuditActions, listAuditEntries } from '@atrium/domain/audit/requests';
 import { createId } from '@atrium/domain/engine/ids';
-import { listAuditActions, listAuditEntries } from '@atrium/domain/organisation/audit';
 import { disableUser, updateUser, updateWorkspace } from '@atrium/domain/organisation/commands';
 import { createUser } from '@atrium/domain/organisation/requests';
 import { teamCommands } from '@atrium/domain/organisation/team-commands';

@@ -1,5 +1,5 @@
+import { listAuditActions, listAuditEntries } from '@atrium/domain/audit/requests';
 import { DEFAULT_PAGE_SIZE } from '@atrium/domain/engine/limits';
-import { listAuditActions, listAuditEntries } from '@atrium/domain/organisation/audit';
 import { sql } from 'kysely';
 
 import { handleRequest } from '../commands/requests.ts';

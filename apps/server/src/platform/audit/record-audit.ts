@@ -1,5 +1,5 @@
+import type { AuditEntry } from '@atrium/domain/audit/requests';
 import { createId } from '@atrium/domain/engine/ids';
-import type { AuditEntry } from '@atrium/domain/organisation/audit';
 
 import { queryBuilder } from '../db/connection.ts';
 import type { Transaction } from '../rows/transaction.ts';

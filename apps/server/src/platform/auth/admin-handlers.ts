@@ -6,8 +6,8 @@ import {
   setUserPassword,
   type SignInState,
 } from '@atrium/domain/auth/admin-requests';
-import { mailerConnection } from '@atrium/domain/auth/mailer-connection';
 import { ProblemError } from '@atrium/domain/engine/problem';
+import { mailerConnection } from '@atrium/domain/mailer/connection';
 import { userKind } from '@atrium/domain/organisation/rows';
 import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';

@@ -1,6 +1,6 @@
+import type { AccountName, SignInInput } from '@atrium/domain/auth/protocol';
 import { ProblemError } from '@atrium/domain/engine/problem';
 import type { User } from '@atrium/domain/organisation/rows';
-import type { AccountName, SignInInput } from '@atrium/domain/organisation/sessions';
 
 import { queryBuilder } from '../db/connection.ts';
 import { findWorkspaceId } from '../organisation/workspaces.ts';

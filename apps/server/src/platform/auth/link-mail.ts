@@ -1,8 +1,8 @@
-import { mailerConnection } from '@atrium/domain/auth/mailer-connection';
+import type { AccountName } from '@atrium/domain/auth/protocol';
 import { emailField, idField } from '@atrium/domain/engine/fields';
 import { truncateText } from '@atrium/domain/engine/text';
+import { mailerConnection } from '@atrium/domain/mailer/connection';
 import { type User, userKind, workspaceKind } from '@atrium/domain/organisation/rows';
-import type { AccountName } from '@atrium/domain/organisation/sessions';
 import { z } from 'zod';
 
 import type { SystemMail } from '#ports/mailer';

@@ -1,9 +1,9 @@
 /** The resets of `npm run admin`, which need no session. */
 import { resetUserTwoStep, setUserPassword } from '@atrium/domain/auth/admin-requests';
+import { type AccountName, accountNameSchema, newPasswordField } from '@atrium/domain/auth/protocol';
 import { parseInput } from '@atrium/domain/engine/input';
 import { ProblemError } from '@atrium/domain/engine/problem';
 import { ORGANISATION } from '@atrium/domain/organisation/rows';
-import { type AccountName, accountNameSchema, newPasswordField } from '@atrium/domain/organisation/sessions';
 
 import { recordAudit } from '../audit/record-audit.ts';
 import type { Platform } from '../platform.ts';

@@ -8,7 +8,7 @@ import {
   sessionTokensSchema,
   signInSchema,
   twoStepSetupSchema,
-} from '@atrium/domain/organisation/sessions';
+} from '@atrium/domain/auth/protocol';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';

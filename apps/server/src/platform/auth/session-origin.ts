@@ -1,4 +1,4 @@
-import type { SignInInput } from '@atrium/domain/organisation/sessions';
+import type { SignInInput } from '@atrium/domain/auth/protocol';
 import Bowser from 'bowser';
 import type { FastifyRequest } from 'fastify';
 

@@ -1,6 +1,6 @@
+import { SESSIONS_PATH } from '@atrium/domain/auth/protocol';
 import { disableUser, enableUser } from '@atrium/domain/organisation/commands';
 import { userKind } from '@atrium/domain/organisation/rows';
-import { SESSIONS_PATH } from '@atrium/domain/organisation/sessions';
 import { fetchJson } from '@atrium/sync/api/http';
 import { startTestServer } from '@atrium/test/server';
 import { expectRefusal } from '@atrium/test/verify-command';

@@ -1,9 +1,9 @@
 import { sessionEnded } from '@atrium/domain/auth/events';
+import type { SessionTokens } from '@atrium/domain/auth/protocol';
 import { getUserKey } from '@atrium/domain/engine/access';
 import { createId } from '@atrium/domain/engine/ids';
 import { raiseEvent } from '@atrium/domain/engine/writes';
 import { type User, userKind } from '@atrium/domain/organisation/rows';
-import type { SessionTokens } from '@atrium/domain/organisation/sessions';
 import type { UpdateQueryBuilder } from 'kysely';
 
 import { type Connection, queryBuilder } from '../db/connection.ts';

@@ -1,5 +1,5 @@
+import { SESSIONS_PATH } from '@atrium/domain/auth/protocol';
 import { disableUser } from '@atrium/domain/organisation/commands';
-import { SESSIONS_PATH } from '@atrium/domain/organisation/sessions';
 import { fetchJson } from '@atrium/sync/api/http';
 import { startTestServer } from '@atrium/test/server';
 import { PASSWORD } from '@atrium/test/settings';

@@ -1,6 +1,6 @@
 import { changePassword } from '@atrium/domain/auth/account-requests';
+import type { SessionTokens, SignInInput, TwoStepSetup } from '@atrium/domain/auth/protocol';
 import { createFieldError, hasProblemCode, ProblemError } from '@atrium/domain/engine/problem';
-import type { SessionTokens, SignInInput, TwoStepSetup } from '@atrium/domain/organisation/sessions';
 
 import { recordAudit } from '../audit/record-audit.ts';
 import { findWorkspaceId } from '../organisation/workspaces.ts';

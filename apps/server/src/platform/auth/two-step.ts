@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 
 import { enableTwoStep, type TwoStepStatus } from '@atrium/domain/auth/account-requests';
+import type { TwoStepSetup } from '@atrium/domain/auth/protocol';
 import { createFieldError, type ProblemError } from '@atrium/domain/engine/problem';
 import { userKind, workspaceKind } from '@atrium/domain/organisation/rows';
-import type { TwoStepSetup } from '@atrium/domain/organisation/sessions';
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import { Secret, TOTP } from 'otpauth';

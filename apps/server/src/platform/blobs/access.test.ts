@@ -1,10 +1,10 @@
 import { text } from 'node:stream/consumers';
 
 import { attachmentSchema } from '@atrium/domain/attachments/attachment';
-import { setAvatar } from '@atrium/domain/attachments/avatar';
 import { deleteMessage } from '@atrium/domain/chat/message-commands';
 import { defineRequest } from '@atrium/domain/engine/request';
 import { updateRow } from '@atrium/domain/engine/writes';
+import { setAvatar } from '@atrium/domain/organisation/profile-commands';
 import { ORGANISATION, userKind } from '@atrium/domain/organisation/rows';
 import { downloadAttachment, uploadAttachment, uploadImage } from '@atrium/test/attachments';
 import { createGroup, postMessage } from '@atrium/test/chat';

@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { setAvatar } from '@atrium/domain/attachments/avatar';
 import { startUpload } from '@atrium/domain/attachments/requests';
 import { createId } from '@atrium/domain/engine/ids';
+import { setAvatar } from '@atrium/domain/organisation/profile-commands';
 import { putPart, signDownloadUrl, uploadImage } from '@atrium/test/attachments';
 import { startTestServer } from '@atrium/test/server';
 import { afterEach, expect, test } from 'vitest';

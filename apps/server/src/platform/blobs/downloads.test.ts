@@ -1,5 +1,5 @@
-import { setAvatar } from '@atrium/domain/attachments/avatar';
 import { disableUser } from '@atrium/domain/organisation/commands';
+import { setAvatar } from '@atrium/domain/organisation/profile-commands';
 import { createPng, signDownloadUrl, uploadAttachment } from '@atrium/test/attachments';
 import { startTestServer } from '@atrium/test/server';
 import { parse as parseContentDisposition } from 'content-disposition';

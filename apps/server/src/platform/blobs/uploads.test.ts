@@ -4,10 +4,10 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 
 import { buildAttachment, MAX_ATTACHMENT_BYTES } from '@atrium/domain/attachments/attachment';
-import { setAvatar } from '@atrium/domain/attachments/avatar';
 import { startUpload } from '@atrium/domain/attachments/requests';
 import { createId } from '@atrium/domain/engine/ids';
 import { ProblemError } from '@atrium/domain/engine/problem';
+import { setAvatar } from '@atrium/domain/organisation/profile-commands';
 import { downloadAttachment, putPart } from '@atrium/test/attachments';
 import { startTestServer } from '@atrium/test/server';
 import { expectRefusal } from '@atrium/test/verify-command';

@@ -1,11 +1,11 @@
-import { listAuditEntries } from '@atrium/domain/organisation/audit';
+import { listAuditEntries } from '@atrium/domain/audit/requests';
+import { defineConnection } from '@atrium/domain/connections/definition';
 import {
-  defineConnection,
   deleteConnection,
   getConnection,
   saveConnection,
   testConnection,
-} from '@atrium/domain/organisation/connections';
+} from '@atrium/domain/connections/requests';
 import { findFreePort } from '@atrium/test/open-server';
 import { startTestServer } from '@atrium/test/server';
 import { waitUntil } from '@atrium/test/wait';

@@ -1,5 +1,5 @@
+import type { ConnectionDefinition, ConnectionSettings } from '@atrium/domain/connections/definition';
 import type { Viewer } from '@atrium/domain/engine/access';
-import type { ConnectionDefinition, ConnectionSettings } from '@atrium/domain/organisation/connections';
 
 import type { Foundation } from '../foundation.ts';
 

@@ -1,13 +1,12 @@
-import { parseInput } from '@atrium/domain/engine/input';
-import { ProblemError } from '@atrium/domain/engine/problem';
+import type { ConnectionDefinition, ConnectionSettings } from '@atrium/domain/connections/definition';
 import {
-  type ConnectionDefinition,
-  type ConnectionSettings,
   deleteConnection,
   getConnection,
   saveConnection,
   testConnection,
-} from '@atrium/domain/organisation/connections';
+} from '@atrium/domain/connections/requests';
+import { parseInput } from '@atrium/domain/engine/input';
+import { ProblemError } from '@atrium/domain/engine/problem';
 import { isEqual, pick } from 'es-toolkit';
 
 import { handleRequest } from '../commands/requests.ts';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 
+import type { ConnectionState } from '@atrium/domain/connections/requests';
 import { truncateText } from '@atrium/domain/engine/text';
-import type { ConnectionState } from '@atrium/domain/organisation/connections';
 
 import type { ConnectionHandler, ConnectionTestContext } from './handler.ts';
 

@@ -1,8 +1,5 @@
-import type {
-  ConnectionDefinition,
-  ConnectionSettings,
-  ConnectionState,
-} from '@atrium/domain/organisation/connections';
+import type { ConnectionDefinition, ConnectionSettings } from '@atrium/domain/connections/definition';
+import type { ConnectionState } from '@atrium/domain/connections/requests';
 import { attempt, omit, pick } from 'es-toolkit';
 
 import { buildPublishStatement } from '../db/channels.ts';

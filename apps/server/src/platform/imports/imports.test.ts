@@ -4,7 +4,7 @@ import { json } from 'node:stream/consumers';
 
 import { createId } from '@atrium/domain/engine/ids';
 import { MAX_IMPORT_BYTES } from '@atrium/domain/imports/limits';
-import { getImportProgress } from '@atrium/domain/imports/protocol';
+import { getImportProgress } from '@atrium/domain/imports/requests';
 import { getBuiltInRoleId } from '@atrium/domain/organisation/roles';
 import { userKind } from '@atrium/domain/organisation/rows';
 import { requestExportLink } from '@atrium/sync/api/export-link';

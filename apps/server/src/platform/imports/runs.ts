@@ -1,5 +1,6 @@
 import { ProblemError } from '@atrium/domain/engine/problem';
-import { getImportProgress, type ImportProgress } from '@atrium/domain/imports/protocol';
+import type { ImportProgress } from '@atrium/domain/imports/protocol';
+import { getImportProgress } from '@atrium/domain/imports/requests';
 
 import { handleRequest } from '../commands/requests.ts';
 import { type Connection, queryBuilder } from '../db/connection.ts';

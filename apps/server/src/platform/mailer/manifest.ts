@@ -1,5 +1,5 @@
-import { mailerConnection } from '@atrium/domain/auth/mailer-connection';
 import { defineTranslations } from '@atrium/domain/engine/i18n';
+import { mailerConnection } from '@atrium/domain/mailer/connection';
 
 import { handleConnection } from '../connections/handler.ts';
 import { queryBuilder } from '../db/connection.ts';

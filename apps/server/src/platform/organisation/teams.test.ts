@@ -1,6 +1,6 @@
 import { createId } from '@atrium/domain/engine/ids';
 import { teamCommands } from '@atrium/domain/organisation/team-commands';
-import { getTeamKey } from '@atrium/domain/organisation/teams';
+import { getTeamKey } from '@atrium/domain/organisation/team-rows';
 import { startTestServer } from '@atrium/test/server';
 import { expectRefusal, verifyCommand } from '@atrium/test/verify-command';
 import { beforeEach, expect, test } from 'vitest';

@@ -1,3 +1,4 @@
+import { newPasswordField } from '@atrium/domain/auth/protocol';
 import { emailField } from '@atrium/domain/engine/fields';
 import { createId } from '@atrium/domain/engine/ids';
 import { parseInput } from '@atrium/domain/engine/input';
@@ -13,7 +14,6 @@ import {
   workspaceKind,
   workspaceNameField,
 } from '@atrium/domain/organisation/rows';
-import { newPasswordField } from '@atrium/domain/organisation/sessions';
 import { z } from 'zod';
 
 import { hashPassword } from '../auth/passwords.ts';

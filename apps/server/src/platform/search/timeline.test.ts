@@ -1,5 +1,5 @@
 import { companyCommands, contactCommands } from '@atrium/domain/contacts/commands';
-import { contactLogCommands } from '@atrium/domain/crm/last-contact';
+import { contactLogCommands } from '@atrium/domain/crm/log-commands';
 import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
 import { ticketCommands } from '@atrium/domain/crm/ticket-commands';
 import { listTimeline } from '@atrium/domain/search/requests';

@@ -1,7 +1,7 @@
 import { defineTranslations } from '@atrium/domain/engine/i18n';
 import type { RowKind } from '@atrium/domain/engine/kind';
 import { userKind } from '@atrium/domain/organisation/rows';
-import { teamMemberKind } from '@atrium/domain/organisation/teams';
+import { teamMemberKind } from '@atrium/domain/organisation/team-rows';
 import { defineSharedEvent, type SharedRow } from '@atrium/domain/sharing/shares';
 
 import type { Job } from '../jobs/job.ts';

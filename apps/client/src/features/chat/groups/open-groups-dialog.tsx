@@ -1,4 +1,4 @@
-import { joinConversation } from '@atrium/domain/chat/conversation-commands';
+import { joinConversation } from '@atrium/domain/chat/requests';
 import { conversationKind, openGroupKind } from '@atrium/domain/chat/rows';
 import type { RowOf } from '@atrium/domain/engine/kind';
 import { matchesFilterText } from '@atrium/domain/search/fold';

@@ -1,4 +1,4 @@
-import { typingSignal } from '@atrium/domain/chat/events';
+import { typingSignal } from '@atrium/domain/chat/signals';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { useClient } from '#platform/data/client.ts';

@@ -1,6 +1,6 @@
 import { type Company, companyKind, type Contact, contactKind } from '@atrium/domain/contacts/rows';
 import type { User } from '@atrium/domain/organisation/rows';
-import type { Team } from '@atrium/domain/organisation/teams';
+import type { Team } from '@atrium/domain/organisation/team-rows';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

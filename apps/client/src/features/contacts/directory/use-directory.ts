@@ -1,6 +1,6 @@
 import { type Company, companyKind, contactKind } from '@atrium/domain/contacts/rows';
 import { userKind } from '@atrium/domain/organisation/rows';
-import { teamKind } from '@atrium/domain/organisation/teams';
+import { teamKind } from '@atrium/domain/organisation/team-rows';
 import { useMemo } from 'react';
 
 import { filterEntries, type FilterEntry, mergeSortedEntries } from '#platform/data/filter-index.ts';

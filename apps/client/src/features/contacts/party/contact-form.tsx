@@ -1,7 +1,7 @@
 import { companyCommands, contactCommands } from '@atrium/domain/contacts/commands';
 import { companyKind, type Contact, type Entry } from '@atrium/domain/contacts/rows';
 import { createId } from '@atrium/domain/engine/ids';
-import { teamKind } from '@atrium/domain/organisation/teams';
+import { teamKind } from '@atrium/domain/organisation/team-rows';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';

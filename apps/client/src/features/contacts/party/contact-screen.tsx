@@ -1,6 +1,6 @@
 import { setContactFavourite } from '@atrium/domain/contacts/favourite-commands';
 import { companyKind, type Contact } from '@atrium/domain/contacts/rows';
-import { teamKind } from '@atrium/domain/organisation/teams';
+import { teamKind } from '@atrium/domain/organisation/team-rows';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 

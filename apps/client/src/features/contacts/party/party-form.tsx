@@ -1,5 +1,5 @@
 import { contactFields, type Entry, type Party } from '@atrium/domain/contacts/rows';
-import { customPatchField } from '@atrium/domain/organisation/custom-fields';
+import { customPatchField } from '@atrium/domain/organisation/custom-field-rows';
 import type { ReactNode } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 import { z } from 'zod';

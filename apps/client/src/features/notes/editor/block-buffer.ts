@@ -1,5 +1,5 @@
 import { createId } from '@atrium/domain/engine/ids';
-import { editNote } from '@atrium/domain/notes/edit-command';
+import { editNote } from '@atrium/domain/notes/edit-commands';
 import { listOrdinals } from '@atrium/domain/notes/markdown';
 import {
   type BlockContent,

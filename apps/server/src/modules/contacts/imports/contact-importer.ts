@@ -2,7 +2,7 @@ import { companyCommands, contactCommands } from '@atrium/domain/contacts/comman
 import { getLookupKey } from '@atrium/domain/contacts/lookup-keys';
 import { companyKind, contactKind, listAddresses } from '@atrium/domain/contacts/rows';
 import { ProblemError } from '@atrium/domain/engine/problem';
-import { teamKind } from '@atrium/domain/organisation/teams';
+import { teamKind } from '@atrium/domain/organisation/team-rows';
 
 import { planCommand } from '#platform/imports/importer';
 import { foldName } from '#platform/imports/parsing/text';

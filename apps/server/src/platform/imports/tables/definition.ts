@@ -4,7 +4,7 @@ import type { Row, RowKind } from '@atrium/domain/engine/kind';
 import type { ProblemError } from '@atrium/domain/engine/problem';
 import type { RowReader } from '@atrium/domain/engine/row-reader';
 import type { ImportField } from '@atrium/domain/imports/protocol';
-import type { CustomFieldEntity } from '@atrium/domain/organisation/custom-fields';
+import type { CustomFieldEntity } from '@atrium/domain/organisation/custom-field-rows';
 import type { z } from 'zod';
 
 import type { ImportAction } from '../importer.ts';

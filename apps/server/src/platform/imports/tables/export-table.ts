@@ -1,7 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 
 import type { Row } from '@atrium/domain/engine/kind';
-import { type CustomValues, findOwnValue, getOptionLabel } from '@atrium/domain/organisation/custom-fields';
+import {
+  type CustomValues,
+  findOwnValue,
+  getOptionLabel,
+} from '@atrium/domain/organisation/custom-field-rows';
 import { chunk } from 'es-toolkit';
 
 import type { ImportCaller } from '../importer.ts';

@@ -1,5 +1,5 @@
 import type { Row } from '@atrium/domain/engine/kind';
-import { type CustomField, customFieldKind } from '@atrium/domain/organisation/custom-fields';
+import { type CustomField, customFieldKind } from '@atrium/domain/organisation/custom-field-rows';
 
 import type { ImportCaller } from '../importer.ts';
 import { foldHeading } from '../parsing/text.ts';

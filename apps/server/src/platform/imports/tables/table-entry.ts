@@ -2,7 +2,8 @@ import { createId } from '@atrium/domain/engine/ids';
 import type { Link, Row } from '@atrium/domain/engine/kind';
 import { ProblemError } from '@atrium/domain/engine/problem';
 import type { RowReader } from '@atrium/domain/engine/row-reader';
-import { type CustomValues, parseCustomValue } from '@atrium/domain/organisation/custom-fields';
+import type { CustomValues } from '@atrium/domain/organisation/custom-field-rows';
+import { parseCustomValue } from '@atrium/domain/organisation/custom-values';
 import { isEqual } from 'es-toolkit';
 
 import { type EntryPlan, type ImportAction, type ImportEntry, planCommand } from '../importer.ts';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { defineConnection } from '../connections/definition.ts';
 import { createRequiredTextField, createTextField } from '../engine/fields.ts';
-import { defineConnection } from '../organisation/connections.ts';
 
 const PROMPT_LENGTH_HINT = 'Enter a number from 2,000 to 400,000.';
 const TIMEOUT_HINT = 'Enter a number from 1 to 300.';

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createTextField, idField, timestampField } from '../engine/fields.ts';
 import { uncheckedId } from '../engine/references.ts';
 import { defineRequest } from '../engine/request.ts';
-import { ORGANISATION } from './rows.ts';
+import { ORGANISATION } from '../organisation/rows.ts';
 
 const auditEntrySchema = z.object({
   id: idField,

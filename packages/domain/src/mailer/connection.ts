@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { createHostField, defineConnection, portField } from '../connections/definition.ts';
 import { createTextField, emailField } from '../engine/fields.ts';
-import { createHostField, defineConnection, portField } from '../organisation/connections.ts';
 
 export const SMTP_SECURITY_MODES = ['starttls', 'tls', 'none'] as const;
 

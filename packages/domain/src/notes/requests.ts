@@ -1,11 +1,8 @@
 import { z } from 'zod';
 
-import { requireEditable, uncheckedId } from '../engine/references.ts';
 import { defineRequest } from '../engine/request.ts';
-import { defineSignal } from '../engine/signal.ts';
-import { noteKind, NOTES } from './rows.ts';
-
-const focusSchema = z.strictObject({ noteId: requireEditable(noteKind), blockId: uncheckedId.nullable() });
+import { NOTES } from './rows.ts';
+import { focusSchema } from './signals.ts';
 
 /** A request, because a relayed signal reaches one key and a note's audience has several. */
 export const reportFocus = defineRequest({
@@ -15,5 +12,3 @@ export const reportFocus = defineRequest({
   input: focusSchema,
   output: z.object({}),
 });
-
-export const focusSignal = defineSignal({ name: 'note.focus', module: NOTES, payload: focusSchema });

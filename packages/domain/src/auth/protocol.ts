@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createRequiredTextField, emailField, idField } from '../engine/fields.ts';
 import { API_PATH } from '../engine/protocol.ts';
-import { domainField, userSchema } from './rows.ts';
+import { domainField, userSchema } from '../organisation/rows.ts';
 
 export const SESSIONS_PATH = `${API_PATH}/sessions`;
 export const MIN_PASSWORD_LENGTH = 8;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { mergeCustomValues } from './custom-fields.ts';
+import { mergeCustomValues } from './custom-values.ts';
 
 const FIELDS = [
   { key: 'note', type: 'text' },

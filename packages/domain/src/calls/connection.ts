@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { defineConnection } from '../connections/definition.ts';
 import { createRequiredTextField, createTextField } from '../engine/fields.ts';
-import { defineConnection } from '../organisation/connections.ts';
 
 const PORT_HINT = 'Enter a port from 1 to 65535.';
 const RING_HINT = 'Enter 5 to 120 seconds.';
