@@ -70,6 +70,8 @@ async function renewSession() {
   const { refreshToken } = await startSession(server.platform, workspace.id, maya.id);
   await maya.tokenStore.writeToken(refreshToken);
   maya.api.discardAccessToken();
+  // A later refresh would throw if an input had ended this session too.
+  await maya.api.getAccessToken();
 }
 
 /** Sends what `createInput` generates to each target, and returns the outcomes. */
