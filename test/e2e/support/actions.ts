@@ -41,9 +41,10 @@ export async function goOffline(page) {
 
 /** `options` are axe's. */
 export async function expectAccessible(page, options = {}) {
-  // axe would wait forever for a mail's frame, which runs no scripts.
+  // axe would wait forever for a mail's frame, which runs no scripts. The legacy mode saves opening a second page.
   const { violations } = await new AxeBuilder({ page })
     .exclude('iframe')
+    .setLegacyMode()
     .options({ resultTypes: ['violations'], ...options })
     .analyze();
   const seriousViolations = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
