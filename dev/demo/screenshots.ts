@@ -12,7 +12,7 @@ import { type DemoServer, startDemoServer } from './server.ts';
 
 const OUTPUT_DIRECTORY = 'docs/images';
 const SCALE = 1.5;
-const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
+const DESKTOP_VIEWPORT = { width: 1440, height: 886 };
 const PHONE_VIEWPORT = { width: 390, height: 780 };
 const GAP = 16;
 const BACKGROUND_COLOR = '#E1E3E7';
@@ -48,11 +48,12 @@ async function signIn(
 
 /** Follows the links whose names start with `names`, in order. */
 async function followLinks(page: Page, ...names: string[]): Promise<void> {
-  for (const name of names)
+  for (const name of names) {
     await page
       .getByRole('link', { name: new RegExp(`^${name}`) })
       .first()
       .click();
+  }
 }
 
 async function captureScreen(page: Page): Promise<Buffer> {

@@ -17,8 +17,9 @@ export async function seedFiles({ users, clock, getId }: DemoContext): Promise<v
   async function addFolder(owner: DemoUser, name: string, ...teams: TeamKey[]): Promise<string> {
     clock.setTime(getTime(-20, '09:30'));
     const id = await owner.createRow(createFolder, { name });
-    for (const team of teams)
+    for (const team of teams) {
       await owner.api.sendCommand(shareFile, { id, granteeId: getId(team), level: 'edit' });
+    }
     return id;
   }
 

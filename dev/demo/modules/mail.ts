@@ -73,8 +73,9 @@ export async function seedMail({ platform, workspaceId, users: { maya } }: DemoC
     };
 
     await appendMessage(mailbox, from, 'Sent', { ...message, isRead: true });
-    for (const recipient of to)
+    for (const recipient of to) {
       await appendMessage(mailbox, recipient, folder, { ...message, isRead: !isUnread });
+    }
   }
 
   await connectMailboxes(platform, workspaceId);

@@ -11,7 +11,7 @@ function setUpRegistry() {
     runLabels,
     addHotkey: (scope, label, ...keys) =>
       registry.addSource({ scope, getHotkeys: () => [{ keys, label, run: () => runLabels.push(label) }] }),
-    pressKeys(chords, { isTyping = false } = {}) {
+    pressKeys: (chords, { isTyping = false } = {}) => {
       for (const chord of chords) registry.handleKey({ chord, isTyping });
     },
   };

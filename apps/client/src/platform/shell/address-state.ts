@@ -30,8 +30,9 @@ export function useMirroredParameter(name: string, value: string | undefined): v
 
   useEffect(() => {
     function writeParameter(): void {
-      if (navigation.isFocused() && getParameter(navigation.getState(), name) !== value)
+      if (navigation.isFocused() && getParameter(navigation.getState(), name) !== value) {
         router.setParams({ [name]: value });
+      }
     }
 
     writeParameter();
