@@ -1,12 +1,13 @@
 import { companyCommands } from '@atrium/domain/contacts/commands';
 import { opportunityKind } from '@atrium/domain/crm/rows';
 import { ticketCommands } from '@atrium/domain/crm/ticket-commands';
-import { ticketKind } from '@atrium/domain/crm/ticket-rows';
+import { ticketCommentKind, ticketKind } from '@atrium/domain/crm/ticket-rows';
 import { setModuleEnabled } from '@atrium/domain/organisation/commands';
 
 import { createOpportunity } from '../support/crm.ts';
 import { expectAccessible, getButton, getField, openModule, signIn } from './support/actions.ts';
 import { getCard, getColumn } from './support/board.ts';
+import { clickTwiceInOneTask } from './support/double-click.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('More has no CRM entry once the module is off @check-02 @phone', async ({ page, workspace }) => {
@@ -135,6 +136,20 @@ test('a ticket is opened, commented on and solved @both', async ({ page, workspa
     .poll(() => jonas.listRows(ticketKind))
     .toMatchObject([{ status: 'solved', assigneeId: jonas.id }]);
   await expectAccessible(page);
+});
+
+test('a double click on Send adds one comment', async ({ page, workspace: { maya } }) => {
+  const id = await maya.createRow(ticketCommands.create, { subject: 'Scanner is offline' });
+  await signIn(page, maya, `/crm/tickets/${id}`);
+  await getField(page, 'Comment').fill('Replaced the cable');
+
+  await clickTwiceInOneTask(getButton(page, 'Send'));
+  // The outbox is ordered, so a duplicate would reach the server before this update.
+  await getButton(page, 'Status: Open').click();
+  await page.getByRole('menuitem', { name: 'Solved' }).click();
+  await expect.poll(() => maya.getRow(ticketKind, id)).toMatchObject({ status: 'solved' });
+
+  expect(await maya.listRows(ticketCommentKind)).toHaveLength(1);
 });
 
 test("a file attached to a comment shows on a colleague's open ticket", async ({

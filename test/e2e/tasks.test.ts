@@ -3,6 +3,7 @@ import { taskKind } from '@atrium/domain/tasks/rows';
 
 import { expectAccessible, getButton, getField, openModule, signIn } from './support/actions.ts';
 import { dragCard, getColumn } from './support/board.ts';
+import { clickTwiceInOneTask } from './support/double-click.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const createTask = (person) => person.createRow(taskCommands.create, { title: 'Order scanners' });
@@ -24,6 +25,17 @@ test('a task is created for a colleague from the empty state @both', async ({
   await expect(page.getByRole('link', { name: 'Order scanners' })).toBeVisible();
   await expect.poll(() => jonas.listRows(taskKind)).toMatchObject([{ title: 'Order scanners' }]);
   await expectAccessible(page);
+});
+
+test('a double click on Create task creates one task', async ({ page, workspace: { maya } }) => {
+  await signIn(page, maya, '/tasks/new');
+  await getField(page, 'Title').fill('Order scanners');
+
+  await clickTwiceInOneTask(getButton(page, 'Create task'));
+  // The outbox is ordered, so a duplicate would reach the server before this update.
+  await page.getByRole('checkbox', { name: 'Done: Order scanners' }).click();
+
+  await expect.poll(() => maya.listRows(taskKind)).toMatchObject([{ column: 'done' }]);
 });
 
 test('a task is completed from the list', async ({ page, workspace: { maya } }) => {

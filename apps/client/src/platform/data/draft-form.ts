@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { type FieldValues, type Path, type PathValue, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -38,6 +38,7 @@ export function useDraftForm<TInput extends FieldValues, TOutput extends FieldVa
   onSaved,
 }: DraftFormOptions<TInput, TOutput>): DraftForm<TInput, TOutput> {
   const client = useClient();
+  const isSavingRef = useRef(false);
   const key = `${DRAFT_PREFIX}${draftKey}`;
   const form = useForm<TInput, unknown, TOutput>({
     resolver: zodResolver(schema),
@@ -77,7 +78,14 @@ export function useDraftForm<TInput extends FieldValues, TOutput extends FieldVa
   });
 
   const isDirty = Object.keys(dirtyFields).length > 0;
-  const saveForm = (): void => void submitForm();
+
+  function saveForm(): void {
+    // The form stays open until its command is stored, so a double click would create two rows.
+    if (isSavingRef.current) return;
+
+    isSavingRef.current = true;
+    void submitForm().finally(() => (isSavingRef.current = false));
+  }
 
   useHotkeys([isDirty && { keys: ['Mod+Enter'], label: t('save'), run: saveForm }]);
 

@@ -21,13 +21,13 @@ export function CommentComposer({ ticketId, draft, onSent }: CommentComposerProp
   const [body, setBody] = useDraftText(`ticketComment/${ticketId}`);
 
   async function sendComment(): Promise<void> {
+    // Cleared before the dispatch, so that a second Enter cannot repeat the comment.
+    setBody('');
     const isQueued = await draft.submitAttachments((attachments) =>
       dispatch(ticketCommentCommands.create, { id: createId(), ticketId, body, attachments }),
     );
-    if (!isQueued) return;
-
-    setBody('');
-    onSent();
+    if (isQueued) onSent();
+    else setBody(body);
   }
 
   return (
