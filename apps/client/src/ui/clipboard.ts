@@ -3,9 +3,9 @@ import { setStringAsync } from 'expo-clipboard';
 import { showToast } from './toast.tsx';
 import { t } from './translations.ts';
 
-/** Tells the person whether it worked, and resolves to the same. */
-export async function copyText(text: string): Promise<boolean> {
+/** Shows the result in a toast, and resolves to whether `text` was copied. */
+export async function copyText(text: string, successMessage = t('copied')): Promise<boolean> {
   const isCopied = await setStringAsync(text);
-  showToast({ message: t(isCopied ? 'copied' : 'copyFailed') });
+  showToast({ message: isCopied ? successMessage : t('copyFailed') });
   return isCopied;
 }

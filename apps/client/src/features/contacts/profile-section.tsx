@@ -1,16 +1,14 @@
 import Copy from '@lucide/icons/icons/copy';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { showError } from '#platform/errors.ts';
 import type { SlotProps } from '#platform/slot-props.ts';
 import { Slot } from '#platform/slot.tsx';
+import { copyText } from '#ui/clipboard.ts';
 import { Icon } from '#ui/icon.tsx';
 import { Section } from '#ui/section.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
-import { showToast } from '#ui/toast.tsx';
 import { RADIUS } from '#ui/tokens.ts';
 import { Touchable } from '#ui/touchable.tsx';
 
@@ -62,15 +60,11 @@ export function ProfileSection({
 
 /** A number or address, which is copied when pressed. */
 export function AddressRow({ label, value }: { label: string; value: string }): ReactNode {
-  async function copyValue(): Promise<void> {
-    if (await setStringAsync(value)) showToast({ message: t('copied') });
-  }
-
   return (
     <Touchable
       aria-label={t('copy', { label, value })}
       style={styles.address}
-      onPress={() => void copyValue().catch(showError)}
+      onPress={() => void copyText(value)}
     >
       <Column isFlexible>
         <Text variant="caption" color="text3">

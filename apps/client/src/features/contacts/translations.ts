@@ -12,7 +12,6 @@ export const t = defineTranslations('contacts', {
   team: 'Team',
   everyone: 'Everyone',
   outsideContacts: 'Outside contacts',
-  favourites: 'Favourites',
   favourite: 'Favourite',
 
   view: 'View',
@@ -48,7 +47,6 @@ export const t = defineTranslations('contacts', {
   removeFavourite: 'Remove from favourites',
   edit: 'Edit',
   copy: 'Copy {{label}}: {{value}}',
-  copied: 'Copied.',
   details: 'Details',
   members: 'Members',
   noMembers: 'No one is in this team yet.',

@@ -1,10 +1,7 @@
-import { setStringAsync } from 'expo-clipboard';
-
-import { showError } from '#platform/errors.ts';
-import { showToast } from '#ui/toast.tsx';
+import { copyText } from '#ui/clipboard.ts';
 
 import { t } from './translations.ts';
 
 export function copyLink(url: string): void {
-  setStringAsync(url).then(() => showToast({ message: t('linkCopied') }), showError);
+  void copyText(url, t('linkCopied'));
 }

@@ -2,10 +2,10 @@ import { attachmentSchema } from '@atrium/domain/attachments/attachment';
 import { translateMessage } from '@atrium/domain/engine/i18n';
 import { isUuid } from '@atrium/domain/engine/ids';
 import type { OutboxEntry } from '@atrium/sync/store/state';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 
 import { Button } from '#ui/button.tsx';
+import { copyText } from '#ui/clipboard.ts';
 import { Dialog } from '#ui/dialog.tsx';
 import { Section } from '#ui/section.tsx';
 import { Row } from '#ui/stack.tsx';
@@ -39,7 +39,7 @@ function FailedChange({ entry }: { entry: OutboxEntry }): ReactNode {
       )}
       <Row gap={8}>
         <Button label={t('retry')} onPress={() => client.retryEntry(entry.id)} />
-        {typedText !== '' && <Button label={t('copyText')} onPress={() => void setStringAsync(typedText)} />}
+        {typedText !== '' && <Button label={t('copyText')} onPress={() => void copyText(typedText)} />}
         <Button label={t('discard')} onPress={() => client.discardEntry(entry.id)} />
       </Row>
     </Section>
