@@ -1,7 +1,9 @@
 import Check from '@lucide/icons/icons/check';
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import { createRef, type ReactNode, type Ref, useState } from 'react';
 import { type LayoutRectangle, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
+import { IconButton } from './button.tsx';
 import { Dialog } from './dialog.tsx';
 import { type Glyph, Icon } from './icon.tsx';
 import { Overlay } from './overlay.tsx';
@@ -133,6 +135,26 @@ export function Menu({ renderTrigger, ...props }: MenuProps): ReactNode {
       {renderTrigger({ ref: trigger, onPress: openMenu })}
       {placement && <MenuOverlay {...props} {...placement} onClose={() => setPlacement(undefined)} />}
     </>
+  );
+}
+
+interface MenuButtonProps extends Omit<MenuProps, 'renderTrigger'> {
+  /** Defaults to an ellipsis. */
+  icon?: Glyph;
+  /** Defaults to `label`, which is the title of the menu. */
+  buttonLabel?: string;
+  isBusy?: boolean;
+}
+
+/** A `Menu` whose trigger is an icon button. */
+export function MenuButton({ icon = Ellipsis, buttonLabel, isBusy, ...props }: MenuButtonProps): ReactNode {
+  return (
+    <Menu
+      {...props}
+      renderTrigger={(trigger) => (
+        <IconButton {...trigger} icon={icon} label={buttonLabel ?? props.label} isBusy={isBusy} />
+      )}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
-/** Returns the value at `key`, first storing the result of `createValue` if there is none. */
+/** Returns the value at `key` of a `Map` or `WeakMap`, first storing the result of `createValue` if there is none. */
 export function getOrCreate<TKey, TValue>(
-  map: Map<TKey, TValue>,
+  map: { get(key: TKey): TValue | undefined; set(key: TKey, value: TValue): unknown },
   key: TKey,
   createValue: () => NoInfer<TValue>,
 ): TValue {
@@ -21,4 +21,9 @@ export function deleteFromGroup<TKey, TValue>(
   const group = groups.get(key);
   group?.delete(value);
   if (group?.size === 0) groups.delete(key);
+}
+
+/** Returns a copy of `values` without `value` if they include it, and otherwise with it appended. */
+export function toggleValue<TValue>(values: readonly TValue[], value: TValue): TValue[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }

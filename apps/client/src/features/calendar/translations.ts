@@ -80,7 +80,6 @@ export const t = defineTranslations('calendar', {
   openMeeting: 'Open the meeting',
   attendees: 'Attendees',
   addColleagues: 'Add colleagues',
-  done: 'Done',
   guestEmail: 'Outside guests',
   guestHint: 'They get an invitation by e-mail. Separate addresses with commas.',
   invalidGuest: '“{{text}}” is not an e-mail address.',

@@ -4,8 +4,8 @@ import Plus from '@lucide/icons/icons/plus';
 import Upload from '@lucide/icons/icons/upload';
 import { type ReactNode, useState } from 'react';
 
-import { Button, IconButton } from '#ui/button.tsx';
-import { Menu } from '#ui/menu.tsx';
+import { Button } from '#ui/button.tsx';
+import { MenuButton } from '#ui/menu.tsx';
 import { useTheme } from '#ui/theme.tsx';
 
 import { NameDialog } from './name-dialog.tsx';
@@ -20,14 +20,14 @@ export function AddButtons({ folderId }: { folderId: string | null }): ReactNode
   return (
     <>
       {isPhone ? (
-        <Menu
+        <MenuButton
+          icon={Plus}
           label={t('add')}
           items={[
             { label: t('uploadFiles'), icon: Upload, onSelect: pickFiles },
             { label: t('uploadPhotos'), icon: ImageGlyph, onSelect: pickPhotos },
             { label: t('newFolder'), icon: FolderPlus, onSelect: () => setIsNaming(true) },
           ]}
-          renderTrigger={(trigger) => <IconButton {...trigger} icon={Plus} label={t('add')} />}
         />
       ) : (
         <>

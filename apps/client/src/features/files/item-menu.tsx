@@ -1,7 +1,6 @@
 import { shareFile } from '@atrium/domain/files/commands';
 import { type FileItem, fileKind } from '@atrium/domain/files/rows';
 import { deleteFile, restoreFile, trashFile } from '@atrium/domain/files/trash-commands';
-import Ellipsis from '@lucide/icons/icons/ellipsis';
 import FolderInput from '@lucide/icons/icons/folder-input';
 import Pencil from '@lucide/icons/icons/pencil';
 import RotateCcw from '@lucide/icons/icons/rotate-ccw';
@@ -14,9 +13,8 @@ import { useCanEdit, useUserId } from '#platform/data/viewer.ts';
 import { useCopyLinkItem } from '#platform/links/copy-link.tsx';
 import { useUserName } from '#platform/people/directory.ts';
 import { ShareSheet } from '#platform/sharing/lazy.ts';
-import { IconButton } from '#ui/button.tsx';
 import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
-import { Menu, type MenuItem } from '#ui/menu.tsx';
+import { MenuButton, type MenuItem } from '#ui/menu.tsx';
 import { showToast } from '#ui/toast.tsx';
 
 import { MoveDialog } from './move-dialog.tsx';
@@ -69,13 +67,7 @@ export function ItemMenu({ item }: { item: FileItem }): ReactNode {
 
   return (
     <>
-      <Menu
-        label={name}
-        items={listMenuItems}
-        renderTrigger={(trigger) => (
-          <IconButton {...trigger} icon={Ellipsis} label={t('actionsFor', { name })} />
-        )}
-      />
+      <MenuButton label={name} buttonLabel={t('actionsFor', { name })} items={listMenuItems} />
       {dialog === 'share' && (
         <ShareSheet
           kind={fileKind}

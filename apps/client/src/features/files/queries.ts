@@ -2,10 +2,10 @@ import { getUserKey } from '@atrium/domain/engine/access';
 import type { RowQuery } from '@atrium/domain/engine/query';
 import { type FileItem, fileKind } from '@atrium/domain/files/rows';
 import { getTeamKey } from '@atrium/domain/organisation/team-rows';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { useClientState } from '#platform/data/client.ts';
-import { type LoadState, useRows } from '#platform/data/rows.ts';
+import { type LoadState, usePagedRows, useRows } from '#platform/data/rows.ts';
 import { useUserId } from '#platform/data/viewer.ts';
 
 const PAGE_SIZE = 100;
@@ -17,10 +17,7 @@ export interface ItemResult extends LoadState {
 }
 
 export function usePagedItems(query: RowQuery<FileItem>): ItemResult {
-  const [minRowCount, setMinRowCount] = useState(PAGE_SIZE);
-  const result = useRows(fileKind, { ...query, minRowCount });
-
-  return { ...result, loadMore: () => setMinRowCount(result.rows.length + PAGE_SIZE) };
+  return usePagedRows(fileKind, query, PAGE_SIZE);
 }
 
 /** A null `folderId` is the user's own top level. */

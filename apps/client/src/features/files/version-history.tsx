@@ -1,15 +1,14 @@
 import { createId } from '@atrium/domain/engine/ids';
-import { DEFAULT_PAGE_SIZE } from '@atrium/domain/engine/limits';
 import { restoreVersion } from '@atrium/domain/files/commands';
 import { type FileItem, type FileVersion, fileVersionKind } from '@atrium/domain/files/rows';
 import RotateCcw from '@lucide/icons/icons/rotate-ccw';
 import Upload from '@lucide/icons/icons/upload';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { DownloadButton } from '#platform/attachments/download-button.tsx';
 import { UploadProgress } from '#platform/attachments/upload-progress.tsx';
 import { useDispatch } from '#platform/data/client.ts';
-import { useRows } from '#platform/data/rows.ts';
+import { usePagedRows } from '#platform/data/rows.ts';
 import { useUserName } from '#platform/people/directory.ts';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { Button, IconButton } from '#ui/button.tsx';
@@ -64,8 +63,7 @@ function VersionRow({ file, canEdit, version }: VersionHistoryProps & { version:
 }
 
 export function VersionHistory({ file, canEdit }: VersionHistoryProps): ReactNode {
-  const [minRowCount, setMinRowCount] = useState(DEFAULT_PAGE_SIZE);
-  const result = useRows(fileVersionKind, { where: { fileId: file.id }, minRowCount });
+  const result = usePagedRows(fileVersionKind, { where: { fileId: file.id } });
   const { pickFiles } = useUpload({ fileId: file.id });
 
   return (
@@ -81,12 +79,7 @@ export function VersionHistory({ file, canEdit }: VersionHistoryProps): ReactNod
           <VersionRow key={version.id} file={file} canEdit={canEdit} version={version} />
         ))}
         <EmptyResult result={result}>
-          {result.hasMore && (
-            <Button
-              label={t('showOlder')}
-              onPress={() => setMinRowCount(result.rows.length + DEFAULT_PAGE_SIZE)}
-            />
-          )}
+          {result.hasMore && <Button label={t('showOlder')} onPress={result.loadMore} />}
         </EmptyResult>
       </Column>
     </ScrollView>

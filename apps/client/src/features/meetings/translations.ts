@@ -34,7 +34,6 @@ export const t = defineTranslations('meetings', {
   duration: 'Length',
   minutes: '{{count, number}} min',
   attendees: 'Attendees',
-  done: 'Done',
   guests: 'Guests’ e-mail addresses',
   guestsHint: 'Optional. The meeting counts as contact with them. Send them the link yourself.',
   invalidGuests: 'Enter e-mail addresses, separated by commas.',

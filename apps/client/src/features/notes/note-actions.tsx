@@ -4,7 +4,6 @@ import { formatMarkdown } from '@atrium/domain/notes/markdown';
 import { type Note, noteKind } from '@atrium/domain/notes/rows';
 import Copy from '@lucide/icons/icons/copy';
 import Download from '@lucide/icons/icons/download';
-import Ellipsis from '@lucide/icons/icons/ellipsis';
 import History from '@lucide/icons/icons/rotate-ccw-clock';
 import Trash from '@lucide/icons/icons/trash';
 import UserPlus from '@lucide/icons/icons/user-plus';
@@ -17,10 +16,10 @@ import { showError } from '#platform/errors.ts';
 import { useCopyLinkItem } from '#platform/links/copy-link.tsx';
 import { ShareSheet } from '#platform/sharing/lazy.ts';
 import { returnTo } from '#platform/shell/screen.tsx';
-import { HeaderButton, IconButton } from '#ui/button.tsx';
+import { HeaderButton } from '#ui/button.tsx';
 import { copyText } from '#ui/clipboard.ts';
 import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
-import { Menu, type MenuItem } from '#ui/menu.tsx';
+import { MenuButton, type MenuItem } from '#ui/menu.tsx';
 import { showToast } from '#ui/toast.tsx';
 
 import type { NoteEditor } from './editor/note-editor.ts';
@@ -73,11 +72,7 @@ export function NoteActions({ note, editor, canEdit }: NoteActionsProps): ReactN
   return (
     <>
       <HeaderButton icon={UserPlus} label={t('share')} onPress={() => setDialog('share')} />
-      <Menu
-        label={t('actions')}
-        items={items}
-        renderTrigger={(trigger) => <IconButton {...trigger} icon={Ellipsis} label={t('actions')} />}
-      />
+      <MenuButton label={t('actions')} items={items} />
       {dialog === 'share' && (
         <ShareSheet
           kind={noteKind}

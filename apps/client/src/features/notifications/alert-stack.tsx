@@ -7,6 +7,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppServices } from '#platform/app.ts';
+import { useAllLinkTargets } from '#platform/links/use-link-target.ts';
 import { IconTile } from '#ui/avatar.tsx';
 import { IconButton } from '#ui/button.tsx';
 import { Column, Row } from '#ui/stack.tsx';
@@ -26,9 +27,7 @@ const VISIBLE_MS = 8000;
 function AlertCard({ alert }: { alert: Alert }): ReactNode {
   const styles = useStyles();
   const openAlert = useOpenAlert();
-  const target = useAppServices()
-    .features.flatMap((feature) => feature.links ?? [])
-    .find((candidate) => candidate.kind.name === alert.link.kind);
+  const target = useAllLinkTargets().find((candidate) => candidate.kind.name === alert.link.kind);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${alert.title}. ${alert.text}`);

@@ -4,7 +4,7 @@ import Plus from '@lucide/icons/icons/plus';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '#ui/button.tsx';
-import { Menu } from '#ui/menu.tsx';
+import { MenuButton } from '#ui/menu.tsx';
 import { useTheme } from '#ui/theme.tsx';
 
 import { Slot } from '../slot.tsx';
@@ -31,13 +31,13 @@ export function AttachButtons({ draft }: { draft: AttachmentDraft }): ReactNode 
   }
 
   return (
-    <Menu
+    <MenuButton
+      icon={Plus}
       label={t('attach')}
       items={items}
       renderExtraRows={(onClose) => (
         <Slot name="attachment.sources" onAttach={draft.addStoredAttachment} onCloseMenu={onClose} />
       )}
-      renderTrigger={(trigger) => <IconButton {...trigger} icon={Plus} label={t('attach')} />}
     />
   );
 }

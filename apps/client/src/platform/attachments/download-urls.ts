@@ -60,9 +60,7 @@ class DownloadUrlCache {
 const cachesBySession = new WeakMap<ApiClient, DownloadUrlCache>();
 
 export function getDownloadUrl(api: ApiClient, attachmentId: string): Promise<string> {
-  const cache = cachesBySession.get(api) ?? new DownloadUrlCache(api);
-  cachesBySession.set(api, cache);
-  return cache.getUrl(attachmentId);
+  return getOrCreate(cachesBySession, api, () => new DownloadUrlCache(api)).getUrl(attachmentId);
 }
 
 /** Returns the local file of an unsent attachment, and otherwise a signed URL. */

@@ -1,6 +1,7 @@
 import type { Row, RowKind } from '@atrium/domain/engine/kind';
+import { DEFAULT_PAGE_SIZE } from '@atrium/domain/engine/limits';
 import type { LiveQueryOptions, QueryResult } from '@atrium/sync/store/live-query';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo, useState, useSyncExternalStore } from 'react';
 
 import { useClient } from './client.ts';
 
@@ -31,4 +32,24 @@ export function useRow<TRow extends Row>(
 ): LoadState & { row: TRow | undefined } {
   const { rows, isLoaded, isComplete } = useRows<Row>(kind, { where: { id: id ?? null } });
   return { row: rows[0] as TRow | undefined, isLoaded, isComplete };
+}
+
+export interface PagedResult<TRow extends Row> extends QueryResult<TRow> {
+  readonly loadMore: () => void;
+}
+
+/** `useRows` for a kind with `paging`. It reads one page, and another for each `loadMore`. */
+export function usePagedRows<TRow extends Row>(
+  kind: RowKind<TRow>,
+  options: LiveQueryOptions<NoInfer<TRow>>,
+  pageSize = DEFAULT_PAGE_SIZE,
+): PagedResult<TRow> {
+  const [minRowCount, setMinRowCount] = useState(pageSize);
+  const result = useRows(kind, { ...options, minRowCount });
+
+  function loadMore(): void {
+    if (result.hasMore) setMinRowCount(result.rows.length + pageSize);
+  }
+
+  return { ...result, loadMore };
 }

@@ -29,8 +29,7 @@ function createLiveIndex(replica: Replica, kind: RowKind): FilterIndex<Row> {
 }
 
 function getLiveIndex(replica: Replica, kind: RowKind): FilterIndex<Row> {
-  const indexes = indexesByReplica.get(replica) ?? new Map<RowKind, FilterIndex<Row>>();
-  indexesByReplica.set(replica, indexes);
+  const indexes = getOrCreate(indexesByReplica, replica, () => new Map());
   return getOrCreate(indexes, kind, () => createLiveIndex(replica, kind));
 }
 

@@ -3,12 +3,10 @@ import type { RowKind } from '@atrium/domain/engine/kind';
 import { t } from '@atrium/domain/imports/translations';
 import { requestExportLink } from '@atrium/sync/api/export-link';
 import Download from '@lucide/icons/icons/download';
-import Ellipsis from '@lucide/icons/icons/ellipsis';
 import Upload from '@lucide/icons/icons/upload';
 import { lazy, type ReactNode, Suspense, useState, useTransition } from 'react';
 
-import { IconButton } from '#ui/button.tsx';
-import { Menu, type MenuItem } from '#ui/menu.tsx';
+import { MenuButton, type MenuItem } from '#ui/menu.tsx';
 import { showToast } from '#ui/toast.tsx';
 
 import { useAppServices } from '../app.ts';
@@ -62,13 +60,7 @@ export function ImportExportMenu({
 
   return (
     <>
-      <Menu
-        label={t('listActions')}
-        items={menuItems}
-        renderTrigger={(trigger) => (
-          <IconButton {...trigger} icon={Ellipsis} label={t('listActions')} isBusy={isExporting} />
-        )}
-      />
+      <MenuButton label={t('listActions')} items={menuItems} isBusy={isExporting} />
       {isDialogOpen && (
         <Suspense>
           <ImportDialog

@@ -1,3 +1,4 @@
+import { getOrCreate } from '@atrium/domain/engine/collections';
 import type { RowKind } from '@atrium/domain/engine/kind';
 import { t } from '@atrium/domain/imports/translations';
 import type { ApiClient } from '@atrium/sync/api/api-client';
@@ -26,8 +27,7 @@ export function useImportFlow(kind: RowKind, title: string): ImportControls {
   const [flow] = useState(() => unseenFlows.get(api)?.get(kind) ?? new ImportFlow(api, kind));
 
   useEffect(() => {
-    const flows = unseenFlows.get(api) ?? new Map<RowKind, ImportFlow>();
-    unseenFlows.set(api, flows);
+    const flows = getOrCreate(unseenFlows, api, () => new Map());
     flows.delete(kind);
 
     return () => {

@@ -1,10 +1,10 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useAppServices } from '../app.ts';
 import { useRow } from '../data/rows.ts';
 import type { LinkTarget } from '../feature.ts';
 import { MissingRow, ModuleGate, NotFoundScreen } from '../shell/unavailable.tsx';
+import { useAllLinkTargets } from './use-link-target.ts';
 
 function RowRedirect({ target, id }: { target: LinkTarget; id: string }): ReactNode {
   const result = useRow(target.kind, id);
@@ -14,9 +14,7 @@ function RowRedirect({ target, id }: { target: LinkTarget; id: string }): ReactN
 /** `/link/<kind>/<id>` opens any row, wherever its feature shows it. */
 export function LinkScreen(): ReactNode {
   const { kind, id } = useLocalSearchParams<{ kind: string; id: string }>();
-  const target = useAppServices()
-    .features.flatMap((feature) => feature.links ?? [])
-    .find((candidate) => candidate.kind.name === kind);
+  const target = useAllLinkTargets().find((candidate) => candidate.kind.name === kind);
   if (!target) return <NotFoundScreen />;
 
   return (

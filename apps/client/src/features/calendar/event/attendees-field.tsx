@@ -8,12 +8,10 @@ import { View, type ViewStyle } from 'react-native';
 
 import { useIsOffline } from '#platform/data/client.ts';
 import { useRequestResult } from '#platform/data/request-result.ts';
-import { useUserId } from '#platform/data/viewer.ts';
 import { useUserNames } from '#platform/people/directory.ts';
-import { PeopleList } from '#platform/people/people-list.tsx';
+import { ColleaguesDialog } from '#platform/people/people-dialogs.tsx';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { Button, IconButton } from '#ui/button.tsx';
-import { Dialog } from '#ui/dialog.tsx';
 import { Field } from '#ui/field.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
@@ -120,13 +118,8 @@ function AttendeeRows({ userIds, timing, eventId, onChange }: AttendeesFieldProp
 
 export function AttendeesField(props: AttendeesFieldProps): ReactNode {
   const { userIds, onChange } = props;
-  const ownId = useUserId();
   const isOffline = useIsOffline();
   const [isPicking, setIsPicking] = useState(false);
-
-  function toggleAttendee(userId: string): void {
-    onChange(userIds.includes(userId) ? userIds.filter((id) => id !== userId) : [...userIds, userId]);
-  }
 
   return (
     <Field label={t('attendees')} hint={isOffline && userIds.length > 0 ? t('busyUnknown') : undefined}>
@@ -135,14 +128,12 @@ export function AttendeesField(props: AttendeesFieldProps): ReactNode {
         <Button icon={UserPlus} label={t('addColleagues')} onPress={() => setIsPicking(true)} />
       </Column>
       {isPicking && (
-        <Dialog
+        <ColleaguesDialog
           title={t('attendees')}
-          layout="list"
-          footer={<Button variant="primary" label={t('done')} onPress={() => setIsPicking(false)} />}
+          selectedIds={userIds}
+          onChange={onChange}
           onClose={() => setIsPicking(false)}
-        >
-          <PeopleList selectedIds={userIds} excludedIds={[ownId]} onToggle={toggleAttendee} />
-        </Dialog>
+        />
       )}
     </Field>
   );

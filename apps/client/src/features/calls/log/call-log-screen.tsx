@@ -7,7 +7,7 @@ import { router, useGlobalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useDispatch } from '#platform/data/client.ts';
-import { useRow, useRows } from '#platform/data/rows.ts';
+import { usePagedRows, useRow, useRows } from '#platform/data/rows.ts';
 import { useUserId } from '#platform/data/viewer.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult, MissingRow } from '#platform/shell/unavailable.tsx';
@@ -47,9 +47,8 @@ function useMarkMissedCallsSeen(): void {
 
 function CallList({ filter }: { filter: LogFilter }): ReactNode {
   const styles = useStyles();
-  const [minRowCount, setMinRowCount] = useState(PAGE_SIZE);
   const where = { userId: useUserId(), status: filter === 'all' ? undefined : filter };
-  const result = useRows(callKind, { where, minRowCount });
+  const result = usePagedRows(callKind, { where }, PAGE_SIZE);
 
   return result.rows.length > 0 ? (
     <List
@@ -57,7 +56,7 @@ function CallList({ filter }: { filter: LogFilter }): ReactNode {
       estimatedItemSize={72}
       contentContainerStyle={styles.list}
       renderItem={({ item }) => <CallRow call={item} />}
-      onEndReached={() => result.hasMore && setMinRowCount(result.rows.length + PAGE_SIZE)}
+      onEndReached={result.loadMore}
     />
   ) : (
     <EmptyResult result={result}>

@@ -13,7 +13,6 @@ import Archive from '@lucide/icons/icons/archive';
 import AtSign from '@lucide/icons/icons/at-sign';
 import Bell from '@lucide/icons/icons/bell';
 import BellOff from '@lucide/icons/icons/bell-off';
-import Ellipsis from '@lucide/icons/icons/ellipsis';
 import LogOut from '@lucide/icons/icons/log-out';
 import Pencil from '@lucide/icons/icons/pencil';
 import Pin from '@lucide/icons/icons/pin';
@@ -23,9 +22,8 @@ import { type ReactNode, useState } from 'react';
 import { useDispatch } from '#platform/data/client.ts';
 import { useCanEdit } from '#platform/data/viewer.ts';
 import { returnTo } from '#platform/shell/screen.tsx';
-import { IconButton } from '#ui/button.tsx';
 import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
-import { Menu, type MenuItem } from '#ui/menu.tsx';
+import { MenuButton, type MenuItem } from '#ui/menu.tsx';
 
 import { GroupSettingsDialog } from '../groups/group-settings-dialog.tsx';
 import { MembersDialog } from '../groups/members-dialog.tsx';
@@ -78,13 +76,7 @@ export function ConversationMenu({
 
   return (
     <>
-      <Menu
-        label={t('conversationOptions')}
-        items={items.filter((item) => item !== false)}
-        renderTrigger={(trigger) => (
-          <IconButton {...trigger} icon={Ellipsis} label={t('conversationOptions')} />
-        )}
-      />
+      <MenuButton label={t('conversationOptions')} items={items.filter((item) => item !== false)} />
       {dialog === 'members' && <MembersDialog conversationId={id} onClose={closeDialog} />}
       {dialog === 'pins' && <PinsDialog conversationId={id} onClose={closeDialog} />}
       {dialog === 'settings' && <GroupSettingsDialog group={conversation} onClose={closeDialog} />}

@@ -1,7 +1,6 @@
 import { CHAT } from '@atrium/domain/chat/rows';
 import Archive from '@lucide/icons/icons/archive';
 import CheckCheck from '@lucide/icons/icons/check-check';
-import Ellipsis from '@lucide/icons/icons/ellipsis';
 import Globe from '@lucide/icons/icons/globe';
 import MessageCircle from '@lucide/icons/icons/message-circle';
 import NotebookPen from '@lucide/icons/icons/notebook-pen';
@@ -14,10 +13,10 @@ import { useHasLevel } from '#platform/data/viewer.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { Banner } from '#ui/banner.tsx';
-import { Button, HeaderButton, IconButton } from '#ui/button.tsx';
+import { Button, HeaderButton } from '#ui/button.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
 import { List } from '#ui/list.tsx';
-import { Menu, type MenuItem } from '#ui/menu.tsx';
+import { MenuButton, type MenuItem } from '#ui/menu.tsx';
 import { SegmentedControl } from '#ui/segmented-control.tsx';
 import { Column } from '#ui/stack.tsx';
 import { useTheme } from '#ui/theme.tsx';
@@ -102,11 +101,7 @@ export function ConversationListScreen(): ReactNode {
       isLarge
       actions={
         <>
-          <Menu
-            label={t('listOptions')}
-            items={menuItems}
-            renderTrigger={(trigger) => <IconButton {...trigger} icon={Ellipsis} label={t('listOptions')} />}
-          />
+          <MenuButton label={t('listOptions')} items={menuItems} />
           {canCreate && <HeaderButton {...newButtonProps} label={t('new')} />}
         </>
       }

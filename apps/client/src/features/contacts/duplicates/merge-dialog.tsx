@@ -1,6 +1,7 @@
 import { canDeleteParty } from '@atrium/domain/contacts/commands';
 import { listDroppedValues } from '@atrium/domain/contacts/merge';
 import type { Company, Contact } from '@atrium/domain/contacts/rows';
+import { toggleValue } from '@atrium/domain/engine/collections';
 import { createRowReader } from '@atrium/domain/engine/row-reader';
 import Lock from '@lucide/icons/icons/lock';
 import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
@@ -75,12 +76,6 @@ export function MergeDialog({ type, parties, onMerged, onClose }: MergeDialogPro
   const duplicates = included.filter((party) => party !== target);
   const protectedDuplicate = duplicates.find(isProtected);
 
-  function toggleParty(id: string): void {
-    setExcludedIds(
-      excludedIds.includes(id) ? excludedIds.filter((other) => other !== id) : [...excludedIds, id],
-    );
-  }
-
   async function mergeParties(): Promise<void> {
     const duplicateIds = duplicates.map((party) => party.id);
     if (!target || !(await dispatch(type.mergeCommand, { id: target.id, duplicateIds }))) return;
@@ -115,7 +110,7 @@ export function MergeDialog({ type, parties, onMerged, onClose }: MergeDialogPro
           leading={<CheckMark isChecked={included.includes(party)} />}
           title={party.name}
           preview={joinDetails(party.email, party.phone) || undefined}
-          onPress={() => toggleParty(party.id)}
+          onPress={() => setExcludedIds(toggleValue(excludedIds, party.id))}
         />
       ))}
       <Section>

@@ -1,6 +1,5 @@
 import { canDeleteParty } from '@atrium/domain/contacts/commands';
 import type { Company, Contact } from '@atrium/domain/contacts/rows';
-import Ellipsis from '@lucide/icons/icons/ellipsis';
 import Merge from '@lucide/icons/icons/merge';
 import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
@@ -11,9 +10,8 @@ import { useRow } from '#platform/data/rows.ts';
 import { useCopyLinkItem } from '#platform/links/copy-link.tsx';
 import { RowPickerDialog } from '#platform/pickers/row-picker.tsx';
 import { returnTo } from '#platform/shell/screen.tsx';
-import { IconButton } from '#ui/button.tsx';
 import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
-import { Menu, type MenuItem } from '#ui/menu.tsx';
+import { MenuButton, type MenuItem } from '#ui/menu.tsx';
 
 import { MergeDialog } from '../duplicates/merge-dialog.tsx';
 import { t } from '../translations.ts';
@@ -46,11 +44,7 @@ export function PartyMenu({ type, party }: { type: PartyType; party: Contact | C
 
   return (
     <>
-      <Menu
-        label={party.name}
-        items={items}
-        renderTrigger={(trigger) => <IconButton {...trigger} icon={Ellipsis} label={t('moreActions')} />}
-      />
+      <MenuButton label={party.name} buttonLabel={t('moreActions')} items={items} />
       {dialog === 'pickDuplicate' && (
         <RowPickerDialog
           title={t('mergeWith')}

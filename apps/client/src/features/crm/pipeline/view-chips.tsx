@@ -7,9 +7,8 @@ import User from '@lucide/icons/icons/user';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
 import { useUser } from '#platform/people/directory.ts';
-import { PeopleList } from '#platform/people/people-list.tsx';
+import { PersonDialog } from '#platform/people/people-dialogs.tsx';
 import { Chip } from '#ui/chip.tsx';
-import { Dialog } from '#ui/dialog.tsx';
 import { Menu } from '#ui/menu.tsx';
 import { Row } from '#ui/stack.tsx';
 import { useTheme } from '#ui/theme.tsx';
@@ -49,11 +48,6 @@ function OwnerChip({ view: { ownerId }, onChange }: ViewProps): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
   const owner = useUser(ownerId);
 
-  function selectOwner(userId: string): void {
-    setIsPicking(false);
-    onChange({ ownerId: userId === ownerId ? undefined : userId });
-  }
-
   return (
     <>
       <ViewChip
@@ -65,9 +59,12 @@ function OwnerChip({ view: { ownerId }, onChange }: ViewProps): ReactNode {
         onClear={() => onChange({ ownerId: undefined })}
       />
       {isPicking && (
-        <Dialog title={t('owner')} layout="list" onClose={() => setIsPicking(false)}>
-          <PeopleList selectedIds={ownerId ? [ownerId] : []} onToggle={selectOwner} />
-        </Dialog>
+        <PersonDialog
+          title={t('owner')}
+          selectedId={ownerId}
+          onSelect={(userId) => onChange({ ownerId: userId === ownerId ? undefined : userId })}
+          onClose={() => setIsPicking(false)}
+        />
       )}
     </>
   );

@@ -5,11 +5,10 @@ import { type ReactNode, useState } from 'react';
 
 import { useHasLevel, useUserId } from '#platform/data/viewer.ts';
 import { useUser } from '#platform/people/directory.ts';
-import { PeopleList } from '#platform/people/people-list.tsx';
+import { PersonDialog } from '#platform/people/people-dialogs.tsx';
 import { PersonField } from '#platform/people/person-field.tsx';
 import { RowPickerField } from '#platform/pickers/row-picker.tsx';
 import { Button } from '#ui/button.tsx';
-import { Dialog } from '#ui/dialog.tsx';
 import { Field } from '#ui/field.tsx';
 import { SegmentedControl } from '#ui/segmented-control.tsx';
 import { PickerField, SelectField } from '#ui/select-field.tsx';
@@ -54,19 +53,18 @@ export function AssigneeField({ value, isDisabled, onChange }: TicketFieldProps<
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (
-        <Dialog
+        <PersonDialog
           title={t('assignee')}
-          layout="list"
+          selectedId={value}
           footer={
             <>
               {value && <Button label={t('unassign')} onPress={() => selectAssignee(null)} />}
               {value !== userId && <Button label={t('assignToMe')} onPress={() => selectAssignee(userId)} />}
             </>
           }
+          onSelect={onChange}
           onClose={() => setIsPicking(false)}
-        >
-          <PeopleList selectedIds={value ? [value] : []} onToggle={selectAssignee} />
-        </Dialog>
+        />
       )}
     </>
   );

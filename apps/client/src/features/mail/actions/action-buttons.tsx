@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 
 import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';
 import { IconButton } from '#ui/button.tsx';
-import { Menu } from '#ui/menu.tsx';
+import { MenuButton } from '#ui/menu.tsx';
 
 import { getFolderIcon, getFolderName, ROLE_ICONS, useFolders } from '../folders.ts';
 import { t } from '../translations.ts';
@@ -59,7 +59,8 @@ export function ActionButtons({ messages, onRemoved, onMarkedUnread }: ActionBut
         onPress={archiveMessages}
       />
       <IconButton icon={ROLE_ICONS.trash} label={t('delete')} onPress={trashMessages} />
-      <Menu
+      <MenuButton
+        icon={FolderInput}
         label={t('moveTo')}
         items={folders
           .filter(({ id, role }) => role !== 'drafts' && id !== messages[0]?.folder)
@@ -68,7 +69,6 @@ export function ActionButtons({ messages, onRemoved, onMarkedUnread }: ActionBut
             icon: getFolderIcon(folder),
             onSelect: () => moveToFolder(messages, folder.id),
           }))}
-        renderTrigger={(trigger) => <IconButton {...trigger} icon={FolderInput} label={t('moveTo')} />}
       />
       <IconButton icon={isRead ? Mail : MailOpen} label={readLabel} onPress={toggleRead} />
       <IconButton icon={isStarred ? StarOff : Star} label={starLabel} onPress={toggleStar} />

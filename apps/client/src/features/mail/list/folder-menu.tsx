@@ -3,8 +3,7 @@ import Folders from '@lucide/icons/icons/folders';
 import Settings from '@lucide/icons/icons/settings';
 import { type ReactNode, useState } from 'react';
 
-import { IconButton } from '#ui/button.tsx';
-import { Menu, type MenuItem } from '#ui/menu.tsx';
+import { MenuButton, type MenuItem } from '#ui/menu.tsx';
 
 import { SettingsDialog } from '../account/settings-dialog.tsx';
 import { getBadgeCount, getFolderIcon, getFolderName, useFolders } from '../folders.ts';
@@ -33,14 +32,14 @@ export function FolderMenu({ account }: { account: MailAccount }): ReactNode {
 
   return (
     <>
-      <Menu
+      <MenuButton
+        icon={Folders}
         label={t('folders')}
         items={[
           ...folders.map(buildItem),
           ...actions,
           { label: t('settings'), icon: Settings, onSelect: () => setIsSettingsOpen(true) },
         ]}
-        renderTrigger={(trigger) => <IconButton {...trigger} icon={Folders} label={t('folders')} />}
       />
       {dialog}
       {isSettingsOpen && <SettingsDialog account={account} onClose={() => setIsSettingsOpen(false)} />}

@@ -1,12 +1,10 @@
 import { getAddressKey } from '@atrium/domain/mail/addresses';
 import { MAIL, type MailMessage, mailMessageKind } from '@atrium/domain/mail/rows';
-import Ellipsis from '@lucide/icons/icons/ellipsis';
 import type { ReactNode } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';
 import { Slot } from '#platform/slot.tsx';
-import { IconButton } from '#ui/button.tsx';
-import { Menu } from '#ui/menu.tsx';
+import { MenuButton } from '#ui/menu.tsx';
 
 import { useIsOwnAddress } from '../account/use-account.ts';
 import { startDraft } from '../hrefs.ts';
@@ -30,11 +28,10 @@ export function MessageMenu({
   };
 
   return (
-    <Menu
+    <MenuButton
       label={t('messageActions')}
       items={modes.map((mode) => ({ label: t(mode), onSelect: () => startDraft({ mode, sourceId: id }) }))}
       renderExtraRows={(onClose) => <Slot name="item.actions" item={item} onClose={onClose} />}
-      renderTrigger={(trigger) => <IconButton {...trigger} icon={Ellipsis} label={t('messageActions')} />}
     />
   );
 }

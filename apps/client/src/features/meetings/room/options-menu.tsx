@@ -1,5 +1,4 @@
 import { getMeetingUrl } from '@atrium/domain/meetings/codes';
-import Ellipsis from '@lucide/icons/icons/ellipsis';
 import Hand from '@lucide/icons/icons/hand';
 import Link from '@lucide/icons/icons/link';
 import MessageSquare from '@lucide/icons/icons/message-square';
@@ -10,8 +9,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DeviceDialog } from '#platform/media/device-dialog.tsx';
 import { CountBadge } from '#ui/badge.tsx';
-import { IconButton } from '#ui/button.tsx';
-import { Menu, type MenuItem } from '#ui/menu.tsx';
+import { MenuButton, type MenuItem } from '#ui/menu.tsx';
 import { useTheme } from '#ui/theme.tsx';
 
 import { copyLink } from '../copy-link.ts';
@@ -61,11 +59,7 @@ export function OptionsMenu(): ReactNode {
 
   return (
     <View>
-      <Menu
-        label={t('moreOptions')}
-        items={items}
-        renderTrigger={(trigger) => <IconButton {...trigger} icon={Ellipsis} label={t('moreOptions')} />}
-      />
+      <MenuButton label={t('moreOptions')} items={items} />
       {isPhone && unreadCount > 0 && (
         <View style={styles.badge}>
           <CountBadge count={unreadCount} />

@@ -1,5 +1,4 @@
 import type { ParticipantView, RoomView } from '@atrium/domain/meetings/protocol';
-import Ellipsis from '@lucide/icons/icons/ellipsis';
 import MicOff from '@lucide/icons/icons/mic-off';
 import UserMinus from '@lucide/icons/icons/user-minus';
 import X from '@lucide/icons/icons/x';
@@ -9,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '#ui/avatar.tsx';
 import { Button, IconButton } from '#ui/button.tsx';
 import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
-import { Menu, type MenuItem } from '#ui/menu.tsx';
+import { MenuButton, type MenuItem } from '#ui/menu.tsx';
 import { ScrollView } from '#ui/scroll-view.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
@@ -61,12 +60,10 @@ function HostMenu({ participant: { id: participantId, name, isMuted } }: Partici
 
   return (
     <>
-      <Menu
+      <MenuButton
         label={name}
+        buttonLabel={t('managePerson', { name })}
         items={isMuted ? [removeItem] : [muteItem, removeItem]}
-        renderTrigger={(trigger) => (
-          <IconButton {...trigger} icon={Ellipsis} label={t('managePerson', { name })} />
-        )}
       />
       {isConfirming && (
         <ConfirmDialog

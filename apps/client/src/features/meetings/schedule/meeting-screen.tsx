@@ -1,7 +1,6 @@
 import { meetingCommands } from '@atrium/domain/meetings/commands';
 import { type Meeting, meetingKind } from '@atrium/domain/meetings/rows';
 import Pencil from '@lucide/icons/icons/pencil';
-import Trash from '@lucide/icons/icons/trash';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -12,7 +11,7 @@ import { useShownRow } from '#platform/presence/use-shown-row.ts';
 import { returnTo, Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
 import { IconButton } from '#ui/button.tsx';
-import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
+import { DeleteButton } from '#ui/delete-button.tsx';
 
 import { t } from '../translations.ts';
 import { MeetingDetails } from './meeting-details.tsx';
@@ -23,8 +22,8 @@ const PANE_PROPS = { title: t('meeting'), parentHref: '/meetings', isDetailPane:
 function MeetingPane({ meeting }: { meeting: Meeting }): ReactNode {
   const dispatch = useDispatch();
   const canEdit = useCanEdit(meetingKind, meeting.id) && meeting.plannedAt === null;
-  const [mode, setMode] = useState<'viewing' | 'editing' | 'deleting'>('viewing');
-  const showDetails = (): void => setMode('viewing');
+  const [isEditing, setIsEditing] = useState(false);
+  const stopEditing = (): void => setIsEditing(false);
   useShownRow(meetingKind, meeting.id);
 
   async function deleteMeeting(): Promise<void> {
@@ -33,26 +32,22 @@ function MeetingPane({ meeting }: { meeting: Meeting }): ReactNode {
 
   const actions = (
     <>
-      <IconButton icon={Pencil} label={t('edit')} onPress={() => setMode('editing')} />
-      <IconButton icon={Trash} label={t('delete')} onPress={() => setMode('deleting')} />
+      <IconButton icon={Pencil} label={t('edit')} onPress={() => setIsEditing(true)} />
+      <DeleteButton
+        label={t('delete')}
+        title={t('deleteTitle')}
+        message={t('deleteMessage', { title: meeting.title })}
+        onConfirm={() => void deleteMeeting()}
+      />
     </>
   );
 
   return (
-    <Screen {...PANE_PROPS} actions={canEdit && mode !== 'editing' && actions}>
-      {mode === 'editing' ? (
-        <MeetingForm meeting={meeting} onSaved={showDetails} onCancel={showDetails} />
+    <Screen {...PANE_PROPS} actions={canEdit && !isEditing && actions}>
+      {isEditing ? (
+        <MeetingForm meeting={meeting} onSaved={stopEditing} onCancel={stopEditing} />
       ) : (
         <MeetingDetails meeting={meeting} />
-      )}
-      {mode === 'deleting' && (
-        <ConfirmDialog
-          title={t('deleteTitle')}
-          message={t('deleteMessage', { title: meeting.title })}
-          confirmLabel={t('delete')}
-          onConfirm={() => void deleteMeeting()}
-          onClose={showDetails}
-        />
       )}
     </Screen>
   );

@@ -1,9 +1,8 @@
-import { DEFAULT_PAGE_SIZE } from '@atrium/domain/engine/limits';
 import { noteRevisionKind } from '@atrium/domain/notes/rows';
 import History from '@lucide/icons/icons/rotate-ccw-clock';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { useRows } from '#platform/data/rows.ts';
+import { usePagedRows } from '#platform/data/rows.ts';
 import { useUserName } from '#platform/people/directory.ts';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { Dialog } from '#ui/dialog.tsx';
@@ -45,8 +44,7 @@ interface HistoryDialogProps {
 }
 
 export function HistoryDialog({ noteId, editor, onClose }: HistoryDialogProps): ReactNode {
-  const [minRowCount, setMinRowCount] = useState(DEFAULT_PAGE_SIZE);
-  const result = useRows(noteRevisionKind, { where: { noteId }, minRowCount });
+  const result = usePagedRows(noteRevisionKind, { where: { noteId } });
 
   return (
     <Dialog title={t('history')} layout="list" onClose={onClose}>
@@ -54,7 +52,7 @@ export function HistoryDialog({ noteId, editor, onClose }: HistoryDialogProps): 
         <List
           data={result.rows}
           estimatedItemSize={80}
-          onEndReached={() => setMinRowCount(result.rows.length + DEFAULT_PAGE_SIZE)}
+          onEndReached={result.loadMore}
           renderItem={({ item }) => <RevisionRow revision={item} editor={editor} onRestored={onClose} />}
         />
       ) : (
