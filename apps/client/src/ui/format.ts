@@ -1,8 +1,8 @@
 import { getOrCreate } from '@atrium/domain/engine/collections';
+import { MS_PER_DAY } from '@atrium/domain/engine/wall-clock';
 
 import { t } from './translations.ts';
 
-const MS_PER_DAY = 86_400_000;
 const DAYS_PER_WEEK = 7;
 
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
@@ -19,6 +19,11 @@ export function getDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTim
 
 export function formatDate(timestamp: string, options: Intl.DateTimeFormatOptions): string {
   return getDateFormat(options).format(new Date(timestamp));
+}
+
+/** Local noon on a `YYYY-MM-DD` date. The date alone parses as midnight in UTC, which can be another local day. */
+export function toLocalNoon(date: string): string {
+  return `${date}T12:00`;
 }
 
 export function formatTime(timestamp: string): string {
@@ -80,4 +85,9 @@ export function formatFileSize(byteCount: number): string {
 /** Minutes and seconds, such as 0:42. */
 export function formatDuration(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
+}
+
+/** Joins the parts of a subtitle, and omits the empty ones. */
+export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
 }

@@ -12,9 +12,9 @@ import { getPresenceLabel } from '#platform/presence/presence-labels.ts';
 import { usePresence } from '#platform/presence/use-presence.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { MissingRow } from '#platform/shell/unavailable.tsx';
+import { joinDetails } from '#ui/format.ts';
 import { ScrollView } from '#ui/scroll-view.tsx';
 
-import { joinDetails } from './directory/directory-row.tsx';
 import { FavouriteButton } from './favourites.tsx';
 import { AddressRow, PROFILE_PICTURE_SIZE, ProfileSection } from './profile-section.tsx';
 import { RelatedSection } from './related-section.tsx';
@@ -37,7 +37,7 @@ function ColleaguePage({ user }: { user: User }): ReactNode {
         subtitle={
           user.isDisabled
             ? t('disabledAccount')
-            : joinDetails(user.title, presence && getPresenceLabel(presence))
+            : joinDetails([user.title, presence && getPresenceLabel(presence)])
         }
         actionTarget={isReachable ? { userId, phoneNumbers, emails: [email] } : undefined}
       >

@@ -6,6 +6,8 @@ import { z } from 'zod';
 
 import { useWorkspace } from '#platform/people/directory.ts';
 
+import { t } from './translations.ts';
+
 const DECIMAL_SEPARATOR = (0.5).toLocaleString().includes(',') ? ',' : '.';
 
 const numberFormats = new Map<string, Intl.NumberFormat>();
@@ -39,7 +41,7 @@ export const typedAmountField = z
   .trim()
   .refine(
     (text) => text === '' || parseTypedAmount(text, DECIMAL_SEPARATOR) !== undefined,
-    `Enter an amount such as ${toTypedAmount('1250.50')}.`,
+    t('invalidAmount', { example: toTypedAmount('1250.50') }),
   )
   .transform((text) => parseTypedAmount(text, DECIMAL_SEPARATOR))
   .pipe(amountField.optional());

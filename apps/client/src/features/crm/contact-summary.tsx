@@ -8,6 +8,7 @@ import { useRows } from '#platform/data/rows.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
 import type { SlotProps } from '#platform/slot-props.ts';
 import { Button, IconButton } from '#ui/button.tsx';
+import { joinDetails } from '#ui/format.ts';
 import { Section } from '#ui/section.tsx';
 import { Text } from '#ui/text.tsx';
 
@@ -78,7 +79,7 @@ export function ContactSummary({ contactId, companyId }: SlotProps['contact.summ
         records={opportunities.map(({ id, title, stage, amount, isPrivate }) => ({
           href: `/crm/${id}`,
           title,
-          detail: [stage, formatAmount(amount), isPrivate && t('private')].filter(Boolean).join(' · '),
+          detail: joinDetails([stage, formatAmount(amount), isPrivate && t('private')]),
         }))}
       />
       <RecordSection

@@ -15,6 +15,7 @@ export const t = defineTranslations('crm', {
   showMore: 'Show more',
   private: 'Private',
   customFields: 'Custom fields',
+  invalidAmount: 'Enter an amount such as {{example}}.',
 
   open: 'Open',
   pending: 'Pending',

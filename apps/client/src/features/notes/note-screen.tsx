@@ -12,6 +12,7 @@ import { getFirstName, useUserNames } from '#platform/people/directory.ts';
 import { useShownRow } from '#platform/presence/use-shown-row.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult, MissingRow } from '#platform/shell/unavailable.tsx';
+import { joinDetails } from '#ui/format.ts';
 import { KeyboardAvoidingArea } from '#ui/keyboard.ts';
 import { useTheme } from '#ui/theme.tsx';
 
@@ -57,7 +58,7 @@ function LoadedNoteScreen({ note }: { note: Note }): ReactNode {
   return (
     <Screen
       title={note.title || t('untitled')}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       parentHref="/notes"
       actions={<NoteActions note={note} editor={editor} canEdit={canEdit} />}
     >

@@ -4,7 +4,7 @@ import { Button } from '#ui/button.tsx';
 import { Chip } from '#ui/chip.tsx';
 import { DateTimeField } from '#ui/date-time-field.ts';
 import { Dialog } from '#ui/dialog.tsx';
-import { formatShortDate } from '#ui/format.ts';
+import { formatShortDate, toLocalNoon } from '#ui/format.ts';
 import { Menu } from '#ui/menu.tsx';
 
 import type { FilterProps } from './filters.ts';
@@ -30,7 +30,7 @@ function DateRangeDialog({
 
   function applyRange(): void {
     const days = firstDay && lastDay && firstDay > lastDay ? [lastDay, firstDay] : [firstDay, lastDay];
-    const [first, last] = days.map((day) => (day ? new Date(`${day}T12:00`) : undefined));
+    const [first, last] = days.map((day) => (day ? new Date(toLocalNoon(day)) : undefined));
 
     onChange({
       label: [first, last].map((date) => (date ? formatShortDate(date.toISOString()) : '…')).join(' – '),

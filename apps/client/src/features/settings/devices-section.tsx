@@ -7,7 +7,7 @@ import { showError } from '#platform/errors.ts';
 import { Badge } from '#ui/badge.tsx';
 import { Button } from '#ui/button.tsx';
 import { ConfirmDialog } from '#ui/confirm-dialog.tsx';
-import { formatRecentTime } from '#ui/format.ts';
+import { formatRecentTime, joinDetails } from '#ui/format.ts';
 import { Section } from '#ui/section.tsx';
 
 import { PendingRow, SettingRow } from './setting-row.tsx';
@@ -22,7 +22,7 @@ function DeviceRow({ session, onRevoked }: { session: SessionSummary; onRevoked:
     : t('lastActive', { time: formatRecentTime(session.lastActiveAt) });
 
   return (
-    <SettingRow label={name} description={[activity, session.clientAddress].filter(Boolean).join(' · ')}>
+    <SettingRow label={name} description={joinDetails([activity, session.clientAddress])}>
       {session.isCurrent ? (
         <Badge label={t('thisDevice')} />
       ) : (

@@ -1,6 +1,7 @@
 import { channelField } from '@atrium/domain/contacts/events';
 import { contactLogFields } from '@atrium/domain/contacts/log-rows';
 import { createId } from '@atrium/domain/engine/ids';
+import { getDeviceTimeZone, splitTimestamp } from '@atrium/domain/engine/wall-clock';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
@@ -9,6 +10,7 @@ import { Button } from '#ui/button.tsx';
 import { DateTimeField } from '#ui/date-time-field.ts';
 import { Dialog } from '#ui/dialog.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
+import { toLocalNoon } from '#ui/format.ts';
 import { SegmentedControl } from '#ui/segmented-control.tsx';
 
 import { useDispatch } from '../data/client.ts';
@@ -16,17 +18,14 @@ import { useDraftForm } from '../data/draft-form.ts';
 import { t } from './translations.ts';
 import type { LogType } from './types.ts';
 
-const MS_PER_MINUTE = 60_000;
-
 /** `YYYY-MM-DD` in the device's time zone. */
 function getToday(): string {
-  const now = new Date();
-  return new Date(now.getTime() - now.getTimezoneOffset() * MS_PER_MINUTE).toISOString().slice(0, 10);
+  return splitTimestamp(new Date().toISOString(), getDeviceTimeZone()).date;
 }
 
 /** The current time for today, and noon for an earlier date. */
 function toContactTime(date: string): string {
-  return (date === getToday() ? new Date() : new Date(`${date}T12:00`)).toISOString();
+  return (date === getToday() ? new Date() : new Date(toLocalNoon(date))).toISOString();
 }
 
 const formSchema = z.object({

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { IconTile } from '#ui/avatar.tsx';
-import { formatRecentTime } from '#ui/format.ts';
+import { formatRecentTime, joinDetails } from '#ui/format.ts';
 import { Column } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
@@ -51,7 +51,7 @@ function RowCard({ target, link, marker, onOpen }: LinkCardProps & { target: Lin
           {truncateText(text.title, MAX_TITLE_LENGTH)}
         </Text>
         <Text variant="caption" color="text3" numberOfLines={1}>
-          {[target.label, status, at && formatRecentTime(at)].filter(Boolean).join(' · ')}
+          {joinDetails([target.label, status, at && formatRecentTime(at)])}
         </Text>
       </Column>
     </Touchable>

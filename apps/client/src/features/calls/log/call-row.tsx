@@ -13,8 +13,7 @@ import { usePlayback } from '#platform/attachments/use-playback.ts';
 import { useDispatch } from '#platform/data/client.ts';
 import { Slot } from '#platform/slot.tsx';
 import { AudioPlayer } from '#ui/audio-player.tsx';
-import { IconButton } from '#ui/button.tsx';
-import { formatDuration, formatRecentTime } from '#ui/format.ts';
+import { formatDuration, formatRecentTime, joinDetails } from '#ui/format.ts';
 import type { Glyph } from '#ui/icon.tsx';
 import { ListRow } from '#ui/list-row.tsx';
 import { Menu } from '#ui/menu.tsx';
@@ -74,7 +73,7 @@ function CallSummary({ call, ...props }: { call: Call; ref?: Ref<View>; onPress:
       {...props}
       leading={<PartyAvatar owner={party.owner} />}
       title={party.name}
-      preview={[...describeOutcome(call), detail].filter(Boolean).join(' · ')}
+      preview={joinDetails([...describeOutcome(call), detail])}
       previewIcon={getCallIcon(call)}
       time={formatRecentTime(call.startedAt)}
       tone={call.status === 'missed' ? 'danger' : undefined}

@@ -9,6 +9,7 @@ import { useRow } from '#platform/data/rows.ts';
 import { useFormatPhoneNumber } from '#platform/people/use-format-phone-number.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { Avatar, IconTile } from '#ui/avatar.tsx';
+import { joinDetails } from '#ui/format.ts';
 import { Icon } from '#ui/icon.tsx';
 import { ListRow } from '#ui/list-row.tsx';
 import { Text } from '#ui/text.tsx';
@@ -35,10 +36,6 @@ interface LinkRowProps extends RowOptions {
   preview: string;
   email?: string | null;
   phone?: string | null;
-}
-
-export function joinDetails(...details: (string | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 function PhoneCell({ phone }: Pick<LinkRowProps, 'phone'>): ReactNode {
@@ -99,7 +96,7 @@ function ContactRow({ contact: listedContact, ...options }: RowOptions & { conta
       href={contactLink.getHref(contact)}
       leading={<Avatar id={contact.id} name={contact.name} />}
       title={contact.name}
-      preview={joinDetails(contact.jobTitle, company?.name)}
+      preview={joinDetails([contact.jobTitle, company?.name])}
       email={contact.email}
       phone={contact.phone}
     />
@@ -127,7 +124,7 @@ function ColleagueRow({ user, ...options }: RowOptions & { user: User }): ReactN
       href={colleagueLink.getHref(user)}
       leading={<UserAvatar userId={user.id} showPresence />}
       title={user.name}
-      preview={joinDetails(user.title, t('colleague'))}
+      preview={joinDetails([user.title, t('colleague')])}
       email={user.email}
       phone={user.businessNumber ?? user.phoneExtension}
     />

@@ -12,6 +12,7 @@ import { Banner } from '#ui/banner.tsx';
 import { Button } from '#ui/button.tsx';
 import { CheckMark } from '#ui/checkbox.tsx';
 import { Dialog } from '#ui/dialog.tsx';
+import { joinDetails } from '#ui/format.ts';
 import { ListRow } from '#ui/list-row.tsx';
 import { Section } from '#ui/section.tsx';
 import { SelectField } from '#ui/select-field.tsx';
@@ -20,7 +21,6 @@ import { Text } from '#ui/text.tsx';
 import { showToast } from '#ui/toast.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
-import { joinDetails } from '../directory/directory-row.tsx';
 import { PartyAddresses } from '../party/party-sections.tsx';
 import type { PartyType } from '../party/party-types.ts';
 import { t } from '../translations.ts';
@@ -35,7 +35,7 @@ function MergePreview({
   duplicates: readonly PartyRow[];
 }): ReactNode {
   const droppedValues = useClientState(({ replica }) =>
-    joinDetails(...listDroppedValues(createRowReader(replica.store), merged, duplicates)),
+    joinDetails(listDroppedValues(createRowReader(replica.store), merged, duplicates)),
   );
 
   return (
@@ -109,7 +109,7 @@ export function MergeDialog({ type, parties, onMerged, onClose }: MergeDialogPro
           aria-checked={included.includes(party)}
           leading={<CheckMark isChecked={included.includes(party)} />}
           title={party.name}
-          preview={joinDetails(party.email, party.phone) || undefined}
+          preview={joinDetails([party.email, party.phone]) || undefined}
           onPress={() => setExcludedIds(toggleValue(excludedIds, party.id))}
         />
       ))}
@@ -118,7 +118,7 @@ export function MergeDialog({ type, parties, onMerged, onClose }: MergeDialogPro
           label={t('keep')}
           options={included.map((party) => ({
             value: party.id,
-            label: joinDetails(party.name, party.email, party.phone),
+            label: joinDetails([party.name, party.email, party.phone]),
           }))}
           value={target?.id}
           onChange={setTargetId}

@@ -11,7 +11,7 @@ import { useUserName } from '#platform/people/directory.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { Slot } from '#platform/slot.tsx';
 import { Badge } from '#ui/badge.tsx';
-import { formatTime } from '#ui/format.ts';
+import { formatTime, toLocalNoon } from '#ui/format.ts';
 import { ScrollView } from '#ui/scroll-view.tsx';
 import { PropertyRow, Section } from '#ui/section.tsx';
 import { Column, Row } from '#ui/stack.tsx';
@@ -55,7 +55,7 @@ function Heading({ opportunity }: { opportunity: Opportunity }): ReactNode {
           <Text variant="title">{formatAmount(opportunity.amount)}</Text>
           {opportunity.closeDate && (
             <Text variant="label" color="text3">
-              {t('closesOn', { date: formatFullDate(`${opportunity.closeDate}T12:00`) })}
+              {t('closesOn', { date: formatFullDate(toLocalNoon(opportunity.closeDate)) })}
             </Text>
           )}
         </Column>
@@ -76,7 +76,7 @@ function Properties({ opportunity }: { opportunity: Opportunity }): ReactNode {
         <>
           <PropertyRow label={t('amount')}>{formatAmount(amount)}</PropertyRow>
           <PropertyRow label={t('closeDate')}>
-            {closeDate ? formatFullDate(`${closeDate}T12:00`) : t('notSet')}
+            {closeDate ? formatFullDate(toLocalNoon(closeDate)) : t('notSet')}
           </PropertyRow>
         </>
       )}

@@ -12,7 +12,7 @@ import { useRow } from '#platform/data/rows.ts';
 import { useUserName } from '#platform/people/directory.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { Badge } from '#ui/badge.tsx';
-import { countDaysBetween, formatShortDate } from '#ui/format.ts';
+import { countDaysBetween, formatShortDate, toLocalNoon } from '#ui/format.ts';
 import { type Glyph, Icon } from '#ui/icon.tsx';
 import { Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
@@ -78,7 +78,7 @@ function CardContent({ opportunity }: { opportunity: Opportunity }): ReactNode {
             <DateLabel
               name="closeDate"
               icon={outcome === 'won' ? CircleCheck : Calendar}
-              value={formatShortDate(`${closeDate}T12:00`)}
+              value={formatShortDate(toLocalNoon(closeDate))}
               color={outcome === 'won' ? 'success' : 'text3'}
             />
           )}

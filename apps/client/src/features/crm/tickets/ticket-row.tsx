@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
-import { formatRecentTime } from '#ui/format.ts';
+import { formatRecentTime, joinDetails } from '#ui/format.ts';
 import { ListRow } from '#ui/list-row.tsx';
 import { Text } from '#ui/text.tsx';
 import { GUTTER } from '#ui/tokens.ts';
@@ -30,7 +30,7 @@ export function TicketRow({ ticket, isSelected }: { ticket: Ticket; isSelected: 
     <ListRow
       role="link"
       title={subject}
-      preview={[number !== null && `#${number}`, requester.name].filter(Boolean).join(' · ')}
+      preview={joinDetails([number !== null && `#${number}`, requester.name])}
       time={formatRecentTime(updatedAt)}
       badge={
         <>
