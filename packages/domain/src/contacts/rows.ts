@@ -72,6 +72,11 @@ const partySchema = z.object({
 
 export type Party = z.infer<typeof partySchema>;
 
+/** The phone numbers as typed, without fax numbers. */
+export function listCallableNumbers({ phones }: Pick<Party, 'phones'>): string[] {
+  return phones.filter(({ label }) => label !== 'fax').map(({ value }) => value);
+}
+
 export function listAddresses({ phones, emails }: Pick<Party, 'phones' | 'emails'>): string[] {
   return [...phones, ...emails].map((entry) => entry.value);
 }

@@ -6,10 +6,13 @@ import { defineKind, type RowOf } from '../engine/kind.ts';
 import { getTeamKey } from '../organisation/team-rows.ts';
 
 export const TASKS = 'tasks';
-
 export const TASK_COLUMNS = ['todo', 'doing', 'done'] as const;
+export const MAX_CHECKLIST_ITEM_LENGTH = 500;
 
-const checklistItemSchema = z.strictObject({ text: createTextField(500), isDone: z.boolean() });
+const checklistItemSchema = z.strictObject({
+  text: createTextField(MAX_CHECKLIST_ITEM_LENGTH),
+  isDone: z.boolean(),
+});
 
 export const taskFields = {
   title: createRequiredTextField(500, 'Enter a title.'),

@@ -1,4 +1,5 @@
 import type { Occurrence } from '@atrium/domain/calendar/occurrences';
+import { findOwnResponse } from '@atrium/domain/calendar/responses';
 import { splitTimestamp } from '@atrium/domain/engine/wall-clock';
 import Calendar from '@lucide/icons/icons/calendar';
 import Video from '@lucide/icons/icons/video';
@@ -22,7 +23,6 @@ import { useClock } from '#ui/use-clock.ts';
 import { formatPlainDate } from './dates.ts';
 import { DueTaskRow, isOverdue } from './due-tasks.tsx';
 import { openOccurrence } from './navigation.ts';
-import { findOwnResponse } from './response-buttons.tsx';
 import { t } from './translations.ts';
 import type { Day } from './use-days.ts';
 import { useDueTasks } from './use-due-tasks.ts';

@@ -1,4 +1,4 @@
-import { type CalendarEvent, type EventResponse, responseField } from '@atrium/domain/calendar/rows';
+import { type EventResponse, responseField } from '@atrium/domain/calendar/rows';
 import Check from '@lucide/icons/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,15 +7,6 @@ import { Button } from '#ui/button.tsx';
 import { Row } from '#ui/stack.tsx';
 
 import { t } from './translations.ts';
-
-/** `undefined` for the organiser, who is not asked. */
-export function findOwnResponse(
-  event: CalendarEvent,
-  userId: string,
-): EventResponse | 'unanswered' | undefined {
-  if (event.organiserId === userId) return event.responses[userId];
-  return event.responses[userId] ?? 'unanswered';
-}
 
 interface ResponseButtonsProps {
   response: EventResponse | null | undefined;

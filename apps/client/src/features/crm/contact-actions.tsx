@@ -1,4 +1,4 @@
-import { companyKind, contactKind } from '@atrium/domain/contacts/rows';
+import { companyKind, contactKind, listCallableNumbers } from '@atrium/domain/contacts/rows';
 import type { ReactNode } from 'react';
 
 import { useRow } from '#platform/data/rows.ts';
@@ -18,13 +18,12 @@ export function ContactActions({
   const parties = [contact, company].filter((party) => party !== undefined);
   if (parties.length === 0) return null;
 
-  const phones = parties.flatMap((party) => party.phones).filter(({ label }) => label !== 'fax');
   const emails = parties.flatMap((party) => party.emails);
   return (
     <Row gap={8}>
       <Slot
         name="contact.actions"
-        phoneNumbers={phones.map(({ value }) => value)}
+        phoneNumbers={parties.flatMap(listCallableNumbers)}
         emails={emails.map(({ value }) => value)}
       />
     </Row>

@@ -1,4 +1,4 @@
-import type { Task } from '@atrium/domain/tasks/rows';
+import { MAX_CHECKLIST_ITEM_LENGTH, type Task } from '@atrium/domain/tasks/rows';
 import Plus from '@lucide/icons/icons/plus';
 import X from '@lucide/icons/icons/x';
 import type { ReactNode } from 'react';
@@ -45,7 +45,7 @@ export function ChecklistField({ items, error, isDisabled, onChange }: Checklist
             aria-label={t('item', { number: index + 1 })}
             placeholder={t('item', { number: index + 1 })}
             value={item.text}
-            maxLength={500}
+            maxLength={MAX_CHECKLIST_ITEM_LENGTH}
             autoFocus={item.text === ''}
             readOnly={isDisabled}
             style={INPUT_STYLE}

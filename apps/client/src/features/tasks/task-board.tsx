@@ -1,6 +1,6 @@
 import { compareRanks } from '@atrium/domain/engine/rank';
 import { taskCommands } from '@atrium/domain/tasks/commands';
-import { type Task, TASK_COLUMNS } from '@atrium/domain/tasks/rows';
+import { type Task, TASK_COLUMNS, TASKS } from '@atrium/domain/tasks/rows';
 import { router } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 
@@ -16,7 +16,7 @@ import { t } from './translations.ts';
 export function TaskBoard({ tasks, selectedId }: { tasks: readonly Task[]; selectedId?: string }): ReactNode {
   const dispatch = useDispatch();
   const today = useClock('date');
-  const canWrite = useHasLevel('tasks', 'write');
+  const canWrite = useHasLevel(TASKS, 'write');
   const columns = TASK_COLUMNS.map((column) => {
     const cards = tasks.filter((task) => task.column === column).sort(compareRanks);
     return { id: column, title: t(column), summary: cards.length.toLocaleString(), cards };

@@ -1,7 +1,7 @@
 import { createId } from '@atrium/domain/engine/ids';
 import { teamKind } from '@atrium/domain/organisation/team-rows';
 import { taskCommands } from '@atrium/domain/tasks/commands';
-import { type Task, TASK_COLUMNS } from '@atrium/domain/tasks/rows';
+import { type Task, TASK_COLUMNS, TASKS } from '@atrium/domain/tasks/rows';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
@@ -35,7 +35,7 @@ export function TaskForm({ task }: { task?: Task }): ReactNode {
   const dispatch = useDispatch();
   const { column = 'todo' } = useLocalSearchParams<{ column?: Task['column'] }>();
   const userId = useUserId();
-  const isReadOnly = !useHasLevel('tasks', 'write');
+  const isReadOnly = !useHasLevel(TASKS, 'write');
 
   const form = useDraftForm({
     draftKey: `task/${task?.id ?? 'new'}`,

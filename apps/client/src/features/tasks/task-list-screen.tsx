@@ -1,4 +1,4 @@
-import { taskKind } from '@atrium/domain/tasks/rows';
+import { taskKind, TASKS } from '@atrium/domain/tasks/rows';
 import Plus from '@lucide/icons/icons/plus';
 import SquareCheck from '@lucide/icons/icons/square-check';
 import { router, useGlobalSearchParams } from 'expo-router';
@@ -33,7 +33,7 @@ const NEW_TASK_BUTTON = {
 
 export function TaskListScreen(): ReactNode {
   const { taskId } = useGlobalSearchParams<{ taskId?: string }>();
-  const canCreate = useHasLevel('tasks', 'write');
+  const canCreate = useHasLevel(TASKS, 'write');
   const result = useRows(taskKind, { orderBy: 'createdAt', direction: 'desc' });
   const openTasks = result.rows.filter((task) => task.column !== 'done');
   const { isPhone } = useTheme();

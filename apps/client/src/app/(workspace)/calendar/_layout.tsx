@@ -1,3 +1,4 @@
+import { CALENDAR } from '@atrium/domain/calendar/rows';
 import type { ReactNode } from 'react';
 
 import { getCalendarComponent } from '#features/calendar/lazy.ts';
@@ -6,5 +7,5 @@ import { ModuleLayout } from '#platform/shell/module-layout.tsx';
 const CalendarScreen = getCalendarComponent('CalendarScreen');
 
 export default function CalendarLayout(): ReactNode {
-  return <ModuleLayout module="calendar" main={<CalendarScreen />} />;
+  return <ModuleLayout module={CALENDAR} main={<CalendarScreen />} />;
 }

@@ -1,3 +1,4 @@
+import { CALLS } from '@atrium/domain/calls/rows';
 import type { ReactNode } from 'react';
 
 import { getCallsComponent } from '#features/calls/lazy.ts';
@@ -6,5 +7,5 @@ import { ModuleLayout } from '#platform/shell/module-layout.tsx';
 const CallLogScreen = getCallsComponent('CallLogScreen');
 
 export default function CallsLayout(): ReactNode {
-  return <ModuleLayout module="calls" sidebar={<CallLogScreen />} />;
+  return <ModuleLayout module={CALLS} sidebar={<CallLogScreen />} />;
 }

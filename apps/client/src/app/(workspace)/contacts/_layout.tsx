@@ -1,3 +1,4 @@
+import { CONTACTS } from '@atrium/domain/contacts/rows';
 import type { ReactNode } from 'react';
 
 import { getContactsComponent } from '#features/contacts/lazy.ts';
@@ -6,5 +7,5 @@ import { ModuleLayout } from '#platform/shell/module-layout.tsx';
 const DirectoryScreen = getContactsComponent('DirectoryScreen');
 
 export default function ContactsLayout(): ReactNode {
-  return <ModuleLayout module="contacts" main={<DirectoryScreen />} />;
+  return <ModuleLayout module={CONTACTS} main={<DirectoryScreen />} />;
 }

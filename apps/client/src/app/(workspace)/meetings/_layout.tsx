@@ -1,3 +1,4 @@
+import { MEETINGS } from '@atrium/domain/meetings/rows';
 import type { ReactNode } from 'react';
 
 import { getMeetingsComponent } from '#features/meetings/lazy.ts';
@@ -6,5 +7,5 @@ import { ModuleLayout } from '#platform/shell/module-layout.tsx';
 const MeetingListScreen = getMeetingsComponent('MeetingListScreen');
 
 export default function MeetingsLayout(): ReactNode {
-  return <ModuleLayout module="meetings" main={<MeetingListScreen />} />;
+  return <ModuleLayout module={MEETINGS} main={<MeetingListScreen />} />;
 }

@@ -1,3 +1,4 @@
+import { NOTES } from '@atrium/domain/notes/rows';
 import type { ReactNode } from 'react';
 
 import { getNotesComponent } from '#features/notes/lazy.ts';
@@ -6,5 +7,5 @@ import { ModuleLayout } from '#platform/shell/module-layout.tsx';
 const NoteListScreen = getNotesComponent('NoteListScreen');
 
 export default function NotesLayout(): ReactNode {
-  return <ModuleLayout module="notes" sidebar={<NoteListScreen />} />;
+  return <ModuleLayout module={NOTES} sidebar={<NoteListScreen />} />;
 }

@@ -1,3 +1,4 @@
+import { TASKS } from '@atrium/domain/tasks/rows';
 import type { ReactNode } from 'react';
 
 import { getTasksComponent } from '#features/tasks/lazy.ts';
@@ -6,5 +7,5 @@ import { ModuleLayout } from '#platform/shell/module-layout.tsx';
 const TaskListScreen = getTasksComponent('TaskListScreen');
 
 export default function TasksLayout(): ReactNode {
-  return <ModuleLayout module="tasks" main={<TaskListScreen />} />;
+  return <ModuleLayout module={TASKS} main={<TaskListScreen />} />;
 }

@@ -1,6 +1,5 @@
-import { findCurrentOccurrence, listOccurrences, type Occurrence } from '@atrium/domain/calendar/occurrences';
 import { CALENDAR, type CalendarEvent, eventKind, eventTimeField } from '@atrium/domain/calendar/rows';
-import { getDeviceTimeZone, shiftTimestamp, splitTimestamp } from '@atrium/domain/engine/wall-clock';
+import { getDeviceTimeZone, splitTimestamp } from '@atrium/domain/engine/wall-clock';
 import Pencil from '@lucide/icons/icons/pencil';
 import Trash from '@lucide/icons/icons/trash';
 import { useLocalSearchParams } from 'expo-router';
@@ -17,17 +16,8 @@ import { closeEvent, showDate } from '../navigation.ts';
 import { t } from '../translations.ts';
 import { EventDetails } from './event-details.tsx';
 import { EventForm } from './event-form.tsx';
+import { findOccurrence } from './find-occurrence.ts';
 import { useEventChanges } from './use-event-changes.tsx';
-
-/** Falls back to the current occurrence, and then to the first. */
-function findOccurrence(event: CalendarEvent, start: string | undefined): Occurrence {
-  const candidates = start ? listOccurrences(event, start, shiftTimestamp(start, 1)) : [];
-
-  return (
-    candidates.find((occurrence) => occurrence.start === start) ??
-    findCurrentOccurrence(event, new Date().toISOString()) ?? { event, start: event.start, end: event.end }
-  );
-}
 
 function OccurrenceScreen({ event, start }: { event: CalendarEvent; start: string | undefined }): ReactNode {
   const canEdit = useCanEdit(eventKind, event.id);

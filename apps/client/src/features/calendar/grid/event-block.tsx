@@ -1,5 +1,6 @@
 import type { Block } from '@atrium/domain/calendar/day-layout';
 import type { Occurrence } from '@atrium/domain/calendar/occurrences';
+import { findOwnResponse } from '@atrium/domain/calendar/responses';
 import { memo, type ReactNode, useState } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
@@ -12,7 +13,6 @@ import { Touchable } from '#ui/touchable.tsx';
 
 import { formatTimeRange } from '../dates.ts';
 import { openOccurrence } from '../navigation.ts';
-import { findOwnResponse } from '../response-buttons.tsx';
 import { t } from '../translations.ts';
 import { RESIZE_MINUTES } from './drag.ts';
 import { MINUTE_HEIGHT } from './types.ts';

@@ -1,5 +1,5 @@
 import { listUserNumbers } from '@atrium/domain/calls/numbers';
-import { companyKind, contactKind } from '@atrium/domain/contacts/rows';
+import { companyKind, contactKind, listCallableNumbers } from '@atrium/domain/contacts/rows';
 import type { AddressOwner } from '@atrium/domain/engine/addresses';
 import { userKind } from '@atrium/domain/organisation/rows';
 
@@ -44,10 +44,7 @@ export function useDialTargets(query: string): DialTarget[] {
     parties
       .filter((party) => party.phones.length > 0)
       .slice(0, MAX_MATCHES_PER_KIND)
-      .flatMap((party) => {
-        const texts = party.phones.filter(({ label }) => label !== 'fax').map(({ value }) => value);
-        return listTargets(kind, party, texts);
-      }),
+      .flatMap((party) => listTargets(kind, party, listCallableNumbers(party))),
   );
   return [...colleagueTargets, ...partyTargets];
 }

@@ -1,4 +1,4 @@
-import { CONTACTS, type Party } from '@atrium/domain/contacts/rows';
+import { CONTACTS, listCallableNumbers, type Party } from '@atrium/domain/contacts/rows';
 import type { ReactNode } from 'react';
 
 import { ContactLogSection } from '#platform/contact-log/lazy.ts';
@@ -17,10 +17,10 @@ import { AddressRow } from '../profile-section.tsx';
 import { t } from '../translations.ts';
 import type { PartyType } from './party-types.ts';
 
-export function getActionTarget({ phones, emails }: Party): SlotProps['contact.actions'] {
+export function getActionTarget(party: Party): SlotProps['contact.actions'] {
   return {
-    phoneNumbers: phones.filter((entry) => entry.label !== 'fax').map((entry) => entry.value),
-    emails: emails.map((entry) => entry.value),
+    phoneNumbers: listCallableNumbers(party),
+    emails: party.emails.map((entry) => entry.value),
   };
 }
 

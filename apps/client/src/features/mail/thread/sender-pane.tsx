@@ -1,4 +1,4 @@
-import { companyKind, contactKind } from '@atrium/domain/contacts/rows';
+import { companyKind, contactKind, listCallableNumbers } from '@atrium/domain/contacts/rows';
 import { getDisplayName, parseAddress } from '@atrium/domain/mail/addresses';
 import { userKind } from '@atrium/domain/organisation/rows';
 import X from '@lucide/icons/icons/x';
@@ -29,8 +29,9 @@ function SenderProfile({ sender }: { sender: string }): ReactNode {
   const { row: contact } = useRow(contactKind, owner?.id);
   const { row: company } = useRow(companyKind, contact ? contact.companyId : owner?.id);
   const formatPhoneNumber = useFormatPhoneNumber();
-  const phones = (contact ?? company)?.phones.filter(({ label }) => label !== 'fax') ?? [];
-  const addresses = { phoneNumbers: phones.map(({ value }) => value), emails: [address] };
+  const party = contact ?? company;
+  const phoneNumbers = party ? listCallableNumbers(party) : [];
+  const addresses = { phoneNumbers, emails: [address] };
 
   return (
     <>
@@ -56,13 +57,15 @@ function SenderProfile({ sender }: { sender: string }): ReactNode {
             userId={owner?.kind === userKind.name ? owner.id : undefined}
           />
         </Row>
-        {phones[0] && <PropertyRow label={t('phone')}>{formatPhoneNumber(phones[0].value)}</PropertyRow>}
+        {phoneNumbers[0] && (
+          <PropertyRow label={t('phone')}>{formatPhoneNumber(phoneNumbers[0])}</PropertyRow>
+        )}
         {company && <PropertyRow label={t('company')}>{company.name}</PropertyRow>}
-        {owner && (contact ?? company) && (
+        {owner && party && (
           <Button label={t('openProfile')} onPress={() => router.navigate(getLinkHref(owner))} />
         )}
       </Section>
-      {(contact ?? company) && (
+      {party && (
         <Slot
           name="contact.summary"
           {...addresses}

@@ -1,3 +1,4 @@
+import { CRM } from '@atrium/domain/crm/rows';
 import type { ReactNode } from 'react';
 
 import { getCrmComponent } from '#features/crm/lazy.ts';
@@ -6,5 +7,5 @@ import { ModuleLayout } from '#platform/shell/module-layout.tsx';
 const PipelineScreen = getCrmComponent('PipelineScreen');
 
 export default function PipelineLayout(): ReactNode {
-  return <ModuleLayout module="crm" main={<PipelineScreen />} />;
+  return <ModuleLayout module={CRM} main={<PipelineScreen />} />;
 }

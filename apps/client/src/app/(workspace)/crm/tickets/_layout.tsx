@@ -1,3 +1,4 @@
+import { CRM } from '@atrium/domain/crm/rows';
 import type { ReactNode } from 'react';
 
 import { getCrmComponent } from '#features/crm/lazy.ts';
@@ -6,5 +7,5 @@ import { ModuleLayout } from '#platform/shell/module-layout.tsx';
 const TicketListScreen = getCrmComponent('TicketListScreen');
 
 export default function TicketsLayout(): ReactNode {
-  return <ModuleLayout module="crm" sidebar={<TicketListScreen />} />;
+  return <ModuleLayout module={CRM} sidebar={<TicketListScreen />} />;
 }
