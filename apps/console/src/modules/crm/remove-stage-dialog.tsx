@@ -1,6 +1,8 @@
-import { Button, Modal, Radio, Stack } from '@mantine/core';
+import { Modal, Radio, Stack } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
+
+import { Form } from '#platform/form.tsx';
 
 import type { DraftStage } from './stages-draft.ts';
 import { t } from './translations.ts';
@@ -24,20 +26,15 @@ export function RemoveStageDialog({ name, targets, onRemove, onClose }: RemoveSt
 
   return (
     <Modal opened title={t('removeTitle', { name })} onClose={onClose}>
-      <form noValidate onSubmit={submitForm}>
-        <Stack>
-          <Radio.Group label={t('target')} {...form.getInputProps('targetKey')}>
-            <Stack gap="xs" my="xs">
-              {targets.map((target) => (
-                <Radio key={target.key} value={target.key} label={target.name} />
-              ))}
-            </Stack>
-          </Radio.Group>
-          <Button type="submit" color="red">
-            {t('removeStage')}
-          </Button>
-        </Stack>
-      </form>
+      <Form submitLabel={t('removeStage')} isDestructive onSubmit={submitForm}>
+        <Radio.Group label={t('target')} {...form.getInputProps('targetKey')}>
+          <Stack gap="xs" my="xs">
+            {targets.map((target) => (
+              <Radio key={target.key} value={target.key} label={target.name} />
+            ))}
+          </Stack>
+        </Radio.Group>
+      </Form>
     </Modal>
   );
 }

@@ -18,6 +18,7 @@ import { Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 
 import { useAllRows, useCommand } from '#platform/api.ts';
+import { Form } from '#platform/form.tsx';
 
 import { t } from './translations.ts';
 
@@ -111,22 +112,17 @@ export function CustomFieldForm({ entity, field, onSaved }: CustomFieldFormProps
   });
 
   return (
-    <form noValidate onSubmit={submitForm}>
-      <Stack>
-        <TextInput label={t('label')} data-autofocus {...form.getInputProps('label')} />
-        {!field && (
-          <NativeSelect
-            label={t('fieldType')}
-            description={t('typeDescription')}
-            data={CUSTOM_FIELD_TYPES.map((value) => ({ value, label: t(`type.${value}`) }))}
-            {...form.getInputProps('type')}
-          />
-        )}
-        {form.values.type === 'select' && <OptionInputs form={form} />}
-        <Button type="submit" loading={creation.isPending || update.isPending}>
-          {t('save')}
-        </Button>
-      </Stack>
-    </form>
+    <Form submitLabel={t('save')} isSubmitting={creation.isPending || update.isPending} onSubmit={submitForm}>
+      <TextInput label={t('label')} data-autofocus {...form.getInputProps('label')} />
+      {!field && (
+        <NativeSelect
+          label={t('fieldType')}
+          description={t('typeDescription')}
+          data={CUSTOM_FIELD_TYPES.map((value) => ({ value, label: t(`type.${value}`) }))}
+          {...form.getInputProps('type')}
+        />
+      )}
+      {form.values.type === 'select' && <OptionInputs form={form} />}
+    </Form>
   );
 }

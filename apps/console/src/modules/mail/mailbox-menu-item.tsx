@@ -1,12 +1,13 @@
 import { connectUserMailbox } from '@atrium/domain/mail/requests';
 import type { User } from '@atrium/domain/organisation/rows';
-import { Button, Menu, PasswordInput, Stack, Text, TextInput } from '@mantine/core';
+import { Menu, PasswordInput, Text, TextInput } from '@mantine/core';
 import { schemaResolver, useForm } from '@mantine/form';
 import { notifications } from '@mantine/notifications';
 import type { ReactNode } from 'react';
 
 import { useRequest } from '#platform/api.ts';
 import { openFormDialog } from '#platform/form-dialog.tsx';
+import { Form } from '#platform/form.tsx';
 
 import { t } from './translations.ts';
 
@@ -18,24 +19,20 @@ function MailboxForm({ user, onConnected }: { user: User; onConnected: () => voi
   const connection = useRequest(connectUserMailbox, form);
 
   return (
-    <form
-      noValidate
+    <Form
+      submitLabel={t('connectMailbox')}
+      isSubmitting={connection.isPending}
       onSubmit={form.onSubmit((values) => connection.mutate(values, { onSuccess: onConnected }))}
     >
-      <Stack>
-        <Text size="sm">{t('connectHint')}</Text>
-        <TextInput label={t('username')} autoComplete="off" {...form.getInputProps('username')} />
-        <PasswordInput
-          label={t('password')}
-          autoComplete="new-password"
-          data-autofocus
-          {...form.getInputProps('password')}
-        />
-        <Button type="submit" loading={connection.isPending}>
-          {t('connectMailbox')}
-        </Button>
-      </Stack>
-    </form>
+      <Text size="sm">{t('connectHint')}</Text>
+      <TextInput label={t('username')} autoComplete="off" {...form.getInputProps('username')} />
+      <PasswordInput
+        label={t('password')}
+        autoComplete="new-password"
+        data-autofocus
+        {...form.getInputProps('password')}
+      />
+    </Form>
   );
 }
 

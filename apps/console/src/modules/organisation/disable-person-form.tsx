@@ -1,10 +1,11 @@
 import { disableUser } from '@atrium/domain/organisation/commands';
 import type { User } from '@atrium/domain/organisation/rows';
-import { Button, Stack, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 
 import { useCommand } from '#platform/api.ts';
+import { Form } from '#platform/form.tsx';
 import { PersonSelect } from '#platform/person-select.tsx';
 
 import { t } from './translations.ts';
@@ -18,24 +19,21 @@ export function DisablePersonForm({ user, onDisabled }: { user: User; onDisabled
   const disabling = useCommand(disableUser, form);
 
   return (
-    <form
-      noValidate
+    <Form
+      submitLabel={t(user.isDisabled ? 'handOver' : 'disable')}
+      isSubmitting={disabling.isPending}
+      isDestructive
       onSubmit={form.onSubmit((values) => disabling.mutate(values, { onSuccess: onDisabled }))}
     >
-      <Stack>
-        {!user.isDisabled && <Text size="sm">{t('disableMessage')}</Text>}
-        <PersonSelect
-          label={t('successor')}
-          description={t('successorDescription')}
-          placeholder={t('noOne')}
-          clearable
-          isOffered={(colleague) => colleague.id !== user.id && !colleague.isDisabled}
-          {...form.getInputProps('successorId')}
-        />
-        <Button type="submit" color="red" loading={disabling.isPending}>
-          {t(user.isDisabled ? 'handOver' : 'disable')}
-        </Button>
-      </Stack>
-    </form>
+      {!user.isDisabled && <Text size="sm">{t('disableMessage')}</Text>}
+      <PersonSelect
+        label={t('successor')}
+        description={t('successorDescription')}
+        placeholder={t('noOne')}
+        clearable
+        isOffered={(colleague) => colleague.id !== user.id && !colleague.isDisabled}
+        {...form.getInputProps('successorId')}
+      />
+    </Form>
   );
 }

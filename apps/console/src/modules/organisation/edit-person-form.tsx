@@ -1,10 +1,10 @@
 import { updateUser } from '@atrium/domain/organisation/commands';
 import type { User } from '@atrium/domain/organisation/rows';
-import { Button, Stack } from '@mantine/core';
 import { schemaResolver, useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 
 import { useCommand } from '#platform/api.ts';
+import { Form } from '#platform/form.tsx';
 
 import { PersonFields } from './person-fields.tsx';
 import { t } from './translations.ts';
@@ -24,13 +24,8 @@ export function EditPersonForm({ user, onSaved }: { user: User; onSaved: () => v
   });
 
   return (
-    <form noValidate onSubmit={submitForm}>
-      <Stack>
-        <PersonFields form={form} />
-        <Button type="submit" loading={update.isPending}>
-          {t('save')}
-        </Button>
-      </Stack>
-    </form>
+    <Form submitLabel={t('save')} isSubmitting={update.isPending} onSubmit={submitForm}>
+      <PersonFields form={form} />
+    </Form>
   );
 }

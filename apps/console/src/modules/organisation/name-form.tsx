@@ -1,10 +1,11 @@
 import type { Command } from '@atrium/domain/engine/command';
 import { createId } from '@atrium/domain/engine/ids';
-import { Button, Stack, TextInput } from '@mantine/core';
+import { TextInput } from '@mantine/core';
 import { schemaResolver, useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 
 import { useCommand } from '#platform/api.ts';
+import { Form } from '#platform/form.tsx';
 
 import { t } from './translations.ts';
 
@@ -24,16 +25,12 @@ export function NameForm({ command, row, onSaved }: NameFormProps): ReactNode {
   const saving = useCommand(command, form);
 
   return (
-    <form
-      noValidate
+    <Form
+      submitLabel={t('save')}
+      isSubmitting={saving.isPending}
       onSubmit={form.onSubmit((values) => saving.mutate(values, { onSuccess: () => onSaved(values.id) }))}
     >
-      <Stack>
-        <TextInput label={t('name')} data-autofocus {...form.getInputProps('name')} />
-        <Button type="submit" loading={saving.isPending}>
-          {t('save')}
-        </Button>
-      </Stack>
-    </form>
+      <TextInput label={t('name')} data-autofocus {...form.getInputProps('name')} />
+    </Form>
   );
 }

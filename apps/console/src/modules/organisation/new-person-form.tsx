@@ -1,11 +1,12 @@
 import { createId } from '@atrium/domain/engine/ids';
 import { createUser } from '@atrium/domain/organisation/requests';
 import { getBuiltInRoleId } from '@atrium/domain/organisation/roles';
-import { Button, Checkbox, PasswordInput, Stack } from '@mantine/core';
+import { Checkbox, PasswordInput } from '@mantine/core';
 import { schemaResolver, useForm } from '@mantine/form';
 import type { ReactNode } from 'react';
 
 import { useRequest, useSessionUser } from '#platform/api.ts';
+import { Form } from '#platform/form.tsx';
 
 import { PersonFields } from './person-fields.tsx';
 import { t } from './translations.ts';
@@ -29,26 +30,25 @@ export function NewPersonForm({ onCreated }: { onCreated: () => void }): ReactNo
   const creation = useRequest(createUser, form);
 
   return (
-    <form noValidate onSubmit={form.onSubmit((values) => creation.mutate(values, { onSuccess: onCreated }))}>
-      <Stack>
-        <PersonFields form={form} />
-        <PasswordInput
-          label={t('firstPassword')}
-          description={t('firstPasswordHint')}
-          autoComplete="new-password"
-          {...form.getInputProps('password')}
-          value={form.values.password ?? ''}
-          onChange={(event) => form.setFieldValue('password', event.target.value || undefined)}
-        />
-        <Checkbox
-          label={t('mustChangePassword')}
-          disabled={!form.values.password}
-          {...form.getInputProps('mustChangePassword', { type: 'checkbox' })}
-        />
-        <Button type="submit" loading={creation.isPending}>
-          {t('createAccount')}
-        </Button>
-      </Stack>
-    </form>
+    <Form
+      submitLabel={t('createAccount')}
+      isSubmitting={creation.isPending}
+      onSubmit={form.onSubmit((values) => creation.mutate(values, { onSuccess: onCreated }))}
+    >
+      <PersonFields form={form} />
+      <PasswordInput
+        label={t('firstPassword')}
+        description={t('firstPasswordHint')}
+        autoComplete="new-password"
+        {...form.getInputProps('password')}
+        value={form.values.password ?? ''}
+        onChange={(event) => form.setFieldValue('password', event.target.value || undefined)}
+      />
+      <Checkbox
+        label={t('mustChangePassword')}
+        disabled={!form.values.password}
+        {...form.getInputProps('mustChangePassword', { type: 'checkbox' })}
+      />
+    </Form>
   );
 }

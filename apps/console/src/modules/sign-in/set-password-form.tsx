@@ -1,11 +1,12 @@
 import { setUserPassword } from '@atrium/domain/auth/admin-requests';
 import type { User } from '@atrium/domain/organisation/rows';
-import { Button, Checkbox, PasswordInput, Stack, Text } from '@mantine/core';
+import { Checkbox, PasswordInput, Text } from '@mantine/core';
 import { schemaResolver, useForm } from '@mantine/form';
 import { notifications } from '@mantine/notifications';
 import type { ReactNode } from 'react';
 
 import { useRequest } from '#platform/api.ts';
+import { Form } from '#platform/form.tsx';
 
 import { t } from './translations.ts';
 
@@ -22,26 +23,22 @@ export function SetPasswordForm({ user, onSaved }: { user: User; onSaved: () => 
   }
 
   return (
-    <form
-      noValidate
+    <Form
+      submitLabel={t('setPassword')}
+      isSubmitting={update.isPending}
       onSubmit={form.onSubmit((values) => update.mutate(values, { onSuccess: reportSuccess }))}
     >
-      <Stack>
-        <Text size="sm">{t('setPasswordHint')}</Text>
-        <PasswordInput
-          label={t('newPassword')}
-          autoComplete="new-password"
-          data-autofocus
-          {...form.getInputProps('password')}
-        />
-        <Checkbox
-          label={t('mustChangePassword')}
-          {...form.getInputProps('mustChangePassword', { type: 'checkbox' })}
-        />
-        <Button type="submit" loading={update.isPending}>
-          {t('setPassword')}
-        </Button>
-      </Stack>
-    </form>
+      <Text size="sm">{t('setPasswordHint')}</Text>
+      <PasswordInput
+        label={t('newPassword')}
+        autoComplete="new-password"
+        data-autofocus
+        {...form.getInputProps('password')}
+      />
+      <Checkbox
+        label={t('mustChangePassword')}
+        {...form.getInputProps('mustChangePassword', { type: 'checkbox' })}
+      />
+    </Form>
   );
 }

@@ -1,13 +1,14 @@
 import type { SignInInput } from '@atrium/domain/auth/protocol';
 import { t } from '@atrium/domain/auth/translations';
 import { hasProblemCode } from '@atrium/domain/engine/problem';
-import { Alert, Button, Stack, Text, Title } from '@mantine/core';
+import { Alert, Text, Title } from '@mantine/core';
 import { schemaResolver, useForm, type UseFormReturnType } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import type { z } from 'zod';
 
 import { describeError, showFieldErrors } from '../errors.ts';
+import { Form } from '../form.tsx';
 
 type StepValues = Partial<SignInInput>;
 
@@ -43,24 +44,23 @@ export function StepForm({
   });
 
   return (
-    <form noValidate onSubmit={form.onSubmit((values) => submission.mutate(values))}>
-      <Stack>
-        <div>
-          <Title size="h2">{title}</Title>
-          <Text size="sm" c="dimmed">
-            {subtitle}
-          </Text>
-        </div>
-        {children(form)}
-        {formError && (
-          <Alert color="red">
-            {hasProblemCode(formError, 'unavailable') ? t('signInUnreachable') : describeError(formError)}
-          </Alert>
-        )}
-        <Button type="submit" loading={submission.isPending}>
-          {submitLabel}
-        </Button>
-      </Stack>
-    </form>
+    <Form
+      submitLabel={submitLabel}
+      isSubmitting={submission.isPending}
+      onSubmit={form.onSubmit((values) => submission.mutate(values))}
+    >
+      <div>
+        <Title size="h2">{title}</Title>
+        <Text size="sm" c="dimmed">
+          {subtitle}
+        </Text>
+      </div>
+      {children(form)}
+      {formError && (
+        <Alert color="red">
+          {hasProblemCode(formError, 'unavailable') ? t('signInUnreachable') : describeError(formError)}
+        </Alert>
+      )}
+    </Form>
   );
 }

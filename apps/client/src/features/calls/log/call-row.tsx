@@ -13,6 +13,7 @@ import { usePlayback } from '#platform/attachments/use-playback.ts';
 import { useDispatch } from '#platform/data/client.ts';
 import { Slot } from '#platform/slot.tsx';
 import { AudioPlayer } from '#ui/audio-player.tsx';
+import { IconButton } from '#ui/button.tsx';
 import { formatDuration, formatRecentTime, joinDetails } from '#ui/format.ts';
 import type { Glyph } from '#ui/icon.tsx';
 import { ListRow } from '#ui/list-row.tsx';
