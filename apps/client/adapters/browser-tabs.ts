@@ -10,14 +10,14 @@ export function openBrowserTabGroup(name: string): TabGroup {
   return {
     waitForLeadership: () =>
       new Promise((resolve) => {
-        function leadUntilClosed(): Promise<unknown> {
+        function holdLockUntilClosed(): Promise<unknown> {
           resolve();
           return closed;
         }
 
         // Browsers withhold Web Locks from plain-HTTP origins, and two leaders would lose commands.
-        if (isSecureContext) void navigator.locks.request(name, leadUntilClosed);
-        else void holdDatabaseLock(`${name}-lock`, leadUntilClosed);
+        if (isSecureContext) void navigator.locks.request(name, holdLockUntilClosed);
+        else void holdDatabaseLock(`${name}-lock`, holdLockUntilClosed);
       }),
 
     onMessage: (handleMessage) =>

@@ -1,6 +1,6 @@
 import { type IDBPDatabase, openDB } from 'idb';
 
-/** An upgrade waits until every other connection has closed. A tab that another overtook tries the next version. */
+/** An upgrade waits until every other connection has closed. A tab that lost the race tries the next version. */
 async function openExclusively(name: string, version: number): Promise<IDBPDatabase> {
   let hasUpgraded = false;
   const database = await openDB(name, version, { upgrade: () => void (hasUpgraded = true) }).catch(

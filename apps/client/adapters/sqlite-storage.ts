@@ -21,7 +21,7 @@ const SCHEMA = `
   );
   pragma user_version = 1;`;
 
-/** Each list travels as one JSON parameter, so a batch costs a few native calls whatever its size. */
+/** Each list is passed as one JSON parameter, so a batch costs a few native calls whatever its size. */
 async function writeBatch(
   database: Database,
   { clearedKinds, eviction, removals, records, entries }: StorageBatch,

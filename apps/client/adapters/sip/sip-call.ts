@@ -20,7 +20,7 @@ interface SipCallOptions {
   readonly onEnd: () => void;
 }
 
-/** The state holds what the person chose. `applyState` brings each session, also a replacement, in line with it. */
+/** The store holds the desired state. `applyState` applies it to each session, including a replacement. */
 export class SipCall implements PhoneCall {
   readonly store = createStore<CallState>(() => ({
     phase: 'calling',
@@ -128,7 +128,7 @@ export class SipCall implements PhoneCall {
     target.endCall({ endReason: 'transferred' });
   }
 
-  /** Lets go of a session whose socket is being replaced. Only an answered call can be resumed. */
+  /** Detaches a session whose socket is being replaced. Only an answered call can be resumed. */
   suspend(): void {
     const { phase } = this.state;
     this.detachSession();

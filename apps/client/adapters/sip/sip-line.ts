@@ -55,7 +55,7 @@ export class SipLine implements Line {
     this.restartAgent(0);
   }
 
-  /** A dead socket reports nothing, so it has to be asked. */
+  /** A half-open socket emits no event, so this sends OPTIONS and reconnects after a timeout. */
   probeConnection(): void {
     if (!this.agent.isRegistered() || this.reconnectTimer !== undefined) return;
 

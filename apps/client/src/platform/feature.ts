@@ -19,7 +19,7 @@ export interface Destination {
   readonly hotkey?: string;
   /** A count on the tab or rail icon. */
   readonly Badge?: ComponentType;
-  /** A few words at the end of its row in More. */
+  /** A short text at the end of its row in More. */
   readonly Summary?: ComponentType;
   /** Phones hide the tab bar on these screens. */
   readonly isFullScreen?: (pathname: string) => boolean;

@@ -19,7 +19,7 @@ interface Item {
   communication?: { channel: 'call' | 'mail'; at: string; address: string | undefined };
 }
 
-/** The places in one feature's screens, or the shell's, that other features can fill. */
+/** The extension points in a feature's screens or in the shell, with the props that their components get. */
 export interface SlotProps {
   /** Before a screen's own actions, in headers on phones. */
   'header.actions': NoProps;
@@ -28,7 +28,7 @@ export interface SlotProps {
   'topBar.actions': NoProps;
   /** Beside the person's own avatar, in the top bar and in More. */
   'account.status': NoProps;
-  /** A link of at most two lines about the company on the line, in the call bar and the call screen. */
+  /** A link of at most two lines about the remote party's company, in the call bar and the call screen. */
   'call.context': { companyId: string };
   /** Under every module, as the call bar is. */
   'shell.footer': NoProps;

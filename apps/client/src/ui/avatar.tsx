@@ -63,7 +63,7 @@ export function Avatar({ id, name, size, photo, children }: AvatarProps): ReactN
   );
 }
 
-/** Stands in an avatar's place for a group or a thing. */
+/** Replaces an avatar for a group or any other row that is not a person. */
 export function IconTile({
   glyph,
   size,

@@ -9,7 +9,7 @@ const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
 /** Follows the device's locale and time zone. */
 export function getDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-  // A format keeps the zone in which it was created, and a phone can travel while the app runs.
+  // A format keeps the zone in which it was created, and the device's zone can change while the app runs.
   return getOrCreate(
     dateFormats,
     `${new Date().getTimezoneOffset()} ${JSON.stringify(options)}`,

@@ -32,7 +32,7 @@ interface MenuTrigger {
 
 interface MenuProps {
   label: string;
-  /** A function is called only while the menu is open, which spares each row of a list the work. */
+  /** A function is called only while the menu is open, so that list rows do not build their items. */
   items: readonly MenuItem[] | (() => readonly MenuItem[]);
   /** Further `MenuRow`s, after `items`. */
   renderExtraRows?: (onClose: () => void) => ReactNode;

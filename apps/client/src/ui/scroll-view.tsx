@@ -3,7 +3,7 @@ import { ScrollView as NativeScrollView, type ScrollViewProps } from 'react-nati
 
 export type ScrollView = NativeScrollView;
 
-/** React Native's default spends a tap on closing the keyboard, also in a dialog that the content renders. */
+/** React Native's default consumes a tap to dismiss the keyboard, also in a dialog that the content renders. */
 export function ScrollView(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   return <NativeScrollView keyboardShouldPersistTaps="handled" {...props} />;
 }

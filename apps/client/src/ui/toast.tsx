@@ -11,7 +11,7 @@ import { GUTTER, OVERLAY_SHADOW, RADIUS } from './tokens.ts';
 
 const VISIBLE_MS = 7000;
 
-/** Clears the header. At the bottom, the keyboard would cover it. */
+/** Below the header. At the bottom, the keyboard would cover it. */
 const TOP_OFFSET = 60;
 
 interface Toast {

@@ -37,7 +37,7 @@ export const queryClient: QueryClient = new QueryClient({
   }),
 });
 
-/** Also forgets everything that was fetched for the previous user. */
+/** Also removes the previous user's queries from the cache. */
 export function setSessionUser(user: SessionUser | null): void {
   queryClient.setQueryData(SESSION_KEY, user);
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY[0] });

@@ -26,7 +26,7 @@ import { DAYS_PER_WEEK, formatDateRange, getWeekStart } from './dates.ts';
 import { DueTasks } from './due-tasks.tsx';
 import { TimeGrid } from './grid/time-grid.tsx';
 import { MonthPicker } from './month-picker.tsx';
-import { useAddressedDate, openNewEvent, showDate } from './navigation.ts';
+import { useDateParameter, openNewEvent, showDate } from './navigation.ts';
 import { t } from './translations.ts';
 import { useDays } from './use-days.ts';
 
@@ -64,7 +64,7 @@ export function CalendarScreen(): ReactNode {
   const styles = useStyles();
   const canCreate = useHasLevel(CALENDAR, 'write');
   const today = useClock('date');
-  const date = useAddressedDate() ?? today;
+  const date = useDateParameter() ?? today;
   const [view = isPhone ? 'agenda' : 'week', setView] =
     useLocalValue<keyof typeof DAY_COUNTS>('calendar/view');
   const dayCount = DAY_COUNTS[view];

@@ -17,7 +17,7 @@ export function showDate(date: string | undefined): void {
 }
 
 /** `useShownDate`, kept in the address.  The address supplies its first value. */
-export function useAddressedDate(): string | undefined {
+export function useDateParameter(): string | undefined {
   const initialDate = z.iso.date().safeParse(useInitialParameter('date')).data;
   const date = useShownDate((state) => ('date' in state ? state.date : initialDate));
 

@@ -7,7 +7,7 @@ import { t } from './translations.ts';
 
 export const WORKING_DAYS = 'MO,TU,WE,TH,FR';
 
-const ANY_SUNDAY = '2023-01-01';
+const REFERENCE_SUNDAY = '2023-01-01';
 const FREQUENCY_KEYS = { DAILY: 'daily', WEEKLY: 'weekly', MONTHLY: 'monthly', YEARLY: 'yearly' } as const;
 const ORDINAL_KEYS = {
   '1': 'firstWeekday',
@@ -18,7 +18,7 @@ const ORDINAL_KEYS = {
 } as const;
 
 export function formatWeekday(day: string, weekday: 'long' | 'narrow' = 'long'): string {
-  return formatPlainDate(shiftDate(ANY_SUNDAY, WEEKDAYS.indexOf(day)), { weekday });
+  return formatPlainDate(shiftDate(REFERENCE_SUNDAY, WEEKDAYS.indexOf(day)), { weekday });
 }
 
 /** Returns `undefined` for an ordinal without a name. */

@@ -14,7 +14,7 @@ import { RADIUS } from '#ui/tokens.ts';
 import { usePhoneNumbers } from './phone-numbers.ts';
 import { t } from './translations.ts';
 
-/** Who is behind a number, as far as the directory knows. */
+/** The result of looking up a phone number in the directory. */
 export interface Party {
   readonly owner: AddressOwner | undefined;
   /** Falls back to the number. */

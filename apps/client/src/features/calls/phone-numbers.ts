@@ -15,7 +15,7 @@ export async function loadPhoneNumbers(): Promise<void> {
   library = await import('@atrium/domain/engine/normalize-address');
 }
 
-/** Reads and spells numbers for the workspace's country. */
+/** Parses and formats phone numbers for the workspace's country. */
 export function usePhoneNumbers(): PhoneNumbers {
   const country = useWorkspace()?.country;
   if (!library) throw new Error('usePhoneNumbers requires loadPhoneNumbers to have resolved');

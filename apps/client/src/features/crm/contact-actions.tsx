@@ -5,7 +5,7 @@ import { useRow } from '#platform/data/rows.ts';
 import { Slot } from '#platform/slot.tsx';
 import { Row } from '#ui/stack.tsx';
 
-/** Other modules' buttons for reaching the contact or, failing that, the company. */
+/** Other modules' buttons for reaching the contact or, as a fallback, the company. */
 export function ContactActions({
   contactId,
   companyId,

@@ -35,10 +35,10 @@ export function useSharedItems(): ItemResult {
   const result = useRows(fileKind, { ...BY_NAME, where: { isShared: true, trashState: 'none' } });
 
   return useMemo(() => {
-    const isHeld = (id: string): boolean => keys.has(getUserKey(id)) || keys.has(getTeamKey(id));
+    const isUserOrOwnTeam = (id: string): boolean => keys.has(getUserKey(id)) || keys.has(getTeamKey(id));
     return {
       ...result,
-      rows: result.rows.filter((item) => item.ownerId !== userId && item.sharedWith.some(isHeld)),
+      rows: result.rows.filter((item) => item.ownerId !== userId && item.sharedWith.some(isUserOrOwnTeam)),
     };
   }, [result, keys, userId]);
 }

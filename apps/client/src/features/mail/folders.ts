@@ -30,7 +30,7 @@ export function getFolderIcon({ role }: MailFolder): Glyph {
   return role ? ROLE_ICONS[role] : Folder;
 }
 
-/** The number of messages that wait for the owner. */
+/** The total count for Drafts, and the unread count for any other folder. */
 export function getBadgeCount({ role, totalCount, unreadCount }: MailFolder): number {
   return role === 'drafts' ? totalCount : unreadCount;
 }

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { MeetingSession } from './session/meeting-session.ts';
 
-/** The one meeting that this device takes part in. It lives outside React, so it outlasts every screen. */
+/** This device's only meeting session. The store is outside React, so it persists across navigation. */
 export const useActiveSession = create<{ session?: MeetingSession }>(() => ({}));
 
 export function setActiveSession(session: MeetingSession | undefined): void {

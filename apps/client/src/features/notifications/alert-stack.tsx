@@ -94,7 +94,7 @@ export function AlertStack(): ReactNode {
 }
 
 const useStyles = createStyleHook(({ colors, isPhone }) => ({
-  // Under the headers, so that their buttons stay within reach.
+  // Below the headers, so that it does not cover their buttons.
   stack: {
     position: 'absolute',
     gap: 8,

@@ -34,7 +34,7 @@ async function promptOnce({ notifications, preferences }: Ports): Promise<void> 
   await requestPermission(notifications);
 }
 
-/** Registers the session's push token, and keeps the tray and the app icon in step with the server. */
+/** Registers the session's push token, and synchronises the tray and the app's badge with the server. */
 export function startSystemNotifications(client: SyncClient, ports: Ports): () => void {
   const { notifications } = ports;
   let isRegistered = false;

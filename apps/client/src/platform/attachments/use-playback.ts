@@ -48,13 +48,13 @@ export function usePlayback(attachmentId: string): PlaybackControls {
     let isCurrent = true;
     let stopPlayback: (() => void) | undefined;
 
-    function rewind(): void {
+    function resetPlayback(): void {
       pausePlayback();
       setPositionSeconds(0);
     }
 
     const { startSeconds } = request;
-    const listeners = { onProgress: setPositionSeconds, onEnd: rewind, onError: reportPlaybackError };
+    const listeners = { onProgress: setPositionSeconds, onEnd: resetPlayback, onError: reportPlaybackError };
     resolveAttachmentUri(client, attachmentId)
       .then((uri) => {
         if (isCurrent) stopPlayback = audio.startPlayback({ uri, startSeconds, ...listeners });

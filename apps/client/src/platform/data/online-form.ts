@@ -23,7 +23,7 @@ export interface Submission {
   readonly problem: Problem | undefined;
 }
 
-/** A form that the server answers at once. It stores no draft, so it can hold passwords. */
+/** A form that is submitted as a request, and not through the outbox. It stores no draft, so it can hold passwords. */
 export function useOnlineForm<TInput extends FieldValues, TOutput extends FieldValues>({
   schema,
   defaultValues,

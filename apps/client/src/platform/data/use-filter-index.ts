@@ -12,7 +12,7 @@ const NIL_ID = '00000000-0000-0000-0000-000000000000';
 /** Enough for the first screen of a list. */
 const FIRST_ROW_COUNT = 50;
 
-/** An index lives as long as its replica, so a list or picker that opens again has nothing to fold or sort. */
+/** Indexes are cached per replica, so a list or picker that mounts again does not fold or sort its rows. */
 const indexesByReplica = new WeakMap<Replica, Map<RowKind, FilterIndex<Row>>>();
 
 function createLiveIndex(replica: Replica, kind: RowKind): FilterIndex<Row> {

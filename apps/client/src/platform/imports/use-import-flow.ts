@@ -12,7 +12,7 @@ import { useClient } from '../data/client.ts';
 import { showError } from '../errors.ts';
 
 /** Imports whose dialog was closed while they ran. Opening it again shows their outcome. */
-const unseenFlows = new WeakMap<ApiClient, Map<RowKind, ImportFlow>>();
+const backgroundFlows = new WeakMap<ApiClient, Map<RowKind, ImportFlow>>();
 
 interface ImportControls {
   readonly flow: ImportFlow;
@@ -24,10 +24,10 @@ interface ImportControls {
 export function useImportFlow(kind: RowKind, title: string): ImportControls {
   const { api } = useClient();
   const { userFiles } = useAppServices().ports;
-  const [flow] = useState(() => unseenFlows.get(api)?.get(kind) ?? new ImportFlow(api, kind));
+  const [flow] = useState(() => backgroundFlows.get(api)?.get(kind) ?? new ImportFlow(api, kind));
 
   useEffect(() => {
-    const flows = getOrCreate(unseenFlows, api, () => new Map());
+    const flows = getOrCreate(backgroundFlows, api, () => new Map());
     flows.delete(kind);
 
     return () => {
@@ -46,7 +46,7 @@ export function useImportFlow(kind: RowKind, title: string): ImportControls {
 
   async function startImport(): Promise<void> {
     await flow.startImport();
-    if (unseenFlows.get(api)?.has(kind)) showToast({ message: t('importEnded', { title }) });
+    if (backgroundFlows.get(api)?.has(kind)) showToast({ message: t('importEnded', { title }) });
   }
 
   return {

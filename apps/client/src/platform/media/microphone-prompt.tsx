@@ -17,7 +17,7 @@ export function MicrophonePrompt(): ReactNode {
   const { isOpen } = useMicrophonePrompt();
   if (!isOpen) return null;
 
-  function leaveForSettings(): void {
+  function openSystemSettings(): void {
     closePrompt();
     openSettings?.().catch(showError);
   }
@@ -29,7 +29,9 @@ export function MicrophonePrompt(): ReactNode {
       footer={
         <>
           <Button label={t('dismiss')} onPress={closePrompt} />
-          {openSettings && <Button variant="primary" label={t('openSettings')} onPress={leaveForSettings} />}
+          {openSettings && (
+            <Button variant="primary" label={t('openSettings')} onPress={openSystemSettings} />
+          )}
         </>
       }
     >

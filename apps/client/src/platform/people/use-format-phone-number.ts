@@ -14,7 +14,7 @@ async function loadFormatter(): Promise<void> {
   useFormatterStore.setState({ formatPhoneNumber });
 }
 
-/** Spells numbers for the workspace's country. */
+/** Formats phone numbers for the workspace's country. */
 export function useFormatPhoneNumber(): (number: string) => string {
   const country = useWorkspace()?.country;
   const formatPhoneNumber = useFormatterStore((state) => state.formatPhoneNumber);

@@ -21,7 +21,7 @@ export function PresenceSymbol({ presence }: { presence: Presence }): ReactNode 
   );
 }
 
-/** Sits on the corner of the avatar that contains it. */
+/** Positioned at the corner of its parent avatar. */
 export function PresenceMark({ userId }: { userId: string }): ReactNode {
   const styles = useStyles();
   const presence = usePresence(userId);

@@ -55,7 +55,7 @@ const NavigationLink = memo(function NavigationLink({
   );
 });
 
-/** Leads to where the person left the module. Pressed again, it leads to the module's first screen. */
+/** Navigates to the module's last route or, if the module is the current one, to its index route. */
 function NavigationItem({ destination, isSelected }: NavigationItemProps): ReactNode {
   const { label, href, hotkey } = destination;
   const pathname = usePathname();

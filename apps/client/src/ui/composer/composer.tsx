@@ -20,7 +20,7 @@ interface ComposerProps extends Omit<GrowingInputProps, 'onSubmit'> {
   tools?: ReactNode;
   /** Buttons that insert text. Phones show them inside the field. */
   textTools?: ReactNode;
-  /** On phones it stands in for Send while there is nothing to send. */
+  /** On phones it replaces Send while there is nothing to send. */
   recorder?: ReactNode;
   onSend: () => void;
 }

@@ -4,7 +4,7 @@ import type { TextInputKeyPressEvent, TextStyle } from 'react-native';
 import { TextInput } from '../text-input.tsx';
 import type { GrowingInputProps } from './types.ts';
 
-const CONTENT_SIZED = { fieldSizing: 'content' } as TextStyle;
+const AUTO_HEIGHT_STYLE = { fieldSizing: 'content' } as TextStyle;
 
 /** Enter submits where there is a physical keyboard. Shift+Enter, and Enter that confirms an input method's text, do not. */
 export function GrowingInput({ onSubmit, onShortcut, style, ...props }: GrowingInputProps): ReactNode {
@@ -20,5 +20,5 @@ export function GrowingInput({ onSubmit, onShortcut, style, ...props }: GrowingI
     }
   }
 
-  return <TextInput {...props} multiline style={[CONTENT_SIZED, style]} onKeyPress={handleKeyPress} />;
+  return <TextInput {...props} multiline style={[AUTO_HEIGHT_STYLE, style]} onKeyPress={handleKeyPress} />;
 }

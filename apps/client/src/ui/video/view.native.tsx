@@ -9,7 +9,7 @@ import { useStreamUrl } from './use-stream-url.ts';
 export function VideoView({ track, fit, isMirrored, isTopmost }: VideoViewProps): ReactNode {
   const streamUrl = useStreamUrl(track);
   const ordinaryZOrder = isMirrored ? 1 : 0;
-  // Nobody touches the screen while watching.
+  // Without touch input, the screen would lock during a video.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (

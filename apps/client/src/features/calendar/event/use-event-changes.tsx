@@ -19,7 +19,7 @@ type WithMeeting<TInput> = Omit<TInput, 'id' | 'meetingId'> & { hasMeeting?: boo
 type NewEvent = WithMeeting<z.input<typeof eventCommands.create.input>>;
 type Changes = WithMeeting<z.input<typeof eventCommands.update.input>>;
 
-interface ScopeQuestion {
+interface ScopePrompt {
   readonly title: string;
   readonly scopes: readonly Scope[];
   readonly resolve: (scope: Scope | undefined) => void;
@@ -36,11 +36,11 @@ interface EventChanges {
 
 export function useEventChanges(): EventChanges {
   const dispatch = useDispatch();
-  const [question, setQuestion] = useState<ScopeQuestion>();
+  const [prompt, setPrompt] = useState<ScopePrompt>();
 
-  async function askScope(title: string, scopes: readonly Scope[]): Promise<Scope | undefined> {
-    const scope = await new Promise<Scope | undefined>((resolve) => setQuestion({ title, scopes, resolve }));
-    setQuestion(undefined);
+  async function promptForScope(title: string, scopes: readonly Scope[]): Promise<Scope | undefined> {
+    const scope = await new Promise<Scope | undefined>((resolve) => setPrompt({ title, scopes, resolve }));
+    setPrompt(undefined);
     return scope;
   }
 
@@ -70,7 +70,7 @@ export function useEventChanges(): EventChanges {
     const scope =
       event.rule === null
         ? 'all'
-        : await askScope(t('changeScope'), changes.rule === undefined ? SCOPES : ['later', 'all']);
+        : await promptForScope(t('changeScope'), changes.rule === undefined ? SCOPES : ['later', 'all']);
     if (!scope) return false;
 
     const input = {
@@ -106,17 +106,17 @@ export function useEventChanges(): EventChanges {
   async function deleteOccurrence({ event: { id, rule }, start }: Occurrence): Promise<boolean> {
     if (rule === null) return dispatch(eventCommands.delete, { id });
 
-    const scope = await askScope(t('deleteScope'), SCOPES);
+    const scope = await promptForScope(t('deleteScope'), SCOPES);
     return (
       scope !== undefined && dispatch(eventCommands.deleteOccurrence, { id, occurrenceStart: start, scope })
     );
   }
 
-  const scopeDialog = question && (
-    <Dialog title={question.title} onClose={() => question.resolve(undefined)}>
+  const scopeDialog = prompt && (
+    <Dialog title={prompt.title} onClose={() => prompt.resolve(undefined)}>
       <Column gap={8}>
-        {question.scopes.map((scope) => (
-          <Button key={scope} label={t(scope)} isLarge onPress={() => question.resolve(scope)} />
+        {prompt.scopes.map((scope) => (
+          <Button key={scope} label={t(scope)} isLarge onPress={() => prompt.resolve(scope)} />
         ))}
       </Column>
     </Dialog>

@@ -58,8 +58,8 @@ export const EventBlock = memo(function EventBlock({
   const hasAttendees = event.attendeeIds.length + event.guestEmails.length > 0 || response !== undefined;
   const isAccented = hasAttendees && response !== 'declined';
   const lineCount = block ? Math.floor((block.endMinute - block.startMinute) / MINUTES_PER_LINE) : 1;
-  const isAlone = block?.columnCount === 1;
-  const hasTime = !isNarrow && (isAlone || lineCount > 1);
+  const isFullWidth = block?.columnCount === 1;
+  const hasTime = !isNarrow && (isFullWidth || lineCount > 1);
 
   return (
     <Touchable
@@ -102,7 +102,7 @@ export const EventBlock = memo(function EventBlock({
           numberOfLines={1}
           style={styles.time}
         >
-          {isAlone && lineCount > 1 ? formatTimeRange(occurrence) : formatTime(occurrence.start)}
+          {isFullWidth && lineCount > 1 ? formatTimeRange(occurrence) : formatTime(occurrence.start)}
         </Text>
       )}
       {isHovered && block && event.organiserId === userId && <View style={styles.resizeHandle} />}

@@ -109,7 +109,7 @@ export function TimeGrid({ days }: { days: readonly Day[] }): ReactNode {
     else if (result) openNewEvent(result.span);
   }
 
-  function scrollToMorning(): void {
+  function scrollToFirstVisibleHour(): void {
     if (!hasScrolled.current) {
       scrollView.current?.scrollTo({ y: FIRST_VISIBLE_HOUR * HOUR_HEIGHT, animated: false });
     }
@@ -126,7 +126,7 @@ export function TimeGrid({ days }: { days: readonly Day[] }): ReactNode {
         tabIndex={0}
         stickyHeaderIndices={[0]}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onContentSizeChange={scrollToMorning}
+        onContentSizeChange={scrollToFirstVisibleHour}
       >
         <DayHeaders days={days} isNarrow={dayWidth < NARROW_WIDTH} />
         <View style={styles.hours}>

@@ -74,7 +74,7 @@ function ActiveCallBar({ call }: { call: PhoneCall }): ReactNode {
   );
 }
 
-/** Docked under every module. On phones it stands in for the minimised call screen. */
+/** Docked under every module. On phones it replaces the minimised call screen. */
 export function CallBar(): ReactNode {
   const { isPhone } = useTheme();
   const { call, consultation, isMinimised } = useLineStore();

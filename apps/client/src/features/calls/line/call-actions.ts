@@ -21,7 +21,7 @@ export interface CallServices {
 }
 
 /** Plays the call's tones, and calls `handlePhase` with the current phase and each later one. */
-export function followCall(
+export function watchCallPhases(
   { ports }: CallServices,
   call: PhoneCall,
   handlePhase: (state: CallState) => void,
@@ -46,25 +46,27 @@ export function reportCallEnd(
 ): void {
   if (endReason === 'hungUp' || endReason === 'answeredElsewhere') return;
 
-  const lacksRight = endReason === 'forbidden' && !canCallOutside(client.replica.viewer);
-  showToast({ message: lacksRight ? t('outsideForbidden') : t(`end.${endReason}`, { detail: endDetail }) });
+  const lacksPermission = endReason === 'forbidden' && !canCallOutside(client.replica.viewer);
+  showToast({
+    message: lacksPermission ? t('outsideForbidden') : t(`end.${endReason}`, { detail: endDetail }),
+  });
 }
 
 function setCurrentCall(services: CallServices, call: PhoneCall): void {
   pausePlayback();
   useLineStore.setState({ call, isMinimised: false });
 
-  followCall(services, call, (state) => {
+  watchCallPhases(services, call, (state) => {
     if (state.phase !== 'ended') return;
 
     const { consultation } = useLineStore.getState();
-    useLineStore.setState({ call: undefined, consultation: undefined, isHandingOver: false });
+    useLineStore.setState({ call: undefined, consultation: undefined, isCompletingTransfer: false });
     consultation?.hangUp();
     reportCallEnd(services, state);
   });
 }
 
-/** A phone gives no audio to a call that the system does not know, so a refusal ends `call`. */
+/** A phone starts the audio session only for a native call, so a refusal by the system ends `call`. */
 async function startNativeCall({ client, ports }: CallServices, call: PhoneCall): Promise<void> {
   if (!ports.nativeCalls) return;
 

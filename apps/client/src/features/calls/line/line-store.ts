@@ -12,9 +12,9 @@ interface LineState {
   /** The call to the target of a transfer, while `call` is on hold. */
   readonly consultation?: PhoneCall;
   /** The PBX is joining `call` and `consultation`. */
-  readonly isHandingOver?: boolean;
+  readonly isCompletingTransfer?: boolean;
   readonly isMinimised?: boolean;
 }
 
-/** It lives outside React, so that a call goes on across screens and without any. */
+/** The store is outside React, so that a call continues across navigation and with no screen mounted. */
 export const useLineStore = create<LineState>(() => ({ status: 'connecting' }));

@@ -15,7 +15,7 @@ function getNativeEndReason({ endReason, answeredAtMs }: CallState): NativeEndRe
   return answeredAtMs === undefined ? 'unanswered' : 'remoteEnded';
 }
 
-/** Keeps `call` and the system's view of it in step, in both directions, until either ends. */
+/** Synchronises `call` and `nativeCall` in both directions, until either ends. */
 export function linkNativeCall(call: PhoneCall, nativeCall: NativeCall): void {
   function reportState(state: CallState, previous: CallState): void {
     if (state.phase === 'ended') return nativeCall.end(getNativeEndReason(state));

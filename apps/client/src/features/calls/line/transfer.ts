@@ -3,29 +3,29 @@ import type { CallState, TransferMode } from '#ports/phone.ts';
 import { showToast } from '#ui/toast.tsx';
 
 import { t } from '../translations.ts';
-import { type CallServices, followCall, reportCallEnd } from './call-actions.ts';
+import { type CallServices, watchCallPhases, reportCallEnd } from './call-actions.ts';
 import { useLineStore } from './line-store.ts';
 
 export function cancelTransfer(): void {
   const { call, consultation } = useLineStore.getState();
-  useLineStore.setState({ consultation: undefined, isHandingOver: false });
+  useLineStore.setState({ consultation: undefined, isCompletingTransfer: false });
   consultation?.hangUp();
   call?.setHeld(false);
 }
 
 export function completeTransfer(): void {
-  const { call, consultation, isHandingOver } = useLineStore.getState();
-  if (!call || !consultation || isHandingOver) return;
+  const { call, consultation, isCompletingTransfer } = useLineStore.getState();
+  if (!call || !consultation || isCompletingTransfer) return;
 
-  useLineStore.setState({ isHandingOver: true });
+  useLineStore.setState({ isCompletingTransfer: true });
   call.transferTo(consultation).catch(() => {
     cancelTransfer();
     showToast({ message: t('transferFailed') });
   });
 }
 
-/** A carrier can signal ringing and then busy, so a full number is handed over only when it answers. */
-function canHandOver(number: string, { phase }: CallState): boolean {
+/** A carrier can signal ringing and then busy, so a transfer to an external number waits for the answer. */
+function canCompleteTransfer(number: string, { phase }: CallState): boolean {
   return phase === 'active' || (phase === 'ringing' && !number.startsWith('+'));
 }
 
@@ -45,10 +45,10 @@ export async function startTransfer(
   const consultation = line.placeCall(number, microphone, mode);
   useLineStore.setState({ consultation });
 
-  followCall(services, consultation, (state) => {
+  watchCallPhases(services, consultation, (state) => {
     const current = useLineStore.getState();
-    if (current.consultation !== consultation || current.isHandingOver) return;
-    if (mode === 'direct' && canHandOver(number, state)) completeTransfer();
+    if (current.consultation !== consultation || current.isCompletingTransfer) return;
+    if (mode === 'direct' && canCompleteTransfer(number, state)) completeTransfer();
     if (state.phase !== 'ended') return;
 
     cancelTransfer();

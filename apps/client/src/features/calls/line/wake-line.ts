@@ -39,7 +39,7 @@ export async function wakeLine(client: SyncClient, wakeKey: string): Promise<Pho
   const deadlineMs = Date.now() + WAKE_TIMEOUT_MS;
   const hasInvite = (): boolean => useLineStore.getState().call?.wakeKey === wakeKey;
 
-  // The sockets of a suspended app are dead, although they look open.
+  // The sockets of a suspended app are disconnected, although their state is still open.
   if (!useLineStore.getState().call) {
     client.reconnect();
     useLineStore.getState().line?.reconnect();

@@ -38,7 +38,7 @@ function useSubtitle({ type, memberCount, previewMemberIds, isOpen }: Conversati
   return isOpen ? t('openSubtitle', { members }) : members;
 }
 
-/** Leads to unread replies, whose thread may have started far up in the history. */
+/** Opens the newest thread with unread replies, whose parent message may not be loaded. */
 function UnreadThreadsButton(): ReactNode {
   const { conversationId, thread } = useLocalSearchParams<ConversationParameters>();
   const openThread = useOpenThread(conversationId);

@@ -73,7 +73,7 @@ export const MessageRow = memo(function MessageRow({
   const { message, reactions, status, entryId, startsDay, startsRun } = item;
   const styles = useStyles();
   const { isInThread, showOverlay } = useMessageActions();
-  const isTinted = isMentioned(message, useUserId());
+  const mentionsUser = isMentioned(message, useUserId());
   const [isActive, activityProps] = useIsHoveredOrFocused();
   const usesLongPress = useTheme().isPhone || Platform.OS !== 'web';
   const hasActions = status !== 'failed';
@@ -93,7 +93,7 @@ export const MessageRow = memo(function MessageRow({
             styles.row,
             hasHeading && styles.withHeading,
             (isActive || pressed) && styles.active,
-            isTinted && styles.mentioned,
+            mentionsUser && styles.mentioned,
             isLinked && styles.linked,
           ]}
           onLongPress={handleLongPress}

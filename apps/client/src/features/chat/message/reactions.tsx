@@ -21,7 +21,7 @@ const QUICK_EMOJI = ['👍', '✅', '🎉', '❤️', '😂', '👀'];
 const COMPACT_EMOJI_COUNT = 3;
 const HIT_SLOP = { top: 10, bottom: 10, left: 3, right: 3 };
 
-/** The most common reactions, and the way to all others. */
+/** The most common reactions, and the button that opens the emoji picker. */
 export function QuickReactions({ item, isLarge }: { item: TimelineItem; isLarge?: boolean }): ReactNode {
   const { showOverlay } = useMessageActions();
   const toggleReaction = useToggleReaction();

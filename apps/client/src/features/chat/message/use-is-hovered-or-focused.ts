@@ -19,7 +19,7 @@ export function useIsHoveredOrFocused(): [isActive: boolean, viewProps: ViewProp
         clearTimeout(blurTimer.current);
         setIsFocused(true);
       },
-      // Deferred, or the toolbar would unmount while the focus is on its way into it.
+      // Deferred, or the toolbar would unmount between the blur and the focus event of its button.
       onBlur: () => (blurTimer.current = setTimeout(() => setIsFocused(false))),
     },
   ];

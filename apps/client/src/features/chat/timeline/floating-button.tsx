@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '#ui/button.tsx';
 import { GUTTER, RADIUS } from '#ui/tokens.ts';
 
-/** Lies over a message list, so that its coming and going moves no message. */
+/** Overlays a message list, so that mounting or unmounting it causes no layout shift. */
 export function FloatingButton({ edge, ...props }: ButtonProps & { edge: 'top' | 'bottom' }): ReactNode {
   return (
     <View style={[styles.layer, { [edge]: 8 }]}>

@@ -58,8 +58,12 @@ export function MessageList({
   );
   const items = useTimeline(scope, messages, position.lastSequence);
   const isShown = isReady && items.length > 0;
-  const isVisitingHistory = anchor.isLinked && hasNewer;
-  const { newLineSequence, markUnreadFrom } = useReadState(scope, position, isShown && !isVisitingHistory);
+  const isViewingOldMessages = anchor.isLinked && hasNewer;
+  const { unreadDividerSequence, markUnreadFrom } = useReadState(
+    scope,
+    position,
+    isShown && !isViewingOldMessages,
+  );
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   // Following the end any earlier would skip each newer page as it loads.
   const [hasReachedEnd, setHasReachedEnd] = useState(!hasNewer);
@@ -114,7 +118,7 @@ export function MessageList({
           <List
             ref={listRef}
             data={items}
-            extraData={newLineSequence}
+            extraData={unreadDividerSequence}
             estimatedItemSize={48}
             {...initialScrollProps}
             alignItemsAtEnd={!header}
@@ -126,7 +130,7 @@ export function MessageList({
             renderItem={({ item }) => (
               <MessageRow
                 {...item}
-                isFirstUnread={item.message.sequence === newLineSequence}
+                isFirstUnread={item.message.sequence === unreadDividerSequence}
                 isLinked={anchor.isLinked && item.message.sequence === anchor.sequence}
               />
             )}

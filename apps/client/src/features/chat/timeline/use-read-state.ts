@@ -13,7 +13,7 @@ export interface ReadPosition {
 
 interface ReadState {
   /** The message under the New line. It stays there after it has been read. */
-  readonly newLineSequence: number | undefined;
+  readonly unreadDividerSequence: number | undefined;
   readonly markUnreadFrom: (sequence: number) => void;
 }
 
@@ -29,24 +29,24 @@ export function useReadState(
 ): ReadState {
   const { lastSequence, unreadCount } = position;
   const dispatch = useDispatch();
-  const isSeen = useIsOnScreen() && areMessagesShown;
+  const isVisible = useIsOnScreen() && areMessagesShown;
   const firstUnreadSequence = getFirstUnreadSequence(position);
-  const [newLineSequence, setNewLineSequence] = useState(firstUnreadSequence);
-  const [isKeptUnread, setIsKeptUnread] = useState(false);
-  if (!isSeen && unreadCount > 0 && newLineSequence !== firstUnreadSequence) {
-    setNewLineSequence(firstUnreadSequence);
+  const [unreadDividerSequence, setUnreadDividerSequence] = useState(firstUnreadSequence);
+  const [isMarkedUnread, setIsMarkedUnread] = useState(false);
+  if (!isVisible && unreadCount > 0 && unreadDividerSequence !== firstUnreadSequence) {
+    setUnreadDividerSequence(firstUnreadSequence);
   }
 
-  const shouldMark = isSeen && unreadCount > 0 && !isKeptUnread;
+  const shouldMark = isVisible && unreadCount > 0 && !isMarkedUnread;
   useEffect(() => {
     if (shouldMark) void dispatch(markRead, { id, parentId, sequence: lastSequence });
   }, [dispatch, shouldMark, id, parentId, lastSequence]);
 
   function markUnreadFrom(sequence: number): void {
-    setIsKeptUnread(true);
-    setNewLineSequence(sequence);
+    setIsMarkedUnread(true);
+    setUnreadDividerSequence(sequence);
     void dispatch(markUnread, { id, parentId, sequence });
   }
 
-  return { newLineSequence, markUnreadFrom };
+  return { unreadDividerSequence, markUnreadFrom };
 }

@@ -6,16 +6,16 @@ import { SystemPdfViewer } from './system-pdf-viewer.tsx';
 import type { PreviewProps } from './types.ts';
 import { useDownload } from './use-download.ts';
 
-const FILLING = { position: 'absolute', width: '100%', height: '100%', border: 0 } as const;
-const CENTRED = { margin: 'auto', width: 'min(90%, 480px)' } as const;
+const FULL_SIZE_STYLE = { position: 'absolute', width: '100%', height: '100%', border: 0 } as const;
+const CENTERED_STYLE = { margin: 'auto', width: 'min(90%, 480px)' } as const;
 
 export function MediaPreview({ attachment, uri, onError }: PreviewProps): ReactNode {
   const props = { 'aria-label': attachment.name, src: uri, controls: true, preload: 'metadata', onError };
 
   return attachment.mime.startsWith('audio/') ? (
-    <audio {...props} style={CENTRED} />
+    <audio {...props} style={CENTERED_STYLE} />
   ) : (
-    <video {...props} style={FILLING} />
+    <video {...props} style={FULL_SIZE_STYLE} />
   );
 }
 
@@ -36,7 +36,11 @@ function EmbeddedPdfViewer(props: PreviewProps): ReactNode {
     return () => URL.revokeObjectURL(url);
   }, [pdf]);
 
-  return pdf ? <iframe ref={frameRef} title={props.attachment.name} style={FILLING} /> : <LoadingState />;
+  return pdf ? (
+    <iframe ref={frameRef} title={props.attachment.name} style={FULL_SIZE_STYLE} />
+  ) : (
+    <LoadingState />
+  );
 }
 
 export const PdfPreview = navigator.pdfViewerEnabled ? EmbeddedPdfViewer : SystemPdfViewer;

@@ -16,7 +16,7 @@ import { getDraftHref, startDraft } from '../hrefs.ts';
 import { MailViewContext } from '../mail-view.ts';
 import { t } from '../translations.ts';
 
-const FILL_ROW = { flex: 1 };
+const FLEXIBLE_STYLE = { flex: 1 };
 
 export function ComposeButton(props: Partial<ButtonProps>): ReactNode {
   return (
@@ -30,7 +30,9 @@ export function ComposeButton(props: Partial<ButtonProps>): ReactNode {
 export function MailButton({ emails: [to] }: SlotProps['contact.actions']): ReactNode {
   if (use(MailViewContext) || !to) return null;
 
-  return <ComposeButton icon={Mail} label={t('mail')} style={FILL_ROW} onPress={() => startDraft({ to })} />;
+  return (
+    <ComposeButton icon={Mail} label={t('mail')} style={FLEXIBLE_STYLE} onPress={() => startDraft({ to })} />
+  );
 }
 
 export function InsertDraftButton({ text }: SlotProps['draft.targets']): ReactNode {

@@ -11,7 +11,7 @@ import { useMailView } from '../mail-view.ts';
 import { t } from '../translations.ts';
 import { useFolderActions } from './use-folder-actions.tsx';
 
-/** Takes the place of the folder pane on phones and tablets. */
+/** Replaces the folder pane on phones and tablets. */
 export function FolderMenu({ account }: { account: MailAccount }): ReactNode {
   const view = useMailView();
   const folders = useFolders();

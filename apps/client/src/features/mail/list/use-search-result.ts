@@ -30,7 +30,7 @@ function toTimestamp(day: string | null | undefined, time: string): string | und
 export function useSearchResult(search: SearchFields | undefined, rowCount: number): MessageListResult {
   const { api } = useClient();
   const isOffline = useIsOffline();
-  const [answer, setAnswer] = useState<{ search: SearchFields; result: MessageListResult }>();
+  const [response, setResponse] = useState<{ search: SearchFields; result: MessageListResult }>();
 
   useEffect(() => {
     if (!search) return undefined;
@@ -44,7 +44,7 @@ export function useSearchResult(search: SearchFields | undefined, rowCount: numb
       limit: Math.min(rowCount, MAX_SEARCH_RESULT_COUNT),
     };
     const showResult = (result: Partial<MessageListResult>): void => {
-      if (isCurrent) setAnswer({ search, result: { ...PENDING_RESULT, isComplete: true, ...result } });
+      if (isCurrent) setResponse({ search, result: { ...PENDING_RESULT, isComplete: true, ...result } });
     };
     const timer = setTimeout(() => {
       api.sendRequest(searchMail, input).then(
@@ -59,5 +59,5 @@ export function useSearchResult(search: SearchFields | undefined, rowCount: numb
     };
   }, [api, search, rowCount, isOffline]);
 
-  return answer && answer.search === search ? answer.result : PENDING_RESULT;
+  return response && response.search === search ? response.result : PENDING_RESULT;
 }

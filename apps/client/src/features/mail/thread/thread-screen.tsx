@@ -27,17 +27,17 @@ import { SenderPane } from './sender-pane.tsx';
 import { ThreadToolbar } from './thread-toolbar.tsx';
 import { useThreadMessages } from './use-thread-messages.ts';
 
-/** The rail, folders, list and sender pane then leave the mail 480. */
+/** The rail, folders, list and sender pane then leave 480 pixels for the message. */
 const MIN_WIDTH_WITH_SENDER_PANE = 1372;
 
 function ResponseButtons({ sourceId }: { sourceId: string }): ReactNode {
   const styles = useStyles();
   const { isPhone } = useTheme();
-  const createStarter = (mode: ResponseMode) => (): void => startDraft({ mode, sourceId });
+  const createResponseHandler = (mode: ResponseMode) => (): void => startDraft({ mode, sourceId });
   useHotkeys([
-    { keys: ['r'], label: t('reply'), run: createStarter('reply') },
-    { keys: ['a'], label: t('replyAll'), run: createStarter('replyAll') },
-    { keys: ['f'], label: t('forward'), run: createStarter('forward') },
+    { keys: ['r'], label: t('reply'), run: createResponseHandler('reply') },
+    { keys: ['a'], label: t('replyAll'), run: createResponseHandler('replyAll') },
+    { keys: ['f'], label: t('forward'), run: createResponseHandler('forward') },
   ]);
 
   return (
@@ -47,19 +47,19 @@ function ResponseButtons({ sourceId }: { sourceId: string }): ReactNode {
         icon={Reply}
         label={t('reply')}
         style={styles.response}
-        onPress={createStarter('reply')}
+        onPress={createResponseHandler('reply')}
       />
       <Button
         icon={isPhone ? undefined : ReplyAll}
         label={t('replyAll')}
         style={styles.response}
-        onPress={createStarter('replyAll')}
+        onPress={createResponseHandler('replyAll')}
       />
       <Button
         icon={isPhone ? undefined : Forward}
         label={t('forward')}
         style={styles.response}
-        onPress={createStarter('forward')}
+        onPress={createResponseHandler('forward')}
       />
     </Row>
   );

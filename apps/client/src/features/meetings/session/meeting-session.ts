@@ -20,7 +20,7 @@ export interface MeetingTarget extends RoomTarget {
   readonly isGuest: boolean;
 }
 
-/** This device's part in one meeting, from the preview until it leaves. */
+/** This device's session of one meeting, from the preview until it leaves. */
 export class MeetingSession {
   readonly store: SessionStore;
   readonly localMedia: LocalMediaController;
@@ -88,7 +88,7 @@ export class MeetingSession {
     this.store.setState({ isMinimised, panel: undefined });
   }
 
-  /** A phone gives audio, also in the background, only to a meeting that the system knows as a call. */
+  /** A phone starts the audio session, and keeps it in the background, only for a native call. */
   private async startNativeCall(nativeCalls: NativeCalls): Promise<void> {
     const party = { id: 'meeting', displayName: this.target.title };
 

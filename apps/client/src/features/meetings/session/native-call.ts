@@ -7,7 +7,7 @@ interface MeetingActions {
   readonly leave: () => void;
 }
 
-/** Keeps a meeting and the system's view of it in step, in both directions, until either ends. */
+/** Synchronises the meeting's `store` and `nativeCall` in both directions, until either ends. */
 export function linkNativeCall(store: SessionStore, nativeCall: NativeCall, actions: MeetingActions): void {
   function reportState({ outcome, media }: SessionState, previous: SessionState): void {
     if (outcome) return nativeCall.end('remoteEnded');

@@ -20,7 +20,7 @@ import { ScrollView } from '#ui/scroll-view.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
 
 import { t } from '../translations.ts';
-import { KEEPS_FOCUS } from './input/block-input';
+import { PRESERVE_FOCUS_PROPS } from './input/block-input';
 import type { NoteEditor } from './note-editor.ts';
 import { SelectionActions } from './selection-actions.tsx';
 
@@ -83,7 +83,7 @@ export function Toolbar({ editor }: { editor: NoteEditor }): ReactNode {
   const selectedCount = useStore(editor.store, (state) => state.selection?.ids.size ?? 0);
 
   return (
-    <View {...KEEPS_FOCUS} role="toolbar" aria-label={t('formatting')} style={styles.toolbar}>
+    <View {...PRESERVE_FOCUS_PROPS} role="toolbar" aria-label={t('formatting')} style={styles.toolbar}>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"

@@ -10,7 +10,7 @@ import { t } from '../translations.ts';
 import type { FileDropZoneProps } from './types.ts';
 
 /** A `View` forwards neither drag nor paste events, so an element without a box of its own receives them. */
-const WITHOUT_BOX = { display: 'contents' } as const;
+const DISPLAY_CONTENTS_STYLE = { display: 'contents' } as const;
 
 export function FileDropZone({ onFiles, style, children }: FileDropZoneProps): ReactNode {
   const styles = useStyles();
@@ -50,7 +50,7 @@ export function FileDropZone({ onFiles, style, children }: FileDropZoneProps): R
 
   return (
     <div
-      style={WITHOUT_BOX}
+      style={DISPLAY_CONTENTS_STYLE}
       onPaste={handlePaste}
       onDragOver={handleDragOver}
       onDragLeave={handleDragLeave}

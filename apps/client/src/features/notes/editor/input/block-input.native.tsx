@@ -10,7 +10,7 @@ import type { BlockInputProps } from './types.ts';
 const KEY_EVENT_LAG_MS = 30;
 
 /** On phones, a button never takes the focus. */
-export const KEEPS_FOCUS: object = {};
+export const PRESERVE_FOCUS_PROPS: object = {};
 
 export function BlockInput({ editor, block, caretRequest, ...props }: BlockInputProps): ReactNode {
   const inputRef = useRef<NativeTextInput>(null);

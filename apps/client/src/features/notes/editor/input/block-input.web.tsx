@@ -8,10 +8,10 @@ import { findKeyAction } from './browser-key-actions.ts';
 import { startMouseSelection } from './mouse-selection.web.ts';
 import type { BlockInputProps } from './types.ts';
 
-const CONTENT_SIZED = { fieldSizing: 'content' } as TextStyle;
+const AUTO_HEIGHT_STYLE = { fieldSizing: 'content' } as TextStyle;
 
 /** Spread onto a view, it keeps a click on its buttons from taking the focus from the block. */
-export const KEEPS_FOCUS: object = { onMouseDown: (event: MouseEvent) => event.preventDefault() };
+export const PRESERVE_FOCUS_PROPS: object = { onMouseDown: (event: MouseEvent) => event.preventDefault() };
 
 /** The textarea is uncontrolled, because assigning its value moves the caret and cancels a composition. */
 export function BlockInput({ editor, block, caretRequest, style, ...props }: BlockInputProps): ReactNode {
@@ -66,7 +66,7 @@ export function BlockInput({ editor, block, caretRequest, style, ...props }: Blo
       {...props}
       ref={inputRef}
       multiline
-      style={[CONTENT_SIZED, style]}
+      style={[AUTO_HEIGHT_STYLE, style]}
       onChangeText={(text) => editor.setText(block.id, text)}
       onKeyPress={(event) => {
         const runAction = findKeyAction(editor, block, event.nativeEvent as unknown as KeyboardEvent);

@@ -1,7 +1,7 @@
 import type { NoteEditor } from '../note-editor.ts';
 
 /** A browser ends a selection at the edge of a textarea, so a drag that leaves it selects whole blocks. */
-function followDrag(editor: NoteEditor, input: HTMLTextAreaElement): void {
+function trackDrag(editor: NoteEditor, input: HTMLTextAreaElement): void {
   const controller = new AbortController();
   const { signal } = controller;
   const { left, width } = input.getBoundingClientRect();
@@ -39,5 +39,5 @@ export function startMouseSelection(editor: NoteEditor, blockId: string, event: 
   }
 
   editor.clearSelection();
-  if (event.button === 0) followDrag(editor, input);
+  if (event.button === 0) trackDrag(editor, input);
 }
