@@ -1,4 +1,5 @@
 import { getDigits } from '@atrium/domain/engine/addresses';
+import { sliceText } from '@atrium/domain/engine/text';
 import { getFullText, listFacetKeys, type SearchDocument } from '@atrium/domain/search/document';
 import { splitWords, tokenizeText } from '@atrium/domain/search/tokens';
 import { sumBy } from 'es-toolkit';
@@ -18,7 +19,7 @@ export type TokenQuery =
   | { readonly operator: '&' | '|'; readonly operands: readonly TokenQuery[] };
 
 function getKeyToken(key: string): string {
-  return `@${key.slice(0, MAX_KEY_LENGTH)}`;
+  return `@${sliceText(key, MAX_KEY_LENGTH)}`;
 }
 
 function getNameToken(words: readonly string[]): string {
@@ -79,7 +80,7 @@ export function matchAnyKey(keys: readonly string[]): TokenQuery {
 }
 
 export function matchName(words: readonly string[]): TokenQuery {
-  return { token: getNameToken(words).slice(0, MAX_KEY_LENGTH) };
+  return { token: sliceText(getNameToken(words), MAX_KEY_LENGTH) };
 }
 
 /** The conditions that must all hold. */
