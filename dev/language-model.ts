@@ -2,9 +2,10 @@ import { setTimeout } from 'node:timers/promises';
 
 import { modelConnection } from '@atrium/domain/assistant/connection';
 import { truncateText } from '@atrium/domain/engine/text';
-import { writeConnection } from '@atrium/server/platform/connections/store';
 import type { Platform } from '@atrium/server/platform/platform';
 import type { LanguageModel } from '@atrium/server/ports/language-model';
+
+import { storeConnection } from './connections.ts';
 
 const NOTICE = 'This is a stand-in for a language model. It only quotes what was retrieved.';
 const SOURCE_LINE = /^(\[\d+\]) (\{.*\})$/gm;
@@ -32,12 +33,9 @@ export async function configureLanguageModel(
   workspaceId: string,
   overrides: object = {},
 ): Promise<void> {
-  const settings = modelConnection.settings.parse({
+  await storeConnection(platform, workspaceId, modelConnection, {
     baseUrl: 'http://stand-in.invalid/v1',
     model: 'stand-in',
     ...overrides,
   });
-  await platform.database.writeTables(workspaceId, (transaction) =>
-    writeConnection(platform, transaction, modelConnection, settings),
-  );
 }

@@ -1,9 +1,9 @@
 import { mailerConnection } from '@atrium/domain/mailer/connection';
-import { writeConnection } from '@atrium/server/platform/connections/store';
 import type { Platform } from '@atrium/server/platform/platform';
 import type { Mailer } from '@atrium/server/ports/mailer';
 
 import { DEVELOPMENT_DOMAIN } from './accounts.ts';
+import { storeConnection } from './connections.ts';
 
 export const printingMailer: Mailer = {
   async sendMail(_smtp, { to, subject, text }) {
@@ -13,11 +13,8 @@ export const printingMailer: Mailer = {
 
 /** `printingMailer` ignores these settings, but a workspace without any sends no mail. */
 export async function configureMailer(platform: Platform, workspaceId: string): Promise<void> {
-  const settings = mailerConnection.settings.parse({
+  await storeConnection(platform, workspaceId, mailerConnection, {
     host: 'localhost',
     senderAddress: `atrium@${DEVELOPMENT_DOMAIN}`,
   });
-  await platform.database.writeTables(workspaceId, (transaction) =>
-    writeConnection(platform, transaction, mailerConnection, settings),
-  );
 }

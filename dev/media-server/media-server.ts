@@ -1,9 +1,9 @@
 import { getOrCreate } from '@atrium/domain/engine/collections';
 import { mediaServerConnection, type MediaServerSettings } from '@atrium/domain/meetings/connection';
-import { writeConnection } from '@atrium/server/platform/connections/store';
 import type { Platform } from '@atrium/server/platform/platform';
 import type { MediaServer } from '@atrium/server/ports/media-server';
 
+import { storeConnection } from '../connections.ts';
 import type { RoomTracks } from './tracks.ts';
 
 /** The local media server ignores these settings, but a workspace without any holds no meetings. */
@@ -36,8 +36,8 @@ export async function configureMediaServer(
   workspaceId: string,
   settings: Partial<MediaServerSettings> = {},
 ): Promise<void> {
-  const parsedSettings = mediaServerConnection.settings.parse({ ...PLACEHOLDER_SETTINGS, ...settings });
-  await platform.database.writeTables(workspaceId, (transaction) =>
-    writeConnection(platform, transaction, mediaServerConnection, parsedSettings),
-  );
+  await storeConnection(platform, workspaceId, mediaServerConnection, {
+    ...PLACEHOLDER_SETTINGS,
+    ...settings,
+  });
 }

@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { pbxConnection, type PbxSettings } from '@atrium/domain/calls/connection';
 import { listUserNumbers } from '@atrium/domain/calls/numbers';
 import { ProblemError } from '@atrium/domain/engine/problem';
-import { writeConnection } from '@atrium/server/platform/connections/store';
 import type { Platform } from '@atrium/server/platform/platform';
 import type { CallEvent, Pbx, PbxClient, PbxListeners, PbxUser } from '@atrium/server/ports/pbx';
 import { type WebSocket, WebSocketServer } from 'ws';
 
+import { storeConnection } from '../connections.ts';
 import { type Device, Leg } from './leg.ts';
 import { RelayCall, type RelayContext } from './relay-call.ts';
 import { buildResponse, getUriUser, parseMessage, type SipMessage } from './sip-message.ts';
@@ -147,13 +147,10 @@ export const relayPbx: Pbx = {
 };
 
 export async function configureRelay(platform: Platform, workspaceId: string, port: number): Promise<void> {
-  const settings = pbxConnection.settings.parse({
+  await storeConnection(platform, workspaceId, pbxConnection, {
     webSocketUrl: `ws://127.0.0.1:${port}`,
     ariUrl: 'http://127.0.0.1',
     password: 'unused',
     isVideoEnabled: false,
   });
-  await platform.database.writeTables(workspaceId, (transaction) =>
-    writeConnection(platform, transaction, pbxConnection, settings),
-  );
 }

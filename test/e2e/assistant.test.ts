@@ -10,8 +10,8 @@ import {
   saveMailServers,
   waitForMail,
 } from '../support/mail.ts';
-import { expectAccessible, getButton, getField, signIn } from './support/actions.ts';
-import { getMessage, selectMenuItem } from './support/chat.ts';
+import { expectAccessible, getButton, getField, selectMenuItem, signIn } from './support/actions.ts';
+import { getMessage } from './support/chat.ts';
 import { expect, test as baseTest } from './support/fixtures.ts';
 
 const test = baseTest.extend({

@@ -2,8 +2,8 @@ import { markRead } from '@atrium/domain/chat/read-commands';
 
 import { uploadImage } from '../support/attachments.ts';
 import { createGroup, postMessage } from '../support/chat.ts';
-import { getButton, signIn } from './support/actions.ts';
-import { getMessage, selectMenuItem, selectMessageAction } from './support/chat.ts';
+import { getButton, selectMenuItem, signIn } from './support/actions.ts';
+import { getMessage, selectMessageAction } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const MESSAGE_COUNT = 130;

@@ -2,14 +2,15 @@ import { removeMember } from '@atrium/domain/chat/conversation-commands';
 import { memberKind } from '@atrium/domain/chat/rows';
 
 import { createGroup, fetchMessageBodies, postMessage } from '../support/chat.ts';
-import { expectAccessible, getButton, getField, goOffline, signIn } from './support/actions.ts';
 import {
-  getConversationRow,
-  getMessage,
-  pickPeople,
+  expectAccessible,
+  getButton,
+  getField,
+  goOffline,
   selectMenuItem,
-  sendFromComposer,
-} from './support/chat.ts';
+  signIn,
+} from './support/actions.ts';
+import { getConversationRow, getMessage, pickPeople, sendFromComposer } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('a new group reaches its members live, with an unread count @both', async ({

@@ -9,8 +9,8 @@ import { createGroup, postMessage } from '../support/chat.ts';
 import { createOpportunity } from '../support/crm.ts';
 import { buildMailSource } from '../support/mail-source.ts';
 import { connectTestMailbox, createMailClient, saveMailServers, waitForMail } from '../support/mail.ts';
-import { getButton, isPhone, signIn } from './support/actions.ts';
-import { getMessage, selectMenuItem, selectMessageAction, sendFromComposer } from './support/chat.ts';
+import { getButton, isPhone, selectMenuItem, signIn } from './support/actions.ts';
+import { getMessage, selectMessageAction, sendFromComposer } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
 
 for (const item of ['a task', 'a ticket', 'an event']) {

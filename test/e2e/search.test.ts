@@ -3,8 +3,15 @@ import { noteKind } from '@atrium/domain/notes/rows';
 import { taskCommands } from '@atrium/domain/tasks/commands';
 
 import { createGroup, postMessage } from '../support/chat.ts';
-import { expectAccessible, getButton, getField, goOffline, signIn } from './support/actions.ts';
-import { getMessage, selectMenuItem } from './support/chat.ts';
+import {
+  expectAccessible,
+  getButton,
+  getField,
+  goOffline,
+  selectMenuItem,
+  signIn,
+} from './support/actions.ts';
+import { getMessage } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const getPalette = (page) => page.getByRole('dialog', { name: 'Search everything' });

@@ -3,11 +3,12 @@ import { createReadStream } from 'node:fs';
 import { link, mkdir, open, readdir, rm, rmdir, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
+import { MS_PER_DAY } from '@atrium/domain/engine/wall-clock';
 import { once } from 'es-toolkit';
 
 import { type BlobStore, type ByteSource, createStorageFullError } from '#ports/blob-store';
 
-const MAX_TEMPORARY_FILE_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_TEMPORARY_FILE_AGE_MS = MS_PER_DAY;
 
 function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return codes.includes((error as NodeJS.ErrnoException).code ?? '');

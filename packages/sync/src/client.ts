@@ -12,6 +12,7 @@ import { type Problem, ProblemError } from '@atrium/domain/engine/problem';
 import { completeQuery, type RowQuery } from '@atrium/domain/engine/query';
 import type { Registry } from '@atrium/domain/engine/registry';
 import type { Signal } from '@atrium/domain/engine/signal';
+import pLimit from 'p-limit';
 import type { z } from 'zod';
 
 import type { ApiClient } from './api/api-client.ts';
@@ -39,7 +40,7 @@ export class SyncClient {
   readonly files: FileStore;
   readonly replica: Replica;
   private readonly coordinator: Coordinator;
-  private lastDispatch: Promise<unknown> = Promise.resolve();
+  private readonly runInOrder = pLimit(1);
 
   private constructor(private readonly options: SyncClientOptions) {
     this.api = options.api;
@@ -95,9 +96,7 @@ export class SyncClient {
    * Rejects with a `ProblemError`, and queues nothing, if the device can already tell that it would be refused.
    */
   dispatch<TSchema extends z.ZodType>(command: Command<TSchema>, input: z.input<TSchema>): Promise<void> {
-    const result = this.lastDispatch.then(() => this.enqueueCommand(command.name, input));
-    this.lastDispatch = result.catch(() => undefined);
-    return result;
+    return this.runInOrder(() => this.enqueueCommand(command.name, input));
   }
 
   /** Queues a failed command again, after those that are pending. */

@@ -53,3 +53,8 @@ export async function expectAccessible(page, options = {}) {
     seriousViolations.map(({ id, nodes }) => `${id}: ${nodes.map((node) => node.html).join('\n')}`),
   ).toEqual([]);
 }
+
+export async function selectMenuItem(page, menuName, name) {
+  await getButton(page, menuName).click();
+  await page.getByRole('menuitem', { name, exact: true }).click();
+}

@@ -36,8 +36,3 @@ export async function selectMessageAction(page, text, action) {
   }
   await page.getByRole('menuitem', { name: action, exact: true }).click();
 }
-
-export async function selectMenuItem(page, menuName, name) {
-  await getButton(page, menuName).click();
-  await page.getByRole('menuitem', { name, exact: true }).click();
-}

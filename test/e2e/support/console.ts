@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { PASSWORD } from '../../support/settings.ts';
-import { getButton, getField } from './actions.ts';
+import { getButton, getField, selectMenuItem } from './actions.ts';
 
 export async function submitNewPerson(page, { name, email }) {
   await getButton(page, 'Add person').click();
@@ -17,8 +17,7 @@ export async function addPerson(page, person) {
 }
 
 export async function chooseAction(page, itemName, action) {
-  await getButton(page, `Actions for ${itemName}`).click();
-  await page.getByRole('menuitem', { name: action, exact: true }).click();
+  await selectMenuItem(page, `Actions for ${itemName}`, action);
 }
 
 export async function chooseOption(page, label, searchText) {

@@ -1,9 +1,9 @@
-const SECONDS_PER_DAY = 86_400;
+import { MS_PER_DAY, shiftTimestamp } from '@atrium/domain/engine/wall-clock';
 
 export function addSeconds(timestamp: string, seconds: number): string {
-  return new Date(Date.parse(timestamp) + seconds * 1000).toISOString();
+  return shiftTimestamp(timestamp, seconds * 1000);
 }
 
 export function addDays(timestamp: string, days: number): string {
-  return addSeconds(timestamp, days * SECONDS_PER_DAY);
+  return shiftTimestamp(timestamp, days * MS_PER_DAY);
 }

@@ -1,3 +1,4 @@
+import { subtractItems } from '../engine/collections.ts';
 import type { RowReader } from '../engine/row-reader.ts';
 import { deleteRow, insertRow, raiseEvent, updateRow, type Write } from '../engine/writes.ts';
 import { meetingPlanCancelled } from '../meetings/events.ts';
@@ -16,11 +17,6 @@ const ANNOUNCED_FIELDS = [
   'rule',
   'meetingId',
 ] as const;
-
-function subtractItems(items: readonly string[], removedItems: readonly string[]): string[] {
-  const removedSet = new Set(removedItems);
-  return items.filter((item) => !removedSet.has(item));
-}
 
 /** Without `previous`, everyone is invited. */
 function planAnnouncement(next: CalendarEvent, previous?: CalendarEvent): Write[] {

@@ -9,14 +9,14 @@ import {
   timestampField,
 } from '../engine/fields.ts';
 import { defineKind, type RowOf } from '../engine/kind.ts';
-import { isTimeZone } from '../engine/wall-clock.ts';
+import { isTimeZone, MS_PER_HOUR, shiftTimestamp } from '../engine/wall-clock.ts';
 import { ruleField } from './rule.ts';
 
 export const CALENDAR = 'calendar';
 export const MAX_ATTENDEE_COUNT = 2000;
 export const MAX_RANGE_DAYS = 400;
 
-const HALF_DAY_MS = 12 * 60 * 60 * 1000;
+const HALF_DAY_MS = 12 * MS_PER_HOUR;
 const MAX_GUEST_COUNT = 500;
 const MAX_REMINDER_MINUTES = 4 * 7 * 24 * 60;
 
@@ -98,8 +98,8 @@ export const eventKind = defineKind({
     const insetMs = isAllDay ? HALF_DAY_MS : 0;
 
     return {
-      at: new Date(Date.parse(start) + insetMs).toISOString(),
-      endsAt: new Date(Date.parse(end) - insetMs).toISOString(),
+      at: shiftTimestamp(start, insetMs),
+      endsAt: shiftTimestamp(end, -insetMs),
       isRecurring: rule !== null || addedStarts.length > 0,
       relatedIds: [organiserId, ...attendeeIds],
       addresses: organiserEmail ? [organiserEmail, ...guestEmails] : guestEmails,

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { defineConnection } from '../connections/definition.ts';
+import { defineConnection, portField } from '../connections/definition.ts';
 import { createRequiredTextField, createTextField } from '../engine/fields.ts';
 
-const PORT_HINT = 'Enter a port from 1 to 65535.';
 const RING_HINT = 'Enter 5 to 120 seconds.';
 
 const pbxSettingsSchema = z.object({
@@ -13,7 +12,7 @@ const pbxSettingsSchema = z.object({
   }),
   /** AMI is reached on the same host. */
   ariUrl: z.url({ protocol: /^https?$/, error: 'Enter an address such as http://pbx.internal:8088.' }),
-  amiPort: z.int(PORT_HINT).min(1, PORT_HINT).max(65_535, PORT_HINT).default(5038),
+  amiPort: portField.default(5038),
   username: createRequiredTextField(80, 'Enter the user name.').default('atrium'),
   password: createRequiredTextField(200, 'Enter the password.'),
   trunk: createTextField(80)

@@ -27,3 +27,8 @@ export function deleteFromGroup<TKey, TValue>(
 export function toggleValue<TValue>(values: readonly TValue[], value: TValue): TValue[] {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 }
+
+export function subtractItems(items: readonly string[], removedItems: readonly string[]): string[] {
+  const removedSet = new Set(removedItems);
+  return items.filter((item) => !removedSet.has(item));
+}

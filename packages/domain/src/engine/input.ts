@@ -2,16 +2,13 @@ import type { z } from 'zod';
 
 import { MAX_INPUT_DEPTH } from './limits.ts';
 import { createFieldError, ProblemError } from './problem.ts';
-import { truncateText } from './text.ts';
+import { isStorableText, replaceUnstorableCharacters, truncateText } from './text.ts';
 
-// PostgreSQL rejects NUL and lone surrogates. With the `u` flag the range skips surrogate pairs.
-// oxlint-disable-next-line no-control-regex
-const UNSTORABLE_CHARACTER = /[\u0000\uD800-\uDFFF]/u;
 const MAX_REPORTED_ERROR_COUNT = 20;
 const MAX_ERROR_LENGTH = 500;
 
 function assertStorable(value: unknown, path: string[]): void {
-  if (typeof value === 'string' && UNSTORABLE_CHARACTER.test(value)) {
+  if (typeof value === 'string' && !isStorableText(value)) {
     throw createFieldError(
       'invalid_input',
       path.join('.'),
@@ -31,7 +28,7 @@ function assertStorable(value: unknown, path: string[]): void {
 
 /** An issue can quote a field name from the input, and a device's refusals are stored. */
 function sanitizeIssueText(text: string): string {
-  return truncateText(text, MAX_ERROR_LENGTH).split(UNSTORABLE_CHARACTER).join('\uFFFD');
+  return replaceUnstorableCharacters(truncateText(text, MAX_ERROR_LENGTH), '\uFFFD');
 }
 
 export function toValidationError(error: z.ZodError): ProblemError {

@@ -1,4 +1,15 @@
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
+// PostgreSQL rejects NUL and lone surrogates. With the `u` flag the range skips surrogate pairs.
+// oxlint-disable-next-line no-control-regex
+const UNSTORABLE_CHARACTER = /[\u0000\uD800-\uDFFF]/u;
+
+export function isStorableText(text: string): boolean {
+  return !UNSTORABLE_CHARACTER.test(text);
+}
+
+export function replaceUnstorableCharacters(text: string, replacement: string): string {
+  return text.split(UNSTORABLE_CHARACTER).join(replacement);
+}
 
 /** Takes at most `maxLength` code units, without splitting a surrogate pair, which could not be stored. */
 export function sliceText(text: string, maxLength: number): string {

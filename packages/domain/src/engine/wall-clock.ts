@@ -6,6 +6,7 @@ import { tzOffset } from '@date-fns/tz/tzOffset';
  */
 
 export const MS_PER_MINUTE = 60_000;
+export const MS_PER_HOUR = 3_600_000;
 export const MS_PER_DAY = 86_400_000;
 
 export function toTimestamp(epochMs: number): string {

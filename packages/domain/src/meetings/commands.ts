@@ -1,18 +1,19 @@
 import { z } from 'zod';
 
 import { conversationKind } from '../chat/rows.ts';
+import { subtractItems } from '../engine/collections.ts';
 import { defineCommand } from '../engine/command.ts';
 import { toPatchShape } from '../engine/crud.ts';
 import { timestampField } from '../engine/fields.ts';
 import { createFieldError } from '../engine/problem.ts';
 import { newId, requireEditable, requireReadable } from '../engine/references.ts';
-import { MS_PER_MINUTE, shiftTimestamp } from '../engine/wall-clock.ts';
+import { MS_PER_HOUR, shiftTimestamp } from '../engine/wall-clock.ts';
 import { deleteRow, insertRow, raiseEvent, updateRow, type Write } from '../engine/writes.ts';
 import { userKind } from '../organisation/rows.ts';
 import { attendeesInvited } from './events.ts';
 import { guestEmailsField, MAX_INVITEE_COUNT, meetingKind, MEETINGS, meetingTitleField } from './rows.ts';
 
-const DEFAULT_DURATION_MS = 60 * MS_PER_MINUTE;
+const DEFAULT_DURATION_MS = MS_PER_HOUR;
 
 const planFields = {
   title: meetingTitleField,
@@ -31,8 +32,7 @@ function resolveEnd(startsAt: string, endsAt: string | undefined, defaultDuratio
 }
 
 function planInvitations(meetingId: string, attendeeIds: string[], informedIds: string[]): Write[] {
-  const informedIdSet = new Set(informedIds);
-  const userIds = [...new Set(attendeeIds)].filter((userId) => !informedIdSet.has(userId));
+  const userIds = subtractItems([...new Set(attendeeIds)], informedIds);
   return userIds.length > 0 ? [raiseEvent(attendeesInvited, { meetingId, userIds })] : [];
 }
 

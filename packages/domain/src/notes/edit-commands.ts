@@ -4,6 +4,7 @@ import { type CommandContext, defineCommand } from '../engine/command.ts';
 import { deriveId } from '../engine/ids.ts';
 import { createNoAccessError } from '../engine/problem.ts';
 import { newId, requireEditable } from '../engine/references.ts';
+import { MS_PER_MINUTE } from '../engine/wall-clock.ts';
 import { deleteRow, insertRow, updateRow, type Write } from '../engine/writes.ts';
 import {
   blockFields,
@@ -17,9 +18,9 @@ import {
 } from './rows.ts';
 
 /** A user's own text gets a revision only after it has stood this long, so that typing does not fill the history. */
-const MIN_REVISION_AGE_MS = 10 * 60_000;
+const MIN_REVISION_AGE_MS = 10 * MS_PER_MINUTE;
 /** The note's row syncs to every reader's device, so typing updates it only this often. */
-const NOTE_UPDATE_INTERVAL_MS = 60_000;
+const NOTE_UPDATE_INTERVAL_MS = MS_PER_MINUTE;
 
 /** `baseText` is the text of the block as the caller last saw it. `apply` checks that `id` is not in another note. */
 const targetFields = { id: newId, baseText: blockFields.text.default('') };

@@ -1,3 +1,4 @@
+import { subtractItems } from '@atrium/domain/engine/collections';
 import type { Frame, PageRequest } from '@atrium/domain/engine/protocol';
 import type { CompleteQuery } from '@atrium/domain/engine/query';
 import type { Registry } from '@atrium/domain/engine/registry';
@@ -7,11 +8,6 @@ import { settleEntries } from '../store/outbox.ts';
 import { type Coverage, type DeviceState, getPosition, type Update } from '../store/state.ts';
 
 export type SentPageRequest = Omit<PageRequest, 'query'> & { readonly query: CompleteQuery };
-
-function subtractKeys(keys: readonly string[] = [], subtractedKeys: readonly string[] = []): string[] {
-  const subtracted = new Set(subtractedKeys);
-  return keys.filter((key) => !subtracted.has(key));
-}
 
 function listClearedKinds(registry: Registry, { access, staleKinds = [] }: Frame): string[] {
   const isUnreadable = (module: string): boolean =>
@@ -40,7 +36,7 @@ function planCoverage(
   request: SentPageRequest | undefined,
 ): Record<string, Coverage | null> {
   const clearedKinds = listClearedKinds(registry, frame);
-  const gainedKeys = frame.access ? subtractKeys(frame.access.keys, state.device.access?.keys) : [];
+  const gainedKeys = frame.access ? subtractItems(frame.access.keys, state.device.access?.keys ?? []) : [];
   const patch =
     clearedKinds.length + gainedKeys.length > 0
       ? dropCoverage(
@@ -69,7 +65,7 @@ export function planFrameUpdate(
 ): Update {
   const { cursor, access, acknowledgement } = frame;
   const { acknowledgedNumber, revision } = getPosition(state);
-  const lostKeys = access ? subtractKeys(state.device.access?.keys, access.keys) : [];
+  const lostKeys = access ? subtractItems(state.device.access?.keys ?? [], access.keys) : [];
   const position = {
     cursor,
     acknowledgedNumber: Math.max(acknowledgedNumber, acknowledgement?.number ?? 0),

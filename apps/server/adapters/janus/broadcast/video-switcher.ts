@@ -1,6 +1,6 @@
-import { isKeyframeStart } from './vp8.ts';
+import { isKeyframeStart, RTP_HEADER_BYTES } from './vp8.ts';
 
-const FIELD_OFFSETS = { sequenceNumber: 2, timestamp: 4, ssrc: 8, end: 12 };
+const FIELD_OFFSETS = { sequenceNumber: 2, timestamp: 4, ssrc: 8 };
 const OUTPUT_SSRC = 1;
 const TICKS_PER_MS = 90;
 
@@ -24,7 +24,7 @@ export class VideoSwitcher {
   }
 
   private forwardPacket(id: symbol, packet: Buffer): void {
-    if (packet.length < FIELD_OFFSETS.end) return;
+    if (packet.length < RTP_HEADER_BYTES) return;
 
     const sequenceNumber = packet.readUInt16BE(FIELD_OFFSETS.sequenceNumber);
     const timestamp = packet.readUInt32BE(FIELD_OFFSETS.timestamp);

@@ -12,7 +12,7 @@ import type { SearchScope } from '#platform/search/entries';
 import type { PromptMessage } from '#ports/language-model';
 
 import { loadHistory } from './history.ts';
-import { toWallClock } from './retrieval/period.ts';
+import { applyUtcOffset } from './retrieval/period.ts';
 import { type Retrieval, retrieveSources } from './retrieval/retrieve.ts';
 import { t } from './translations.ts';
 
@@ -48,7 +48,7 @@ export interface Prompt {
 }
 
 function formatTime(time: Date | string | null | undefined, utcOffsetMinutes: number): string | undefined {
-  return time ? TIME_FORMAT.format(toWallClock(new Date(time), utcOffsetMinutes)) : undefined;
+  return time ? TIME_FORMAT.format(applyUtcOffset(new Date(time), utcOffsetMinutes)) : undefined;
 }
 
 /** Returns a predicate that accepts texts until their total length exceeds `maxLength`. */

@@ -4,7 +4,7 @@ import { dropUnknownCitations } from '@atrium/domain/assistant/citations';
 import type { ModelSettings } from '@atrium/domain/assistant/connection';
 import { ASSISTANT, type AssistantTurn, assistantTurnKind } from '@atrium/domain/assistant/rows';
 import { ProblemError } from '@atrium/domain/engine/problem';
-import { sliceText } from '@atrium/domain/engine/text';
+import { replaceUnstorableCharacters, sliceText } from '@atrium/domain/engine/text';
 import { updateRow } from '@atrium/domain/engine/writes';
 
 import type { Platform } from '#platform/platform';
@@ -14,8 +14,6 @@ import { t } from './translations.ts';
 
 const SAVE_INTERVAL_MS = 150;
 const MAX_ANSWER_LENGTH = 20_000;
-/** NUL and unpaired surrogates, which PostgreSQL refuses. */
-const UNSTORABLE_CHARACTER = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
 
 export interface AnswerTask {
   readonly platform: Platform;
@@ -71,7 +69,7 @@ function saveAnswer(
   outcome?: Outcome,
 ): Promise<boolean> {
   const citableCount = turn.mode === 'draft' ? 0 : turn.sources.length;
-  const answer = dropUnknownCitations(text.replace(UNSTORABLE_CHARACTER, ''), citableCount).trim();
+  const answer = dropUnknownCitations(replaceUnstorableCharacters(text, ''), citableCount).trim();
 
   return platform.runTransaction({ workspaceId, module: ASSISTANT }, async (transaction) => {
     const current = await transaction.read((rows) => rows.find(assistantTurnKind, turn.id));

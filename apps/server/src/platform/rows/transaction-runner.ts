@@ -1,4 +1,5 @@
 import { getOrCreate } from '@atrium/domain/engine/collections';
+import { retry } from 'es-toolkit';
 import { sql } from 'kysely';
 import pLimit, { type LimitFunction } from 'p-limit';
 
@@ -94,15 +95,8 @@ export function createTransactionRunner(
       return result;
     });
 
-  const runWithRetries: TransactionRunner = async (scope, work) => {
-    for (let retryCount = 0; ; retryCount += 1) {
-      try {
-        return await runOnce(scope, work);
-      } catch (error) {
-        if (!isDeadlock(error) || retryCount >= MAX_DEADLOCK_RETRY_COUNT) throw error;
-      }
-    }
-  };
+  const runWithRetries: TransactionRunner = (scope, work) =>
+    retry(() => runOnce(scope, work), { retries: MAX_DEADLOCK_RETRY_COUNT, shouldRetry: isDeadlock });
 
   return (scope, work) => {
     const enqueue = getOrCreate(laneQueues, getLaneName(scope), () => pLimit(1));

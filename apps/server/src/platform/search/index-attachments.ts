@@ -3,6 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import type { Attachment } from '@atrium/domain/attachments/attachment';
 import type { RowChange } from '@atrium/domain/engine/change-set';
 import type { Link } from '@atrium/domain/engine/kind';
+import { replaceUnstorableCharacters } from '@atrium/domain/engine/text';
 import { MAX_INDEXED_TEXT_LENGTH } from '@atrium/domain/search/document';
 import { linkSchema } from '@atrium/domain/search/requests';
 import { chunk } from 'es-toolkit';
@@ -47,9 +48,8 @@ async function extractText(context: JobContext, attachment: Attachment): Promise
 }
 
 async function storeText(context: JobContext, attachment: Attachment): Promise<void> {
-  const text = (await extractText(context, attachment))
-    .slice(0, MAX_INDEXED_TEXT_LENGTH)
-    .replaceAll('\0', ' ');
+  const extractedText = await extractText(context, attachment);
+  const text = replaceUnstorableCharacters(extractedText.slice(0, MAX_INDEXED_TEXT_LENGTH), ' ');
 
   await context.platform.database.writeTables(context.workspaceId, (connection) =>
     connection.query(

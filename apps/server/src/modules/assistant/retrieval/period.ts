@@ -1,7 +1,7 @@
 import { eventTimeField } from '@atrium/domain/calendar/rows';
+import { MS_PER_MINUTE } from '@atrium/domain/engine/wall-clock';
 import { en } from 'chrono-node';
 
-const MS_PER_MINUTE = 60_000;
 const DAYS_PER_WEEK = 7;
 const CALENDAR_UNIT = /\b(last|this|next) (week|month|year)\b/i;
 const UNIT_OFFSETS: Readonly<Record<string, number>> = { last: -1, this: 0, next: 1 };
@@ -16,7 +16,7 @@ export interface Period {
 }
 
 /** The UTC fields of the result show the asker's wall clock. */
-export function toWallClock(time: Date, utcOffsetMinutes: number): Date {
+export function applyUtcOffset(time: Date, utcOffsetMinutes: number): Date {
   return new Date(time.getTime() + utcOffsetMinutes * MS_PER_MINUTE);
 }
 
@@ -38,7 +38,7 @@ function isSupportedDate(date: Date): boolean {
 /** Finds the days that an English question is about, such as "today", "last week" or "on 5 March". */
 export function findPeriod(question: string, now: Date, utcOffsetMinutes: number): Period | undefined {
   function getBoundary(time: Date, unit: string, offset: number): string {
-    const start = getUnitStart(toWallClock(time, utcOffsetMinutes), unit, offset);
+    const start = getUnitStart(applyUtcOffset(time, utcOffsetMinutes), unit, offset);
     return new Date(start - utcOffsetMinutes * MS_PER_MINUTE).toISOString();
   }
 

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { type FileMetadata, isImageType } from '@atrium/domain/attachments/attachment';
 import { createId } from '@atrium/domain/engine/ids';
+import { replaceUnstorableCharacters } from '@atrium/domain/engine/text';
 import { formatAddress } from '@atrium/domain/mail/addresses';
 import {
   MAX_ADDRESS_LENGTH,
@@ -56,9 +57,8 @@ export interface ParsedMessage extends Pick<MailMessage, HeaderField | 'html' | 
   readonly calendarText: string | undefined;
 }
 
-/** PostgreSQL refuses NUL and lone surrogates. Encoding as UTF-8 replaces the latter. */
 function toStorableText(text: string | null | undefined, maxLength: number): string {
-  return Buffer.from((text ?? '').slice(0, maxLength).replaceAll('\0', '')).toString();
+  return replaceUnstorableCharacters((text ?? '').slice(0, maxLength), '');
 }
 
 function listAddresses(addresses: readonly Address[] = []): string[] {
