@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import { execa } from 'execa';
 
-import { findFreePort } from '../support/open-server.ts';
+import { findFreePort } from '../support/loopback.ts';
 import { buildImage } from './dockerfile.ts';
 
 /** Runs the `sh` block of `page` that contains `marker`. */

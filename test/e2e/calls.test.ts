@@ -2,7 +2,7 @@ import { forwardRuleKind } from '@atrium/domain/calls/rows';
 
 import { configureRelay } from '../../dev/sip-relay/relay.ts';
 import { assignNumbers } from '../support/calls.ts';
-import { findFreePort } from '../support/open-server.ts';
+import { findFreePort } from '../support/loopback.ts';
 import { expectAccessible, getButton, getField, openModule } from './support/actions.ts';
 import {
   chooseTarget,

@@ -1,6 +1,7 @@
 import { execa } from 'execa';
 
-import { createTestDatabase, findFreePort } from '../support/open-server.ts';
+import { findFreePort } from '../support/loopback.ts';
+import { createTestDatabase } from '../support/open-server.ts';
 import { createTestEnvironment, PASSWORD } from '../support/settings.ts';
 import { getButton, goOffline, signIn } from './support/actions.ts';
 import { getMessage, pickPeople, readMessageTexts, sendFromComposer } from './support/chat.ts';

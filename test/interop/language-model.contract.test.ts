@@ -9,7 +9,7 @@ import { afterAll, expect, test } from 'vitest';
 
 import { askQuestion, configureLanguageModel } from '../support/assistant.ts';
 import { createGroup, postMessage } from '../support/chat.ts';
-import { findFreePort } from '../support/open-server.ts';
+import { findFreePort } from '../support/loopback.ts';
 import { startTestServer } from '../support/server.ts';
 import { waitUntil } from '../support/wait.ts';
 import { createRandomModel } from './support/random-model.ts';

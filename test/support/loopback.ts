@@ -1,9 +1,10 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 
 import { noop } from 'es-toolkit';
+import getPort from 'get-port';
 
 import { cleanups } from './cleanups.ts';
-import { findFreePort } from './open-server.ts';
 
 /** Runs a TCP or HTTP server on a free port until the file's last test has ended. */
 export async function listenOnLoopback(server) {
@@ -28,4 +29,9 @@ export async function listenOnLoopback(server) {
   await startListening();
   cleanups.push(stopListening);
   return { port, sockets, cutConnections, startListening, stopListening };
+}
+
+/** Below the range of outgoing connections, one of which could take the port before the server listens. */
+export function findFreePort() {
+  return getPort({ host: '127.0.0.1', port: Array.from({ length: 20 }, () => randomInt(12_000, 32_000)) });
 }

@@ -1,12 +1,12 @@
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { parseSettings } from '@atrium/server/platform/settings';
 import { createServer } from '@atrium/server/server';
-import getPort from 'get-port';
 
 import { createAdjustableClock } from '../../dev/clock.ts';
 import { createDevelopmentPorts } from '../../dev/ports.ts';
 import { ensureDatabase } from '../../dev/postgres.ts';
+import { findFreePort } from './loopback.ts';
 import { createTestEnvironment, getTestRun } from './settings.ts';
 import { createRecordingMailer } from './sign-in.ts';
 import { createTestWorkspace } from './workspace.ts';
@@ -20,11 +20,6 @@ export function createTestDatabase({ isMigrated = true, sourceUrl } = {}) {
     `${templateName}_${randomBytes(4).toString('hex')}`,
     isMigrated ? sourceName : undefined,
   );
-}
-
-/** Below the range of outgoing connections, one of which could take the port before the server listens. */
-export function findFreePort() {
-  return getPort({ host: '127.0.0.1', port: Array.from({ length: 20 }, () => randomInt(12_000, 32_000)) });
 }
 
 /** Starts a real server on a database of its own. Another server's `databaseUrl` makes it a second process of that one. */

@@ -1,7 +1,7 @@
 import { execa } from 'execa';
 
 import { cleanups } from '../../support/cleanups.ts';
-import { findFreePort } from '../../support/open-server.ts';
+import { findFreePort } from '../../support/loopback.ts';
 
 /** Runs a server in a process of its own. `commandPrefix` must end by executing its arguments. */
 export async function startServerProcess(environment, commandPrefix = []) {

@@ -3,7 +3,7 @@ import { sortBy, takeWhile } from 'es-toolkit';
 
 import { buildFilterCondition } from '#platform/rows/conditions';
 import { selectReadableRecords, selectRecords } from '#platform/rows/select';
-import type { SearchScope } from '#platform/search/entries';
+import type { SearchScope } from '#platform/search/criteria';
 
 /**
  * The answered turns of a chat, oldest first. An answer repeats its sources and the answers before it,

@@ -7,8 +7,8 @@ import { getFullText } from '@atrium/domain/search/document';
 import { buildExcerpt } from '@atrium/domain/search/highlights';
 import { sumBy, takeRightWhile, takeWhile } from 'es-toolkit';
 
+import type { SearchScope } from '#platform/search/criteria';
 import { loadDocumentsById } from '#platform/search/documents';
-import type { SearchScope } from '#platform/search/entries';
 import type { PromptMessage } from '#ports/language-model';
 
 import { loadHistory } from './history.ts';

@@ -6,7 +6,8 @@ import { compact, snakeCase } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { handleRequest } from '#platform/commands/requests';
-import { findEntries, type SearchScope } from '#platform/search/entries';
+import type { SearchScope } from '#platform/search/criteria';
+import { findEntries } from '#platform/search/entries';
 import { matchPrefixes } from '#platform/search/index-tokens';
 import { searchAsCaller } from '#platform/search/scope';
 

@@ -13,9 +13,9 @@ import { recordAudit } from '../audit/record-audit.ts';
 import { handleRequest, type RequestContext } from '../commands/requests.ts';
 import { queryBuilder } from '../db/connection.ts';
 import { getAttemptLimits, limitFailures } from './attempt-limits.ts';
+import { revokeOtherSessions, revokeSessions } from './end-sessions.ts';
 import { deleteLinkCodes } from './link-codes.ts';
 import { hashPassword, readPasswordHash, storePasswordHash, verifyPassword } from './passwords.ts';
-import { revokeOtherSessions, revokeSessions } from './sessions.ts';
 import { activatePendingKey, createPendingKey, deleteTwoStepKeys, readTwoStepStatus } from './two-step.ts';
 
 /** An unattended device or a stolen token is not enough to change credentials. */

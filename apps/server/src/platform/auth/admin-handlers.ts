@@ -16,10 +16,10 @@ import { handleRequest } from '../commands/requests.ts';
 import { readConnection } from '../connections/store.ts';
 import { queryBuilder } from '../db/connection.ts';
 import { replacePassword, resetTwoStep } from './credential-resets.ts';
+import { expireSessionsWithoutTwoStep } from './end-sessions.ts';
 import { deleteLinkCodes, issueLinks, markMailPending } from './link-codes.ts';
 import { sendInvitationJob } from './link-mail.ts';
 import { hashPassword, requirePasswordChange } from './passwords.ts';
-import { expireSessionsWithoutTwoStep } from './sessions.ts';
 import { t } from './translations.ts';
 
 /** Keeps a large batch of invitations from occupying every job worker. */

@@ -1,7 +1,7 @@
 import type { Transaction } from '../rows/transaction.ts';
+import { revokeSessions } from './end-sessions.ts';
 import { deleteLinkCodes } from './link-codes.ts';
 import { storePasswordHash } from './passwords.ts';
-import { revokeSessions } from './sessions.ts';
 import { deleteTwoStepKeys } from './two-step.ts';
 
 /** Also voids the user's links and revokes their sessions. */

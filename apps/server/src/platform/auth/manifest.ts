@@ -4,10 +4,11 @@ import { extendCommand } from '../commands/steps.ts';
 import type { ServerModule } from '../module.ts';
 import { accountHandlers } from './account-handlers.ts';
 import { adminHandlers } from './admin-handlers.ts';
+import { expireAllSessions } from './end-sessions.ts';
 import { deleteAllLinkCodes, deleteLinkCodes } from './link-codes.ts';
 import { sendInvitationJob, sendPasswordResetJob } from './link-mail.ts';
 import { registerSessionRoutes } from './routes.ts';
-import { expireAllSessions, pruneSessions } from './sessions.ts';
+import { pruneSessions } from './sessions.ts';
 
 export const authModule: ServerModule = {
   migrations: new URL('./migrations/', import.meta.url),

@@ -1,10 +1,6 @@
-import { sessionEnded } from '@atrium/domain/auth/events';
 import type { SessionTokens } from '@atrium/domain/auth/protocol';
-import { getUserKey } from '@atrium/domain/engine/access';
 import { createId } from '@atrium/domain/engine/ids';
-import { raiseEvent } from '@atrium/domain/engine/writes';
 import { type User, userKind } from '@atrium/domain/organisation/rows';
-import type { UpdateQueryBuilder } from 'kysely';
 
 import { type Connection, queryBuilder } from '../db/connection.ts';
 import type { Tables } from '../db/tables.ts';
@@ -12,6 +8,7 @@ import type { Platform } from '../platform.ts';
 import type { Transaction } from '../rows/transaction.ts';
 import { addDays, addSeconds } from '../time.ts';
 import { createDisabledError, createExpiredError, loadCaller } from './callers.ts';
+import { announceEndedSessions, revokeSessions } from './end-sessions.ts';
 import type { SessionOrigin } from './session-origin.ts';
 import { ACCESS_TOKEN_LIFETIME_SECONDS, type Identity, type RefreshClaims } from './tokens.ts';
 
@@ -31,11 +28,6 @@ declare module '../db/tables.ts' {
   }
 }
 
-interface EndedSession {
-  readonly id: string;
-  readonly userId: string;
-}
-
 const SESSION_IDLE_DAYS = 30;
 
 /** How long a superseded refresh token still works, for a request that was already on its way. */
@@ -50,18 +42,6 @@ export function runSessionTransaction<TResult>(
   work: (transaction: Transaction) => Promise<TResult>,
 ): Promise<TResult> {
   return platform.runTransaction({ workspaceId, module: 'sessions', batchKey: userId }, work);
-}
-
-async function announceEndedSessions(
-  transaction: Transaction,
-  sessions: readonly EndedSession[],
-): Promise<void> {
-  await transaction.write(
-    sessions.map(({ id, userId }) => raiseEvent(sessionEnded, { sessionId: id, userId })),
-  );
-  for (const userId of new Set(sessions.map((session) => session.userId))) {
-    transaction.markAccessChanged(getUserKey(userId));
-  }
 }
 
 async function issueTokens(
@@ -160,66 +140,6 @@ export async function refreshSession(platform: Platform, refreshToken: string): 
 
   if (!result) throw createExpiredError();
   return issueTokens(platform, { ...claims, generation: result.generation }, result.user);
-}
-
-function buildRevocation(
-  userId: string,
-  now: string,
-): UpdateQueryBuilder<Tables, 'sessions', 'sessions', EndedSession> {
-  return queryBuilder
-    .updateTable('sessions')
-    .set({ revokedAt: now })
-    .where('userId', '=', userId)
-    .where('revokedAt', 'is', null)
-    .returning(['id', 'userId']);
-}
-
-/** Revokes one session of the user, or all of them. Their sockets close and their devices are cleared. */
-export async function revokeSessions(
-  transaction: Transaction,
-  userId: string,
-  sessionId?: string,
-): Promise<void> {
-  const revokeAll = buildRevocation(userId, transaction.now);
-  const sessions = await transaction.query(
-    sessionId === undefined ? revokeAll : revokeAll.where('id', '=', sessionId),
-  );
-  await announceEndedSessions(transaction, sessions);
-}
-
-export async function revokeOtherSessions(
-  transaction: Transaction,
-  { userId, sessionId }: Identity,
-): Promise<void> {
-  const sessions = await transaction.query(
-    buildRevocation(userId, transaction.now).where('id', '!=', sessionId),
-  );
-  await announceEndedSessions(transaction, sessions);
-}
-
-/** The device of an expired session keeps drafts and unsent changes for the next sign-in. */
-function buildExpiry(now: string): UpdateQueryBuilder<Tables, 'sessions', 'sessions', EndedSession> {
-  return queryBuilder
-    .updateTable('sessions')
-    .set({ expiresAt: now })
-    .where('revokedAt', 'is', null)
-    .where('expiresAt', '>', now)
-    .returning(['id', 'userId']);
-}
-
-export async function expireAllSessions(transaction: Transaction): Promise<void> {
-  await announceEndedSessions(transaction, await transaction.query(buildExpiry(transaction.now)));
-}
-
-export async function expireSessionsWithoutTwoStep(transaction: Transaction): Promise<void> {
-  const sessions = await transaction.query(
-    buildExpiry(transaction.now).where(
-      'userId',
-      'not in',
-      queryBuilder.selectFrom('twoStepKeys').select('userId').where('state', '=', 'active'),
-    ),
-  );
-  await announceEndedSessions(transaction, sessions);
 }
 
 export async function endSession(platform: Platform, refreshToken: string): Promise<void> {

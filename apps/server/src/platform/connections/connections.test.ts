@@ -6,13 +6,13 @@ import {
   saveConnection,
   testConnection,
 } from '@atrium/domain/connections/requests';
-import { findFreePort } from '@atrium/test/open-server';
 import { startTestServer } from '@atrium/test/server';
 import { waitUntil } from '@atrium/test/wait';
 import { sql } from 'kysely';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 
+import { findFreePort } from '../../../../../test/support/loopback.ts';
 import { serverModules } from '../../modules.ts';
 import { handleConnection } from './handler.ts';
 import { readConnection, subscribeToConnection, writeConnection } from './store.ts';

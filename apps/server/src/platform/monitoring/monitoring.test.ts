@@ -1,12 +1,12 @@
 import { taskCommands } from '@atrium/domain/tasks/commands';
 import { taskKind } from '@atrium/domain/tasks/rows';
-import { findFreePort } from '@atrium/test/open-server';
 import { openRawSocket } from '@atrium/test/raw-socket';
 import { startTestServer } from '@atrium/test/server';
 import { getTestRun } from '@atrium/test/settings';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { runStatement } from '../../../../../dev/postgres.ts';
+import { findFreePort } from '../../../../../test/support/loopback.ts';
 
 const metricsPort = await findFreePort();
 const server = await startTestServer({

@@ -4,7 +4,7 @@ import { disableUser, setModuleEnabled, updateWorkspace } from '@atrium/domain/o
 import { organisationDomain } from '@atrium/domain/organisation/module';
 import { endUserSessions, getServerAddress, listModules } from '@atrium/domain/organisation/requests';
 
-import { revokeSessions } from '../auth/sessions.ts';
+import { revokeSessions } from '../auth/end-sessions.ts';
 import { handleRequest } from '../commands/requests.ts';
 import { extendCommand } from '../commands/steps.ts';
 import type { ServerModule } from '../module.ts';

@@ -14,7 +14,7 @@ import type { Foundation } from '../foundation.ts';
 import type { JobDefinition } from '../jobs/definition.ts';
 import { buildJobStatements, listChangeListenerJobs } from '../jobs/enqueue.ts';
 import type { EventOutbox } from '../jobs/event-outbox.ts';
-import { listAttachmentIndexJobs } from '../search/index-attachments.ts';
+import { listAttachmentIndexJobs } from '../search/attachment-jobs.ts';
 import type { ThrottledTask } from '../throttled-task.ts';
 import { buildLockStatement, getLaneName, type LockScope } from './locks.ts';
 import { StagedTransaction } from './transaction.ts';

@@ -6,8 +6,9 @@ import { collectNumberOwners, type NumberOwners } from '@atrium/domain/search/nu
 import type { ParsedQuery } from '@atrium/domain/search/query';
 
 import { queryBuilder } from '../db/connection.ts';
+import type { SearchScope } from './criteria.ts';
 import { loadDocuments } from './documents.ts';
-import { findEntries, type SearchScope } from './entries.ts';
+import { findEntries } from './entries.ts';
 import { matchPrefixes } from './index-tokens.ts';
 
 const OWNERS_PER_KIND = 20;

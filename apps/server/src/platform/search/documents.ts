@@ -9,7 +9,8 @@ import { sql } from 'kysely';
 import type { Connection } from '../db/connection.ts';
 import { selectReadableRecords } from '../rows/select.ts';
 import { listTextAttachments } from './attachment-formats.ts';
-import { findLinks, type SearchScope, type TimeRange } from './entries.ts';
+import type { SearchScope, TimeRange } from './criteria.ts';
+import { findLinks } from './entries.ts';
 
 /** Leaves out the attachments that have not been read yet. */
 export async function selectAttachmentTexts(

@@ -1,45 +1,15 @@
-import type { Viewer } from '@atrium/domain/engine/access';
-import type { Link, RowKind } from '@atrium/domain/engine/kind';
-import type { Registry } from '@atrium/domain/engine/registry';
+import type { Link } from '@atrium/domain/engine/kind';
 import { listSearchableKinds } from '@atrium/domain/search/document';
 import { countBy, orderBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 
-import type { Connection } from '../db/connection.ts';
+import type { EntryCriteria, FoundEntry, SearchScope } from './criteria.ts';
 import { lookUpEntries, sampleEntries, scanNewestEntries, type SearchTarget } from './entry-queries.ts';
 import { formatTsquery, type TokenQuery } from './index-tokens.ts';
 import { planSearch } from './plan.ts';
-import type { Recurrence } from './recurrence.ts';
 
 /** How many of a kind's newest entries a listing without a query covers. Paged kinds grow largest. */
 const LISTED_ENTRY_COUNTS = { paged: 5000, whole: 500 };
-
-export interface SearchScope {
-  readonly connection: Connection;
-  readonly registry: Registry;
-  readonly recurrences: readonly Recurrence[];
-  readonly viewer: Viewer;
-}
-
-export interface TimeRange {
-  readonly from?: string;
-  /** Exclusive. */
-  readonly to?: string;
-}
-
-export interface EntryCriteria extends TimeRange {
-  /** Defaults to every kind that the viewer may read. */
-  readonly kinds?: readonly RowKind[];
-  readonly query?: TokenQuery;
-  /** Per kind. */
-  readonly limit: number;
-  /** Overrides `limit`. */
-  readonly limitsByKind?: Readonly<Record<string, number>>;
-}
-
-export interface FoundEntry extends Link {
-  readonly at: string | null;
-}
 
 /** A target that uses the GIN index for the whole query. */
 function createTarget(kind: string, { query, limit, limitsByKind }: EntryCriteria): SearchTarget {

@@ -10,7 +10,7 @@ import {
   MAX_INDEXED_KEY_COUNT,
 } from '../rows/conditions.ts';
 import { getTable } from '../rows/table.ts';
-import type { EntryCriteria, FoundEntry, SearchScope } from './entries.ts';
+import type { EntryCriteria, FoundEntry, SearchScope } from './criteria.ts';
 import { formatTsquery, listOperands, type TokenQuery } from './index-tokens.ts';
 import type { EntrySample, SearchPlan } from './plan.ts';
 

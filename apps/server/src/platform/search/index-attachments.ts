@@ -1,29 +1,24 @@
 import { buffer } from 'node:stream/consumers';
 
 import type { Attachment } from '@atrium/domain/attachments/attachment';
-import type { RowChange } from '@atrium/domain/engine/change-set';
 import type { Link } from '@atrium/domain/engine/kind';
 import { replaceUnstorableCharacters } from '@atrium/domain/engine/text';
 import { MAX_INDEXED_TEXT_LENGTH } from '@atrium/domain/search/document';
-import { linkSchema } from '@atrium/domain/search/requests';
-import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
-import { z } from 'zod';
 
 import { readAttachment } from '../blobs/attachments.ts';
 import { parseInSubprocess } from '../imports/parsing/subprocess.ts';
 import { decodeText } from '../imports/parsing/text.ts';
-import type { QueuedJob } from '../jobs/definition.ts';
 import { defineJob, type JobContext } from '../jobs/job.ts';
 import { selectLinkedRecords } from '../rows/select.ts';
 import { findTextFormat, listTextAttachments } from './attachment-formats.ts';
+import { attachmentIndexJob } from './attachment-jobs.ts';
 import { buildDocuments, selectAttachmentTexts } from './documents.ts';
-import { affectsDocument, buildIndexUpsert } from './index-rows.ts';
+import { buildIndexUpsert } from './index-rows.ts';
 
 const EXTRACTOR_SCRIPT = new URL('./extract-text.process.ts', import.meta.url);
 const MAX_PLAIN_TEXT_BYTES = 4 * MAX_INDEXED_TEXT_LENGTH;
 const UTF8_CONTINUATION_PREFIX = 0b10;
-const ROWS_PER_JOB = 50;
 
 async function readPlainText({ platform }: JobContext, attachment: Attachment): Promise<string> {
   const end = Math.min(attachment.size, MAX_PLAIN_TEXT_BYTES);
@@ -84,11 +79,7 @@ async function indexRow(context: JobContext, link: Link): Promise<void> {
 }
 
 export const indexAttachments = defineJob({
-  name: 'search.indexAttachments',
-  payload: z.array(linkSchema),
-  maxAttempts: 5,
-  isSerial: true,
-
+  ...attachmentIndexJob,
   async run(context, links) {
     // One unavailable blob must not keep the other rows from being indexed.
     const errors: unknown[] = [];
@@ -96,13 +87,3 @@ export const indexAttachments = defineJob({
     if (errors.length > 0) throw errors[0];
   },
 });
-
-export function listAttachmentIndexJobs(changes: readonly RowChange[]): QueuedJob[] {
-  const links = changes
-    .filter(({ kind, next }) => next && listTextAttachments(kind, next.row).length > 0)
-    .filter(({ kind, next }) => next && kind.getSearchText?.(next.row))
-    .filter(affectsDocument)
-    .map(({ kind, id }) => ({ kind: kind.name, id }));
-
-  return chunk(links, ROWS_PER_JOB).map((payload) => ({ job: indexAttachments, payload }));
-}

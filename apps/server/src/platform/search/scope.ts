@@ -1,7 +1,7 @@
 import { readAsCaller } from '../auth/callers.ts';
 import type { Identity } from '../auth/tokens.ts';
 import type { Platform } from '../platform.ts';
-import type { SearchScope } from './entries.ts';
+import type { SearchScope } from './criteria.ts';
 
 /** Runs `search` on one snapshot, with the caller's access. */
 export function searchAsCaller<TResult>(

@@ -13,14 +13,9 @@ import { tokenizeText } from '@atrium/domain/search/tokens';
 import { chunk, groupBy, uniqBy } from 'es-toolkit';
 
 import { findNumberOwners, loadAddressNormalizer } from './addresses.ts';
+import type { EntryCriteria, FoundEntry, SearchScope } from './criteria.ts';
 import { loadContextTitles, loadDocuments, loadDocumentsById } from './documents.ts';
-import {
-  type EntryCriteria,
-  findEntries,
-  findRareEntries,
-  type FoundEntry,
-  type SearchScope,
-} from './entries.ts';
+import { findEntries, findRareEntries } from './entries.ts';
 import { matchAll, matchAnyKey, matchName, type TokenQuery } from './index-tokens.ts';
 
 /** The index has no positions or occurrences, so phrases and dates are checked against this many rows of each kind. */

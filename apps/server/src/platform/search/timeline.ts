@@ -4,8 +4,9 @@ import { listFilterKeys, listSearchableKinds, type SearchDocument } from '@atriu
 import { orderBy, uniqBy } from 'es-toolkit';
 
 import { loadAddressNormalizer } from './addresses.ts';
+import type { SearchScope } from './criteria.ts';
 import { loadDocuments, loadDocumentsById } from './documents.ts';
-import { findRareEntries, type SearchScope } from './entries.ts';
+import { findRareEntries } from './entries.ts';
 import { matchAnyKey } from './index-tokens.ts';
 
 const MAX_MEMBER_COUNT = 500;

@@ -5,8 +5,9 @@ import { splitWords } from '@atrium/domain/search/tokens';
 import { groupBy, orderBy, sumBy, uniqBy } from 'es-toolkit';
 
 import { loadAddressNormalizer } from '#platform/search/addresses';
+import type { FoundEntry, SearchScope } from '#platform/search/criteria';
 import { loadDocuments } from '#platform/search/documents';
-import { filterEntryIds, findEntries, type FoundEntry, type SearchScope } from '#platform/search/entries';
+import { filterEntryIds, findEntries } from '#platform/search/entries';
 import {
   matchAll,
   matchAny,

@@ -4,8 +4,9 @@ import type { SearchDocument } from '@atrium/domain/search/document';
 import { describeContext } from '@atrium/domain/search/hits';
 import { uniq, uniqBy } from 'es-toolkit';
 
+import type { SearchScope } from '#platform/search/criteria';
 import { loadContextTitles, loadDocuments } from '#platform/search/documents';
-import { findEntries, type SearchScope } from '#platform/search/entries';
+import { findEntries } from '#platform/search/entries';
 import { matchAnyKey } from '#platform/search/index-tokens';
 
 import { extractKeywords } from './keywords.ts';
