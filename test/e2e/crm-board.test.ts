@@ -3,7 +3,7 @@ import { opportunityKind } from '@atrium/domain/crm/rows';
 import { createCards, createOpportunity, listTitlesByRank } from '../support/crm.ts';
 import { expectAccessible, getButton, getField, signIn } from './support/actions.ts';
 import {
-  createFinger,
+  createTouchPointer,
   dragCard,
   getCard,
   getColumn,
@@ -81,15 +81,15 @@ test('a swipe scrolls a column and moves no card @phone', async ({ page, workspa
   await createCards(maya, listTitles(12));
   await page.clock.install();
   await signIn(page, maya, '/crm');
-  const finger = await createFinger(page);
+  const touchPointer = await createTouchPointer(page);
   await getCard(page, 'Card 4').click({ trial: true });
   const [start, end] = [await getPoint(getCard(page, 'Card 4')), await getPoint(getCard(page, 'Card 1'))];
   // A paused clock keeps a slow machine from turning the swipe into a long press.
   await page.clock.pauseAt(Date.now() + 10_000);
 
-  await finger.press(start);
-  await finger.moveTo(end);
-  await finger.release();
+  await touchPointer.press(start);
+  await touchPointer.moveTo(end);
+  await touchPointer.release();
   await page.clock.resume();
 
   await expect(getCard(page, 'Card 1')).not.toBeInViewport();

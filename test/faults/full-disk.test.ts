@@ -53,7 +53,7 @@ test('a stored image and its thumbnail can be downloaded', async () => {
 
 test('the process outlives a log that cannot be written', async () => {
   // Each lost connection is logged.
-  cluster.databaseProxy.cutConnections();
+  cluster.databaseProxy.destroyConnections();
 
   await writers.expectConvergence();
 });

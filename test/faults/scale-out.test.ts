@@ -105,7 +105,7 @@ test('commands, signals and jobs resume after all database connections are cut 1
 
   for (let count = 0; count < 10; count += 1) {
     await writers.startBurst();
-    databaseProxy.cutConnections();
+    databaseProxy.destroyConnections();
   }
 
   await writers.expectConvergence();

@@ -17,18 +17,18 @@ export async function listenOnLoopback(server) {
 
   const startListening = () => once(server.listen(port, '127.0.0.1'), 'listening');
 
-  function cutConnections() {
+  function destroyConnections() {
     for (const socket of sockets) socket.destroy();
   }
 
   function stopListening() {
     server.close();
-    cutConnections();
+    destroyConnections();
   }
 
   await startListening();
   cleanups.push(stopListening);
-  return { port, sockets, cutConnections, startListening, stopListening };
+  return { port, sockets, destroyConnections, startListening, stopListening };
 }
 
 /** Below the range of outgoing connections, one of which could take the port before the server listens. */

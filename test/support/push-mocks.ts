@@ -19,16 +19,16 @@ export async function startPushMocks() {
   const expo = createExpoPushMock();
   const webPush = createWebPushMock(push.configuration.vapidPublicKey);
 
-  const httpServer = createServer((request, response) => void answerRequest(request, response));
+  const httpServer = createServer((request, response) => void routeRequest(request, response));
 
-  async function answerRequest(request, response) {
+  async function routeRequest(request, response) {
     const url = new URL(decodeURIComponent(request.url.slice(1)));
     const body = await buffer(request);
     const service = url.host === 'exp.host' ? expo : webPush;
     const status = service.failureStatuses.shift();
 
-    const answer = status ? { status } : await service.handleRequest({ url, headers: request.headers, body });
-    response.writeHead(answer.status, { connection: 'close' }).end(JSON.stringify(answer.body));
+    const result = status ? { status } : await service.handleRequest({ url, headers: request.headers, body });
+    response.writeHead(result.status, { connection: 'close' }).end(JSON.stringify(result.body));
   }
 
   await once(httpServer.listen(0, LOOPBACK_HOST), 'listening');

@@ -23,7 +23,7 @@ import { planEnqueue } from './store/entry-uploads.ts';
 import type { FileStore } from './store/file-store.ts';
 import { LiveQuery, type LiveQueryOptions } from './store/live-query.ts';
 import { createEntry } from './store/outbox.ts';
-import { tryEntry } from './store/replay.ts';
+import { dryRunEntry } from './store/replay.ts';
 import { type AccountIds, Replica } from './store/replica.ts';
 import type { DeviceStorage } from './store/storage.ts';
 
@@ -205,14 +205,14 @@ export class SyncClient {
     const { replica } = this;
     for (;;) {
       const entry = createEntry(replica.state.outbox, name, JSON.parse(json), this.getTimestamp());
-      const trial = tryEntry(replica.registry, replica.store, replica.viewer, entry);
-      const missingScopes = trial.scopes.filter((scope) => !replica.isLoaded(scope));
+      const dryRun = dryRunEntry(replica.registry, replica.store, replica.viewer, entry);
+      const missingScopes = dryRun.scopes.filter((scope) => !replica.isLoaded(scope));
 
       if (missingScopes.length === 0) {
-        if ('error' in trial) throw trial.error;
+        if ('error' in dryRun) throw dryRun.error;
 
         const command = replica.registry.getCommand(name);
-        return replica.commit({ patch: planEnqueue(replica.state, command, entry, trial.changes) });
+        return replica.commit({ patch: planEnqueue(replica.state, command, entry, dryRun.changes) });
       }
       await Promise.all(missingScopes.map((scope) => replica.loadScope(scope)));
     }

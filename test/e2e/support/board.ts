@@ -16,7 +16,7 @@ export function listCardTitles(page, columnName) {
     .evaluateAll((cards) => cards.map((card) => card.firstElementChild.textContent));
 }
 
-function createMouse(page) {
+function createMousePointer(page) {
   return {
     async press({ x, y }) {
       await page.mouse.move(x, y);
@@ -28,8 +28,8 @@ function createMouse(page) {
   };
 }
 
-/** Playwright's touchscreen only taps, so a held finger goes through the DevTools protocol. */
-export async function createFinger(page) {
+/** Playwright's touchscreen only taps, so a touch drag goes through the DevTools protocol. */
+export async function createTouchPointer(page) {
   const session = await page.context().newCDPSession(page);
   const sendTouch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
   let position;
@@ -61,7 +61,7 @@ export async function getPoint(locator, fraction = 0.5) {
 
 /** Starts a drag by a long press on phones and by mouse elsewhere. Returns the pointer that holds the card. */
 export async function startDrag(page, title) {
-  const pointer = isPhone(page) ? await createFinger(page) : createMouse(page);
+  const pointer = isPhone(page) ? await createTouchPointer(page) : createMousePointer(page);
   const card = getCard(page, title);
   await card.click({ trial: true });
 

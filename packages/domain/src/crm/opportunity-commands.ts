@@ -4,7 +4,7 @@ import { companyKind, contactKind } from '../contacts/rows.ts';
 import { defineCommand } from '../engine/command.ts';
 import { defineCrudCommands, toPatchShape } from '../engine/crud.ts';
 import { ProblemError } from '../engine/problem.ts';
-import { getLastRank, placementFields, placeRow } from '../engine/rank.ts';
+import { getLastRank, neighbourFields, rankRow } from '../engine/rank.ts';
 import { requireEditable, requireReadable, uncheckedId } from '../engine/references.ts';
 import { updateRow } from '../engine/writes.ts';
 import { customPatchField } from '../organisation/custom-field-rows.ts';
@@ -89,7 +89,7 @@ export const opportunityCommands = {
     input: z.strictObject({
       id: requireEditable(opportunityKind),
       stage: stageField.optional(),
-      ...placementFields,
+      ...neighbourFields,
     }),
     apply(context) {
       const current = context.rows.get(opportunityKind, context.input.id);
@@ -97,7 +97,7 @@ export const opportunityCommands = {
 
       return [
         updateRow(opportunityKind, current.id, buildStageChange(current.stageHistory, stage, context)),
-        ...placeRow(opportunityKind, { stage }, context),
+        ...rankRow(opportunityKind, { stage }, context),
       ];
     },
   }),

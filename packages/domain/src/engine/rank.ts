@@ -16,10 +16,10 @@ interface RankedRow extends Row {
   readonly sortRank: number;
 }
 
-/** The neighbours that a moved row gets. `placeRow` ignores one that was deleted, hidden or moved to another list. */
-export const placementFields = { afterId: uncheckedId.nullish(), beforeId: uncheckedId.nullish() };
+/** The neighbours that a moved row gets. `rankRow` ignores one that was deleted, hidden or moved to another list. */
+export const neighbourFields = { afterId: uncheckedId.nullish(), beforeId: uncheckedId.nullish() };
 
-interface Placement {
+interface RankPosition {
   readonly id: string;
   readonly afterId?: string | null;
   readonly beforeId?: string | null;
@@ -35,7 +35,7 @@ export function getLastRank(now: string): number {
 }
 
 /** Returns the midpoint for the moved row or, if its gap is exhausted, even ranks for the smallest range with room. */
-function planRanks(siblings: readonly RankedRow[], { id, afterId, beforeId }: Placement): RankedRow[] {
+function planRanks(siblings: readonly RankedRow[], { id, afterId, beforeId }: RankPosition): RankedRow[] {
   const ordered = siblings.filter((row) => row.id !== id).sort(compareRanks);
   const index = afterId
     ? ordered.findIndex((row) => row.id === afterId) + 1
@@ -57,10 +57,10 @@ function planRanks(siblings: readonly RankedRow[], { id, afterId, beforeId }: Pl
 }
 
 /** Ranks the row `input.id` among the rows that match `list`. Without a usable neighbour, it goes last. */
-export function placeRow<TRow extends RankedRow>(
+export function rankRow<TRow extends RankedRow>(
   kind: RowKind<TRow>,
   list: Filter<NoInfer<TRow>>,
-  { input, rows, viewer, now }: CommandContext<Placement>,
+  { input, rows, viewer, now }: CommandContext<RankPosition>,
 ): Write[] {
   const isReadable = (row: Row): boolean => canRead(viewer, kind.module, rows.getRecord(kind, row.id));
   const [after, before] = [input.afterId, input.beforeId].map((id) => {
@@ -72,11 +72,11 @@ export function placeRow<TRow extends RankedRow>(
   // If a concurrent move swapped the neighbours, the row follows `after`.
   const isSwapped = after && before && compareRanks(after, before) >= 0;
   const sortRank = { gte: after?.sortRank, lte: isSwapped ? undefined : before?.sortRank };
-  const placement = { id: input.id, afterId: after?.id, beforeId: before?.id };
+  const position = { id: input.id, afterId: after?.id, beforeId: before?.id };
 
   // A midpoint skips unreadable rows, so that it does not reveal them. Respacing must keep their order too.
-  const visibleRanks = planRanks(rows.list(kind, { ...list, sortRank }).filter(isReadable), placement);
-  const ranks = visibleRanks.length === 1 ? visibleRanks : planRanks(rows.list(kind, list), placement);
+  const visibleRanks = planRanks(rows.list(kind, { ...list, sortRank }).filter(isReadable), position);
+  const ranks = visibleRanks.length === 1 ? visibleRanks : planRanks(rows.list(kind, list), position);
 
   return ranks.map((row) => updateRow<Row>(kind, row.id, row));
 }

@@ -31,7 +31,7 @@ const importColumnSchema = z.object({
   examples: z.array(z.string()),
   /** The key of the field that the column fills. */
   field: z.string().nullable(),
-  /** A value with two readings, where the column's other values do not decide between them. */
+  /** A value with two interpretations, where the column's other values do not decide between them. */
   ambiguities: z.object({
     dateOrder: cellExampleSchema.optional(),
     decimalMark: cellExampleSchema.optional(),

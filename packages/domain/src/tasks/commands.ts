@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { defineCommand } from '../engine/command.ts';
 import { defineCrudCommands } from '../engine/crud.ts';
-import { getLastRank, placementFields, placeRow } from '../engine/rank.ts';
+import { getLastRank, neighbourFields, rankRow } from '../engine/rank.ts';
 import { requireEditable, requireReadable } from '../engine/references.ts';
 import { updateRow } from '../engine/writes.ts';
 import { userKind } from '../organisation/rows.ts';
@@ -32,11 +32,11 @@ export const taskCommands = {
     input: z.strictObject({
       id: requireEditable(taskKind),
       column: z.enum(TASK_COLUMNS),
-      ...placementFields,
+      ...neighbourFields,
     }),
     apply(context) {
       const { id, column } = context.input;
-      return [updateRow(taskKind, id, { column }), ...placeRow(taskKind, { column }, context)];
+      return [updateRow(taskKind, id, { column }), ...rankRow(taskKind, { column }, context)];
     },
   }),
 };

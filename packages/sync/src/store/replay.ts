@@ -10,7 +10,7 @@ import type { OptimisticStore } from './optimistic-store.ts';
 import type { OutboxEntry } from './state.ts';
 import type { RecordScope } from './storage.ts';
 
-export interface Trial {
+export interface DryRun {
   /** Empty if the command threw `error`. */
   readonly changes: readonly RowChange[];
   readonly error?: unknown;
@@ -19,7 +19,12 @@ export interface Trial {
 }
 
 /** Runs an outbox entry against the rows in memory, without changing them. */
-export function tryEntry(registry: Registry, store: RecordSource, viewer: Viewer, entry: OutboxEntry): Trial {
+export function dryRunEntry(
+  registry: Registry,
+  store: RecordSource,
+  viewer: Viewer,
+  entry: OutboxEntry,
+): DryRun {
   const scopes: RecordScope[] = [];
   const source: RecordSource = {
     findRecord(kind, id) {

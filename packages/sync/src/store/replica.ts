@@ -6,7 +6,7 @@ import { createNanoEvents } from 'nanoevents';
 
 import { OptimisticStore, type TouchedRows } from './optimistic-store.ts';
 import { listPendingEntries } from './outbox.ts';
-import { applyOptimistically, tryEntry } from './replay.ts';
+import { applyOptimistically, dryRunEntry } from './replay.ts';
 import {
   applyEntries,
   type DeviceState,
@@ -223,7 +223,7 @@ export class Replica {
   /** A command that no longer applies shows nothing. It is still sent, and the server decides. */
   private replayEntries(entries: readonly OutboxEntry[]): void {
     for (const entry of entries) {
-      const { changes, scopes } = tryEntry(this.registry, this.store, this.viewer, entry);
+      const { changes, scopes } = dryRunEntry(this.registry, this.store, this.viewer, entry);
       this.viewer = applyOptimistically(this.store, this.viewer, changes);
 
       for (const scope of scopes) {

@@ -20,11 +20,11 @@ export function hashPassword(password: string): Promise<string> {
   return limitHashing(() => hash(password.normalize('NFKC')));
 }
 
-const getDecoyHash = once(() => hashPassword(randomUUID()));
+const getDummyHash = once(() => hashPassword(randomUUID()));
 
 /** Takes as long without a stored hash as with one, so that timing does not reveal which accounts exist. */
 export async function verifyPassword(passwordHash: string | undefined, password: string): Promise<boolean> {
-  const comparedHash = passwordHash ?? (await getDecoyHash());
+  const comparedHash = passwordHash ?? (await getDummyHash());
   return limitHashing(() => verify(comparedHash, password.normalize('NFKC')));
 }
 

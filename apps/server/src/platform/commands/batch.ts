@@ -21,7 +21,7 @@ export interface BatchContext {
   readonly transaction: StagedTransaction;
 }
 
-/** Loads the rows that a trial run of each `apply` touches, with one query per table and not per command. */
+/** Loads the rows that a dry run of each `apply` touches, with one query per table and not per command. */
 async function prefetchRows(
   { cache, now }: StagedTransaction,
   calls: readonly Call[],

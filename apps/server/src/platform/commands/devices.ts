@@ -3,7 +3,7 @@ import type { Acknowledgement, Refusal } from '@atrium/domain/engine/protocol';
 import { sql } from 'kysely';
 
 import { type Connection, queryBuilder, type Statement } from '../db/connection.ts';
-import type { DeviceAcknowledgement } from '../feed/turn.ts';
+import type { DeviceAcknowledgement } from '../feed/delta.ts';
 
 declare module '../db/tables.ts' {
   interface Tables {

@@ -92,7 +92,7 @@ async function migrateExclusively(
   }
 }
 
-/** Applies all pending migrations in one transaction. Processes that start together take turns. */
+/** Applies all pending migrations in one transaction. An advisory lock serialises concurrent starts. */
 export async function migrateDatabase(
   pool: pg.Pool,
   directories: readonly URL[],

@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 
-/** Each folder that owns a table adds its type here through `declare module`. */
+/** Each directory that owns a table adds its type here through `declare module`. */
 export interface Tables {}
 
 /** Row-level security fills in and filters by this column. */

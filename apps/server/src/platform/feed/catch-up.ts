@@ -17,7 +17,7 @@ import type { AccessChange } from '../access/access-changes.ts';
 import { type Connection, queryBuilder } from '../db/connection.ts';
 import { filterKindsByKeys, selectReadableRecords, selectRecordsByKeys } from '../rows/select.ts';
 import { fromItemsAfter, type LoggedRow, readLogHead } from './change-log.ts';
-import { BULK_ROW_COUNT } from './turn.ts';
+import { BULK_ROW_COUNT } from './delta.ts';
 
 /** Past this many missed commits, paging everything again costs less than scanning the log. */
 const MAX_MISSED_COMMIT_COUNT = 500_000;

@@ -8,7 +8,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { AccessChange } from '../access/access-changes.ts';
 import { type Connection, queryBuilder } from '../db/connection.ts';
 import { selectLinkedRecords } from '../rows/select.ts';
-import type { DeviceAcknowledgement, Turn, TurnContent } from './turn.ts';
+import type { DeviceAcknowledgement, Delta, DeltaContent } from './delta.ts';
 
 declare module '../db/tables.ts' {
   interface Tables {
@@ -40,7 +40,7 @@ function getOnlyCursor([cursor]: readonly FeedCursor[]): FeedCursor {
 /** The counter row stays locked until the commit, so sequence order equals commit order and has no gaps. */
 export async function appendLogEntry(
   connection: Connection,
-  content: TurnContent,
+  content: DeltaContent,
   now: string,
 ): Promise<FeedCursor> {
   const kinds: string[] = [];
@@ -79,11 +79,11 @@ export function fromItemsAfter(sequence: number): RawBuilder<unknown> {
 }
 
 /** Reads everything after `cursor`. `connection` must be a snapshot, so that the rows match the log. */
-export async function readTurn(
+export async function readDelta(
   connection: Connection,
   registry: Registry,
   cursor: FeedCursor,
-): Promise<Turn> {
+): Promise<Delta> {
   const [head, entries, items] = await Promise.all([
     readLogHead(connection),
     connection.query(

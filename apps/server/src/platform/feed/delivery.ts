@@ -2,9 +2,9 @@ import { canRead, hasLevel, type Viewer } from '@atrium/domain/engine/access';
 import { getOrCreate } from '@atrium/domain/engine/collections';
 import type { Acknowledgement } from '@atrium/domain/engine/protocol';
 
-import type { FeedChange, Turn } from './turn.ts';
+import type { FeedChange, Delta } from './delta.ts';
 
-/** A socket whose device is at the cursor before the turn. */
+/** A socket whose device is at the cursor before the delta. */
 export interface Recipient {
   readonly viewer: Viewer;
   sendText(text: string): void;
@@ -62,27 +62,27 @@ function serializeFrame(
   return `${text}}`;
 }
 
-/** Sends each affected recipient one frame with the part of `turn` that they may read. */
-export function deliverTurn(turn: Turn, findRecipients: RecipientFinder): void {
+/** Sends each affected recipient one frame with the part of `delta` that they may read. */
+export function deliverDelta(delta: Delta, findRecipients: RecipientFinder): void {
   const frames = new Map<Recipient, FrameParts>();
   const getParts = (recipient: Recipient): FrameParts =>
     getOrCreate(frames, recipient, () => ({ records: [], removals: [] }));
 
-  for (const change of turn.changes) addChange(change, findRecipients, getParts);
+  for (const change of delta.changes) addChange(change, findRecipients, getParts);
 
-  for (const { kind, keys } of turn.bulkChanges) {
+  for (const { kind, keys } of delta.bulkChanges) {
     for (const recipient of new Set(keys.flatMap((key) => [...findRecipients(key)]))) {
       (getParts(recipient).staleKinds ??= []).push(kind.name);
     }
   }
 
-  for (const { deviceId, number, refusals } of turn.acknowledgements) {
+  for (const { deviceId, number, refusals } of delta.acknowledgements) {
     for (const recipient of findRecipients(getDeviceKey(deviceId))) {
       const parts = getParts(recipient);
       parts.acknowledgement = { number, refusals: [...(parts.acknowledgement?.refusals ?? []), ...refusals] };
     }
   }
 
-  const cursorJson = JSON.stringify(turn.cursor);
+  const cursorJson = JSON.stringify(delta.cursor);
   for (const [recipient, parts] of frames) recipient.sendText(serializeFrame(cursorJson, parts));
 }

@@ -12,7 +12,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { runStatement } from '../../../../../dev/postgres.ts';
 import { pruneLog } from './change-log.ts';
-import { BULK_ROW_COUNT } from './turn.ts';
+import { BULK_ROW_COUNT } from './delta.ts';
 
 const server = await startTestServer();
 const secondServer = await startTestServer({ databaseUrl: server.databaseUrl });

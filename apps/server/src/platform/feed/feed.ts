@@ -8,7 +8,7 @@ import type { Signal } from '@atrium/domain/engine/signal';
 import { buildPublishStatement } from '../db/channels.ts';
 import type { Statement } from '../db/connection.ts';
 import type { Foundation } from '../foundation.ts';
-import type { Commit } from './turn.ts';
+import type { Commit } from './delta.ts';
 import { WorkspaceFeed } from './workspace-feed.ts';
 
 const COMMIT_TOPIC = 'commit';

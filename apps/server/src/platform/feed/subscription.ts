@@ -9,8 +9,8 @@ import type { WorkspaceConnection } from '../db/database.ts';
 import type { Platform } from '../platform.ts';
 import { selectAccompanyingRecords, selectPage } from '../rows/select.ts';
 import { type DeviceState, readCatchUpFrame } from './catch-up.ts';
-import { deliverTurn, getDeviceKey } from './delivery.ts';
-import type { Turn } from './turn.ts';
+import { deliverDelta, getDeviceKey } from './delivery.ts';
+import type { Delta } from './delta.ts';
 import type { FeedMember, WorkspaceFeed } from './workspace-feed.ts';
 
 const MAX_PENDING_READ_COUNT = 100;
@@ -27,14 +27,14 @@ export interface Subscriber {
 type IdentifiedPageRequest = PageRequest & { readonly id: number };
 
 /**
- * One socket's position in the feed. It is either live, and gets turns as they happen, or paused
+ * One socket's position in the feed. It is either live, and gets deltas as they happen, or paused
  * while it reads a snapshot. Pages are read that way too, so a late page cannot revive a deleted row.
  */
 export class Subscription implements FeedMember {
   viewer: Viewer;
   private cursor: FeedCursor | null;
   private readonly workspaceFeed: WorkspaceFeed;
-  private bufferedTurns: Turn[] = [];
+  private bufferedDeltas: Delta[] = [];
   private deferredActions: (() => void)[] = [];
   private lastRead: Promise<unknown>;
   private pendingReadCount = 0;
@@ -67,8 +67,8 @@ export class Subscription implements FeedMember {
     this.subscriber.sendText(text);
   }
 
-  bufferTurn(turn: Turn): void {
-    this.bufferedTurns.push(turn);
+  bufferDelta(delta: Delta): void {
+    this.bufferedDeltas.push(delta);
   }
 
   runWhenCurrent(action: () => void): void {
@@ -147,7 +147,9 @@ export class Subscription implements FeedMember {
     }
     this.cursor = frame.cursor;
     this.isFollowing = true;
-    this.bufferedTurns = this.bufferedTurns.filter((turn) => turn.cursor.sequence > frame.cursor.sequence);
+    this.bufferedDeltas = this.bufferedDeltas.filter(
+      (delta) => delta.cursor.sequence > frame.cursor.sequence,
+    );
     // Staying paused keeps a slow network from being dropped for the size of the pages that it asked for.
     await this.subscriber.sendAndDrain(JSON.stringify(frame));
   }
@@ -165,19 +167,19 @@ export class Subscription implements FeedMember {
   }
 
   private resume(): void {
-    const turns = this.bufferedTurns;
-    if (turns.some((turn) => turn.accessChanges.some(({ subject }) => this.viewer.keys.has(subject)))) {
-      // The buffered turns were never delivered, so the next read must start from the device's own cursor.
+    const deltas = this.bufferedDeltas;
+    if (deltas.some((delta) => delta.accessChanges.some(({ subject }) => this.viewer.keys.has(subject)))) {
+      // The buffered deltas were never delivered, so the next read must start from the device's own cursor.
       this.isFollowing = false;
       this.resynchronize();
       return;
     }
 
     this.workspaceFeed.pausedMembers.delete(this);
-    this.bufferedTurns = [];
+    this.bufferedDeltas = [];
     const deviceKey = getDeviceKey(this.subscriber.deviceId);
-    for (const turn of turns.filter(({ cursor }) => cursor.sequence > this.sequence)) {
-      deliverTurn(turn, (key) => (key === deviceKey || this.viewer.keys.has(key) ? [this] : []));
+    for (const delta of deltas.filter(({ cursor }) => cursor.sequence > this.sequence)) {
+      deliverDelta(delta, (key) => (key === deviceKey || this.viewer.keys.has(key) ? [this] : []));
     }
     for (const action of this.deferredActions.splice(0)) action();
   }

@@ -2,19 +2,19 @@ import { deleteFromGroup, getOrCreate } from '@atrium/domain/engine/collections'
 import type { FeedCursor } from '@atrium/domain/engine/protocol';
 
 import type { Foundation } from '../foundation.ts';
-import { readLogHead, readTurn } from './change-log.ts';
-import { deliverTurn, type Recipient } from './delivery.ts';
-import type { Commit, Turn } from './turn.ts';
+import { readLogHead, readDelta } from './change-log.ts';
+import { deliverDelta, type Recipient } from './delivery.ts';
+import type { Commit, Delta } from './delta.ts';
 
 /** Two lanes can report their commits out of order. A gap that lasts longer is read from the log. */
 const GAP_TIMEOUT_MS = 50;
 
 export interface FeedMember extends Recipient {
-  /** A paused member is reading from the database, and gets every turn through `bufferTurn`. */
+  /** A paused member is reading from the database, and gets every delta through `bufferDelta`. */
   readonly isPaused: boolean;
   /** The member's device has everything up to this sequence. */
   readonly sequence: number;
-  bufferTurn(turn: Turn): void;
+  bufferDelta(delta: Delta): void;
   /** Defers `action` while the member is paused, since its access may be about to change. */
   runWhenCurrent(action: () => void): void;
   /** Pauses the member at once, and catches it up under its new access. */
@@ -78,10 +78,10 @@ export class WorkspaceFeed {
       while (this.isBehind && this.cursor) {
         this.isBehind = false;
         const { cursor } = this;
-        const turn = await database.readSnapshot(this.workspaceId, (connection) =>
-          readTurn(connection, registry, cursor),
+        const delta = await database.readSnapshot(this.workspaceId, (connection) =>
+          readDelta(connection, registry, cursor),
         );
-        if (turn.cursor.sequence > cursor.sequence) this.dispatchTurn(turn);
+        if (delta.cursor.sequence > cursor.sequence) this.dispatchDelta(delta);
       }
     } catch (error) {
       logger.error({ err: error }, 'Reading the change log failed; the next poll retries');
@@ -98,7 +98,7 @@ export class WorkspaceFeed {
       if (sequence > this.cursor.sequence + 1) break;
 
       this.localCommits.delete(sequence);
-      if (sequence > this.cursor.sequence) this.dispatchTurn(commit);
+      if (sequence > this.cursor.sequence) this.dispatchDelta(commit);
     }
 
     if (this.localCommits.size > 0) this.gapTimer ??= setTimeout(() => this.wake(), GAP_TIMEOUT_MS);
@@ -110,20 +110,20 @@ export class WorkspaceFeed {
     this.gapTimer = undefined;
   }
 
-  private dispatchTurn(turn: Turn): void {
-    for (const subject of new Set(turn.accessChanges.map((change) => change.subject))) {
+  private dispatchDelta(delta: Delta): void {
+    for (const subject of new Set(delta.accessChanges.map((change) => change.subject))) {
       for (const member of this.listMembers(subject)) {
         if (!member.isPaused) member.resynchronize();
       }
     }
-    for (const member of this.pausedMembers) member.bufferTurn(turn);
+    for (const member of this.pausedMembers) member.bufferDelta(delta);
 
     const recipientsByKey = new Map<string, FeedMember[]>();
     const isRecipient = (member: FeedMember): boolean =>
-      !member.isPaused && member.sequence < turn.cursor.sequence;
-    deliverTurn(turn, (key) =>
+      !member.isPaused && member.sequence < delta.cursor.sequence;
+    deliverDelta(delta, (key) =>
       getOrCreate(recipientsByKey, key, () => this.listMembers(key).filter(isRecipient)),
     );
-    this.cursor = turn.cursor;
+    this.cursor = delta.cursor;
   }
 }

@@ -33,7 +33,7 @@ async function runRecoveries(platform: Platform, modules: readonly ServerModule[
   );
 }
 
-/** Must finish before any job runs or request is served. Processes that start together take turns. */
+/** Must finish before any job runs or request is served. An advisory lock serialises concurrent starts. */
 export async function recoverIfRestored(
   platform: Platform,
   pool: pg.Pool,

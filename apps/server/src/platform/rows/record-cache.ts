@@ -26,7 +26,7 @@ function findSingleField({ filter }: Listing): string | undefined {
 
 /**
  * Lets synchronous, pure code read from PostgreSQL. A read of something not yet
- * loaded finds nothing and is noted; `evaluate` loads what was noted and runs the code again.
+ * loaded finds nothing and counts as a miss; `evaluate` loads the misses and runs the code again.
  */
 export class RecordCache implements RecordSource {
   private readonly store = new RecordStore();
@@ -42,12 +42,12 @@ export class RecordCache implements RecordSource {
 
   findRecord(kind: string, id: string): RowRecord | undefined {
     const record = this.store.findRecord(kind, id);
-    if (!record) this.noteIfMissing(this.missingLinks, getRecordKey(kind, id), { kind, id });
+    if (!record) this.recordCacheMiss(this.missingLinks, getRecordKey(kind, id), { kind, id });
     return record;
   }
 
   listRecords(kind: string, filter: Filter): RowRecord[] {
-    this.noteIfMissing(this.missingListings, JSON.stringify([kind, filter]), { kind, filter });
+    this.recordCacheMiss(this.missingListings, JSON.stringify([kind, filter]), { kind, filter });
     return this.store.listRecords(kind, filter);
   }
 
@@ -98,7 +98,7 @@ export class RecordCache implements RecordSource {
     else this.store.deleteRecord(kind.name, id);
   }
 
-  private noteIfMissing<TMissing>(missing: Map<string, TMissing>, key: string, value: TMissing): void {
+  private recordCacheMiss<TMissing>(missing: Map<string, TMissing>, key: string, value: TMissing): void {
     if (this.loadedKeys.has(key)) return;
 
     missing.set(key, value);

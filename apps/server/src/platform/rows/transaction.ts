@@ -12,7 +12,7 @@ import { assertAttachable } from '../blobs/access.ts';
 import { buildBlobReferenceStatements } from '../blobs/references.ts';
 import type { Connection, Statement } from '../db/connection.ts';
 import type { WorkspaceConnection } from '../db/database.ts';
-import type { DeviceAcknowledgement } from '../feed/turn.ts';
+import type { DeviceAcknowledgement } from '../feed/delta.ts';
 import type { JobDefinition, JobOptions, QueuedJob } from '../jobs/definition.ts';
 import { buildSearchStatements } from '../search/index-rows.ts';
 import { RecordCache } from './record-cache.ts';

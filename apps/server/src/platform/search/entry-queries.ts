@@ -35,7 +35,7 @@ function selectNewest(
     ${NEWEST_FIRST} limit ${count}`;
 }
 
-function selectShare(condition: Condition): RawBuilder<number> {
+function selectFraction(condition: Condition): RawBuilder<number> {
   return sql`(count(*) filter (where ${condition}))::float8 / greatest(count(*), 1)`;
 }
 
@@ -52,11 +52,13 @@ export function sampleEntries(
     query: formatTsquery(kind.name, criteria.query),
     operands: operands.map((operand) => formatTsquery(kind.name, operand)),
   }));
-  const operandShares = operands.map((_, index) =>
-    selectShare(sql`tokens @@ target.operands[${sql.lit(index + 1)}]`),
+  const operandFractions = operands.map((_, index) =>
+    selectFraction(sql`tokens @@ target.operands[${sql.lit(index + 1)}]`),
   );
-  const readableShare =
-    viewer.keys.size <= MAX_INDEXED_KEY_COUNT ? selectShare(buildAudienceCondition(viewer.keys)) : sql`null`;
+  const readableFraction =
+    viewer.keys.size <= MAX_INDEXED_KEY_COUNT
+      ? selectFraction(buildAudienceCondition(viewer.keys))
+      : sql`null`;
 
   return scope.connection.query(
     sql<EntrySample & { kind: string }>`
@@ -65,8 +67,8 @@ export function sampleEntries(
         as target(kind text, relation regclass, query tsquery, operands tsquery[])
       cross join lateral (select reltuples from pg_class where oid = target.relation offset 0) as size
       cross join lateral (
-        select ${selectShare(sql`tokens @@ target.query`)} as match_share,
-          array[${sql.join(operandShares)}] as operand_shares, ${readableShare} as readable_share
+        select ${selectFraction(sql`tokens @@ target.query`)} as match_fraction,
+          array[${sql.join(operandFractions)}] as operand_fractions, ${readableFraction} as readable_fraction
         from (${selectNewest(scope, criteria, SAMPLE_SIZE)}) as newest
       ) as sample`,
   );

@@ -32,27 +32,29 @@ function searchAsJonas(search) {
 
 describe('planSearch', () => {
   const planForSample = (sample) =>
-    planSearch(query, { rowCount: 1_000_000, readableShare: null, ...sample }, 10);
+    planSearch(query, { rowCount: 1_000_000, readableFraction: null, ...sample }, 10);
 
   test('uses only the index for rare terms', () => {
-    expect(planForSample({ matchShare: 0, operandShares: [0, 0] })).toMatchObject({
+    expect(planForSample({ matchFraction: 0, operandFractions: [0, 0] })).toMatchObject({
       scanCount: 0,
       indexQuery: query,
     });
   });
 
   test('scans for common terms', () => {
-    expect(planForSample({ matchShare: 0.1, operandShares: [0.3, 0.3] }).scanCount).toBeGreaterThan(1000);
+    expect(planForSample({ matchFraction: 0.1, operandFractions: [0.3, 0.3] }).scanCount).toBeGreaterThan(
+      1000,
+    );
   });
 
   test('keeps a common prefix out of the index query of a rare term', () => {
-    expect(planForSample({ matchShare: 0, operandShares: [0.3, 0.001] }).indexQuery).toEqual(
+    expect(planForSample({ matchFraction: 0, operandFractions: [0.3, 0.001] }).indexQuery).toEqual(
       matchPrefixes(['roll']),
     );
   });
 
   test('looks up only the audience for a viewer who reads few rows', () => {
-    expect(planForSample({ matchShare: 0.1, operandShares: [0.3, 0.3], readableShare: 0 })).toEqual({
+    expect(planForSample({ matchFraction: 0.1, operandFractions: [0.3, 0.3], readableFraction: 0 })).toEqual({
       scanCount: 0,
       indexQuery: undefined,
       indexesAudience: true,
@@ -67,9 +69,9 @@ test('a sample gives the shares of the matching and the readable entries', async
     {
       kind: 'message',
       rowCount: 12,
-      matchShare: 11 / 12,
-      operandShares: [11 / 12, 1],
-      readableShare: 11 / 12,
+      matchFraction: 11 / 12,
+      operandFractions: [11 / 12, 1],
+      readableFraction: 11 / 12,
     },
   ]);
 });

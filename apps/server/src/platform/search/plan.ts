@@ -12,11 +12,11 @@ const MIN_COSTLY_FETCH_COUNT = 500;
 export interface EntrySample {
   /** PostgreSQL's estimate for the kind's table. Like the GIN index, it covers all workspaces. */
   readonly rowCount: number;
-  readonly matchShare: number;
+  readonly matchFraction: number;
   /** For the first of `listOperands`. */
-  readonly operandShares: readonly number[];
+  readonly operandFractions: readonly number[];
   /** `null` for a viewer with too many keys to look up in the GIN index. */
-  readonly readableShare: number | null;
+  readonly readableFraction: number | null;
 }
 
 /** How to find the newest matches in one kind. Every plan gives the same result. */
@@ -31,16 +31,16 @@ export interface SearchPlan {
 /** The index collects every posting of a prefix, however few entries the other conditions leave. */
 function omitCostlyPrefixes(
   query: TokenQuery,
-  { rowCount, operandShares }: EntrySample,
-  audienceShare: number,
+  { rowCount, operandFractions }: EntrySample,
+  audienceFraction: number,
 ): TokenQuery | undefined {
-  const minCostlyShare = Math.max(
-    POSTINGS_PER_FETCH * Math.min(audienceShare, ...operandShares),
+  const minCostlyFraction = Math.max(
+    POSTINGS_PER_FETCH * Math.min(audienceFraction, ...operandFractions),
     MIN_COSTLY_POSTING_COUNT / rowCount,
   );
   const operands = listOperands(query);
   const keptOperands = operands.filter(
-    (operand, index) => !hasPrefix(operand) || (operandShares[index] ?? 0) < minCostlyShare,
+    (operand, index) => !hasPrefix(operand) || (operandFractions[index] ?? 0) < minCostlyFraction,
   );
 
   if (keptOperands.length === operands.length) return query;
@@ -52,18 +52,18 @@ function omitCostlyPrefixes(
  * The scan may take as long as the index would, and is skipped where it is unlikely to find enough.
  */
 export function planSearch(query: TokenQuery, sample: EntrySample, limit: number): SearchPlan {
-  const { rowCount, matchShare, operandShares, readableShare } = sample;
+  const { rowCount, matchFraction, operandFractions, readableFraction } = sample;
   const indexesAudience =
-    readableShare !== null && rowCount * Math.min(...operandShares) >= MIN_COSTLY_FETCH_COUNT;
-  const audienceShare = indexesAudience ? readableShare : 1;
+    readableFraction !== null && rowCount * Math.min(...operandFractions) >= MIN_COSTLY_FETCH_COUNT;
+  const audienceFraction = indexesAudience ? readableFraction : 1;
 
-  const fetchCount = rowCount * matchShare * audienceShare;
+  const fetchCount = rowCount * matchFraction * audienceFraction;
   const scanCount = Math.min(Math.ceil(SCANS_PER_FETCH * fetchCount), MAX_SCAN_COUNT);
 
   return {
     // Twice the limit, since some matches are not readable.
-    scanCount: scanCount * matchShare >= 2 * limit ? scanCount : 0,
-    indexQuery: omitCostlyPrefixes(query, sample, audienceShare),
+    scanCount: scanCount * matchFraction >= 2 * limit ? scanCount : 0,
+    indexQuery: omitCostlyPrefixes(query, sample, audienceFraction),
     indexesAudience,
   };
 }

@@ -1,6 +1,6 @@
 import type { DATE_ORDERS } from '@atrium/domain/imports/protocol';
 
-import type { Readings } from './readings.ts';
+import type { Interpretations } from './interpretations.ts';
 
 /** Two-digit years below it are in the 2000s. */
 const CENTURY_PIVOT = 50;
@@ -49,7 +49,7 @@ function parseUnambiguousDate(text: string): string | undefined {
 }
 
 /** Returns `text` as YYYY-MM-DD for each order of day and month in which it is a date. */
-export function listDateReadings(text: string): Readings<(typeof DATE_ORDERS)[number]> {
+export function listDateInterpretations(text: string): Interpretations<(typeof DATE_ORDERS)[number]> {
   const dateText = text.normalize('NFKC').replace(TIME_SUFFIX, '');
 
   const [, first, second, year] = NUMERIC_DATE.exec(dateText) ?? [];

@@ -1,6 +1,6 @@
 import type { DECIMAL_MARKS } from '@atrium/domain/imports/protocol';
 
-import type { Readings } from './readings.ts';
+import type { Interpretations } from './interpretations.ts';
 
 const CURRENCY = /[A-Z]{0,2}\p{Sc}|^[A-Z]{3}(?![A-Z])|(?<![A-Z])[A-Z]{3}$/u;
 
@@ -29,7 +29,7 @@ export function findCurrency(text: string): string | undefined {
 }
 
 /** Returns `text` as an exact decimal such as "-1250.5", for each decimal mark with which it is a number. */
-export function listNumberReadings(text: string): Readings<(typeof DECIMAL_MARKS)[number]> {
+export function listNumberInterpretations(text: string): Interpretations<(typeof DECIMAL_MARKS)[number]> {
   const numberText = text.normalize('NFKC').replace(CURRENCY, '').replace('−', '-').trim();
   return { point: toDecimal(numberText, POINT_NUMBER), comma: toDecimal(numberText, COMMA_NUMBER) };
 }

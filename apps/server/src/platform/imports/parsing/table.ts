@@ -5,10 +5,10 @@ import type { ImportColumn, Notation } from '@atrium/domain/imports/protocol';
 import { chunk } from 'es-toolkit';
 
 import { parseCsv } from './csv.ts';
-import { listDateReadings } from './dates.ts';
+import { listDateInterpretations } from './dates.ts';
 import type { Grid, GridRow } from './grid.ts';
-import { listNumberReadings } from './numbers.ts';
-import { inferNotation } from './readings.ts';
+import { inferNotation } from './interpretations.ts';
+import { listNumberInterpretations } from './numbers.ts';
 import { decodeText } from './text.ts';
 
 const EXAMPLE_COUNT = 3;
@@ -47,8 +47,8 @@ function describeColumn({ headings, rows }: Grid, columnIndex: number): ParsedCo
     const value = cells[columnIndex];
     return typeof value === 'string' && /\d[-/.,] ?\d/.test(value) ? { row: number, value } : [];
   });
-  const dates = inferNotation(textCells, listDateReadings);
-  const numbers = inferNotation(textCells, listNumberReadings);
+  const dates = inferNotation(textCells, listDateInterpretations);
+  const numbers = inferNotation(textCells, listNumberInterpretations);
 
   return {
     name: truncateText(headings[columnIndex] || `Column ${columnIndex + 1}`, 200),

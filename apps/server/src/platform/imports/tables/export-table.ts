@@ -10,22 +10,22 @@ import { chunk } from 'es-toolkit';
 
 import type { ImportCaller } from '../importer.ts';
 import { formatCsv } from '../parsing/csv.ts';
-import { listNumberReadings } from '../parsing/numbers.ts';
-import { isAmbiguous } from '../parsing/readings.ts';
+import { isAmbiguous } from '../parsing/interpretations.ts';
+import { listNumberInterpretations } from '../parsing/numbers.ts';
 import type { ExportColumn, TableDefinition, TableField } from './definition.ts';
 import { type Directory, listReadableRows } from './directory.ts';
 import { type CustomTableField, loadCustomFields, loadReferencedRows } from './table-context.ts';
 
 /** Without it, Excel reads UTF-8 as Windows-1252. */
 const BYTE_ORDER_MARK = '\uFEFF';
-const ROWS_PER_TURN = 200;
+const ROWS_PER_CHUNK = 200;
 
 function formatValue(value: unknown, type: TableField['type']): string {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
 
   const text = typeof value === 'string' || typeof value === 'number' ? String(value) : '';
   // A fourth decimal keeps 1.234 from looking like a number with a thousands separator.
-  return type === 'number' && isAmbiguous(listNumberReadings(text)) ? `${text}0` : text;
+  return type === 'number' && isAmbiguous(listNumberInterpretations(text)) ? `${text}0` : text;
 }
 
 function toFieldColumn({ key, label, type, reference }: TableField, directory: Directory): ExportColumn<Row> {
@@ -59,8 +59,8 @@ export async function exportTable<TRow extends Row, TValues extends Partial<TRow
   ];
 
   let csv = BYTE_ORDER_MARK + formatCsv([columns.map((column) => column.heading)]);
-  for (const rowsOfTurn of chunk(rows, ROWS_PER_TURN)) {
-    csv += formatCsv(rowsOfTurn.map((row) => columns.map((column) => column.getCell(row))));
+  for (const rowsOfChunk of chunk(rows, ROWS_PER_CHUNK)) {
+    csv += formatCsv(rowsOfChunk.map((row) => columns.map((column) => column.getCell(row))));
     await setImmediate();
   }
   return csv;

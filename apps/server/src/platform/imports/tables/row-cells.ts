@@ -4,10 +4,10 @@ import { truncateText } from '@atrium/domain/engine/text';
 import type { Notation } from '@atrium/domain/imports/protocol';
 import type { z } from 'zod';
 
-import { listDateReadings } from '../parsing/dates.ts';
+import { listDateInterpretations } from '../parsing/dates.ts';
 import type { Cell } from '../parsing/grid.ts';
-import { listNumberReadings } from '../parsing/numbers.ts';
-import { chooseReading } from '../parsing/readings.ts';
+import { chooseInterpretation } from '../parsing/interpretations.ts';
+import { listNumberInterpretations } from '../parsing/numbers.ts';
 import type { HeadedCell, RowCells, TableField } from './definition.ts';
 import type { Directory } from './directory.ts';
 
@@ -51,7 +51,7 @@ export class MappedRow implements RowCells {
     const text = this.getText(key);
     if (text === undefined || OUTLOOK_EMPTY_DATE.test(text)) return undefined;
 
-    const date = chooseReading(listDateReadings(text), this.getColumn(key).notation.dateOrder);
+    const date = chooseInterpretation(listDateInterpretations(text), this.getColumn(key).notation.dateOrder);
     if (date === undefined) throw this.createError(key, 'Enter a date such as 2027-03-31.');
     return date;
   }
@@ -62,7 +62,7 @@ export class MappedRow implements RowCells {
 
     const { index, notation } = this.getColumn(key);
     const decimalMark = typeof this.cells[index] === 'number' ? 'point' : notation.decimalMark;
-    const decimal = chooseReading(listNumberReadings(text), decimalMark);
+    const decimal = chooseInterpretation(listNumberInterpretations(text), decimalMark);
     if (decimal === undefined) throw this.createError(key, 'Enter a number such as 1250.50.');
     return decimal;
   }

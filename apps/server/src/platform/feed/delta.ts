@@ -26,20 +26,20 @@ export interface DeviceAcknowledgement extends Acknowledgement {
   readonly deviceId: string;
 }
 
-export interface TurnContent {
+export interface DeltaContent {
   readonly changes: readonly FeedChange[];
   readonly bulkChanges: readonly BulkChange[];
   readonly accessChanges: readonly AccessChange[];
   readonly acknowledgements: readonly DeviceAcknowledgement[];
 }
 
-/** What happened in a workspace between the previous turn and `cursor`. */
-export interface Turn extends TurnContent {
+/** What happened in a workspace between the previous delta and `cursor`. */
+export interface Delta extends DeltaContent {
   readonly cursor: FeedCursor;
 }
 
-/** A turn that covers exactly one log entry. */
-export type Commit = Turn;
+/** A delta that covers exactly one log entry. */
+export type Commit = Delta;
 
 function listAffectedKeys({ previous, next }: RowChange): readonly string[] {
   if (!previous || !next) return (previous ?? next)?.audience ?? [];
@@ -48,7 +48,7 @@ function listAffectedKeys({ previous, next }: RowChange): readonly string[] {
 
 export function summarizeChanges(
   rowChanges: readonly RowChange[],
-): Pick<TurnContent, 'changes' | 'bulkChanges'> {
+): Pick<DeltaContent, 'changes' | 'bulkChanges'> {
   const changesByKind = new Map<RowKind, FeedChange[]>();
   for (const change of rowChanges) {
     const { kind, id, next } = change;
