@@ -3,7 +3,6 @@ import { createId } from '@atrium/domain/engine/ids';
 import { type User, userKind } from '@atrium/domain/organisation/rows';
 
 import { type Connection, queryBuilder } from '../db/connection.ts';
-import type { Tables } from '../db/tables.ts';
 import type { Platform } from '../platform.ts';
 import type { Transaction } from '../rows/transaction.ts';
 import { addDays, addSeconds } from '../time.ts';
