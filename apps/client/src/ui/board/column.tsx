@@ -102,7 +102,7 @@ export function ColumnView<TCard extends Card>({
 const styles = StyleSheet.create({
   header: { minHeight: 52, paddingStart: 4 },
   title: { flexShrink: 1 },
-  summary: { flexGrow: 1 },
+  summary: { flex: 1 },
   item: { paddingBottom: CARD_GAP },
   dragged: { opacity: 0.35 },
 });

@@ -86,9 +86,9 @@ function Properties({ opportunity }: { opportunity: Opportunity }): ReactNode {
           : t('noContactYet')}
       </PropertyRow>
       <PropertyRow label={t('owner')}>
-        <Row gap={6}>
+        <Row gap={6} style={{ maxWidth: '100%' }}>
           <UserAvatar userId={ownerId} size={20} />
-          <Text variant="label" weight={500} style={{ flexShrink: 1 }}>
+          <Text variant="label" weight={500} numberOfLines={1} style={{ flexShrink: 1 }}>
             {ownerName}
           </Text>
         </Row>
