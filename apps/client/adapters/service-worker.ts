@@ -1,7 +1,16 @@
+import { preloadComponents } from '#platform/lazy-components.tsx';
+
+/** Leaves the first screen time to load. */
+const PRELOAD_DELAY_MS = 1000;
+
 /** The build adds the worker and the link to it. Plain-HTTP origins have no service workers. */
 export function registerServiceWorker(): void {
   const script = document.querySelector<HTMLLinkElement>('link[rel="serviceworker"]');
-  if (script && 'serviceWorker' in navigator) void navigator.serviceWorker.register(script.href);
+  if (!script || !('serviceWorker' in navigator)) return;
+
+  void navigator.serviceWorker.register(script.href);
+  // A worker that controls the page has cached every chunk, so this downloads nothing.
+  if (navigator.serviceWorker.controller) setTimeout(() => void preloadComponents(), PRELOAD_DELAY_MS);
 }
 
 /** Returns the worker that is to replace the active one, if the server has another and is reachable. */

@@ -6,6 +6,9 @@ import { LoadingState } from '#ui/empty-state.tsx';
 /** A component with such a name fills a pane, and shows a spinner there while it loads. */
 const PANE_NAME = /(Screen|Layout)$/;
 const SPINNER_DELAY_MS = 300;
+const PRELOAD_INTERVAL_MS = 30;
+
+const loaders: (() => Promise<unknown>)[] = [];
 
 type PropsOf<TComponent> = TComponent extends (props: infer TProps) => ReactNode ? TProps & object : never;
 
@@ -37,14 +40,29 @@ async function loadWhenOnline<TModule>(loadModule: () => Promise<TModule>): Prom
   }
 }
 
+/** Loads every module in turn, with pauses for input, so that a screen's first opening waits for no code. */
+export async function preloadComponents(): Promise<void> {
+  for (const loadModule of loaders) {
+    await new Promise((resolve) => setTimeout(resolve, PRELOAD_INTERVAL_MS));
+    // The screen that needs the module loads it again, and shows the error.
+    await loadModule().catch(() => undefined);
+  }
+}
+
 /**
  * Keeps a feature's components out of the web app's first download. Each feature has one such loader, because
  * code that two chunks share moves into the first download. `React.lazy` would delay each reveal by up to 300 ms.
  */
 export function createLazyComponents<TModule extends object>(
-  loadModule: () => Promise<TModule>,
+  importModule: () => Promise<TModule>,
 ): ComponentGetter<TModule> {
   let loadedModule: TModule | undefined;
+
+  async function loadModule(): Promise<TModule> {
+    loadedModule = await importModule();
+    return loadedModule;
+  }
+  loaders.push(loadModule);
 
   return (name) =>
     function LazyComponent(props): ReactNode {
@@ -54,10 +72,7 @@ export function createLazyComponents<TModule extends object>(
         if (state.module) return;
 
         loadWhenOnline(loadModule).then(
-          (module) => {
-            loadedModule = module;
-            setState({ module });
-          },
+          (module) => setState({ module }),
           (error: Error) => setState({ error }),
         );
       }, [state.module]);

@@ -5,7 +5,7 @@ export function useAfterPaint<TValue>(value: TValue): TValue {
   const [paintedValue, setPaintedValue] = useState(value);
 
   useEffect(() => {
-    const frameId = requestAnimationFrame(() => setPaintedValue(value));
+    const frameId = requestAnimationFrame(() => setTimeout(() => setPaintedValue(value)));
     return () => cancelAnimationFrame(frameId);
   }, [value]);
 

@@ -6,7 +6,7 @@ import Film from '@lucide/icons/icons/film';
 import Folder from '@lucide/icons/icons/folder';
 import ImageGlyph from '@lucide/icons/icons/image';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { DownloadButton } from '#platform/attachments/download-button.tsx';
@@ -66,6 +66,8 @@ export function ItemRow({ item }: { item: FileItem }): ReactNode {
   const hasColumns = layout === 'desktop';
   const ownerName = useUserName(item.ownerId);
   const isOwner = useUserId() === item.ownerId;
+  // The buttons are a third of a row's cost, and a folder's first paint does not wait for them.
+  const hasButtons = useDeferredValue(true, false);
   const details = [
     item.attachment ? formatFileSize(item.attachment.size) : t('folder'),
     formatRecentTime(item.updatedAt),
@@ -93,11 +95,13 @@ export function ItemRow({ item }: { item: FileItem }): ReactNode {
           />
         </Column>
         {!isPhone && (
-          <View style={styles.download}>
-            {item.attachment && <DownloadButton attachment={{ ...item.attachment, name: item.name }} />}
+          <View style={styles.buttonSlot}>
+            {hasButtons && item.attachment && (
+              <DownloadButton attachment={{ ...item.attachment, name: item.name }} />
+            )}
           </View>
         )}
-        <ItemMenu item={item} />
+        <View style={styles.buttonSlot}>{hasButtons && <ItemMenu item={item} />}</View>
       </Row>
       <View style={styles.progress}>
         {item.attachment && <UploadProgress attachment={item.attachment} />}
@@ -135,7 +139,7 @@ export function ItemTile({ item }: { item: FileItem }): ReactNode {
 const useStyles = createStyleHook(({ colors, isPhone, targetSize }) => ({
   row: { paddingEnd: isPhone ? 6 : 12 },
   cell: { width: 140 },
-  download: { width: targetSize },
+  buttonSlot: { width: targetSize },
   progress: { paddingStart: GUTTER },
   thumbnail: {
     alignItems: 'center',

@@ -24,7 +24,7 @@ type ForwardedProps = Pick<
   'contentContainerStyle' | 'keyboardDismissMode' | 'onLayout' | 'onScroll'
 >;
 
-/** The part of LegendList's props that both platforms implement. */
+/** A subset of LegendList's props. Only phones use `keyboardDismissMode`. */
 export interface ListProps<TItem> extends ForwardedProps {
   ref?: Ref<ListHandle>;
   data: readonly TItem[];

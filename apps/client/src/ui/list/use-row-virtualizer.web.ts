@@ -61,6 +61,7 @@ export function useRowVirtualizer<TItem extends { id: string }>({
     [data, numColumns, alwaysRender],
   );
 
+  // oxlint-disable-next-line react/incompatible-library -- The app is built without React Compiler.
   const virtualizer = useVirtualizer<HTMLElement, HTMLElement>({
     count: rowCount,
     getScrollElement,
