@@ -25,8 +25,9 @@ function handleRoleKey(event: KeyboardEvent): void {
     altKey ||
     ctrlKey ||
     metaKey
-  )
+  ) {
     return;
+  }
 
   const roleKeys = KEYS_BY_ROLE[target.role ?? ''];
   const isRowMove = key in LIST_KEYS && findListRow(target) !== null;
