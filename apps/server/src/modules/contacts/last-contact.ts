@@ -1,4 +1,5 @@
 import { communicationLogged, contactMade } from '@atrium/domain/contacts/events';
+import { clampToPresent } from '@atrium/domain/contacts/log-rows';
 import { getEmailDomainKey } from '@atrium/domain/contacts/lookup-keys';
 import { companyKind, contactKind, CONTACTS, type Party } from '@atrium/domain/contacts/rows';
 import { isEmailAddress } from '@atrium/domain/engine/addresses';
@@ -64,7 +65,7 @@ export const resolveCommunications = defineListener(
             if (!match || !user || findUserByAddress(rows, address, normalize)) return [];
 
             // A sender chooses the date of a mail, and a future one would block every later update.
-            const at = event.at < transaction.now ? event.at : transaction.now;
+            const at = clampToPresent(event.at, transaction.now);
             return listCounterparts(address, match, user.email).map((counterpart) =>
               raiseEvent(contactMade, { ...event, ...counterpart, at }),
             );

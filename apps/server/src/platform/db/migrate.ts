@@ -5,6 +5,7 @@ import type pg from 'pg';
 
 import { ConfigurationError } from '../settings.ts';
 import { isDeadlock } from './errors.ts';
+import { runWithSessionLock } from './session-lock.ts';
 
 const MAX_DEADLOCK_RETRY_COUNT = 10;
 
@@ -75,23 +76,6 @@ async function applyPendingMigrations(
   await client.query('commit');
 }
 
-async function migrateExclusively(
-  pool: pg.Pool,
-  migrations: readonly Migration[],
-  migrateJobQueue: () => Promise<void>,
-): Promise<void> {
-  const client = await pool.connect();
-
-  try {
-    await client.query(`select pg_advisory_lock(hashtext('atrium migrations'))`);
-    await migrateJobQueue();
-    await applyPendingMigrations(client, migrations);
-  } finally {
-    // Closing the connection releases the lock and rolls back a failed migration.
-    client.release(true);
-  }
-}
-
 /** Applies all pending migrations in one transaction. An advisory lock serialises concurrent starts. */
 export async function migrateDatabase(
   pool: pg.Pool,
@@ -100,8 +84,13 @@ export async function migrateDatabase(
 ): Promise<void> {
   const migrations = await listMigrations(directories);
 
+  async function runMigrations(client: pg.ClientBase): Promise<void> {
+    await migrateJobQueue();
+    await applyPendingMigrations(client, migrations);
+  }
+
   // Migrating locks every table, while processes of the previous release may still be serving.
-  await retry(() => migrateExclusively(pool, migrations, migrateJobQueue), {
+  await retry(() => runWithSessionLock(pool, 'atrium migrations', runMigrations), {
     retries: MAX_DEADLOCK_RETRY_COUNT,
     shouldRetry: isDeadlock,
   });

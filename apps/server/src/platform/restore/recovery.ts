@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type pg from 'pg';
 
 import { type Database, listWorkspaceIds } from '../db/database.ts';
+import { runWithSessionLock } from '../db/session-lock.ts';
 import type { ServerModule } from '../module.ts';
 import type { Platform } from '../platform.ts';
 
@@ -39,17 +40,11 @@ export async function recoverIfRestored(
   pool: pg.Pool,
   modules: readonly ServerModule[],
 ): Promise<void> {
-  const client = await pool.connect();
-
-  try {
-    await client.query(`select pg_advisory_lock(hashtext('atrium restore'))`);
+  await runWithSessionLock(pool, 'atrium restore', async (client) => {
     const intactMarkers = await client.query('select from restore_marker where transaction_id = xmin');
     if (intactMarkers.rowCount === 1) return;
 
     await runRecoveries(platform, modules);
     await client.query('update restore_marker set transaction_id = pg_current_xact_id()::xid');
-  } finally {
-    // Closing the connection releases the lock.
-    client.release(true);
-  }
+  });
 }
