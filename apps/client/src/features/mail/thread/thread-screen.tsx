@@ -1,5 +1,6 @@
 import type { ResponseMode } from '@atrium/domain/mail/replies';
 import { MAIL, type MailMessage, mailMessageKind } from '@atrium/domain/mail/rows';
+import { omitCopies } from '@atrium/domain/mail/threads';
 import Forward from '@lucide/icons/icons/forward';
 import Reply from '@lucide/icons/icons/reply';
 import ReplyAll from '@lucide/icons/icons/reply-all';
@@ -74,7 +75,8 @@ function ThreadView({ message }: { message: MailMessage }): ReactNode {
   // `null` once the pane has been closed.
   const [chosenSender, setChosenSender] = useState<string | null>();
   const sender = chosenSender === undefined && isWide ? message.from : chosenSender;
-  const lastMessage = messages.filter(({ isDraft }) => !isDraft).at(-1);
+  const shownMessages = omitCopies(messages, message.id);
+  const lastMessage = shownMessages.filter(({ isDraft }) => !isDraft).at(-1);
 
   return (
     <Row isFlexible align="stretch">
@@ -88,7 +90,7 @@ function ThreadView({ message }: { message: MailMessage }): ReactNode {
           <Text variant={isPhone ? 'title' : 'display'} role="heading" selectable>
             {message.subject || t('noSubject')}
           </Text>
-          {messages.map((entry) => (
+          {shownMessages.map((entry) => (
             <MessageCard
               key={entry.id}
               message={entry}
