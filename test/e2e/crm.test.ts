@@ -81,6 +81,21 @@ test.describe('in a German locale', () => {
   });
 });
 
+test('an edit is discarded only after a confirmation', async ({ page, workspace: { maya } }) => {
+  await signIn(page, maya, `/crm/${await createOpportunity(maya)}`);
+  await getButton(page, 'Edit opportunity').click();
+  await getField(page, 'Title').fill('Depot pilot');
+
+  await getButton(page, 'Discard changes').click();
+  await getButton(page, 'Keep editing').click();
+  await expect(getField(page, 'Title')).toHaveValue('Depot pilot');
+
+  await getButton(page, 'Discard changes').click();
+  await getButton(page.getByRole('dialog'), 'Discard changes').click();
+  await getButton(page, 'Edit opportunity').click();
+  await expect(getField(page, 'Title')).toHaveValue('Depot rollout');
+});
+
 test('a contact logged by hand shows its note and becomes the last contact', async ({
   page,
   workspace: { maya },

@@ -39,7 +39,6 @@ export function Dialog({
   const scrollViewRef = useRef<ScrollView>(null);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = hasUnsavedInput ? (): void => setIsConfirmingClose(true) : onClose;
-  const cancelClose = (): void => setIsConfirmingClose(false);
 
   return (
     <Overlay label={title} onClose={requestClose} style={[styles.layer, { paddingTop: insets.top + GUTTER }]}>
@@ -58,21 +57,31 @@ export function Dialog({
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
-      {isConfirmingClose && (
-        <Dialog
-          title={t('discardTitle')}
-          onClose={cancelClose}
-          footer={
-            <>
-              <Button label={t('keepEditing')} onPress={cancelClose} />
-              <Button variant="danger" label={t('discardChanges')} onPress={onClose} />
-            </>
-          }
-        >
-          <Text color="text2">{t('discardMessage')}</Text>
-        </Dialog>
-      )}
+      {isConfirmingClose && <DiscardDialog onKeep={() => setIsConfirmingClose(false)} onDiscard={onClose} />}
     </Overlay>
+  );
+}
+
+export function DiscardDialog({
+  onKeep,
+  onDiscard,
+}: {
+  onKeep: () => void;
+  onDiscard: () => void;
+}): ReactNode {
+  return (
+    <Dialog
+      title={t('discardTitle')}
+      onClose={onKeep}
+      footer={
+        <>
+          <Button label={t('keepEditing')} onPress={onKeep} />
+          <Button variant="danger" label={t('discardChanges')} onPress={onDiscard} />
+        </>
+      }
+    >
+      <Text color="text2">{t('discardMessage')}</Text>
+    </Dialog>
   );
 }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from './banner.tsx';
 import { Button } from './button.tsx';
+import { DiscardButton } from './discard-button.tsx';
 import { Divider } from './divider.tsx';
 import { FormScrollView } from './keyboard.ts';
 import { Column, Row } from './stack.tsx';
@@ -47,7 +48,11 @@ export function FormLayout({
         <>
           <Divider />
           <Row gap={8} style={{ maxWidth: MAX_WIDTH, paddingHorizontal: GUTTER, paddingVertical: 8 }}>
-            <Button isLarge label={t(form.isDirty ? 'discardChanges' : 'cancel')} onPress={cancelEditing} />
+            {form.isDirty ? (
+              <DiscardButton isLarge onDiscard={cancelEditing} />
+            ) : (
+              <Button isLarge label={t('cancel')} onPress={cancelEditing} />
+            )}
             <Button
               variant="primary"
               isLarge

@@ -6,6 +6,7 @@ import { useDispatch } from '#platform/data/client.ts';
 import { useDraftForm } from '#platform/data/draft-form.ts';
 import { Button } from '#ui/button.tsx';
 import { Dialog } from '#ui/dialog.tsx';
+import { DiscardButton } from '#ui/discard-button.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
 import { Text } from '#ui/text.tsx';
 
@@ -27,7 +28,7 @@ export function ProfileDialog({ user, onClose }: { user: User; onClose: () => vo
       onClose={onClose}
       footer={
         <>
-          {isDirty && <Button label={t('discard')} onPress={discardDraft} />}
+          {isDirty && <DiscardButton onDiscard={discardDraft} />}
           <Button variant="primary" label={t('save')} onPress={saveForm} />
         </>
       }

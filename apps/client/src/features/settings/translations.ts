@@ -15,7 +15,6 @@ export const t = defineTranslations('settings', {
   extension: 'Extension',
   businessNumber: 'Business number',
   save: 'Save',
-  discard: 'Discard changes',
 
   theme: 'Theme',
   system: 'Automatic',
