@@ -84,7 +84,7 @@ test('two people sign in and chat over TLS', async ({ page, openBrowser }) => {
   await pickPeople(sender, [ADMINISTRATOR.name]);
   await getButton(sender, 'Start conversation').click();
   await sendFromComposer(sender, 'Hello');
-  await receiver.getByRole('link', { name: elena.name }).click();
+  await receiver.getByRole('main').getByRole('link', { name: elena.name }).click();
 
   await expect(getMessage(receiver, 'Hello')).toBeVisible();
 });

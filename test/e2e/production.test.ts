@@ -49,7 +49,7 @@ test('messages sent offline survive a reload and arrive once, in order @check-04
   await pickPeople(sender, [tomas.name]);
   await getButton(sender, 'Start conversation').click();
   await sendFromComposer(sender, 'Hello');
-  await receiver.getByRole('link', { name: elena.name }).click();
+  await receiver.getByRole('main').getByRole('link', { name: elena.name }).click();
   await sendFromComposer(receiver, 'Welcome');
   await expect(getMessage(sender, 'Welcome')).toBeVisible();
 
