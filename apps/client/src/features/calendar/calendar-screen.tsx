@@ -4,7 +4,7 @@ import CalendarDays from '@lucide/icons/icons/calendar-days';
 import ChevronLeft from '@lucide/icons/icons/chevron-left';
 import ChevronRight from '@lucide/icons/icons/chevron-right';
 import Plus from '@lucide/icons/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { useLocalValue } from '#platform/data/client.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
@@ -71,6 +71,8 @@ export function CalendarScreen(): ReactNode {
   const firstDate = view === 'week' ? getWeekStart(date) : date;
   const { days, ...loadState } = useDays(firstDate, dayCount);
   const hasSidebar = layout === 'desktop';
+  // The days paint first.
+  const sidebarDate = useDeferredValue(date);
   const rangeText = formatDateRange(
     firstDate,
     shiftDate(firstDate, dayCount - 1),
@@ -120,8 +122,8 @@ export function CalendarScreen(): ReactNode {
           <ScrollView contentContainerStyle={styles.sidebarContent}>
             {canCreate && <Button {...NEW_EVENT_BUTTON} />}
             <MonthPicker
-              key={date.slice(0, 7)}
-              date={date}
+              key={sidebarDate.slice(0, 7)}
+              date={sidebarDate}
               isWeekMarked={view === 'week'}
               onSelect={showDate}
             />

@@ -55,7 +55,11 @@ interface MonthPickerProps {
   onSelect: (date: string) => void;
 }
 
-export function MonthPicker({ date: selectedDate, isWeekMarked, onSelect }: MonthPickerProps): ReactNode {
+export const MonthPicker = memo(function MonthPicker({
+  date: selectedDate,
+  isWeekMarked,
+  onSelect,
+}: MonthPickerProps): ReactNode {
   const styles = useStyles();
   const today = useClock('date');
   const [month, setMonth] = useState(getMonthStart(selectedDate));
@@ -101,7 +105,7 @@ export function MonthPicker({ date: selectedDate, isWeekMarked, onSelect }: Mont
       ))}
     </Column>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors, targetSize }) => ({
   title: { flex: 1, paddingStart: 8 },
