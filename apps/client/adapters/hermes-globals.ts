@@ -1,4 +1,4 @@
-// Hermes lacks Intl.PluralRules, which translations need, and Web Crypto, which uuid needs.
+// Hermes lacks Intl.PluralRules, which i18next needs, and Web Crypto, which uuid needs.
 import 'intl-pluralrules';
 import { getRandomValues } from 'expo-crypto';
 

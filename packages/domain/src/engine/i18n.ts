@@ -1,51 +1,45 @@
-// The texts are in i18next's format, which translation tools read. The library itself would add 16 kB to the
-// web app's first download, and several milliseconds to each screen.
+import { createInstance } from 'i18next';
+
+import { getOrCreate } from './collections.ts';
 
 const LANGUAGE = 'en';
+
+/** Numbers inside sentences follow it, whatever the language of the text. */
+const DEVICE_LOCALE = new Intl.NumberFormat().resolvedOptions().locale;
 
 /** Sentences from the server and from validation are their own keys in this namespace. */
 const MESSAGE_NAMESPACE = 'messages';
 
-/** `{{name}}`, or `{{name, number}}`. */
-const PLACEHOLDER = /\{\{(\w+)(, number)?\}\}/g;
-
-/** Numbers inside sentences follow the device's locale, whatever the language of the text. */
-const numberFormat = new Intl.NumberFormat();
-const pluralRules = new Intl.PluralRules(LANGUAGE);
-const textsByNamespace = new Map<string, ReadonlyMap<string, string>>();
+const i18n = createInstance();
+// React renders strings as text, so escaping here would show as entities.
+void i18n.init({ lng: LANGUAGE, resources: {}, initAsync: false, interpolation: { escapeValue: false } });
 
 type WithoutPluralSuffix<TKey> = TKey extends `${infer TBase}_${'one' | 'other'}` ? TBase : TKey;
 
-type Values = Record<string, string | number>;
-
-export type Translate<TKey extends string> = (key: TKey, values?: Values) => string;
-
-function getText(namespace: string, key: string, count?: string | number): string {
-  const texts = textsByNamespace.get(namespace);
-  const pluralText =
-    typeof count === 'number' ? texts?.get(`${key}_${pluralRules.select(count)}`) : undefined;
-
-  return pluralText ?? texts?.get(key) ?? key;
-}
-
-function interpolateValues(text: string, values: Values): string {
-  return text.replace(PLACEHOLDER, (_placeholder, name: string, numberSuffix: string | undefined) => {
-    const value = values[name] ?? '';
-    return numberSuffix ? numberFormat.format(Number(value)) : String(value);
-  });
-}
+export type Translate<TKey extends string> = (key: TKey, values?: Record<string, string | number>) => string;
 
 /** Registers a namespace's English text, and returns its typed `t` function. */
 export function defineTranslations<TKey extends string>(
   namespace: string,
   english: Record<TKey, string>,
 ): Translate<WithoutPluralSuffix<TKey>> {
-  const registeredTexts = textsByNamespace.get(namespace) ?? [];
-  textsByNamespace.set(namespace, new Map([...registeredTexts, ...Object.entries<string>(english)]));
+  i18n.addResourceBundle(LANGUAGE, namespace, english);
+  const translate: Translate<string> = (key, values) =>
+    i18n.t(key, {
+      ns: namespace,
+      count: values?.count as number | undefined,
+      replace: { ...values, locale: DEVICE_LOCALE },
+    });
 
-  return (key, values = {}) => interpolateValues(getText(namespace, key, values.count), values);
+  // A screen looks up hundreds of labels, which uncached takes several milliseconds.
+  const plainTexts = new Map<string, string>();
+  return (key, values) =>
+    values ? translate(key, values) : getOrCreate(plainTexts, key, () => translate(key));
 }
 
 export function translateMessage(message: string): string {
-  return getText(MESSAGE_NAMESPACE, message);
+  return (
+    (i18n.getResource(LANGUAGE, MESSAGE_NAMESPACE, message, { keySeparator: false }) as string | undefined) ??
+    message
+  );
 }
