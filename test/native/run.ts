@@ -16,7 +16,6 @@ const TRANSFORMED_PACKAGES = [
   '@lucide',
   'uuid',
   'p-limit',
-  'quick-lru',
   'yocto-queue',
   'nanoevents',
   'otpauth',
