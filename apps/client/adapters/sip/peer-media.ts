@@ -45,7 +45,8 @@ export function watchPeerMedia(
     else for (const type of ['mute', 'unmute']) addListener(track, type, reportRemoteVideo);
   });
   addListener(connection, 'connectionstatechange', () => {
-    if (connection.connectionState === 'disconnected') listeners.onMediaLost();
+    // Media that never connected, as after a resume, fails without being disconnected first.
+    if (['disconnected', 'failed'].includes(connection.connectionState)) listeners.onMediaLost();
   });
 
   return () => cleanups.splice(0).forEach((cleanUp) => cleanUp());
