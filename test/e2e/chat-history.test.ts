@@ -64,6 +64,25 @@ const readContentHeight = (page) =>
     .getByRole('log')
     .evaluate((log) => Math.max(...[...log.querySelectorAll('div')].map((element) => element.clientHeight)));
 
+test('a conversation is at its end in the first frame that shows it', async ({ page, workspace }) => {
+  await createHistory(workspace);
+  await signIn(page, workspace.maya, '/chat');
+  const firstFrame = page.waitForFunction(() => {
+    const lastRow = [...document.querySelectorAll('[role=article]')].at(-1);
+    if (!lastRow) return undefined;
+
+    const logBottom = lastRow.closest('[role=log]').getBoundingClientRect().bottom;
+    return { text: lastRow.textContent, isInView: lastRow.getBoundingClientRect().bottom <= logBottom };
+  });
+
+  await page.getByRole('link', { name: 'Message 130.' }).click();
+
+  expect(await (await firstFrame).jsonValue()).toEqual({
+    text: expect.stringContaining('Message 130.'),
+    isInView: true,
+  });
+});
+
 test('loading older messages does not move what is being read @both', async ({ page, workspace }) => {
   const { conversationId } = await createHistory(workspace);
   const olderPageGate = createGate();

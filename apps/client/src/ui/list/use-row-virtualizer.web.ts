@@ -89,7 +89,9 @@ export function useRowVirtualizer<TItem extends { id: string }>({
     if (initialScrollAtEnd) virtualizer.scrollToEnd();
     else if (initialScrollIndex) virtualizer.scrollToIndex(initialScrollIndex.index, { align: 'start' });
   });
-  useLayoutEffect(() => scrollToInitialPosition(), []);
+  // The first rows are measured before they are painted, and their real heights move the position.
+  const hasMeasuredRows = virtualizer.itemSizeCache.size > 0;
+  useLayoutEffect(() => scrollToInitialPosition(), [hasMeasuredRows]);
 
   const viewportHeight = virtualizer.scrollRect?.height ?? 0;
   const isNearStart = (virtualizer.scrollOffset ?? 0) < DEFAULT_EDGE_THRESHOLD * viewportHeight;

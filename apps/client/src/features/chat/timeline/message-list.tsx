@@ -119,7 +119,7 @@ export function MessageList({
             ref={listRef}
             data={items}
             extraData={unreadDividerSequence}
-            estimatedItemSize={48}
+            estimatedItemSize={56}
             {...initialScrollProps}
             alignItemsAtEnd={!header}
             maintainScrollAtEnd={hasReachedEnd}
