@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Glyph, Icon } from './icon.tsx';
 import { Picture, type PictureSource } from './picture.ts';
 import { Text } from './text.tsx';
-import { useTheme } from './theme.tsx';
+import { getSharedStyle, useTheme } from './theme.tsx';
 import { RADIUS } from './tokens.ts';
 
 const AVATAR_COLORS = ['avatar1', 'avatar2', 'avatar3', 'avatar4', 'avatar5'] as const;
@@ -42,15 +42,20 @@ export function Avatar({ id, name, size, photo, children }: AvatarProps): ReactN
   const characterSum = Array.from(id).reduce((sum, character) => sum + character.charCodeAt(0), 0);
   const backgroundColor = colors[AVATAR_COLORS[characterSum % AVATAR_COLORS.length] ?? 'avatar1'];
   const fontSize = Math.max(11, Math.round(diameter * 0.36));
+  const circleStyle = getSharedStyle(`avatar ${diameter} ${backgroundColor}`, () => ({
+    width: diameter,
+    height: diameter,
+    borderRadius: RADIUS.full,
+    backgroundColor,
+  }));
+  const initialsStyle = getSharedStyle(`initials ${fontSize}`, () => ({
+    fontSize,
+    lineHeight: fontSize + 4,
+  }));
 
   return (
-    <View
-      style={[
-        styles.centered,
-        { width: diameter, height: diameter, borderRadius: RADIUS.full, backgroundColor },
-      ]}
-    >
-      <Text aria-hidden weight={600} allowFontScaling={false} style={{ fontSize, lineHeight: fontSize + 4 }}>
+    <View style={[styles.centered, circleStyle]}>
+      <Text aria-hidden weight={600} allowFontScaling={false} style={initialsStyle}>
         {getInitials(name, diameter < 28 ? 1 : 2)}
       </Text>
       {photo && (

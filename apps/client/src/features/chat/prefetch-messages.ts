@@ -1,4 +1,4 @@
-import { conversationKind, messageKind } from '@atrium/domain/chat/rows';
+import { conversationKind, messageKind, reactionKind } from '@atrium/domain/chat/rows';
 import { DEFAULT_PAGE_SIZE } from '@atrium/domain/engine/limits';
 import type { SyncClient } from '@atrium/sync/client';
 
@@ -13,4 +13,11 @@ export function prefetchRecentMessages(client: SyncClient): () => void {
       client.prefetchPage(messageKind, { where: { conversationId: id, parentId: null } }, DEFAULT_PAGE_SIZE);
     }
   });
+}
+
+/** Reads a conversation from the device's storage while the person is about to open it. */
+export function preloadConversation({ replica }: SyncClient, conversationId: string): void {
+  for (const kind of [messageKind, reactionKind]) {
+    void replica.loadScope({ kind: kind.name, partition: conversationId });
+  }
 }

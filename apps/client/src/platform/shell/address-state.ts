@@ -1,6 +1,8 @@
 import { router, useNavigation, useNavigationContainerRef } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { useAfterPaint } from '#ui/use-after-paint.ts';
+
 interface NavigationState {
   readonly index?: number;
   readonly routes: readonly { readonly params?: object; readonly state?: NavigationState }[];
@@ -24,7 +26,9 @@ export function useInitialParameter(name: string): string | undefined {
 }
 
 /** Keeps the query parameter `name` at `value` on each route that shows the component. */
-export function useMirroredParameter(name: string, value: string | undefined): void {
+export function useMirroredParameter(name: string, latestValue: string | undefined): void {
+  // A change of the address renders every navigator, which would delay the paint.
+  const value = useAfterPaint(latestValue);
   const container = useNavigationContainerRef();
   const navigation = useNavigation();
 

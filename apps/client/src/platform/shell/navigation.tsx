@@ -9,8 +9,7 @@ import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
 import { PANE_WIDTH, RADIUS } from '#ui/tokens.ts';
-import { Touchable, type TouchableProps } from '#ui/touchable.tsx';
-import { useStableHandler } from '#ui/use-stable-handler.ts';
+import { Touchable } from '#ui/touchable.tsx';
 
 import { useDestinations } from '../data/viewer.ts';
 import type { Destination } from '../feature.ts';
@@ -23,14 +22,29 @@ const MORE: Destination = { label: t('more'), icon: LayoutGrid, href: '/more', p
 interface NavigationItemProps {
   destination: Destination;
   isSelected: boolean;
+  /** Set while the current route belongs to `destination`. */
+  pathname: string | undefined;
 }
 
-const NavigationLink = memo(function NavigationLink({
-  destination: { label, icon, Badge },
+/** Navigates to the module's last route or, if the module is the current one, to its index route. */
+const NavigationItem = memo(function NavigationItem({
+  destination: { label, icon, href, hotkey, Badge },
   isSelected,
-  onPress,
-}: NavigationItemProps & Pick<TouchableProps, 'onPress'>): ReactNode {
+  pathname,
+}: NavigationItemProps): ReactNode {
   const styles = useStyles();
+  const lastPathname = useRef(href);
+
+  useEffect(() => {
+    if (pathname !== undefined) lastPathname.current = pathname;
+  }, [pathname]);
+
+  function openDestination(): void {
+    if (pathname === undefined) router.navigate(lastPathname.current);
+    else if (pathname !== href) router.dismissTo(href);
+  }
+
+  useHotkeys([hotkey !== undefined && { keys: [`g ${hotkey}`], label, run: openDestination }], 'navigation');
 
   return (
     <Touchable
@@ -38,7 +52,7 @@ const NavigationLink = memo(function NavigationLink({
       aria-current={isSelected && 'page'}
       style={[styles.item, isSelected && styles.selected]}
       activeStyle={isSelected ? styles.selected : undefined}
-      onPress={onPress}
+      onPress={openDestination}
     >
       <Icon glyph={icon} size={20} color={isSelected ? 'accent' : 'text2'} />
       <Text
@@ -55,34 +69,6 @@ const NavigationLink = memo(function NavigationLink({
   );
 });
 
-/** Navigates to the module's last route or, if the module is the current one, to its index route. */
-function NavigationItem({ destination, isSelected }: NavigationItemProps): ReactNode {
-  const { label, href, hotkey } = destination;
-  const pathname = usePathname();
-  const currentDestination = useCurrentDestination();
-  const lastPathname = useRef(href);
-  const isCurrent = pathname === href || currentDestination === destination;
-
-  useEffect(() => {
-    if (isCurrent) lastPathname.current = pathname;
-  }, [isCurrent, pathname]);
-
-  function openDestination(): void {
-    if (!isCurrent) router.navigate(lastPathname.current);
-    else if (pathname !== href) router.dismissTo(href);
-  }
-
-  useHotkeys([hotkey !== undefined && { keys: [`g ${hotkey}`], label, run: openDestination }], 'navigation');
-
-  return (
-    <NavigationLink
-      destination={destination}
-      isSelected={isSelected}
-      onPress={useStableHandler(openDestination)}
-    />
-  );
-}
-
 export function TabBar(): ReactNode {
   const styles = useStyles();
   const pathname = usePathname();
@@ -96,7 +82,12 @@ export function TabBar(): ReactNode {
   return (
     <Row role="navigation" aria-label={t('navigation')} align="stretch" style={styles.tabBar}>
       {tabs.map((tab) => (
-        <NavigationItem key={tab.href} destination={tab} isSelected={tab === selectedTab} />
+        <NavigationItem
+          key={tab.href}
+          destination={tab}
+          isSelected={tab === selectedTab}
+          pathname={tab === current || tab.href === pathname ? pathname : undefined}
+        />
       ))}
     </Row>
   );
@@ -104,11 +95,17 @@ export function TabBar(): ReactNode {
 
 export function Rail(): ReactNode {
   const styles = useStyles();
+  const pathname = usePathname();
   const current = useCurrentDestination();
   const destinations = useDestinations();
 
   const renderItem = (destination: Destination): ReactNode => (
-    <NavigationItem key={destination.href} destination={destination} isSelected={destination === current} />
+    <NavigationItem
+      key={destination.href}
+      destination={destination}
+      isSelected={destination === current}
+      pathname={destination === current ? pathname : undefined}
+    />
   );
 
   return (
@@ -142,5 +139,6 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
     borderRadius: RADIUS.row,
   },
   selected: { backgroundColor: isPhone ? 'transparent' : colors.accentSoft },
-  badge: { position: 'absolute', top: 3, start: '50%', marginStart: 7 },
+  // A long count grows to both sides, and so stays within the rail.
+  badge: { position: 'absolute', top: 3, start: '50%', width: 40, marginStart: -6, alignItems: 'center' },
 }));

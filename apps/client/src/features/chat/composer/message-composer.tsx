@@ -2,7 +2,7 @@ import { conversationKind, type Message, messageKind } from '@atrium/domain/chat
 import AtSign from '@lucide/icons/icons/at-sign';
 import Smile from '@lucide/icons/icons/face-slightly-smiling';
 import Pencil from '@lucide/icons/icons/pencil';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { AttachButtons } from '#platform/attachments/attach-buttons.tsx';
@@ -39,7 +39,7 @@ export function MessageComposer({
   onSent,
 }: MessageComposerProps): ReactNode {
   const { layout, isPhone } = useTheme();
-  const [input, setInput] = useState<TextInput | null>(null);
+  const inputRef = useRef<TextInput>(null);
   const [isPickingEmoji, setIsPickingEmoji] = useState(false);
   const [editDraft, setEditDraft] = useEditDraft(scope);
   const { text, setText, canSubmit, submitDraft, sendVoiceClip } = useMessageDraft(
@@ -47,7 +47,7 @@ export function MessageComposer({
     attachmentDraft,
     onSent,
   );
-  const caret = useCaret(text, setText, () => input?.focus());
+  const caret = useCaret(text, setText, () => inputRef.current?.focus());
   const { handleKey, resolveMentions, ...completion } = useMentions(scope.conversationId, text, caret);
 
   const context = scope.parentId
@@ -56,8 +56,8 @@ export function MessageComposer({
   const editedId = editDraft?.id;
   const shouldFocus = !isPickingEmoji && (layout === 'desktop' || editedId !== undefined);
   useEffect(() => {
-    if (shouldFocus) input?.focus();
-  }, [input, shouldFocus, editedId]);
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus, editedId]);
 
   function handleShortcut(key: string): boolean {
     if (handleKey(key)) return true;
@@ -74,7 +74,7 @@ export function MessageComposer({
       <MentionSuggestions {...completion} isInThread={scope.parentId !== null} />
       <Composer
         {...caret.inputProps}
-        ref={setInput}
+        ref={inputRef}
         label={t(scope.parentId ? 'reply' : 'message')}
         placeholder={placeholder}
         value={text}

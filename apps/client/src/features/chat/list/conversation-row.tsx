@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useClient } from '#platform/data/client.ts';
 import { useUserId } from '#platform/data/viewer.ts';
 import { getFirstName, useUserName } from '#platform/people/directory.ts';
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
@@ -18,6 +19,7 @@ import { ListRow } from '#ui/list-row.tsx';
 import { Row } from '#ui/stack.tsx';
 import type { ColorName } from '#ui/tokens.ts';
 
+import { preloadConversation } from '../prefetch-messages.ts';
 import { t } from '../translations.ts';
 import { useConversationTitle } from '../use-conversation-title.ts';
 import type { ConversationSummary } from './use-conversations.ts';
@@ -55,9 +57,14 @@ export const ConversationRow = memo(function ConversationRow({
   onOpen,
 }: ConversationRowProps): ReactNode {
   const userId = useUserId();
+  const client = useClient();
   const title = useConversationTitle(conversation);
   const preview = usePreview(conversation);
   const otherUserId = conversation.previewMemberIds.find((id) => id !== userId) ?? userId;
+
+  function preloadMessages(): void {
+    preloadConversation(client, conversation.id);
+  }
 
   function openConversation(): void {
     onOpen?.(conversation.id);
@@ -89,6 +96,8 @@ export const ConversationRow = memo(function ConversationRow({
       isUnread={badgeCount > 0}
       isSelected={isSelected}
       hasDivider
+      onHoverIn={preloadMessages}
+      onPressIn={preloadMessages}
       onPress={openConversation}
     />
   );

@@ -2,7 +2,7 @@ import type { Message } from '@atrium/domain/chat/rows';
 import { isMentioned } from '@atrium/domain/chat/unread';
 import Pin from '@lucide/icons/icons/pin';
 import { memo, type ReactNode } from 'react';
-import { Platform, Pressable, View, type ViewProps } from 'react-native';
+import { Platform, Pressable, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
 import { AttachmentList } from '#platform/attachments/attachment-list.tsx';
 import { useUserId } from '#platform/data/viewer.ts';
@@ -81,37 +81,50 @@ export const MessageRow = memo(function MessageRow({
   const handleLongPress =
     usesLongPress && hasActions ? (): void => showOverlay({ type: 'menu', item }) : undefined;
 
+  const getRowStyle = (isHighlighted: boolean): StyleProp<ViewStyle> => [
+    styles.row,
+    hasHeading && styles.withHeading,
+    isHighlighted && styles.active,
+    mentionsUser && styles.mentioned,
+    isLinked && styles.linked,
+  ];
+
+  const content = (
+    <>
+      {(hasHeading || handleLongPress) && (
+        <View {...(handleLongPress && getMenuButtonProps(handleLongPress))} style={styles.gutter}>
+          {hasHeading && <UserAvatar userId={message.authorId} size={AVATAR_SIZE} />}
+        </View>
+      )}
+      {hasHeading && <MessageHeading message={message} />}
+      <MessageBody message={message} isUnsent={entryId !== undefined} isSelectable={!usesLongPress} />
+      <AttachmentList attachments={message.attachments} onLongPress={handleLongPress} />
+      {reactions && <ReactionBar item={item} />}
+      {message.replyCount > 0 && !isInThread && <ThreadSummary message={message} />}
+      <MessageStatus status={status} entryId={entryId} />
+    </>
+  );
+
   return (
     <>
       {startsDay && <Divider label={formatDay(message.createdAt)} />}
       {isFirstUnread && <Divider label={t('new')} isAccented />}
-      <View role="article" {...(!usesLongPress && { ...activityProps, tabIndex: 0 })}>
+      {usesLongPress ? (
         <Pressable
+          role="article"
           accessible={false}
           tabIndex={-1}
-          style={({ pressed }) => [
-            styles.row,
-            hasHeading && styles.withHeading,
-            (isActive || pressed) && styles.active,
-            mentionsUser && styles.mentioned,
-            isLinked && styles.linked,
-          ]}
+          style={({ pressed }) => getRowStyle(pressed)}
           onLongPress={handleLongPress}
         >
-          {(hasHeading || handleLongPress) && (
-            <View {...(handleLongPress && getMenuButtonProps(handleLongPress))} style={styles.gutter}>
-              {hasHeading && <UserAvatar userId={message.authorId} size={AVATAR_SIZE} />}
-            </View>
-          )}
-          {hasHeading && <MessageHeading message={message} />}
-          <MessageBody message={message} isUnsent={entryId !== undefined} isSelectable={!usesLongPress} />
-          <AttachmentList attachments={message.attachments} onLongPress={handleLongPress} />
-          {reactions && <ReactionBar item={item} />}
-          {message.replyCount > 0 && !isInThread && <ThreadSummary message={message} />}
-          <MessageStatus status={status} entryId={entryId} />
+          {content}
         </Pressable>
-        {isActive && hasActions && <MessageToolbar item={item} />}
-      </View>
+      ) : (
+        <View role="article" tabIndex={0} style={getRowStyle(isActive)} {...activityProps}>
+          {content}
+          {isActive && hasActions && <MessageToolbar item={item} />}
+        </View>
+      )}
     </>
   );
 });
