@@ -22,6 +22,19 @@ test('overlapping spans share the width, and a later one has it all', () => {
   ]);
 });
 
+test('a span widens over the columns that are free beside it', () => {
+  const spans = [
+    buildSpan('09:00', '12:00'),
+    buildSpan('09:00', '10:00'),
+    buildSpan('09:00', '10:00'),
+    buildSpan('10:00', '11:00'),
+  ];
+
+  const blocks = layOutDay(spans, '2024-05-06', 'UTC');
+
+  expect(blocks.map((block) => block.columnSpan)).toEqual([1, 1, 1, 2]);
+});
+
 test("a span is cut at the viewer's midnight", () => {
   expect(layOutDay([buildSpan('14:00', '17:00')], '2024-05-07', 'Asia/Tokyo')).toMatchObject([
     { startMinute: 0, endMinute: 120 },

@@ -16,6 +16,8 @@ export interface Block<TSpan> {
   readonly endMinute: number;
   columnIndex: number;
   columnCount: number;
+  /** The number of columns that it covers, from `columnIndex` on. */
+  columnSpan: number;
 }
 
 /** Minutes on the clock since the start of `date`, limited to that day. */
@@ -24,7 +26,17 @@ export function getMinuteOfDay(timestamp: string, date: string, timeZone: string
   return Math.min(Math.max(minute, 0), MINUTES_PER_DAY);
 }
 
-/** Positions the spans of one day, which are ordered by start. Those that overlap share the width equally. */
+/** Widens `block` up to the nearest later column in which another block overlaps it. */
+function getColumnSpan(block: Block<Span>, blocks: readonly Block<Span>[]): number {
+  let endIndex = block.columnCount;
+  for (const { columnIndex, startMinute, endMinute } of blocks) {
+    const overlaps = startMinute < block.endMinute && endMinute > block.startMinute;
+    if (overlaps && columnIndex > block.columnIndex) endIndex = Math.min(endIndex, columnIndex);
+  }
+  return endIndex - block.columnIndex;
+}
+
+/** Positions the spans of one day, which are ordered by start. Those that overlap share the width. */
 export function layOutDay<TSpan extends Span>(
   spans: readonly TSpan[],
   date: string,
@@ -36,7 +48,7 @@ export function layOutDay<TSpan extends Span>(
       MINUTES_PER_DAY - MIN_BLOCK_MINUTES,
     );
     const endMinute = Math.max(getMinuteOfDay(span.end, date, timeZone), startMinute + MIN_BLOCK_MINUTES);
-    return { span, startMinute, endMinute, columnIndex: 0, columnCount: 1 };
+    return { span, startMinute, endMinute, columnIndex: 0, columnCount: 1, columnSpan: 1 };
   });
   let cluster: Block<TSpan>[] = [];
   let columnEnds: number[] = [];
@@ -53,5 +65,7 @@ export function layOutDay<TSpan extends Span>(
     cluster.push(block);
     for (const member of cluster) member.columnCount = columnEnds.length;
   }
+
+  for (const block of blocks) block.columnSpan = getColumnSpan(block, blocks);
   return blocks;
 }

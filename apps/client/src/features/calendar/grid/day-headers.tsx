@@ -26,6 +26,38 @@ export function isDayLong(occurrence: Occurrence): boolean {
   return getDurationMs(occurrence) >= MS_PER_DAY;
 }
 
+function DayItems({ occurrences, tasks, isNarrow }: Omit<Day, 'date'> & { isNarrow: boolean }): ReactNode {
+  const styles = useStyles();
+  const dayLongOccurrences = occurrences.filter(isDayLong);
+  if (dayLongOccurrences.length + tasks.length === 0) return null;
+
+  return (
+    <ScrollView style={styles.items} contentContainerStyle={styles.itemsContent} nestedScrollEnabled>
+      {dayLongOccurrences.map((occurrence) => (
+        <EventBlock
+          key={occurrence.event.id + occurrence.start}
+          occurrence={occurrence}
+          isNarrow={isNarrow}
+        />
+      ))}
+      {tasks.map((task) => (
+        <Touchable
+          key={task.id}
+          role="link"
+          aria-label={t('taskDue', { title: task.title })}
+          style={styles.task}
+          onPress={() => openTask(task)}
+        >
+          <Icon glyph={SquareCheck} size={12} />
+          <Text variant="caption" color="text2" numberOfLines={1} style={styles.taskTitle}>
+            {task.title}
+          </Text>
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
 /** Each day's name, with its day-long events and due tasks. */
 export const DayHeaders = memo(function DayHeaders({
   days,
@@ -57,29 +89,7 @@ export const DayHeaders = memo(function DayHeaders({
             </Text>
             <DayNumber date={date} isToday={date === today} />
           </Row>
-          <ScrollView style={styles.items} contentContainerStyle={styles.itemsContent} nestedScrollEnabled>
-            {occurrences.filter(isDayLong).map((occurrence) => (
-              <EventBlock
-                key={occurrence.event.id + occurrence.start}
-                occurrence={occurrence}
-                isNarrow={isNarrow}
-              />
-            ))}
-            {tasks.map((task) => (
-              <Touchable
-                key={task.id}
-                role="link"
-                aria-label={t('taskDue', { title: task.title })}
-                style={styles.task}
-                onPress={() => openTask(task)}
-              >
-                <Icon glyph={SquareCheck} size={12} />
-                <Text variant="caption" color="text2" numberOfLines={1} style={styles.taskTitle}>
-                  {task.title}
-                </Text>
-              </Touchable>
-            ))}
-          </ScrollView>
+          <DayItems occurrences={occurrences} tasks={tasks} isNarrow={isNarrow} />
         </Column>
       ))}
     </Row>

@@ -34,12 +34,10 @@ function locatePoint(
 
   return {
     wallClock: Date.parse(column.date) + Math.min(Math.max(minute, 0), MINUTES_PER_DAY) * MS_PER_MINUTE,
-    block: column.blocks.find(
-      ({ startMinute, endMinute, columnIndex, columnCount }) =>
-        minute >= startMinute &&
-        minute < endMinute &&
-        Math.floor((position % 1) * columnCount) === columnIndex,
-    ),
+    block: column.blocks.find(({ startMinute, endMinute, columnIndex, columnCount, columnSpan }) => {
+      const columnOffset = (position % 1) * columnCount - columnIndex;
+      return minute >= startMinute && minute < endMinute && columnOffset >= 0 && columnOffset < columnSpan;
+    }),
   };
 }
 

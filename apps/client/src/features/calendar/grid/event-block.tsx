@@ -27,13 +27,14 @@ export function getBlockFrame({
   endMinute,
   columnIndex,
   columnCount,
+  columnSpan,
 }: Block<unknown>): ViewStyle {
   return {
     position: 'absolute',
     top: startMinute * MINUTE_HEIGHT,
     height: (endMinute - startMinute) * MINUTE_HEIGHT - 2 * BLOCK_MARGIN,
     left: `${(100 * columnIndex) / columnCount}%`,
-    right: `${100 - (100 * (columnIndex + 1)) / columnCount}%`,
+    right: `${100 - (100 * (columnIndex + columnSpan)) / columnCount}%`,
   };
 }
 
@@ -60,17 +61,12 @@ export const EventBlock = memo(function EventBlock({
   const lineCount = block ? Math.floor((block.endMinute - block.startMinute) / MINUTES_PER_LINE) : 1;
   const isFullWidth = block?.columnCount === 1;
   const hasTime = !isNarrow && (isFullWidth || lineCount > 1);
+  const timeRange = event.isAllDay ? t('allDay') : formatTimeRange(occurrence);
 
   return (
     <Touchable
       role="link"
-      aria-label={[
-        event.title,
-        event.isAllDay ? t('allDay') : formatTimeRange(occurrence),
-        response && t(response),
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[event.title, timeRange, response && t(response)].filter(Boolean).join(', ')}
       style={[
         styles.block,
         isAccented && styles.accented,
@@ -102,7 +98,7 @@ export const EventBlock = memo(function EventBlock({
           numberOfLines={1}
           style={styles.time}
         >
-          {isFullWidth && lineCount > 1 ? formatTimeRange(occurrence) : formatTime(occurrence.start)}
+          {isFullWidth && lineCount > 1 ? timeRange : formatTime(occurrence.start)}
         </Text>
       )}
       {isHovered && block && event.organiserId === userId && <View style={styles.resizeHandle} />}

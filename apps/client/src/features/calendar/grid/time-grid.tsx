@@ -148,7 +148,7 @@ export function TimeGrid({ days }: { days: readonly Day[] }): ReactNode {
                     key={block.span.event.id + block.span.start}
                     occurrence={block.span}
                     block={block}
-                    isNarrow={dayWidth / block.columnCount < NARROW_WIDTH}
+                    isNarrow={(dayWidth * block.columnSpan) / block.columnCount < NARROW_WIDTH}
                   />
                 ))}
                 {draggedSpan && <DragPreview span={draggedSpan} date={date} timeZone={timeZone} />}
