@@ -15,6 +15,8 @@ import { ruleField } from './rule.ts';
 export const CALENDAR = 'calendar';
 export const MAX_ATTENDEE_COUNT = 2000;
 export const MAX_RANGE_DAYS = 400;
+/** Sorts after every timestamp. */
+export const SERIES_STORAGE_PREFIX = '9999';
 
 const HALF_DAY_MS = 12 * MS_PER_HOUR;
 const MAX_GUEST_COUNT = 500;
@@ -79,6 +81,7 @@ export const eventKind = defineKind({
     seriesId: idField.nullable(),
   }),
   parent: { kind: 'event', field: 'seriesId' },
+  getStorageOrder: ({ rule, end }) => (rule === null ? end : SERIES_STORAGE_PREFIX + end),
   getAccess: ({ organiserId, attendeeIds }) => ({
     audience: restrictToUsers(organiserId, ...attendeeIds).audience,
     editors: [getUserKey(organiserId)],

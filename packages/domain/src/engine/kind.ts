@@ -82,6 +82,8 @@ interface KindDefinition<TRow extends Row, TField extends string> {
   readonly parent?: { readonly kind: string; readonly field: TField };
   /** Without it, every readable row syncs to every device. */
   readonly paging?: Paging<TField>;
+  /** For a kind that syncs whole, it orders the rows in a device's storage. The default is the folded title. */
+  getStorageOrder?(row: TRow): string;
   getAccess(row: TRow, getParentAccess: () => RowAccess): RowAccess;
   /** Makes the kind searchable and linkable. Returning `undefined` leaves the row out of both. */
   getSearchText?(row: TRow): SearchText | undefined;
@@ -104,8 +106,8 @@ export function defineKind<TRow extends Row>(
   return definition;
 }
 
-/** The partition of a row on a device. For a kind that syncs whole it is the folded title, which orders the rows. */
+/** The partition of a row on a device. For a kind that syncs whole it only orders the rows. */
 export function getPartition(kind: RowKind, row: Row): string {
   if (kind.paging) return String(row[kind.paging.partitionBy]);
-  return foldText(kind.getSearchText?.(row)?.title ?? '');
+  return kind.getStorageOrder?.(row) ?? foldText(kind.getSearchText?.(row)?.title ?? '');
 }

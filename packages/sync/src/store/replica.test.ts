@@ -62,6 +62,14 @@ test('the first rows are those that sort first by title, ignoring case and accen
   expect(listTitles(reader)).toEqual(['Basil', 'émail']);
 });
 
+test('the first rows can start at any value of the storage order', async () => {
+  const { reader } = await openReplicas(['Zinc', 'Mint', 'Basil'].map(createRecord));
+
+  await reader.loadFirstRows('task', 1, 'c');
+
+  expect(listTitles(reader)).toEqual(['Mint']);
+});
+
 test('a pending row keeps its identity when a draft changes', async () => {
   const { writer } = await openReplicas([
     { kind: 'user', row: { id: account.userId, name: 'Maya' }, audience: ['workspace'], editors: [] },

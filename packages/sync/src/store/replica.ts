@@ -118,10 +118,10 @@ export class Replica {
     );
   }
 
-  /** For a kind that syncs whole, loads the rows that sort first by title, so that a list can show before the rest. */
-  loadFirstRows(kind: string, limit: number): Promise<void> {
+  /** For a kind that syncs whole, loads the rows that follow `after` in storage order, to show before the rest. */
+  loadFirstRows(kind: string, limit: number, after = ''): Promise<void> {
     return this.readRecords(
-      (storage) => storage.readRange({ kind, orderBy: 'partition', after: '', limit }),
+      (storage) => storage.readRange({ kind, orderBy: 'partition', after, limit }),
       (_records, updates) => this.rebase(this.state, updates),
     );
   }

@@ -1,14 +1,15 @@
 import { compareOccurrences, listOccurrences, type Occurrence } from '@atrium/domain/calendar/occurrences';
-import { type CalendarEvent, eventKind } from '@atrium/domain/calendar/rows';
+import type { CalendarEvent } from '@atrium/domain/calendar/rows';
 import { joinTimestamp, shiftDate } from '@atrium/domain/engine/wall-clock';
 import type { Task } from '@atrium/domain/tasks/rows';
 import { useMemo } from 'react';
 
-import { type LoadState, useRows } from '#platform/data/rows.ts';
+import type { LoadState } from '#platform/data/rows.ts';
 import { useClock } from '#ui/use-clock.ts';
 
 import { listDates } from './dates.ts';
 import { useDueTasks } from './use-due-tasks.ts';
+import { useNearbyEvents } from './use-nearby-events.ts';
 
 export interface Day {
   readonly date: string;
@@ -36,7 +37,7 @@ function listNearbyOccurrences(
 }
 
 export function useDays(firstDate: string, dayCount: number): LoadState & { days: Day[] } {
-  const { rows: events, isLoaded, isComplete } = useRows(eventKind);
+  const { events, isLoaded, isComplete } = useNearbyEvents(firstDate);
   const tasks = useDueTasks();
   const timeZone = useClock('timeZone');
 
