@@ -150,13 +150,16 @@ async function checkIosProject(): Promise<void> {
   assert.match(linkedModules, /"ExpoCallKitTelecomAppDelegateSubscriber"/);
 }
 
-async function checkBroadcastExtension(): Promise<void> {
+async function checkIosExtensions(): Promise<void> {
   const info = await readPropertyList('ios/Atrium/Info.plist');
   const project = await readProjectFile('ios/Atrium.xcodeproj/project.pbxproj');
 
   assert.equal(info.RTCAppGroupIdentifier, `group.${APP_ID}`);
-  assert(project.includes(`PRODUCT_BUNDLE_IDENTIFIER = ${String(info.RTCScreenSharingExtension)};`));
-  assert.deepEqual(await readPropertyList('ios/.targets/broadcast/generated.entitlements'), APP_GROUPS);
+  assert.equal(info.RTCScreenSharingExtension, `${APP_ID}.broadcast`);
+  for (const name of ['broadcast', 'notifications']) {
+    assert(project.includes(`PRODUCT_BUNDLE_IDENTIFIER = ${APP_ID}.${name};`), `No target for ${name}`);
+    assert.deepEqual(await readPropertyList(`ios/.targets/${name}/generated.entitlements`), APP_GROUPS);
+  }
 }
 
 try {
@@ -166,7 +169,7 @@ try {
 
   await checkAndroidProject();
   await checkIosProject();
-  await checkBroadcastExtension();
+  await checkIosExtensions();
   console.log('The Android and iOS projects declare what is expected');
 } finally {
   await rm(projectDirectory, { recursive: true });

@@ -61,8 +61,8 @@ export function createExpoPushMock() {
     /** The next requests are answered with these statuses. */
     failureStatuses: [],
 
-    addDevice({ project = '@atrium/atrium', receiptError } = {}) {
-      const token = { service: 'expo', address: `ExponentPushToken[${randomUUID()}]` };
+    addDevice({ project = '@atrium/atrium', platform, receiptError } = {}) {
+      const token = { service: 'expo', address: `ExponentPushToken[${randomUUID()}]`, platform };
       const device = { token, project, receiptError, isRegistered: true, payloads: [] };
       devices.set(token.address, device);
       return device;

@@ -1,5 +1,5 @@
 import { defineTranslations } from '@atrium/domain/engine/i18n';
-import { formatTopic, parseTopic } from '@atrium/domain/notifications/alert';
+import { type Alert, formatReminderId, formatTopic, parseTopic } from '@atrium/domain/notifications/alert';
 import {
   ANDROID_CHANNEL_IDS,
   getAndroidChannelId,
@@ -14,7 +14,7 @@ import type { DismissalFilter, NotificationPermission, Notifications } from '#po
 import { buildContent, findAlert } from './phone-notification-content.ts';
 import { isScheduled, setScheduledAlerts } from './phone-reminders.ts';
 
-const DISMISSAL_TASK = 'dismiss-alerts';
+const PUSH_TASK = 'handle-push';
 
 const t = defineTranslations('notificationChannels', {
   messages: 'Messages',
@@ -37,6 +37,14 @@ function findTaggedTopic(identifier: string): string | undefined {
   const [, query = ''] = identifier.split('?');
   const tag = new URLSearchParams(query).get('tag');
   return tag?.includes('/') ? formatTopic(parseTopic(tag)) : undefined;
+}
+
+async function showAlert(alert: Alert): Promise<void> {
+  await ExpoNotifications.scheduleNotificationAsync({
+    identifier: alert.reminderAt && formatReminderId(alert.topic, alert.reminderAt),
+    content: buildContent(alert),
+    trigger: Platform.OS === 'android' ? { channelId: getAndroidChannelId(alert) } : null,
+  });
 }
 
 async function dismissAlerts(shouldDismiss: DismissalFilter): Promise<void> {
@@ -75,13 +83,16 @@ function shouldShowInForeground(request: ExpoNotifications.NotificationRequest):
 }
 
 // At module scope, because the system runs the task without rendering the app.
-defineTask<ExpoNotifications.NotificationTaskPayload>(DISMISSAL_TASK, async ({ data: message }) => {
-  if ('actionIdentifier' in message || !message.data.dataString) return;
+defineTask<ExpoNotifications.NotificationTaskPayload>(PUSH_TASK, async ({ data: message }) => {
+  // In the foreground it also runs for a push with text, which the notification handler shows.
+  if ('actionIdentifier' in message || message.notification || !message.data.dataString) return;
 
   const payload = JSON.parse(message.data.dataString) as PushPayload;
   if (payload.type === 'dismissal') {
     await dismissAlerts(({ topic }) => payload.topics.includes(topic));
     await setBadgeCount(payload.badgeCount);
+  } else if (!isScheduled(payload.alert)) {
+    await showAlert(payload.alert);
   }
 });
 
@@ -99,6 +110,7 @@ ExpoNotifications.setNotificationHandler({
 
 export const phoneNotifications: Notifications = {
   requiresGesture: false,
+  showAlert,
   dismissAlerts,
   setBadgeCount,
   setScheduledAlerts,
@@ -116,8 +128,9 @@ export const phoneNotifications: Notifications = {
     await createAndroidChannels();
     if (!isExpoEnabled) return undefined;
 
-    await ExpoNotifications.registerTaskAsync(DISMISSAL_TASK);
-    return { service: 'expo', address: (await ExpoNotifications.getExpoPushTokenAsync()).data };
+    await ExpoNotifications.registerTaskAsync(PUSH_TASK);
+    const { data: address } = await ExpoNotifications.getExpoPushTokenAsync();
+    return { service: 'expo', address, platform: Platform.OS === 'android' ? 'android' : 'ios' };
   },
 
   onPushTokenChange(listener) {
@@ -128,13 +141,6 @@ export const phoneNotifications: Notifications = {
       lastToken = token;
     });
     return () => subscription.remove();
-  },
-
-  async showAlert(alert) {
-    await ExpoNotifications.scheduleNotificationAsync({
-      content: buildContent(alert),
-      trigger: Platform.OS === 'android' ? { channelId: getAndroidChannelId(alert) } : null,
-    });
   },
 
   onAlertOpened(handleAlert) {

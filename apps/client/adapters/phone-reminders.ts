@@ -1,5 +1,7 @@
 import { type Alert, formatReminderId } from '@atrium/domain/notifications/alert';
 import { getAndroidChannelId } from '@atrium/domain/notifications/push';
+import { ExtensionStorage } from '@bacons/apple-targets';
+import Constants from 'expo-constants';
 import * as ExpoNotifications from 'expo-notifications';
 import { Storage } from 'expo-sqlite/kv-store';
 
@@ -8,7 +10,10 @@ import type { ScheduledAlert } from '#ports/notifications.ts';
 import { buildContent } from './phone-notification-content.ts';
 
 const LOG_KEY = 'atrium.scheduledReminders';
-const MAX_PAST_ENTRY_COUNT = 200;
+const MAX_LOG_LENGTH = 250;
+
+/** Shared with targets/notifications on iOS. It stores nothing on Android. */
+const extensionStorage = new ExtensionStorage(`group.${Constants.expoConfig?.ios?.bundleIdentifier}`);
 
 interface LogEntry {
   readonly id: string;
@@ -18,6 +23,11 @@ interface LogEntry {
 /** The system forgets a reminder that it has shown, and the server's copy can arrive later. */
 function readLog(): LogEntry[] {
   return JSON.parse(Storage.getItemSync(LOG_KEY) ?? '[]') as LogEntry[];
+}
+
+function writeLog(entries: readonly LogEntry[]): void {
+  Storage.setItemSync(LOG_KEY, JSON.stringify(entries));
+  extensionStorage.set(LOG_KEY, entries.map(({ id }) => id).join('\n'));
 }
 
 export function isScheduled({ topic, reminderAt }: Alert): boolean {
@@ -37,14 +47,16 @@ async function scheduleAlert(identifier: string, alert: ScheduledAlert): Promise
   });
 }
 
+/** The log suppresses pushes, so it names a reminder only from the moment when the system has accepted it. */
 export async function setScheduledAlerts(alerts: readonly ScheduledAlert[]): Promise<void> {
   const requests = await ExpoNotifications.getAllScheduledNotificationsAsync();
   const now = new Date().toISOString();
   const alertsById = new Map(alerts.map((alert) => [formatReminderId(alert.topic, alert.reminderAt), alert]));
-  const pastEntries = readLog()
-    .filter(({ reminderAt }) => reminderAt <= now)
-    .slice(-MAX_PAST_ENTRY_COUNT);
-  const entries = [...pastEntries, ...Array.from(alertsById, ([id, { reminderAt }]) => ({ id, reminderAt }))];
+  const entries = readLog()
+    .filter(({ id, reminderAt }) => reminderAt <= now || alertsById.has(id))
+    .sort((left, right) => Date.parse(left.reminderAt) - Date.parse(right.reminderAt))
+    .slice(-MAX_LOG_LENGTH);
+  writeLog(entries);
 
   // Android can deliver an alarm late, so one that is already due is not cancelled.
   const obsoleteRequests = requests.filter(({ identifier }) => !entries.some(({ id }) => id === identifier));
@@ -53,9 +65,12 @@ export async function setScheduledAlerts(alerts: readonly ScheduledAlert[]): Pro
   }
 
   for (const [id, alert] of alertsById) {
+    const isLogged = entries.some((entry) => entry.id === id);
     const content = requests.find(({ identifier }) => identifier === id)?.content;
     const isUnchanged = content?.title === alert.title && content.body === alert.text;
-    if (!isUnchanged && !pastEntries.some((entry) => entry.id === id)) await scheduleAlert(id, alert);
+    if (alert.reminderAt <= now || (isLogged && isUnchanged)) continue;
+
+    await scheduleAlert(id, alert);
+    if (!isLogged) writeLog([...readLog(), { id, reminderAt: alert.reminderAt }]);
   }
-  Storage.setItemSync(LOG_KEY, JSON.stringify(entries));
 }

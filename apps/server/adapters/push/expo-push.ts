@@ -23,19 +23,25 @@ function toExpoMessage({ token, payload }: PushMessage): ExpoPushMessage {
   if (payload.type === 'dismissal') return { ...envelope, contentAvailable: true, priority: 'normal' };
 
   const { title, text, topic, reminderAt } = payload.alert;
-  // With the same id, the push replaces a reminder that the phone showed but could not report.
-  const reminderId = reminderAt && formatReminderId(topic, reminderAt);
-  return {
+  const message: ExpoPushMessage = {
     ...envelope,
     title,
     body: text,
     threadId: topic,
-    tag: reminderId ?? topic,
-    collapseId: reminderId,
+    tag: topic,
     sound: 'default',
     priority: 'high',
     channelId: getAndroidChannelId(payload.alert),
   };
+  if (reminderAt === undefined) return message;
+
+  // The phone may have scheduled the reminder without reporting it, so its code must see the push before it shows.
+  // Android runs the app only for a message without text or channel. iOS runs an extension for `mutableContent`.
+  if (token.service === 'expo' && token.platform === 'android') {
+    return { ...envelope, contentAvailable: true, priority: 'high' };
+  }
+  const reminderId = formatReminderId(topic, reminderAt);
+  return { ...message, tag: reminderId, collapseId: reminderId, mutableContent: true };
 }
 
 function toPushResult(outcome: ExpoPushTicket | ExpoPushReceipt): PushResult {

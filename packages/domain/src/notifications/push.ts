@@ -25,6 +25,8 @@ export const pushTokenSchema = z.discriminatedUnion('service', [
   z.strictObject({
     service: z.literal('expo'),
     address: z.string().regex(/^Expo(nent)?PushToken\[[^\]]{1,100}\]$/, 'This is not an Expo push token.'),
+    /** With `android`, a reminder is sent as a data message, which the app shows itself. */
+    platform: z.enum(['android', 'ios']).optional(),
   }),
   z.strictObject({
     service: z.literal('web'),

@@ -89,16 +89,30 @@ describe.each([
   });
 });
 
-test("a reminder's push has the identifier under which a phone schedules it", async () => {
-  const phone = await registerDevice(expo.addDevice());
+describe("a reminder's push", () => {
+  async function pushReminder(platform) {
+    const phone = await registerDevice(expo.addDevice({ platform }));
+    await sendAndDeliver({ reminderAt: '2100-03-16T08:00:00.000Z' });
+    return phone.lastMessage;
+  }
 
-  await sendAndDeliver({ reminderAt: '2100-03-16T08:00:00.000Z' });
+  test('reaches the iOS extension, with the identifier under which a phone schedules it', async () => {
+    expect(await pushReminder('ios')).toMatchObject({
+      title: 'Rollout',
+      collapseId: `${topic.name}/4108867200000`,
+      mutableContent: true,
+    });
+  });
 
-  const identifier = `${topic.name}/4108867200000`;
-  expect(phone.lastMessage).toMatchObject({
-    collapseId: identifier,
-    tag: identifier,
-    channelId: 'reminders',
+  test('reaches Android with high priority and nothing that the system would show', async () => {
+    expect(await pushReminder('android')).toEqual({
+      to: expect.any(String),
+      data: expect.objectContaining({ type: 'alert' }),
+      priority: 'high',
+      contentAvailable: true,
+      badge: 1,
+      ttl: 86_400,
+    });
   });
 });
 
