@@ -14,8 +14,10 @@ import { hideToast } from '../../../apps/client/src/ui/toast.tsx';
 import { PASSWORD } from '../../support/settings.ts';
 import { callKitModule, phoneSystem } from './callkit.ts';
 import { resetAppState } from './device.ts';
+import { resetNotifications } from './notifications.ts';
 import { RouteRecorder, ROUTES_DIRECTORY } from './routes.ts';
 import { verifyScreen } from './screen-rules.ts';
+import { listViews, reportHeight } from './views.ts';
 
 const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL;
 
@@ -23,6 +25,7 @@ configure({ asyncUtilTimeout: 30_000 });
 
 let services;
 const featureStops = [];
+const testCleanups = [];
 
 /** A phone ends the process, and with it the features' timers. Here `quitApp` has to stop them. */
 function trackFeature(feature) {
@@ -48,11 +51,19 @@ beforeEach(() => {
   // Updates come from a real socket at any moment, so they cannot all be inside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   Storage.clearSync();
+  resetNotifications();
   resetAppState();
   phoneSystem.reset();
 });
 
-afterEach(quitApp);
+afterEach(async () => {
+  for (const cleanUp of testCleanups.splice(0)) cleanUp();
+  await quitApp();
+});
+
+export function onTestFinished(cleanUp) {
+  testCleanups.push(cleanUp);
+}
 
 function createServices() {
   services = createAppServices(createProductionPorts(), features.map(trackFeature));
@@ -102,17 +113,17 @@ export async function pressControl(name, role = 'button') {
   fireEvent.press(control);
 }
 
-function reportHeight(element, height) {
-  element.props.onLayout?.({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
+/** Jest has no layout engine, and a virtualised list shows nothing until it is told its size. */
+function reportListSizes() {
+  for (const scrollView of listViews().filter(({ type }) => type === 'RCTScrollView')) {
+    reportHeight(scrollView, 700);
+    for (const row of listViews(scrollView).filter(({ type }) => type === 'View')) reportHeight(row, 50);
+  }
 }
 
-/** Jest has no layout engine, and a virtualised list shows nothing until it is told its size. */
 export function findInList(getElement) {
   return waitFor(() => {
-    for (const scrollView of screen.UNSAFE_queryAllByType('RCTScrollView')) {
-      reportHeight(scrollView, 700);
-      for (const row of scrollView.findAllByType('View')) reportHeight(row, 50);
-    }
+    reportListSizes();
     return getElement();
   });
 }

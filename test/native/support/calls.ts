@@ -8,14 +8,17 @@ import getPort from 'get-port';
 
 import { phoneMedia } from '../../../apps/client/adapters/phone-media.ts';
 import { SipLine } from '../../../apps/client/adapters/sip/sip-line.ts';
-import { createWorkspace } from './app.tsx';
+import { createWorkspace, onTestFinished } from './app.tsx';
 import { phoneSystem } from './callkit.ts';
 
-const openLines = [];
+const SIP_TIMER_H_MS = 32_000;
+const startTimer = globalThis.setTimeout;
 
-afterEach(() => {
-  for (const line of openLines.splice(0)) line.close();
-});
+// JsSIP never cancels Timer H of a declined call, not even after the ACK, so it would keep the worker alive.
+globalThis.setTimeout = (callback, delayMs, ...parameters) => {
+  const timer = startTimer(callback, delayMs, ...parameters);
+  return delayMs === SIP_TIMER_H_MS ? timer.unref() : timer;
+};
 
 /** A workspace on the development relay, in which Maya is 201 and Jonas is 202. */
 export async function createWorkspaceWithPbx() {
@@ -35,7 +38,7 @@ export async function openOtherPhone({ api }) {
   const { account } = await api.sendRequest(openLine, {});
   const listeners = { onStatusChange: jest.fn(), onIncomingCall: jest.fn() };
   const line = new SipLine(account, phoneMedia, listeners);
-  openLines.push(line);
+  onTestFinished(() => line.close());
   await waitFor(() => expect(listeners.onStatusChange).toHaveBeenLastCalledWith('registered'));
 
   return {

@@ -6,6 +6,7 @@ import { WebSocket } from 'ws';
 // The app's entry point also loads them first.
 import '../../../apps/client/adapters/hermes-globals.ts';
 import './call-modules.ts';
+import { appGroupValues } from './notifications.ts';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -72,6 +73,10 @@ jest.mock('expo-sqlite', () => {
   };
 });
 
+if (Platform.OS === 'ios') {
+  globalThis.expo.modules.ExtensionStorage = { setString: (key, value) => appGroupValues.set(key, value) };
+}
+
 globalThis.WebSocket = class extends WebSocket {
   constructor(...parameters) {
     super(...parameters);
@@ -80,5 +85,5 @@ globalThis.WebSocket = class extends WebSocket {
   }
 };
 
-// Babel would inline it, but does not transform expo-router here.
+// The transform inlines it, but skips expo-router.
 Object.assign(process.env, { EXPO_OS: Platform.OS });

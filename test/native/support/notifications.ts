@@ -4,10 +4,22 @@ import { randomUUID } from 'node:crypto';
 export const scheduledRequests = new Map();
 export const trayRequests = new Map();
 
+/** The app group's defaults on iOS, which the notification extension reads. */
+export const appGroupValues = new Map();
+
+export function resetNotifications() {
+  for (const collection of [scheduledRequests, trayRequests, appGroupValues]) collection.clear();
+}
+
+async function scheduleNotificationAsync({ identifier = randomUUID(), ...request }) {
+  const requests = request.trigger?.date ? scheduledRequests : trayRequests;
+  requests.set(identifier, { identifier, ...request });
+}
+
 export const expoNotifications = {
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
-  scheduleNotificationAsync: async (request) => void scheduledRequests.set(request.identifier, request),
+  scheduleNotificationAsync: jest.fn(scheduleNotificationAsync),
   cancelScheduledNotificationAsync: async (identifier) => void scheduledRequests.delete(identifier),
   getAllScheduledNotificationsAsync: async () => [...scheduledRequests.values()],
   getPresentedNotificationsAsync: async () => Array.from(trayRequests.values(), (request) => ({ request })),

@@ -1,16 +1,13 @@
 /** What a phone requires of a view tree, and a browser does not show. */
-import { screen } from '@testing-library/react-native';
 import { sum } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
+
+import { listChildViews, listViews } from './views.ts';
 
 const MIN_TARGET_SIZE = 44;
 
 function getStyle(view) {
   return StyleSheet.flatten(view.props.style) ?? {};
-}
-
-function listChildViews(view) {
-  return (view.children ?? []).filter((child) => typeof child !== 'string');
 }
 
 function getLabel(node) {
@@ -62,12 +59,11 @@ const FAULT_DETECTORS = {
 };
 
 function listFaults(view) {
-  const faults = Object.entries(FAULT_DETECTORS)
+  return Object.entries(FAULT_DETECTORS)
     .filter(([, hasFault]) => hasFault(view))
     .map(([fault]) => `${fault}: ${view.type} "${getLabel(view)}"`);
-  return [...faults, ...listChildViews(view).flatMap(listFaults)];
 }
 
 export function verifyScreen() {
-  expect([screen.toJSON()].flat().flatMap(listFaults)).toEqual([]);
+  expect(listViews().flatMap(listFaults)).toEqual([]);
 }

@@ -3,47 +3,16 @@ import { ANDROID_CHANNEL_IDS } from '@atrium/domain/notifications/push';
 import { taskCommands } from '@atrium/domain/tasks/commands';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as ExpoNotifications from 'expo-notifications';
-import { defineTask } from 'expo-task-manager';
 import { Linking } from 'react-native';
 
 import { createWorkspace, launchApp, pressControl, quitApp, signIn, signInByForm } from '../support/app.tsx';
 import { IS_ANDROID, setAppState } from '../support/device.ts';
-import { scheduledRequests, trayRequests } from '../support/notifications.ts';
-
-const REMINDER_AT = '2100-03-16T08:00:00.000Z';
-
-const [, runDismissalTask] = defineTask.mock.calls.find(([name]) => name === 'dismiss-alerts');
-const [{ handleNotification }] = ExpoNotifications.setNotificationHandler.mock.lastCall;
-
-beforeEach(() => {
-  scheduledRequests.clear();
-  trayRequests.clear();
-});
-
-function buildPush(taskId, reminderAt) {
-  const alert = {
-    link: { kind: 'task', id: taskId },
-    topic: `task/${taskId}`,
-    title: 'Task',
-    text: 'Due',
-    reminderAt,
-  };
-  return {
-    identifier: createId(),
-    trigger: { type: 'push' },
-    content: { data: { type: 'alert', alert, badgeCount: 1 } },
-  };
-}
-
-function addToTray(request) {
-  trayRequests.set(request.identifier, request);
-  return request;
-}
+import { trayRequests } from '../support/notifications.ts';
+import { addToTray, buildPush, receiveDataPush } from '../support/pushes.ts';
 
 describe('a dismissal push', () => {
   function receiveDismissal(topics, badgeCount) {
-    const dataString = JSON.stringify({ type: 'dismissal', topics, badgeCount });
-    return runDismissalTask({ data: { notification: null, data: { dataString } } });
+    return receiveDataPush({ type: 'dismissal', topics, badgeCount });
   }
 
   test("removes the topic's notifications, also one that Android showed itself", async () => {
@@ -106,65 +75,6 @@ describe('a tap opens the linked row', () => {
 
     await screen.findByDisplayValue('Order scanners');
     expect(screen.queryByTestId('modal', { includeHiddenElements: true })).toBeNull();
-  });
-});
-
-describe('a reminder', () => {
-  let maya, taskId;
-
-  function expectSchedule(expectedRequests) {
-    return waitFor(() => expect([...scheduledRequests.values()]).toMatchObject(expectedRequests));
-  }
-
-  beforeEach(async () => {
-    ({ maya } = await createWorkspace());
-    taskId = await maya.createRow(taskCommands.create, { title: 'Call back', reminderAt: REMINDER_AT });
-    await signIn(maya, '/tasks');
-    await expectSchedule([{ content: { title: 'Call back' } }]);
-  });
-
-  test('keeps the identifier of its push when it is renamed', async () => {
-    await maya.sendCommand(taskCommands.update, { id: taskId, title: 'Call Dana' });
-
-    await expectSchedule([
-      {
-        identifier: `task/${taskId}/4108867200000`,
-        content: { title: 'Call Dana' },
-        trigger: { date: new Date(REMINDER_AT), channelId: 'reminders' },
-      },
-    ]);
-  });
-
-  test('is cancelled when its task is done', async () => {
-    await pressControl('Done: Call back', 'checkbox');
-
-    await expectSchedule([]);
-  });
-
-  test("is shown from the schedule, and not again from the server's push", async () => {
-    const requests = [...scheduledRequests.values(), buildPush(taskId, REMINDER_AT)];
-
-    const behaviors = await Promise.all(requests.map((request) => handleNotification({ request })));
-
-    expect(behaviors).toMatchObject([{ shouldShowBanner: true }, { shouldShowBanner: false }]);
-  });
-
-  test('stays in the tray when the app connects, unlike a push that was read elsewhere', async () => {
-    const [reminder] = Array.from(scheduledRequests.values(), addToTray);
-    addToTray(buildPush(createId()));
-
-    setAppState('background');
-    setAppState('active');
-
-    await waitFor(() => expect([...trayRequests.values()]).toEqual([reminder]));
-  });
-
-  test('leaves the tray when its task is opened', async () => {
-    scheduledRequests.forEach(addToTray);
-
-    await pressControl(/Call back/, 'link');
-
-    await waitFor(() => expect(trayRequests.size).toBe(0));
   });
 });
 

@@ -2,8 +2,8 @@ import { meetingKind } from '@atrium/domain/meetings/rows';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { createWorkspace, pressControl, signIn } from './support/app.tsx';
-import { mediaDevices } from './support/webrtc.ts';
+import { createWorkspace, pressControl, signIn } from '../support/app.tsx';
+import { mediaDevices } from '../support/webrtc.ts';
 
 test('a denied microphone prompts to open Settings when a meeting starts @check-12', async () => {
   const { maya } = await createWorkspace();

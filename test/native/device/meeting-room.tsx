@@ -3,9 +3,9 @@ import { mediaServerConnection } from '@atrium/domain/meetings/connection';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { pressControl, signIn } from './support/app.tsx';
-import { callSupportModule, pictureInPictureModule } from './support/call-modules.ts';
-import { phoneSystem } from './support/callkit.ts';
+import { pressControl, signIn } from '../support/app.tsx';
+import { callSupportModule, pictureInPictureModule } from '../support/call-modules.ts';
+import { phoneSystem } from '../support/callkit.ts';
 import {
   createWorkspaceWithPbx,
   deliverVoipPush,
@@ -13,8 +13,8 @@ import {
   expectPhase,
   expectSystemCalls,
   openOtherPhone,
-} from './support/calls.ts';
-import { mediaDevices } from './support/webrtc.ts';
+} from '../support/calls.ts';
+import { mediaDevices } from '../support/webrtc.ts';
 
 let workspace;
 

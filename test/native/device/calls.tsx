@@ -2,8 +2,8 @@ import { callKind } from '@atrium/domain/calls/rows';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { expectRows, launchApp, pressControl, quitApp, signIn, typeText } from './support/app.tsx';
-import { callKitModule, phoneSystem } from './support/callkit.ts';
+import { expectRows, launchApp, pressControl, quitApp, signIn, typeText } from '../support/app.tsx';
+import { callKitModule, phoneSystem } from '../support/callkit.ts';
 import {
   createWorkspaceWithPbx,
   deliverVoipPush,
@@ -11,9 +11,9 @@ import {
   expectPhase,
   expectSystemCalls,
   openOtherPhone,
-} from './support/calls.ts';
-import { setAppState } from './support/device.ts';
-import { mediaDevices } from './support/webrtc.ts';
+} from '../support/calls.ts';
+import { setAppState } from '../support/device.ts';
+import { mediaDevices } from '../support/webrtc.ts';
 
 const JONAS = [{ id: '202', displayName: 'Jonas Lind' }];
 

@@ -1,0 +1,3 @@
+import { defineSuites } from './support/suites.ts';
+
+defineSuites('device');

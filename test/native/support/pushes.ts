@@ -1,0 +1,30 @@
+import { createId } from '@atrium/domain/engine/ids';
+import { defineTask } from 'expo-task-manager';
+
+import { trayRequests } from './notifications.ts';
+
+export function buildPush(taskId, reminderAt) {
+  const alert = {
+    link: { kind: 'task', id: taskId },
+    topic: `task/${taskId}`,
+    title: 'Task',
+    text: 'Due',
+    reminderAt,
+  };
+  return {
+    identifier: createId(),
+    trigger: { type: 'push' },
+    content: { data: { type: 'alert', alert, badgeCount: 1 } },
+  };
+}
+
+export function addToTray(request) {
+  trayRequests.set(request.identifier, request);
+  return request;
+}
+
+/** Runs the app's background task, as the system does for a push without text. */
+export function receiveDataPush(payload) {
+  const [, runTask] = defineTask.mock.calls.find(([name]) => name === 'handle-push');
+  return runTask({ data: { notification: null, data: { dataString: JSON.stringify(payload) } } });
+}
