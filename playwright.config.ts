@@ -1,7 +1,9 @@
+import { availableParallelism } from 'node:os';
+
 import { loadEnvironmentFile } from '@atrium/server/process';
 import { defineConfig } from '@playwright/test';
 
-import { FAKE_MEDIA_FLAGS, findChromium } from './dev/chromium.ts';
+import { getLaunchOptions } from './dev/chromium.ts';
 
 loadEnvironmentFile();
 
@@ -9,6 +11,8 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/global-setup.ts',
   fullyParallel: true,
+  // Each worker runs a server, and more than four would exceed PostgreSQL's default connection limit.
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: true,
   // Real media on a shared machine can stall. The report lists a test that needed a retry as flaky.
   retries: process.env.CI ? 2 : 0,
@@ -17,7 +21,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', ...FAKE_MEDIA_FLAGS] },
+    launchOptions: getLaunchOptions(),
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

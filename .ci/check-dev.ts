@@ -6,7 +6,7 @@ import { attempt } from 'es-toolkit';
 import { execa } from 'execa';
 import getPort from 'get-port';
 
-import { findChromium } from '../dev/chromium.ts';
+import { getLaunchOptions } from '../dev/chromium.ts';
 import { dropDatabase, findPostgresServer } from '../dev/postgres.ts';
 
 const DATABASE_NAME = 'atrium_dev_check';
@@ -42,7 +42,7 @@ async function signIn(page: Page, addressLabel: string, emailLabel: string): Pro
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
-const browser = await chromium.launch({ executablePath: findChromium() });
+const browser = await chromium.launch(getLaunchOptions());
 try {
   await expect.poll(() => output.includes('Password') || development.exitCode !== null, TIMEOUT).toBe(true);
   const page = await browser.newPage();

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 
 import { ConfigurationError } from '@atrium/server/platform/settings';
+import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
 const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
@@ -11,15 +12,29 @@ const INSTALL_PATHS = [
 ];
 
 /** A synthetic microphone, camera and screen that need no permission, and WebRTC over loopback. */
-export const FAKE_MEDIA_FLAGS = [
+const FAKE_MEDIA_FLAGS = [
   '--use-fake-device-for-media-stream',
   '--use-fake-ui-for-media-stream',
   '--allow-loopback-in-peer-connection',
-  '--disable-features=WebRtcHideLocalIpsWithMdns',
   '--autoplay-policy=no-user-gesture-required',
 ];
 
-export function findChromium(): string {
+/** Chromium reads only the last `--disable-features`, so this list replaces Playwright's. */
+const DISABLED_FEATURES = [
+  'WebRtcHideLocalIpsWithMdns',
+  // These cost a second of CPU time for each browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // These contact other hosts.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
+function findChromium(): string {
   const candidates = process.env.CHROMIUM_PATH
     ? [process.env.CHROMIUM_PATH]
     : [...COMMAND_NAMES.flatMap((name) => which.sync(name, { nothrow: true }) ?? []), ...INSTALL_PATHS];
@@ -31,4 +46,16 @@ export function findChromium(): string {
     );
   }
   return path;
+}
+
+export function getLaunchOptions(...extraFlags: string[]): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      ...FAKE_MEDIA_FLAGS,
+      ...extraFlags,
+    ],
+  };
 }

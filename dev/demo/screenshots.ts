@@ -6,7 +6,7 @@ import { type Browser, type BrowserContextOptions, chromium, type Page } from '@
 import getPort from 'get-port';
 import sharp, { type Sharp } from 'sharp';
 
-import { findChromium } from '../chromium.ts';
+import { getLaunchOptions } from '../chromium.ts';
 import { DEMO_DOMAIN, getEmail } from './people.ts';
 import { type DemoServer, startDemoServer } from './server.ts';
 
@@ -94,10 +94,7 @@ async function capturePhone(browser: Browser, server: DemoServer): Promise<void>
 
 await runProgram(async () => {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ['--font-render-hinting=none'],
-  });
+  const browser = await chromium.launch(getLaunchOptions('--font-render-hinting=none'));
   const server = await startDemoServer(String(await getPort({ host: '127.0.0.1' })));
 
   try {
