@@ -8,7 +8,7 @@ const MIN_BATCH_INTERVAL_MS = 50;
 /** Processes an item at once when idle. Under load, it processes one batch per workspace and interval. */
 export class BatchQueue<TItem = void> {
   private itemsByWorkspace = new Map<string, TItem[]>();
-  private readonly task = new ThrottledTask(MIN_BATCH_INTERVAL_MS, () => this.processBatches());
+  private readonly task = new ThrottledTask(() => this.processBatches(), MIN_BATCH_INTERVAL_MS);
 
   constructor(
     private readonly logger: Logger,
@@ -17,7 +17,7 @@ export class BatchQueue<TItem = void> {
 
   addItem(workspaceId: string, item: TItem): void {
     getOrCreate(this.itemsByWorkspace, workspaceId, () => []).push(item);
-    this.task.requestRun();
+    void this.task.requestRun();
   }
 
   close(): Promise<void> {

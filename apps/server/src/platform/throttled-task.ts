@@ -1,36 +1,40 @@
 import { setTimeout } from 'node:timers/promises';
 
+import { noop } from 'es-toolkit';
+
 /** Runs `task` at once when idle. Requests during a run, or within `intervalMs` after it, share the next run. */
 export class ThrottledTask {
-  private isRequested = false;
-  private isClosed = false;
-  private activeLoop: Promise<void> | undefined;
+  private readonly closing = new AbortController();
+  private nextRun: Promise<void> | undefined;
+  /** Resolves once the last scheduled run and its interval have ended. */
+  private cooldown = Promise.resolve();
 
-  /** `task` must not reject. */
   constructor(
-    private readonly intervalMs: number,
     private readonly task: () => Promise<unknown>,
+    private readonly intervalMs = 0,
   ) {}
 
-  requestRun(): void {
-    if (this.isClosed) return;
+  /** Settles with a run that starts after this call. An error of `task` is reported nowhere else. */
+  requestRun(): Promise<void> {
+    if (this.closing.signal.aborted) return Promise.resolve();
 
-    this.isRequested = true;
-    this.activeLoop ??= Promise.resolve().then(() => this.runWhileRequested());
+    return (this.nextRun ??= this.scheduleRun());
   }
 
-  /** Completes the runs that were requested, and ignores later requests. */
-  async close(): Promise<void> {
-    this.isClosed = true;
-    await this.activeLoop;
+  /** Completes the requested runs without their intervals, and ignores later requests. */
+  close(): Promise<void> {
+    this.closing.abort();
+    return this.cooldown;
   }
 
-  private async runWhileRequested(): Promise<void> {
-    while (this.isRequested) {
-      this.isRequested = false;
+  private scheduleRun(): Promise<void> {
+    const { signal } = this.closing;
+    const run = this.cooldown.then(async () => {
+      this.nextRun = undefined;
       await this.task();
-      await setTimeout(this.intervalMs);
-    }
-    this.activeLoop = undefined;
+    });
+
+    this.cooldown = run.finally(() => setTimeout(this.intervalMs, undefined, { signal })).catch(noop);
+    return run;
   }
 }

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import pLimit from 'p-limit';
 
 import type { JobContext } from '#platform/jobs/job';
+import { ThrottledTask } from '#platform/throttled-task';
 import type { PbxClient, WakeRequest } from '#ports/pbx';
 
 import { importCallEvents } from './call-log.ts';
@@ -16,18 +17,6 @@ const RETRY_DELAY_MS = 10_000;
 /** A write holds a connection of the pool while it waits for the PBX. The limit is for all workspaces together. */
 const limitDirectoryWrites = pLimit(2);
 
-/** Runs `task` one at a time. The calls that arrive during a run share the next one. */
-function coalesceCalls(task: () => Promise<void>): () => Promise<void> {
-  const enqueue = pLimit(1);
-  let nextRun: Promise<void> | undefined;
-
-  return () =>
-    (nextRun ??= enqueue(() => {
-      nextRun = undefined;
-      return task();
-    }));
-}
-
 export function announcePbxChange({ platform, workspaceId }: JobContext): Promise<void> {
   return platform.feed.sendSignal({ workspaceId, key: WORKSPACE_KEY }, pbxChangedSignal, {});
 }
@@ -35,11 +24,11 @@ export function announcePbxChange({ platform, workspaceId }: JobContext): Promis
 /** Keeps one workspace and its PBX in step. Every process has one, so all of its work is idempotent. */
 export class PbxLink {
   readonly client: PbxClient;
-  readonly syncDirectory = coalesceCalls(() => limitDirectoryWrites(() => this.writeDirectory()));
   isConnected = false;
   /** The accounts of the last directory that this process wrote. */
   accountNames: ReadonlySet<string> = new Set();
-  private readonly importEvents = coalesceCalls(() => importCallEvents(this.context, this.client));
+  private readonly directorySync = new ThrottledTask(() => limitDirectoryWrites(() => this.writeDirectory()));
+  private readonly eventImport = new ThrottledTask(() => importCallEvents(this.context, this.client));
   private readonly backgroundTasks = new Set<Promise<void>>();
   private retryTimer: NodeJS.Timeout | undefined;
 
@@ -58,9 +47,13 @@ export class PbxLink {
         this.isConnected = false;
         platform.logger.warn({ err: error, workspaceId }, 'PBX connection lost');
       },
-      onCallEvent: () => this.trackTask(this.importEvents()),
+      onCallEvent: () => this.trackTask(this.eventImport.requestRun()),
       onWakeRequest: (request) => this.trackTask(this.handleWakeRequest(request)),
     });
+  }
+
+  syncDirectory(): Promise<void> {
+    return this.directorySync.requestRun();
   }
 
   /** Logs a failure of `task`, and then catches up with whatever it left undone. */
@@ -89,7 +82,7 @@ export class PbxLink {
 
   private async catchUp(): Promise<void> {
     await this.syncDirectory();
-    await this.importEvents();
+    await this.eventImport.requestRun();
   }
 
   private writeDirectory(): Promise<void> {

@@ -91,7 +91,7 @@ export function createTransactionRunner(
       const commit = await commitTransaction(connection, transaction);
       if (commit) feed.publishCommit(scope.workspaceId, commit);
       if (transaction.events.length > 0) eventOutbox.requestDispatch(scope.workspaceId);
-      if (transaction.changes.size > 0) indexMerger.requestRun();
+      if (transaction.changes.size > 0) void indexMerger.requestRun();
       return result;
     });
 

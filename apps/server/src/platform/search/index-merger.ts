@@ -10,9 +10,10 @@ const MERGE_INTERVAL_MS = 200;
  * Merging it in the background keeps it short, and spares a commit the pause of merging a full one.
  */
 export function createIndexMerger({ database, logger }: Foundation): ThrottledTask {
-  return new ThrottledTask(MERGE_INTERVAL_MS, () =>
+  const mergePendingList = (): Promise<unknown> =>
     database.query(sql`select gin_clean_pending_list('search_entries_tokens')`).catch((error: unknown) => {
       logger.error({ err: error }, 'Merging the pending list of the search index failed');
-    }),
-  );
+    });
+
+  return new ThrottledTask(mergePendingList, MERGE_INTERVAL_MS);
 }

@@ -1,6 +1,6 @@
 import { noop, once } from 'es-toolkit';
-import pLimit from 'p-limit';
 
+import { ThrottledTask } from '#platform/throttled-task';
 import type { Broadcast, BroadcastSources } from '#ports/media-server';
 
 import { loadMediaSettings } from '../media-settings.ts';
@@ -23,8 +23,9 @@ interface LiveStreamOptions {
 export class LiveStream {
   readonly token: string;
   private readonly broadcast: Promise<Broadcast>;
-  private readonly queue = pLimit(1);
+  private readonly sourceUpdate = new ThrottledTask(() => this.applySources());
   private readonly hostAbsenceTimer = setTimeout(() => void this.stop(), HOST_ABSENCE_TIMEOUT_MS);
+  private sources: BroadcastSources | undefined;
   private isStopped = false;
 
   constructor(
@@ -43,7 +44,8 @@ export class LiveStream {
     clearTimeout(this.hostAbsenceTimer);
 
     try {
-      await this.queue(() => this.broadcast.then((broadcast) => broadcast.stop(), noop));
+      await this.sourceUpdate.close();
+      await this.broadcast.then((broadcast) => broadcast.stop(), noop);
       await updateRoom(context, (room) => (room?.live?.token === token ? { ...room, live: null } : room));
       await deleteLiveFiles(context, token);
     } catch (error) {
@@ -55,15 +57,21 @@ export class LiveStream {
   });
 
   setSources(sources: BroadcastSources): void {
-    if (this.isStopped || this.queue.pendingCount > 0) return;
-
-    this.queue(async () => (await this.broadcast).setSources(sources)).catch((error: unknown) =>
-      this.handleFailure(error),
-    );
+    this.sources = sources;
+    void this.sourceUpdate.requestRun();
   }
 
   confirmHostPresence(): void {
     if (!this.isStopped) this.hostAbsenceTimer.refresh();
+  }
+
+  private async applySources(): Promise<void> {
+    try {
+      const broadcast = await this.broadcast;
+      if (this.sources) await broadcast.setSources(this.sources);
+    } catch (error) {
+      this.handleFailure(error);
+    }
   }
 
   private async startBroadcast(): Promise<Broadcast> {

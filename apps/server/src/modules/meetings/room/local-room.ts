@@ -1,9 +1,9 @@
 import type { RoomEvent, Speakers } from '@atrium/domain/meetings/protocol';
 import { listAdmitted, type Room, updateSpeakers } from '@atrium/domain/meetings/room';
 import type { Meeting } from '@atrium/domain/meetings/rows';
-import pLimit from 'p-limit';
 
 import { loadCallers } from '#platform/auth/callers';
+import { ThrottledTask } from '#platform/throttled-task';
 
 import { LiveStream } from '../live/live-stream.ts';
 import { isStillAuthorized, selectMeeting } from './access.ts';
@@ -19,7 +19,9 @@ const REFRESH_INTERVAL_MS = 1000;
 /** This process's share of a room: its sockets, and the live stream if it was started here. */
 export class LocalRoom {
   readonly connections = new Set<RoomConnection>();
-  private readonly refreshQueue = pLimit(1);
+  private readonly refreshTask = new ThrottledTask(() =>
+    this.refreshRoom().catch((error: unknown) => this.logFailure(error)),
+  );
   private readonly refreshTimer = setInterval(() => this.requestRefresh(), REFRESH_INTERVAL_MS);
   private speakers: Speakers = { speakingIds: [], activeSpeakerId: null };
   private liveStream: LiveStream | undefined;
@@ -43,17 +45,18 @@ export class LocalRoom {
   }
 
   requestRefresh(): void {
-    if (this.refreshQueue.pendingCount > 0) return;
-
-    const { platform, meetingId } = this.context;
-    this.refreshQueue(() => this.refresh()).catch((error: unknown) =>
-      platform.logger.error({ err: error, meetingId }, 'Cannot refresh the meeting room'),
-    );
+    void this.refreshTask.requestRun();
   }
 
   async close(): Promise<void> {
     clearInterval(this.refreshTimer);
-    await this.refreshQueue(() => this.liveStream?.stop());
+    await this.refreshTask.close();
+    await this.liveStream?.stop();
+  }
+
+  private logFailure(error: unknown): void {
+    const { platform, meetingId } = this.context;
+    platform.logger.error({ err: error, meetingId }, 'Cannot refresh the meeting room');
   }
 
   private sendEvent(event: RoomEvent, recipientId?: string): void {
@@ -63,7 +66,7 @@ export class LocalRoom {
     }
   }
 
-  private async refresh(): Promise<void> {
+  private async refreshRoom(): Promise<void> {
     const { platform, workspaceId, meetingId } = this.context;
     // A connection that is added during the read may be missing from its snapshot.
     const connections = [...this.connections];
