@@ -70,8 +70,8 @@ export function createDatabase(pool: pg.Pool): Database {
 
     try {
       const [, , result] = await Promise.all([
-        connection.query(begin),
-        connection.query(sql`select set_config('atrium.workspace_id', ${workspaceId}, true)`),
+        transaction.query(begin),
+        transaction.query(sql`select set_config('atrium.workspace_id', ${workspaceId}, true)`),
         run(transaction),
       ]);
       await transaction.commit();

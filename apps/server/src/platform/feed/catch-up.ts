@@ -109,11 +109,15 @@ async function readRevealedRows(
   };
 }
 
+export function createEmptyFrame(cursor: FeedCursor): Frame {
+  return { type: 'frame', cursor, records: [], removals: [] };
+}
+
 /** Builds the frame that takes a device from `state` to the snapshot of `context.connection`. */
 export async function readCatchUpFrame(context: CatchUpContext, state: DeviceState): Promise<Frame> {
   const { connection, registry, viewer } = context;
   const head = await readLogHead(connection);
-  const emptyFrame: Frame = { type: 'frame', cursor: head, records: [], removals: [] };
+  const emptyFrame = createEmptyFrame(head);
   const haveRightsChanged = !isEqual(state.rights, viewer.rights);
   if (state.cursor?.id === head.id && !haveRightsChanged) return emptyFrame;
 

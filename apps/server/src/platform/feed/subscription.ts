@@ -8,12 +8,14 @@ import { readAcknowledgement } from '../commands/devices.ts';
 import type { WorkspaceConnection } from '../db/database.ts';
 import type { Platform } from '../platform.ts';
 import { selectAccompanyingRecords, selectPage } from '../rows/select.ts';
-import { type DeviceState, readCatchUpFrame } from './catch-up.ts';
+import { createEmptyFrame, type DeviceState, readCatchUpFrame } from './catch-up.ts';
 import { deliverDelta, getDeviceKey } from './delivery.ts';
 import type { Delta } from './delta.ts';
 import type { FeedMember, WorkspaceFeed } from './workspace-feed.ts';
 
 const MAX_PENDING_READ_COUNT = 100;
+/** Pages share a snapshot until their frames have this length. The socket then drains before the next one. */
+const MAX_SNAPSHOT_TEXT_LENGTH = 64 * 1024;
 
 export interface Subscriber {
   readonly identity: Identity;
@@ -24,7 +26,12 @@ export interface Subscriber {
   closeWithError(error: unknown): void;
 }
 
-type IdentifiedPageRequest = PageRequest & { readonly id: number };
+interface WaitingPage {
+  readonly id: number;
+  readonly request: PageRequest;
+  readonly resolve: () => void;
+  readonly reject: (error: unknown) => void;
+}
 
 /**
  * One socket's position in the feed. It is either live, and gets deltas as they happen, or paused
@@ -34,9 +41,11 @@ export class Subscription implements FeedMember {
   viewer: Viewer;
   private cursor: FeedCursor | null;
   private readonly workspaceFeed: WorkspaceFeed;
+  private readonly waitingPages: WaitingPage[] = [];
   private bufferedDeltas: Delta[] = [];
   private deferredActions: (() => void)[] = [];
   private lastRead: Promise<unknown>;
+  private lastDrain: Promise<void> | undefined;
   private pendingReadCount = 0;
   private isFollowing = false;
   private isClosed = false;
@@ -81,16 +90,17 @@ export class Subscription implements FeedMember {
   }
 
   /** A failed page rejects, and leaves the socket open. */
-  async sendPage(request: IdentifiedPageRequest): Promise<void> {
+  async sendPage(id: number, request: PageRequest): Promise<void> {
     if (this.pendingReadCount >= MAX_PENDING_READ_COUNT) {
       throw new ProblemError(
         'rate_limited',
         `At most ${MAX_PENDING_READ_COUNT} pages may be requested at once.`,
       );
     }
-    await new Promise((resolve, reject) =>
-      this.enqueueRead(() => this.sendCatchUp(request).then(resolve, reject)),
-    );
+    await new Promise<void>((resolve, reject) => {
+      this.waitingPages.push({ id, request, resolve, reject });
+      this.enqueueRead(() => this.sendWaitingPages());
+    });
   }
 
   /** The cursor that the device is at once it has applied every frame sent so far. */
@@ -117,28 +127,73 @@ export class Subscription implements FeedMember {
     this.lastRead = this.lastRead
       .then(async () => {
         if (!this.isClosed) await read();
+        // Staying paused keeps a slow network from being dropped for the size of the pages that it asked for.
+        await this.lastDrain;
         this.pendingReadCount -= 1;
         if (!this.isClosed && !this.isPaused) this.resume();
       })
       .catch((error: unknown) => this.subscriber.closeWithError(error));
   }
 
-  private async sendCatchUp(pageRequest?: IdentifiedPageRequest): Promise<void> {
-    const { identity, deviceId } = this.subscriber;
-    const { registry } = this.platform;
-
-    const [viewer, frame] = await readAsCaller(this.platform, identity, async (connection, caller) => {
-      const [catchUp, acknowledgement, page] = await Promise.all([
-        readCatchUpFrame(
-          { connection, registry, viewer: caller },
-          { cursor: this.cursor, rights: this.viewer.rights },
-        ),
-        readAcknowledgement(connection, deviceId),
-        pageRequest && this.readPage(connection, caller, pageRequest),
-      ]);
-      return [caller, { ...catchUp, acknowledgement, page } satisfies Frame] as const;
+  private sendCatchUp(): Promise<void> {
+    return readAsCaller(this.platform, this.subscriber.identity, async (connection, viewer) => {
+      this.sendFrame(viewer, await this.readCatchUp(connection, viewer));
     });
-    if (this.isClosed) return;
+  }
+
+  /** Reads the pages that wait now from one snapshot. The frame of the first also carries the catch-up. */
+  private async sendWaitingPages(): Promise<void> {
+    const pages = [...this.waitingPages];
+    if (pages.length === 0) return;
+
+    const sendPages = async (connection: WorkspaceConnection, viewer: Viewer): Promise<void> => {
+      let emptyFrame: Frame | undefined;
+      let sentLength = 0;
+
+      for (const waitingPage of pages) {
+        const [frame, page] = await Promise.all([
+          emptyFrame ?? this.readCatchUp(connection, viewer),
+          this.readPage(connection, viewer, waitingPage),
+        ]);
+        sentLength += this.sendFrame(viewer, { ...frame, page });
+        this.waitingPages.shift()?.resolve();
+        if (this.isClosed || sentLength >= MAX_SNAPSHOT_TEXT_LENGTH) return;
+
+        emptyFrame = createEmptyFrame(frame.cursor);
+      }
+    };
+
+    // The pages after a failed one keep waiting, each with a read of its own in the queue.
+    await readAsCaller(this.platform, this.subscriber.identity, sendPages).catch((error: unknown) =>
+      this.waitingPages.shift()?.reject(error),
+    );
+  }
+
+  private async readCatchUp(connection: WorkspaceConnection, viewer: Viewer): Promise<Frame> {
+    const [frame, acknowledgement] = await Promise.all([
+      readCatchUpFrame(
+        { connection, registry: this.platform.registry, viewer },
+        { cursor: this.cursor, rights: this.viewer.rights },
+      ),
+      readAcknowledgement(connection, this.subscriber.deviceId),
+    ]);
+    return { ...frame, acknowledgement };
+  }
+
+  private async readPage(
+    connection: WorkspaceConnection,
+    viewer: Viewer,
+    { id, request }: WaitingPage,
+  ): Promise<Frame['page']> {
+    const { registry } = this.platform;
+    const { records, next } = await selectPage(connection, registry.getKind(request.kind), viewer, request);
+    const children = await selectAccompanyingRecords(connection, registry, viewer, records);
+    return { id, records: [...records, ...children], next };
+  }
+
+  /** Moves the subscription to the snapshot of `viewer` and `frame`. Returns the length of the text that it sent. */
+  private sendFrame(viewer: Viewer, frame: Frame): number {
+    if (this.isClosed) return 0;
 
     if (viewer !== this.viewer) {
       this.workspaceFeed.removeKeys(this, this.viewer.keys);
@@ -150,20 +205,10 @@ export class Subscription implements FeedMember {
     this.bufferedDeltas = this.bufferedDeltas.filter(
       (delta) => delta.cursor.sequence > frame.cursor.sequence,
     );
-    // Staying paused keeps a slow network from being dropped for the size of the pages that it asked for.
-    await this.subscriber.sendAndDrain(JSON.stringify(frame));
-  }
 
-  private async readPage(
-    connection: WorkspaceConnection,
-    viewer: Viewer,
-    request: IdentifiedPageRequest,
-  ): Promise<Frame['page']> {
-    const { registry } = this.platform;
-    const { records, next } = await selectPage(connection, registry.getKind(request.kind), viewer, request);
-    const children = await selectAccompanyingRecords(connection, registry, viewer, records);
-
-    return { id: request.id, records: [...records, ...children], next };
+    const text = JSON.stringify(frame);
+    this.lastDrain = this.subscriber.sendAndDrain(text);
+    return text.length;
   }
 
   private resume(): void {

@@ -12,6 +12,7 @@ import { verifyAccessToken } from '../auth/tokens.ts';
 import { getScopedDeviceId, registerDevice } from '../commands/devices.ts';
 import type { Gateway } from '../commands/gateway.ts';
 import { runRequest } from '../commands/requests.ts';
+import { createEmptyFrame } from '../feed/catch-up.ts';
 import { type Subscriber, Subscription } from '../feed/subscription.ts';
 import { reportError } from '../http/problems.ts';
 import { CommandQueue } from './command-queue.ts';
@@ -87,7 +88,7 @@ export class SocketSession {
 
   private async handlePage(id: number, request: unknown): Promise<void> {
     try {
-      await this.subscription.sendPage({ ...parseInput(pageRequestSchema, request), id });
+      await this.subscription.sendPage(id, parseInput(pageRequestSchema, request));
     } catch (error) {
       this.sendProblem(id, error);
     }
@@ -140,7 +141,7 @@ export class SocketSession {
 
     if (cursor && !this.subscription.isPaused && cursor.sequence !== this.lastReportedSequence) {
       this.lastReportedSequence = cursor.sequence;
-      this.sendMessage({ type: 'frame', cursor, records: [], removals: [] });
+      this.sendMessage(createEmptyFrame(cursor));
     }
     this.sendMessage({ type: 'pong' });
   }
