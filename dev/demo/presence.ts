@@ -12,7 +12,7 @@ const ACTIVE_PEOPLE: PersonKey[] = ['priya', 'jonas', 'elena', 'yuki'];
 export async function simulateActivity({ platform, users }: DemoContext): Promise<void> {
   for (const person of ACTIVE_PEOPLE) {
     const identity = await verifyAccessToken(platform.tokens, await users[person].api.getAccessToken());
-    const socket = { identity, sendText: noop };
+    const socket = { identity, transport: { sendText: noop } };
     const activity = { tabId: createId(), isForeground: true, shownTopics: [], shownUserIds: [] };
     const reportActivity = (): void => platform.activity.reportActivity(socket, activity);
 

@@ -88,7 +88,7 @@ export interface Settings {
   /** With it, files are stored in a bucket and not in `dataDirectory`. */
   readonly s3: S3Settings | undefined;
   /** Comma-separated addresses and ranges whose `X-Forwarded-For` header is believed. */
-  readonly trustedProxies: string;
+  readonly trustedProxies: string[];
   /** Needed only if the app's Expo project has enhanced push security switched on. */
   readonly expoAccessToken: string | undefined;
   /** For waking iPhones on an incoming call. */
@@ -129,7 +129,7 @@ export function parseSettings(environment: Record<string, string | undefined>): 
       environment.S3_BUCKET || environment.S3_ACCESS_KEY_ID
         ? parseEnvironment(s3Schema, environment)
         : undefined,
-    trustedProxies: values.TRUSTED_PROXIES,
+    trustedProxies: values.TRUSTED_PROXIES.split(',').map((address) => address.trim()),
     expoAccessToken: values.EXPO_ACCESS_TOKEN,
     apns: environment.APNS_KEY_FILE ? parseEnvironment(apnsSchema, environment) : undefined,
     fcmKeyFile: values.FCM_KEY_FILE,

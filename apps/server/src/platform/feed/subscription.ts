@@ -17,13 +17,17 @@ const MAX_PENDING_READ_COUNT = 100;
 /** Pages share a snapshot until their frames have this length. The socket then drains before the next one. */
 const MAX_SNAPSHOT_TEXT_LENGTH = 64 * 1024;
 
-export interface Subscriber {
-  readonly identity: Identity;
-  readonly deviceId: string;
+export interface Transport {
   sendText(text: string): void;
   /** Resolves once the text has left the send buffer. */
   sendAndDrain(text: string): Promise<void>;
   closeWithError(error: unknown): void;
+}
+
+export interface Subscriber {
+  readonly identity: Identity;
+  readonly deviceId: string;
+  readonly transport: Transport;
 }
 
 interface WaitingPage {
@@ -60,7 +64,9 @@ export class Subscription implements FeedMember {
     this.cursor = state.cursor;
     this.workspaceFeed = platform.feed.acquireWorkspaceFeed(workspaceId);
     this.workspaceFeed.addKeys(this, [getDeviceKey(subscriber.deviceId)]);
-    this.lastRead = this.workspaceFeed.ready.catch((error: unknown) => subscriber.closeWithError(error));
+    this.lastRead = this.workspaceFeed.ready.catch((error: unknown) =>
+      subscriber.transport.closeWithError(error),
+    );
     this.resynchronize();
   }
 
@@ -73,7 +79,7 @@ export class Subscription implements FeedMember {
   }
 
   sendText(text: string): void {
-    this.subscriber.sendText(text);
+    this.subscriber.transport.sendText(text);
   }
 
   bufferDelta(delta: Delta): void {
@@ -132,7 +138,7 @@ export class Subscription implements FeedMember {
         this.pendingReadCount -= 1;
         if (!this.isClosed && !this.isPaused) this.resume();
       })
-      .catch((error: unknown) => this.subscriber.closeWithError(error));
+      .catch((error: unknown) => this.subscriber.transport.closeWithError(error));
   }
 
   private sendCatchUp(): Promise<void> {
@@ -207,7 +213,7 @@ export class Subscription implements FeedMember {
     );
 
     const text = JSON.stringify(frame);
-    this.lastDrain = this.subscriber.sendAndDrain(text);
+    this.lastDrain = this.subscriber.transport.sendAndDrain(text);
     return text.length;
   }
 

@@ -27,6 +27,7 @@ import { registerAppLinks } from './app-links.ts';
 import { registerCommandRoutes } from './command-routes.ts';
 import { sendError } from './problems.ts';
 import { registerRowRoutes } from './row-routes.ts';
+import { configureSocketRoutes } from './socket-routes.ts';
 import { registerWebApps, type WebRoots } from './web-apps.ts';
 
 declare module 'fastify' {
@@ -101,13 +102,14 @@ export async function createHttpApp(
   measureRequests(app, platform.metrics);
   configureSchemas(app);
   configureAuthentication(app, gateway);
+  configureSocketRoutes(app, platform.settings);
   await app.register(helmet, {
     contentSecurityPolicy: { directives: CONTENT_SECURITY_DIRECTIVES },
     // Served at the organisation's own domain, the default would force HTTPS on all its other hosts.
     strictTransportSecurity: { includeSubDomains: false },
   });
   await app.register(cookie);
-  await registerSocketRoute(app, gateway);
+  registerSocketRoute(app, gateway);
   await registerWebApps(app, webRoots);
   await registerOpenApi(app);
   registerAppLinks(app, platform.settings);

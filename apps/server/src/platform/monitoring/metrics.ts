@@ -67,7 +67,7 @@ export function measureRequests(app: FastifyInstance, metrics: Registry): void {
   });
 
   registerStateGauge(metrics, { name: 'atrium_sockets', help: 'WebSockets of apps and meetings.' }, () => ({
-    open: app.websocketServer.clients.size,
+    open: app.openSockets.size,
   }));
 }
 

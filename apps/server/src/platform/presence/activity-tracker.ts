@@ -96,7 +96,7 @@ export class ActivityTracker {
   }
 
   private deliverLocally({ socketIds, text }: SocketMessage): void {
-    for (const socketId of socketIds) this.socketsById.get(socketId)?.sendText(text);
+    for (const socketId of socketIds) this.socketsById.get(socketId)?.transport.sendText(text);
   }
 
   private storeLeases(workspaceId: string, updates: readonly LeaseUpdate[]): Promise<void> {

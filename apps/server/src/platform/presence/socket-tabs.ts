@@ -13,7 +13,7 @@ const MAX_TAB_COUNT = 50;
 
 export interface ReportingSocket {
   readonly identity: Identity;
-  sendText(text: string): void;
+  readonly transport: { sendText(text: string): void };
 }
 
 export interface LeaseUpdate {
@@ -67,7 +67,7 @@ export class SocketTabs {
 
     const watcher = previous?.watcher ?? {
       workspaceId,
-      sendPresence: (changes) => this.socket.sendText(serializeSignal(presenceSignal, changes)),
+      sendPresence: (changes) => this.socket.transport.sendText(serializeSignal(presenceSignal, changes)),
     };
     const previousUserIds = previous?.shownUserIds ?? [];
     this.broadcaster.unwatchUsers(watcher, difference(previousUserIds, shownUserIds));

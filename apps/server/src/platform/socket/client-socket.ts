@@ -10,9 +10,10 @@ import { attempt } from 'es-toolkit';
 import type { WebSocket } from 'ws';
 
 import type { Gateway } from '../commands/gateway.ts';
+import type { Transport } from '../feed/subscription.ts';
 import { reportError } from '../http/problems.ts';
 import { assertProtocolVersion } from './protocol-version.ts';
-import { authenticateSocket, SocketSession, type Transport } from './socket-session.ts';
+import { authenticateSocket, SocketSession } from './socket-session.ts';
 
 const HELLO_TIMEOUT_MS = 10_000;
 const MAX_SEND_BUFFER_BYTES = 8 * 1024 * 1024;

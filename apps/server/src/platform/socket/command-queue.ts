@@ -75,6 +75,8 @@ export class CommandQueue {
     }
 
     const number = group[failedIndex]?.device?.commandNumber ?? 0;
-    this.subscriber.sendText(JSON.stringify({ type: 'commandError', number } satisfies ServerMessage));
+    this.subscriber.transport.sendText(
+      JSON.stringify({ type: 'commandError', number } satisfies ServerMessage),
+    );
   }
 }

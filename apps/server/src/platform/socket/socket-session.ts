@@ -13,11 +13,9 @@ import { getScopedDeviceId, registerDevice } from '../commands/devices.ts';
 import type { Gateway } from '../commands/gateway.ts';
 import { runRequest } from '../commands/requests.ts';
 import { createEmptyFrame } from '../feed/catch-up.ts';
-import { type Subscriber, Subscription } from '../feed/subscription.ts';
+import { type Subscriber, Subscription, type Transport } from '../feed/subscription.ts';
 import { reportError } from '../http/problems.ts';
 import { CommandQueue } from './command-queue.ts';
-
-export type Transport = Pick<Subscriber, 'sendText' | 'sendAndDrain' | 'closeWithError'>;
 
 /** Checks a socket's first message, and registers its device. */
 export async function authenticateSocket(
@@ -32,13 +30,7 @@ export async function authenticateSocket(
   await platform.database.writeTables(identity.workspaceId, (connection) =>
     registerDevice(connection, deviceId, hello.acknowledgedNumber),
   );
-  return {
-    identity,
-    deviceId,
-    sendText: (text) => transport.sendText(text),
-    sendAndDrain: (text) => transport.sendAndDrain(text),
-    closeWithError: (error) => transport.closeWithError(error),
-  };
+  return { identity, deviceId, transport };
 }
 
 /** Handles the messages of an authenticated socket. */
@@ -151,6 +143,6 @@ export class SocketSession {
   }
 
   private sendMessage(message: ServerMessage): void {
-    this.subscriber.sendText(JSON.stringify(message));
+    this.subscriber.transport.sendText(JSON.stringify(message));
   }
 }

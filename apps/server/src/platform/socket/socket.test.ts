@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import { createId } from '@atrium/domain/engine/ids';
 import { MAX_SOCKET_MESSAGE_BYTES } from '@atrium/domain/engine/limits';
 import { insertRow } from '@atrium/domain/engine/writes';
@@ -6,6 +8,7 @@ import { openRawSocket } from '@atrium/test/raw-socket';
 import { startTestServer } from '@atrium/test/server';
 import { buildTask } from '@atrium/test/tasks';
 import { beforeEach, expect, test } from 'vitest';
+import { WebSocket } from 'ws';
 
 const server = await startTestServer();
 let workspace, client;
@@ -151,4 +154,26 @@ test('pages larger than the send buffer reach a client that reads them', async (
   }
 
   expect((await client.waitForMessage((message) => message.page?.id === 1)).page.records).toHaveLength(1);
+});
+
+test('a page that fails leaves those requested with it unharmed', async () => {
+  await client.sendHello(workspace.maya);
+
+  for (const [id, where] of [{}, { id: 'not a UUID' }, {}].entries()) {
+    client.sendMessage({
+      type: 'page',
+      id,
+      request: { kind: 'user', query: { where }, after: null, limit: 1 },
+    });
+  }
+  await client.waitForMessage((message) => message.page?.id === 2);
+
+  const replies = client.messages.slice(1).map(({ page, problem }) => page?.id ?? problem.code);
+  expect(replies).toEqual([0, 'invalid_input', 2]);
+});
+
+test('an upgrade at a path without a socket is refused', async () => {
+  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/healthz`);
+
+  await expect(once(socket, 'open')).rejects.toThrow('Unexpected server response: 400');
 });

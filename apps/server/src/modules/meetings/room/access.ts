@@ -30,7 +30,7 @@ export interface Principal {
 
 export interface RoomAccess {
   readonly findMeeting: (address: RoomAddress, rateLimitKey: string) => Promise<RowRecord<Meeting>>;
-  readonly authenticateJoin: (request: JoinRequest, ipAddress: string) => Promise<Principal>;
+  readonly authenticateJoin: (request: JoinRequest, clientAddress: string) => Promise<Principal>;
 }
 
 /** Finds nothing while the module is disabled. */
@@ -102,11 +102,11 @@ export function createRoomAccess(platform: Platform): RoomAccess {
     });
   }
 
-  async function authenticateJoin(request: JoinRequest, ipAddress: string): Promise<Principal> {
+  async function authenticateJoin(request: JoinRequest, clientAddress: string): Promise<Principal> {
     const { workspaceId, code, credentials } = request;
     if ('accessToken' in credentials) return authenticateMember(credentials.accessToken, code);
 
-    const meetingId = (await findMeeting(request, ipAddress)).row.id;
+    const meetingId = (await findMeeting(request, clientAddress)).row.id;
     const participantId = deriveId('guest', meetingId, credentials.guestKey);
     return { workspaceId, meetingId, participantId, name: credentials.name, isInvited: false };
   }

@@ -61,7 +61,7 @@ function parseRequest(data: Buffer): RoomRequest {
 export async function serveRoomSocket(
   { access, registry, logger }: RoomServices,
   socket: WebSocket,
-  ipAddress: string,
+  clientAddress: string,
 ): Promise<void> {
   const closing = new AbortController();
   const transport = createTransport(socket, logger, () => closing.abort());
@@ -87,7 +87,7 @@ export async function serveRoomSocket(
       });
     } else if (request.type === 'join') {
       connection = await registry.addConnection(
-        await access.authenticateJoin(request, ipAddress),
+        await access.authenticateJoin(request, clientAddress),
         request,
         transport,
       );

@@ -28,8 +28,8 @@ export function registerRoomRoutes(app: FastifyInstance, platform: Platform): vo
     },
   );
 
-  app.get(ROOM_SOCKET_PATH, { websocket: true, helmet: false, schema: { hide: true } }, (socket, request) => {
-    const task = serveRoomSocket({ access, registry, logger }, socket, request.ip)
+  app.addSocketRoute(ROOM_SOCKET_PATH, (socket, { clientAddress }) => {
+    const task = serveRoomSocket({ access, registry, logger }, socket, clientAddress)
       .catch((error: unknown) => logger.error({ err: error }, 'Cannot release a meeting connection'))
       .finally(() => socketTasks.delete(task));
     socketTasks.add(task);
