@@ -8,6 +8,7 @@ import { serverModules } from '@atrium/server/modules';
 import { openPlatform } from '@atrium/server/platform/open-platform';
 import { parseSettings } from '@atrium/server/platform/settings';
 import { loadEnvironmentFile } from '@atrium/server/process';
+import { mapAsync } from 'es-toolkit';
 
 import { dropDatabase, ensureDatabase, findPostgresServer, listDatabaseNames } from '../../dev/postgres.ts';
 import { createTestEnvironment } from './settings.ts';
@@ -22,7 +23,8 @@ export default async function setUpTemplateDatabase() {
 
   async function tearDown() {
     const names = (await listDatabaseNames(serverUrl)).filter((name) => name.startsWith(templateName));
-    for (const name of names) await dropDatabase(serverUrl, name);
+    // Each drop waits for a checkpoint, which concurrent ones share.
+    await mapAsync(names, (name) => dropDatabase(serverUrl, name), { concurrency: 10 });
     await rm(scratchDirectory, { recursive: true, force: true });
   }
 

@@ -5,21 +5,22 @@ import { createServer } from '@atrium/server/server';
 
 import { createAdjustableClock } from '../../dev/clock.ts';
 import { createDevelopmentPorts } from '../../dev/ports.ts';
-import { ensureDatabase } from '../../dev/postgres.ts';
+import { ensureDatabase, runStatement } from '../../dev/postgres.ts';
 import { findFreePort } from './loopback.ts';
 import { createTestEnvironment, getTestRun } from './settings.ts';
 import { createRecordingMailer } from './sign-in.ts';
 import { createTestWorkspace } from './workspace.ts';
 
 /** `sourceUrl` names a database to copy, which must have no open connection. */
-export function createTestDatabase({ isMigrated = true, sourceUrl } = {}) {
+export async function createTestDatabase({ isMigrated = true, sourceUrl } = {}) {
   const { serverUrl, templateName } = getTestRun();
   const sourceName = sourceUrl ? new URL(sourceUrl).pathname.slice(1) : templateName;
-  return ensureDatabase(
-    serverUrl,
-    `${templateName}_${randomBytes(4).toString('hex')}`,
-    isMigrated ? sourceName : undefined,
-  );
+  const name = `${templateName}_${randomBytes(4).toString('hex')}`;
+
+  const databaseUrl = await ensureDatabase(serverUrl, name, isMigrated ? sourceName : undefined);
+  // No test crashes PostgreSQL, so no commit needs to wait for the disk.
+  await runStatement(serverUrl, `alter database ${name} set synchronous_commit = off`);
+  return databaseUrl;
 }
 
 /** Starts a real server on a database of its own. Another server's `databaseUrl` makes it a second process of that one. */

@@ -1,3 +1,4 @@
+import { zip } from 'es-toolkit';
 import { expect } from 'vitest';
 
 import { waitForJobs } from './jobs.ts';
@@ -25,7 +26,8 @@ export async function verifyCommand(
 ) {
   await waitForJobs(server);
   const people = [sender, reader, outsider].filter(Boolean);
-  const devices = await Promise.all(people.map((person) => server.connectDevice(person)));
+  const connectDevices = () => Promise.all(people.map((person) => server.connectDevice(person)));
+  const devices = await connectDevices();
   const [senderDevice] = devices;
   const outsiderRowsBefore = outsider && devices.at(-1).getAllRows();
 
@@ -44,8 +46,8 @@ export async function verifyCommand(
   );
 
   await waitForJobs(server);
-  for (const [index, device] of devices.entries()) {
-    const freshDevice = await server.connectDevice(people[index]);
+  const freshDevices = await connectDevices();
+  for (const [device, freshDevice] of zip(devices, freshDevices)) {
     await device.synchronize();
     expect(device.getAllRows()).toEqual(freshDevice.getAllRows());
     await Promise.all([device.close(), freshDevice.close()]);
