@@ -1,6 +1,8 @@
 import { callKind } from '@atrium/domain/calls/rows';
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Linking } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { expectRows, launchApp, pressControl, quitApp, signIn, typeText } from '../support/app.tsx';
 import { callKitModule, phoneSystem } from '../support/callkit.ts';
@@ -12,7 +14,7 @@ import {
   expectSystemCalls,
   openOtherPhone,
 } from '../support/calls.ts';
-import { setAppState } from '../support/device.ts';
+import { IS_ANDROID, setAppState } from '../support/device.ts';
 import { mediaDevices } from '../support/webrtc.ts';
 
 const JONAS = [{ id: '202', displayName: 'Jonas Lind' }];
@@ -32,6 +34,10 @@ async function expectInCallScreen() {
   const callScreen = within(await screen.findByLabelText('Current call'));
   expect(await callScreen.findByText('Jonas Lind')).toBeOnTheScreen();
   expect(await callScreen.findByText(/^\d\d:\d\d$/)).toBeOnTheScreen();
+}
+
+function expectCallScreenClosed() {
+  return waitFor(() => expect(screen.queryByLabelText('Current call')).not.toBeOnTheScreen());
 }
 
 async function dialNumber(number) {
@@ -118,6 +124,35 @@ test('a call without a push rings the system screen, and can be answered in the 
   await expectSystemCalls([{ status: 'connected' }]);
 });
 
+describe('a call while a sheet holds typed text', () => {
+  beforeEach(async () => {
+    act(() => router.navigate('/files'));
+    await pressControl('Add');
+    await pressControl('New folder', 'menuitem');
+    await typeText('Name', 'Contracts');
+    await jonasPhone.placeCall('201');
+    await screen.findByLabelText('Current call');
+  });
+
+  test('rings in a native layer above the sheet', () => {
+    const topLayer = IS_ANDROID
+      ? screen.getAllByTestId('modal')[1]
+      : screen.UNSAFE_getByType(FullWindowOverlay);
+
+    expect(within(topLayer).getByRole('button', { name: 'Answer' })).toBeOnTheScreen();
+  });
+
+  test('leaves the text in the sheet', async () => {
+    await pressControl('Answer');
+    await expectSystemCalls([{ status: 'connected' }]);
+
+    phoneSystem.endCall();
+
+    await expectCallScreenClosed();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Contracts');
+  });
+});
+
 test("a tap in the system's history places a call, which ends there when the other side hangs up", async () => {
   phoneSystem.callFromHistory('202');
   await expectSystemCalls([{ status: 'connecting', remoteParticipants: JONAS }]);
@@ -168,7 +203,7 @@ describe('during a call', () => {
 
     phoneSystem.endCall();
 
-    await waitFor(() => expect(screen.queryByLabelText('Current call')).not.toBeOnTheScreen());
+    await expectCallScreenClosed();
   });
 });
 

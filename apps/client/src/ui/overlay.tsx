@@ -1,18 +1,26 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type ViewProps } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { focusManager } from './focus-manager.ts';
 import { KeyboardAvoidingArea } from './keyboard.ts';
 import { Layer } from './overlay/layer';
 import { useTheme } from './theme.tsx';
+import { ToastHost } from './toast.tsx';
 
 interface OverlayProps extends Pick<ViewProps, 'style' | 'children'> {
   label: string;
   hasScrim?: boolean;
   /** Called for Escape, Android's back button and a press outside. */
   onClose: () => void;
+}
+
+let shownOverlayCount = 0;
+
+function countOverlay(): () => void {
+  shownOverlayCount += 1;
+  return () => void (shownOverlayCount -= 1);
 }
 
 /** A layer over the whole window that holds the keyboard focus. */
@@ -23,7 +31,9 @@ export function Overlay({ label, hasScrim = true, onClose, style, children }: Ov
   const [restoreFocus] = useState(focusManager.captureFocus);
   useEffect(() => restoreFocus, [restoreFocus]);
   // A link or a notification can open another screen, while this one stays mounted.
-  if (!useIsFocused()) return null;
+  const isShown = useIsFocused();
+  useEffect(() => (isShown ? countOverlay() : undefined), [isShown]);
+  if (!isShown) return null;
 
   return (
     <Layer label={label} onClose={onClose}>
@@ -40,6 +50,22 @@ export function Overlay({ label, hasScrim = true, onClose, style, children }: Ov
         />
       </KeyboardAvoidingArea>
     </Layer>
+  );
+}
+
+/** Renders full-window `children` in place or, if an overlay is open when it mounts, in another above that one. */
+export function AboveOverlays({
+  children,
+  ...props
+}: Pick<OverlayProps, 'label' | 'onClose' | 'children'>): ReactNode {
+  const [isCovered] = useState(() => shownOverlayCount > 0);
+  if (!isCovered) return children;
+
+  return (
+    <Overlay {...props} hasScrim={false}>
+      <View style={StyleSheet.absoluteFill}>{children}</View>
+      <ToastHost />
+    </Overlay>
   );
 }
 

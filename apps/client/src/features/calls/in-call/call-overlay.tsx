@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { PhoneCall } from '#ports/phone.ts';
+import { AboveOverlays } from '#ui/overlay.tsx';
 import { ThemeProvider, useTheme } from '#ui/theme.tsx';
 import { GUTTER, OVERLAY_SHADOW } from '#ui/tokens.ts';
 
-import { useLineStore } from '../line/line-store.ts';
+import { minimiseCall, useLineStore } from '../line/line-store.ts';
+import { t } from '../translations.ts';
 import { CallScreen } from './call-screen.tsx';
 import { CallVideo, hasVideo } from './call-video.tsx';
 
@@ -22,8 +24,15 @@ export function CallOverlay(): ReactNode {
   const shownCall = consultation ?? call;
   if (!shownCall) return null;
   if (!isPhone) return <FloatingVideo call={shownCall} />;
+  if (isMinimised) return null;
 
-  return <ThemeProvider scheme="dark">{!isMinimised && <CallScreen call={shownCall} />}</ThemeProvider>;
+  return (
+    <ThemeProvider scheme="dark">
+      <AboveOverlays label={t('businessLine')} onClose={minimiseCall}>
+        <CallScreen call={shownCall} />
+      </AboveOverlays>
+    </ThemeProvider>
+  );
 }
 
 const styles = StyleSheet.create({

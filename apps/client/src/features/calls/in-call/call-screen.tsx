@@ -7,7 +7,7 @@ import { router, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { getLinkHref } from '#platform/links/link-href.ts';
@@ -26,14 +26,12 @@ import { createStyleHook } from '#ui/theme.tsx';
 import { GUTTER, RADIUS } from '#ui/tokens.ts';
 import { Touchable } from '#ui/touchable.tsx';
 
-import { useLineStore } from '../line/line-store.ts';
+import { minimiseCall } from '../line/line-store.ts';
 import { PartyAvatar, useParty } from '../party.tsx';
 import { t } from '../translations.ts';
 import { CallStatus } from './call-status.tsx';
 import { CallVideo, hasVideo } from './call-video.tsx';
 import { useCallControls } from './use-call-controls.tsx';
-
-const minimiseCall = (): void => useLineStore.setState({ isMinimised: true });
 
 function openLink(link: Link): void {
   minimiseCall();
@@ -54,9 +52,10 @@ function useMinimiseOnNavigation(): void {
   useBackButton(minimiseCall);
 }
 
-/** A view and not a modal, so that toasts and the microphone prompt show above it. */
 export function CallScreen({ call }: { call: PhoneCall }): ReactNode {
   const styles = useStyles();
+  // `SafeAreaView` would find no provider among its native parents in an overlay.
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const state = useStore(call.store);
   const { owner, name, company, details } = useParty(state.remoteNumber);
   const { controls, dialog } = useCallControls(call);
@@ -65,11 +64,15 @@ export function CallScreen({ call }: { call: PhoneCall }): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <SafeAreaView
+    <View
       role="region"
       aria-label={t('currentCall')}
       accessibilityViewIsModal
-      style={[StyleSheet.absoluteFill, styles.screen]}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.screen,
+        { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+      ]}
     >
       <StatusBar style="light" />
       <Row style={styles.header}>
@@ -117,7 +120,7 @@ export function CallScreen({ call }: { call: PhoneCall }): ReactNode {
         ))}
       </View>
       {dialog}
-    </SafeAreaView>
+    </View>
   );
 }
 

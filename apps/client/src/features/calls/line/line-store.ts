@@ -18,3 +18,7 @@ interface LineState {
 
 /** The store is outside React, so that a call continues across navigation and with no screen mounted. */
 export const useLineStore = create<LineState>(() => ({ status: 'connecting' }));
+
+export function minimiseCall(): void {
+  useLineStore.setState({ isMinimised: true });
+}
