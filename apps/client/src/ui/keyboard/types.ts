@@ -12,7 +12,12 @@ export type KeyboardAvoidingComponent = ComponentType<
 >;
 
 /** Scrolls the focused field clear of the on-screen keyboard. */
-export type FormScrollComponent = ComponentType<ScrollViewProps>;
+export type FormScrollComponent = ComponentType<
+  ScrollViewProps & {
+    /** Stays below the fields and above the keyboard. It needs a background, since it then covers them. */
+    footer?: ReactNode;
+  }
+>;
 
 /** Call it when a `KeyboardAvoidingArea` has shrunk `scrollView`. */
 export type RevealFocusedInput = (scrollView: ScrollView | null | undefined) => void;

@@ -1,9 +1,11 @@
 import { useRef, useState } from 'react';
-import { TextInput, type View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardProvider,
+  KeyboardStickyView,
+  useWindowDimensions,
 } from 'react-native-keyboard-controller';
 
 import type {
@@ -38,15 +40,35 @@ export const KeyboardAvoidingArea: KeyboardAvoidingComponent = ({ coverableHeigh
   );
 };
 
-// A drag closes the keyboard, since the number pads of iOS have no return key.
-export const FormScrollView: FormScrollComponent = (props) => (
-  <KeyboardAwareScrollView
-    bottomOffset={FIELD_CLEARANCE}
-    keyboardShouldPersistTaps="handled"
-    keyboardDismissMode="interactive"
-    {...props}
-  />
-);
+export const FormScrollView: FormScrollComponent = ({ footer, ...props }) => {
+  const viewRef = useRef<View>(null);
+  const windowHeight = useWindowDimensions().height;
+  const [viewBottom, setViewBottom] = useState(windowHeight);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  // The keyboard covers the tab bar and the safe area first, so the footer rises by that much less.
+  function measureViewBottom(): void {
+    viewRef.current?.measure((_x, _y, _width, height, _pageX, pageY) => setViewBottom(pageY + height));
+  }
+
+  return (
+    <View ref={viewRef} collapsable={false} style={styles.form} onLayout={measureViewBottom}>
+      <KeyboardAwareScrollView
+        bottomOffset={FIELD_CLEARANCE + footerHeight}
+        keyboardShouldPersistTaps="handled"
+        // The number pads of iOS have no return key.
+        keyboardDismissMode="interactive"
+        {...props}
+      />
+      <KeyboardStickyView
+        offset={{ opened: windowHeight - viewBottom }}
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      >
+        {footer}
+      </KeyboardStickyView>
+    </View>
+  );
+};
 
 export const revealFocusedInput: RevealFocusedInput = (scrollView) => {
   const input = TextInput.State.currentlyFocusedInput();
@@ -59,3 +81,5 @@ export const revealFocusedInput: RevealFocusedInput = (scrollView) => {
   const distance = Math.min(hiddenHeight, inputRect.top - viewportRect.top);
   if (distance > 0) scrollView.scrollTo({ y: viewport.scrollTop + distance, animated: false });
 };
+
+const styles = StyleSheet.create({ form: { flex: 1 } });

@@ -11,5 +11,11 @@ import type {
 // A browser resizes the page for its keyboard, as the viewport tag in index.html asks.
 export const KeyboardRoot: KeyboardRootComponent = Fragment;
 export const KeyboardAvoidingArea: KeyboardAvoidingComponent = View;
-export const FormScrollView: FormScrollComponent = ScrollView;
 export const revealFocusedInput: RevealFocusedInput = () => undefined;
+
+export const FormScrollView: FormScrollComponent = ({ footer, ...props }) => (
+  <>
+    <ScrollView {...props} />
+    {footer}
+  </>
+);
