@@ -26,6 +26,7 @@ export async function startBrowserRecording(): Promise<Recording> {
     recorder.addEventListener('dataavailable', ({ data }) => resolve(data));
   });
   recorder.start();
+  const startedAtMs = Date.now();
 
   function releaseMicrophone(): Promise<void> {
     recorder.stop();
@@ -34,6 +35,8 @@ export async function startBrowserRecording(): Promise<Recording> {
   }
 
   return {
+    getDurationSeconds: () => (Date.now() - startedAtMs) / 1000,
+
     getDecibels() {
       analyser.getFloatTimeDomainData(samples);
       return 10 * Math.log10(samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length);

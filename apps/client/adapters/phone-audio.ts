@@ -7,12 +7,14 @@ import {
   setAudioModeAsync,
 } from 'expo-audio';
 import { getActiveCallSession } from 'expo-callkit-telecom';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import type { Audio, Playback, Recording } from '#ports/audio.ts';
 
 import { deletePath, readFileSize, toPath } from './phone-paths.ts';
 
 const PROGRESS_INTERVAL_MS = 200;
+const KEEP_AWAKE_TAG = 'voice-clip';
 
 /** A call or meeting owns the audio session, and another mode would cut off its microphone. */
 async function setAudioMode(mode: Partial<AudioMode>): Promise<void> {
@@ -66,8 +68,11 @@ async function startRecording(): Promise<Recording> {
   const recorder = new AudioModule.AudioRecorder(options);
   await recorder.prepareToRecordAsync(options);
   recorder.record();
+  // A screen that locks would pause the recording.
+  activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(console.warn);
 
   async function stopRecorder(): Promise<string> {
+    deactivateKeepAwake(KEEP_AWAKE_TAG).catch(console.warn);
     await recorder.stop();
     const { uri } = recorder;
     recorder.release();
@@ -79,6 +84,7 @@ async function startRecording(): Promise<Recording> {
 
   return {
     getDecibels: () => recorder.getStatus().metering ?? -Infinity,
+    getDurationSeconds: () => recorder.getStatus().durationMillis / 1000,
 
     async finish() {
       const uri = await stopRecorder();

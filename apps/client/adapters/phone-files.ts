@@ -50,7 +50,9 @@ async function downloadToCache(url: string, file: DownloadedFile): Promise<strin
 
 async function showCachedFile(path: string, { mime }: DownloadedFile): Promise<'shown'> {
   if (Platform.OS === 'android') {
-    await BlobUtil.android.actionViewIntent(path, mime);
+    await BlobUtil.android.actionViewIntent(path, mime).catch(() => {
+      throw new ProblemError('unavailable', 'No app on this phone can open this type of file.');
+    });
   } else {
     // The preview has the Share button. It rejects for a type that iOS cannot show.
     await BlobUtil.ios.openDocument(path).catch(() => BlobUtil.ios.presentOptionsMenu(path));

@@ -11,6 +11,8 @@ export interface Playback {
 export interface Recording {
   /** The current input level in dBFS, where 0 is the loudest. */
   getDecibels(): number;
+  /** Leaves out pauses, such as a phone makes while the app is in the background. */
+  getDurationSeconds(): number;
   /** Returns the clip in a format that iOS, Android and browsers all play. */
   finish(): Promise<TemporaryFile>;
   discard(): Promise<void>;

@@ -48,6 +48,9 @@ export function ChecklistField({ items, error, isDisabled, onChange }: Checklist
             maxLength={MAX_CHECKLIST_ITEM_LENGTH}
             autoFocus={item.text === ''}
             readOnly={isDisabled}
+            enterKeyHint="next"
+            // By default, Return closes a phone's keyboard.
+            submitBehavior="submit"
             style={INPUT_STYLE}
             onChangeText={(text) => updateItem(index, { text })}
             onSubmitEditing={addItem}

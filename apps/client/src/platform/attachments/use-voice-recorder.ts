@@ -21,7 +21,6 @@ export interface RecordingProgress {
 
 interface RecordingSession {
   readonly recording: Recording;
-  readonly startedAt: number;
   /** Set when the time limit stops the microphone. The clip then waits to be sent or discarded. */
   file?: Promise<TemporaryFile>;
 }
@@ -51,7 +50,7 @@ export function useVoiceRecorder(): VoiceRecorder {
     // The component unmounted while the permission prompt was open.
     if (session.current !== 'busy') return recording?.discard();
 
-    session.current = recording ? { recording, startedAt: Date.now() } : 'idle';
+    session.current = recording ? { recording } : 'idle';
     if (recording) setProgress({ elapsedSeconds: 0, levels: [] });
     else showToast({ message: t('microphoneUnavailable') });
   }
@@ -88,7 +87,7 @@ export function useVoiceRecorder(): VoiceRecorder {
     const { current } = session;
     if (typeof current === 'string' || current.file) return;
 
-    const elapsedSeconds = Math.min((Date.now() - current.startedAt) / 1000, MAX_VOICE_CLIP_SECONDS);
+    const elapsedSeconds = Math.min(current.recording.getDurationSeconds(), MAX_VOICE_CLIP_SECONDS);
     const level = toWaveformLevel(current.recording.getDecibels());
     setProgress((previous) => previous && { elapsedSeconds, levels: [...previous.levels, level] });
 

@@ -1,7 +1,7 @@
 import type { Attachment } from '@atrium/domain/attachments/attachment';
 import Mic from '@lucide/icons/icons/mic';
 import { type ReactNode, useState } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import { type GestureResponderEvent, Keyboard } from 'react-native';
 
 import { IconButton } from '#ui/button.tsx';
 
@@ -56,7 +56,10 @@ export function VoiceRecordButton({ onRecorded }: VoiceRecordButtonProps): React
     const hasSlidOff = holdOrigin && Math.hypot(x - holdOrigin.x, y - holdOrigin.y) > MAX_RELEASE_DISTANCE;
 
     setHoldOrigin(undefined);
-    if (canSend && !hasSlidOff) sendClip();
+    if (canSend && !hasSlidOff) return sendClip();
+
+    // Typed text would replace this button with Send, and thereby discard the clip.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
   }
 
   return (
