@@ -31,6 +31,7 @@ export const JEST_CONFIG = {
     preset: `jest-expo/${platform}`,
     rootDir: process.cwd(),
     roots: ['<rootDir>/test/native'],
+    clearMocks: true,
     setupFiles: [
       '<rootDir>/test/native/support/hermes.ts',
       '<rootDir>/test/native/support/native-modules.ts',

@@ -7,6 +7,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import { getTestRun } from '../../support/settings.ts';
 import { createWorkspace, pressControl, signIn } from '../support/app.tsx';
+import { spyOnFetch } from '../support/network.ts';
 
 /** Expo's `fetch` reads `file:` URIs, and Node's does not. */
 async function offerFile(name, content) {
@@ -16,8 +17,9 @@ async function offerFile(name, content) {
 
   await writeFile(path, content);
   getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri, name }] });
-  globalThis.fetch = async (url, init) =>
-    url === uri ? new Response(await readFile(path)) : networkFetch(url, init);
+  spyOnFetch().mockImplementation(async (url, init) =>
+    url === uri ? new Response(await readFile(path)) : networkFetch(url, init),
+  );
 }
 
 test('a vCard from the document picker is imported', async () => {

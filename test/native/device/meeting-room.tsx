@@ -39,6 +39,8 @@ test('a meeting is a video call to the system, until the person leaves', async (
 });
 
 test("the system's mute button mutes the meeting", async () => {
+  await expectSystemCalls([{ status: 'connected' }]);
+
   phoneSystem.setMuted(true);
 
   expect(await screen.findByRole('switch', { name: 'Mute', checked: true })).toBeOnTheScreen();

@@ -6,7 +6,8 @@ import * as ExpoNotifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
 import { createWorkspace, launchApp, pressControl, quitApp, signIn, signInByForm } from '../support/app.tsx';
-import { IS_ANDROID, setAppState } from '../support/device.ts';
+import { IS_ANDROID } from '../support/device.ts';
+import { spyOnFetch } from '../support/network.ts';
 import { trayRequests } from '../support/notifications.ts';
 import { addToTray, buildPush, receiveDataPush } from '../support/pushes.ts';
 
@@ -30,8 +31,6 @@ describe('a dismissal push', () => {
   });
 
   test('sets the badge on iOS only', async () => {
-    ExpoNotifications.setBadgeCountAsync.mockClear();
-
     await receiveDismissal([], 3);
 
     expect(ExpoNotifications.setBadgeCountAsync.mock.calls.flat().includes(3)).toBe(!IS_ANDROID);
@@ -95,13 +94,11 @@ describe('registration', () => {
 
   beforeEach(async () => {
     const { maya } = await createWorkspace();
-    fetchSpy = jest.spyOn(globalThis, 'fetch');
+    fetchSpy = spyOnFetch();
     const address = issueToken();
     await signIn(maya);
     await expectRegistration(address);
   });
-
-  afterEach(() => fetchSpy.mockRestore());
 
   test('is repeated when the device token changes', async () => {
     const [emitToken] = ExpoNotifications.addPushTokenListener.mock.lastCall;
@@ -124,7 +121,7 @@ describe('registration', () => {
 
 test("a denied permission leads from Settings to the system's settings", async () => {
   const { maya } = await createWorkspace();
-  const openSettings = jest.spyOn(Linking, 'openSettings').mockClear().mockResolvedValue();
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   ExpoNotifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: false });
   await signIn(maya, '/settings');
 

@@ -6,7 +6,7 @@ import * as ExpoNotifications from 'expo-notifications';
 import { phoneNotifications } from '../../../apps/client/adapters/phone-notifications.ts';
 import { createWorkspace, pressControl, signIn } from '../support/app.tsx';
 import { IS_ANDROID, setAppState } from '../support/device.ts';
-import { appGroupValues, scheduledRequests, trayRequests } from '../support/notifications.ts';
+import { appGroupValues, appHandlers, scheduledRequests, trayRequests } from '../support/notifications.ts';
 import { addToTray, buildPush, receiveDataPush } from '../support/pushes.ts';
 
 const REMINDER_AT = '2100-03-16T08:00:00.000Z';
@@ -44,10 +44,11 @@ describe('a reminder', () => {
   });
 
   test("is shown from the schedule, and not again from the server's push", async () => {
-    const [{ handleNotification }] = ExpoNotifications.setNotificationHandler.mock.lastCall;
     const requests = [...scheduledRequests.values(), buildPush(taskId, REMINDER_AT)];
 
-    const behaviors = await Promise.all(requests.map((request) => handleNotification({ request })));
+    const behaviors = await Promise.all(
+      requests.map((request) => appHandlers.handleNotification({ request })),
+    );
 
     expect(behaviors).toMatchObject([{ shouldShowBanner: true }, { shouldShowBanner: false }]);
   });

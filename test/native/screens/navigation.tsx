@@ -67,8 +67,7 @@ test('returning to the foreground catches up, although the system cut the socket
 });
 
 if (IS_ANDROID) {
-  const exitApp = jest.spyOn(BackHandler, 'exitApp');
-  beforeEach(() => void exitApp.mockClear().mockReturnValue());
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockReturnValue();
 
   test('the back button leaves the app from its first screen', async () => {
     const { maya } = await createWorkspace();

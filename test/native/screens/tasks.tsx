@@ -35,3 +35,30 @@ testRoute('/tasks/[taskId]', "creates a task with a date from the system's picke
 
   await expectRows(maya, taskKind, [{ title: 'Order scanners', due: '2100-03-16' }]);
 });
+
+test("a reminder takes its time from the system's picker, in the phone's time zone", async () => {
+  const { maya } = await createWorkspace();
+  const reminderAt = new Date('2100-03-16T09:00').toISOString();
+  await signIn(
+    maya,
+    `/tasks/${await maya.createRow(taskCommands.create, { title: 'Call back', reminderAt })}`,
+  );
+
+  await pressControl(/^Reminder time: /);
+  await pickDate(new Date('2000-01-01T14:30:00Z'));
+  await pressControl('Save');
+
+  await expectRows(maya, taskKind, [{ reminderAt: new Date('2100-03-16T14:30').toISOString() }]);
+});
+
+test('the return key adds the next item to a checklist', async () => {
+  const { maya } = await createWorkspace();
+  const checklist = [{ text: 'Count them', isDone: false }];
+  await signIn(maya, `/tasks/${await maya.createRow(taskCommands.create, { title: 'Scanners', checklist })}`);
+
+  fireEvent(await screen.findByLabelText('Item 1'), 'submitEditing');
+  await typeText('Item 2', 'Order more');
+  await pressControl('Save');
+
+  await expectRows(maya, taskKind, [{ checklist: [...checklist, { text: 'Order more' }] }]);
+});

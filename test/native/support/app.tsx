@@ -5,6 +5,7 @@ import { cleanup, configure, fireEvent, render, screen, waitFor } from '@testing
 import { once } from 'es-toolkit';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { deleteItemAsync } from 'expo-secure-store';
 import { Storage } from 'expo-sqlite/kv-store';
 
 import { createProductionPorts } from '../../../apps/client/adapters/ports.native.ts';
@@ -47,10 +48,11 @@ export async function quitApp() {
   await services?.sessions.store.getState().client?.close('keep');
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   // Updates come from a real socket at any moment, so they cannot all be inside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   Storage.clearSync();
+  await deleteItemAsync('refreshToken');
   resetNotifications();
   resetAppState();
   phoneSystem.reset();

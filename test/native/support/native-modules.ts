@@ -8,9 +8,10 @@ import '../../../apps/client/adapters/hermes-globals.ts';
 import './call-modules.ts';
 import { appGroupValues } from './notifications.ts';
 
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
+jest.mock('react-native-keyboard-controller', () => ({
+  ...jest.requireActual('react-native-keyboard-controller/jest'),
+  KeyboardStickyView: 'KeyboardStickyView',
+}));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
@@ -22,17 +23,18 @@ jest.mock(
 jest.mock('react-native-blob-util', () => jest.requireActual('./blob-util.ts'));
 jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('@livekit/react-native-webrtc', () => jest.requireActual('./webrtc.ts'));
-jest.mock('expo-audio', () => ({
-  setAudioModeAsync: jest.fn(async () => {}),
-  createAudioPlayer: () => ({ addListener: () => ({ remove() {} }), pause() {}, remove() {}, release() {} }),
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  UIImagePickerPreferredAssetRepresentationMode: {},
 }));
+jest.mock('@livekit/react-native-webrtc', () => jest.requireActual('./webrtc.ts'));
+jest.mock('expo-audio', () => jest.requireActual('./audio.ts').expoAudio);
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
 jest.mock('expo-image', () => ({
   Image: Object.assign(() => null, { clearDiskCache: async () => true, clearMemoryCache: async () => true }),
 }));
 
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-task-manager', () => jest.requireActual('./notifications.ts').expoTaskManager);
 jest.mock('expo-notifications', () => jest.requireActual('./notifications.ts').expoNotifications);
 jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').randomFillSync }));
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./modal.tsx'));

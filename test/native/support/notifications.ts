@@ -7,6 +7,9 @@ export const trayRequests = new Map();
 /** The app group's defaults on iOS, which the notification extension reads. */
 export const appGroupValues = new Map();
 
+/** What the app registers once, when its modules load. */
+export const appHandlers = {};
+
 export function resetNotifications() {
   for (const collection of [scheduledRequests, trayRequests, appGroupValues]) collection.clear();
 }
@@ -15,6 +18,8 @@ async function scheduleNotificationAsync({ identifier = randomUUID(), ...request
   const requests = request.trigger?.date ? scheduledRequests : trayRequests;
   requests.set(identifier, { identifier, ...request });
 }
+
+export const expoTaskManager = { defineTask: (_name, runTask) => Object.assign(appHandlers, { runTask }) };
 
 export const expoNotifications = {
   AndroidImportance: { HIGH: 6 },
@@ -34,6 +39,6 @@ export const expoNotifications = {
   registerTaskAsync: jest.fn(),
   setBadgeCountAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
+  setNotificationHandler: (handler) => Object.assign(appHandlers, handler),
   unregisterForNotificationsAsync: jest.fn(),
 };

@@ -1,7 +1,6 @@
 import { createId } from '@atrium/domain/engine/ids';
-import { defineTask } from 'expo-task-manager';
 
-import { trayRequests } from './notifications.ts';
+import { appHandlers, trayRequests } from './notifications.ts';
 
 export function buildPush(taskId, reminderAt) {
   const alert = {
@@ -25,6 +24,5 @@ export function addToTray(request) {
 
 /** Runs the app's background task, as the system does for a push without text. */
 export function receiveDataPush(payload) {
-  const [, runTask] = defineTask.mock.calls.find(([name]) => name === 'handle-push');
-  return runTask({ data: { notification: null, data: { dataString: JSON.stringify(payload) } } });
+  return appHandlers.runTask({ data: { notification: null, data: { dataString: JSON.stringify(payload) } } });
 }
