@@ -1,21 +1,48 @@
+import { subtractItems } from '../engine/collections.ts';
 import { createFieldError } from '../engine/problem.ts';
-import { fromWallClock, MS_PER_DAY, shiftTimestamp, toWallClock } from '../engine/wall-clock.ts';
+import { fromWallClock, getMidnight, MS_PER_DAY, shiftTimestamp, toWallClock } from '../engine/wall-clock.ts';
 import { type CalendarEvent, getDurationMs, getEventZone, type PortableEvent } from './rows.ts';
-import { findUntil, formatCompactTime, formatRule, moveRuleDays, parseRule } from './rule.ts';
+import {
+  findDayInMonth,
+  findUntil,
+  formatCompactTime,
+  formatRule,
+  getMonthIndex,
+  moveRuleDays,
+  parseRule,
+} from './rule.ts';
 
 /** Expanding a range starts one duration before it, so the duration bounds the cost. */
 const MAX_OCCURRENCE_DAYS = 366;
 
 export type EventChanges = Partial<CalendarEvent>;
 
-type Anchor = Pick<PortableEvent, 'start' | 'isAllDay' | 'timeZone'>;
+type Anchor = Pick<PortableEvent, 'start' | 'isAllDay' | 'timeZone' | 'rule'>;
 
-/** Returns a function that moves a time by the wall-clock distance between two starts. */
+/** Returns a function that moves a time of a series along with the series' start, on the wall clock. */
 export function createShift(previous: Anchor, next: Anchor): (timestamp: string) => string {
   const [previousZone, nextZone] = [getEventZone(previous), getEventZone(next)];
-  const distanceMs = toWallClock(next.start, nextZone) - toWallClock(previous.start, previousZone);
+  const previousStart = toWallClock(previous.start, previousZone);
+  const nextStart = toWallClock(next.start, nextZone);
+  const previousParts = parseRule(previous.rule ?? '');
+  const nextParts = moveRuleDays(previousParts, previousStart, nextStart);
+  const monthCount = getMonthIndex(nextStart) - getMonthIndex(previousStart);
+  const dayDistanceMs = getMidnight(nextStart) - getMidnight(previousStart);
+  const timeDistanceMs = nextStart - previousStart - dayDistanceMs;
 
-  return (timestamp) => fromWallClock(toWallClock(timestamp, previousZone) + distanceMs, nextZone);
+  // The distance varies by month: the second Wednesday is not always the day after the second Tuesday.
+  function moveDay(day: number): number {
+    const monthIndex = getMonthIndex(day);
+    const isRuleDay = day === findDayInMonth(previousParts, previousStart, monthIndex);
+    const ruleDay = isRuleDay ? findDayInMonth(nextParts, nextStart, monthIndex + monthCount) : undefined;
+    return ruleDay ?? day + dayDistanceMs;
+  }
+
+  return (timestamp) => {
+    const wallClock = toWallClock(timestamp, previousZone);
+    const day = getMidnight(wallClock);
+    return fromWallClock(moveDay(day) + (wallClock - day) + timeDistanceMs, nextZone);
+  };
 }
 
 /** Checks the times, and writes `UNTIL` in the form that RFC 5545 requires for them. */
@@ -96,6 +123,53 @@ export function buildException(series: CalendarEvent, start: string, id: string)
     addedStarts: [],
     excludedStarts: [],
   };
+}
+
+/** The exception after its series changed. It keeps the times and the invitees that were set for it alone. */
+export function applySeriesChanges(
+  exception: CalendarEvent,
+  previous: CalendarEvent,
+  next: CalendarEvent,
+  { title, description, location, reminderMin, meetingId }: EventChanges,
+): CalendarEvent {
+  const previousOccurrence = buildException(
+    previous,
+    exception.originalStart ?? exception.start,
+    exception.id,
+  );
+  const { start, end, isAllDay, timeZone } = buildException(
+    next,
+    createShift(previous, next)(previousOccurrence.start),
+    exception.id,
+  );
+  const hasOwnTimes = isRescheduled(previousOccurrence, exception);
+  const mergeInvitees = (field: 'attendeeIds' | 'guestEmails'): string[] => [
+    ...subtractItems(exception[field], subtractItems(previous[field], next[field])),
+    ...subtractItems(next[field], previous[field]),
+  ];
+
+  return applyChanges(exception, {
+    title,
+    description,
+    location,
+    reminderMin,
+    meetingId,
+    attendeeIds: mergeInvitees('attendeeIds'),
+    guestEmails: mergeInvitees('guestEmails'),
+    ...(hasOwnTimes ? {} : { start, end, isAllDay, timeZone }),
+    seriesId: next.id,
+    uid: next.uid,
+    originalStart: start,
+  });
+}
+
+/** Whether `series` no longer repeats, or ends before the occurrence that `exception` replaces. */
+export function isPastSeriesEnd({ originalStart }: CalendarEvent, series: CalendarEvent): boolean {
+  if (series.rule === null) return true;
+  if (originalStart === null || series.addedStarts.includes(originalStart)) return false;
+
+  const until = findUntil(parseRule(series.rule), getEventZone(series));
+  return until !== undefined && originalStart > until;
 }
 
 /** The part of `series` before `start`. */

@@ -142,7 +142,9 @@ export const eventCommands = {
         ];
       }
       if (scope === 'all' || occurrenceStart <= series.start) {
-        const start = createShift(occurrence, exception)(series.start);
+        const shift = createShift({ ...occurrence, rule: series.rule }, exception);
+        // Of a series that stops repeating, the edited occurrence stays.
+        const start = changes.rule === null ? exception.start : shift(series.start);
         return planUpdate(rows, series, {
           ...changes,
           start,
@@ -155,12 +157,11 @@ export const eventCommands = {
       return [
         ...planReplacement(series, truncateSeries(series, occurrenceStart)),
         ...planInsert(changedSeries),
-        ...planExceptionUpdates(
-          listExceptions(rows, series, occurrenceStart),
-          laterSeries,
-          changedSeries,
+        ...planExceptionUpdates(rows, listExceptions(rows, series, occurrenceStart), {
+          previous: laterSeries,
+          next: changedSeries,
           changes,
-        ),
+        }),
       ];
     },
   }),

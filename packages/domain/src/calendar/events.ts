@@ -20,3 +20,6 @@ export const guestsUninvited = defineEvent(
   'event.guestsUninvited',
   z.object({ event: eventKind.schema, guestEmails: z.array(emailField) }),
 );
+
+/** An event no longer links to a meeting that other events still do. */
+export const meetingUnlinked = defineEvent('event.meetingUnlinked', z.object({ meetingId: idField }));

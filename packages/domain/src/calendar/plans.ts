@@ -2,8 +2,14 @@ import { subtractItems } from '../engine/collections.ts';
 import type { RowReader } from '../engine/row-reader.ts';
 import { deleteRow, insertRow, raiseEvent, updateRow, type Write } from '../engine/writes.ts';
 import { meetingPlanCancelled } from '../meetings/events.ts';
-import { applyChanges, createShift, type EventChanges, isRescheduled } from './changes.ts';
-import { eventAnnounced, guestsUninvited } from './events.ts';
+import {
+  applyChanges,
+  applySeriesChanges,
+  type EventChanges,
+  isPastSeriesEnd,
+  isRescheduled,
+} from './changes.ts';
+import { eventAnnounced, guestsUninvited, meetingUnlinked } from './events.ts';
 import { type CalendarEvent, eventKind } from './rows.ts';
 
 /** A change of one of these is mailed to every guest. */
@@ -71,11 +77,13 @@ function planMeetingRelease(rows: RowReader, events: readonly CalendarEvent[]): 
   const eventIds = new Set(events.map((event) => event.id));
   const organiserIdsByMeeting = new Map(events.map((event) => [event.meetingId, event.organiserId]));
 
-  return [...organiserIdsByMeeting].flatMap(([meetingId, organiserId]) =>
-    meetingId && rows.list(eventKind, { meetingId }).every((event) => eventIds.has(event.id))
+  return [...organiserIdsByMeeting].flatMap(([meetingId, organiserId]) => {
+    if (meetingId === null) return [];
+
+    return rows.list(eventKind, { meetingId }).every((event) => eventIds.has(event.id))
       ? raiseEvent(meetingPlanCancelled, { meetingId, organiserId })
-      : [],
-  );
+      : raiseEvent(meetingUnlinked, { meetingId });
+  });
 }
 
 /** `informedGuests` learn of it from a message about the whole series. */
@@ -93,25 +101,30 @@ export function planDeletion(
   ];
 }
 
-/** Exceptions take the changes of their series, but keep their own times. They go when it stops repeating. */
+/** Those who are invited to the series learn of a change from its own announcement. */
+function omitSeriesInvitees(exception: CalendarEvent, series: CalendarEvent): CalendarEvent {
+  return {
+    ...exception,
+    attendeeIds: subtractItems(exception.attendeeIds, series.attendeeIds),
+    guestEmails: subtractItems(exception.guestEmails, series.guestEmails),
+  };
+}
+
 export function planExceptionUpdates(
+  rows: RowReader,
   exceptions: readonly CalendarEvent[],
-  previous: CalendarEvent,
-  next: CalendarEvent,
-  { title, description, location, attendeeIds, guestEmails, reminderMin, meetingId }: EventChanges,
+  { previous, next, changes }: { previous: CalendarEvent; next: CalendarEvent; changes: EventChanges },
 ): Write[] {
-  const changes = { title, description, location, attendeeIds, guestEmails, reminderMin, meetingId };
-  const shift = createShift(previous, next);
+  return exceptions.flatMap((exception) => {
+    const changedException = applySeriesChanges(exception, previous, next, changes);
+    if (changes.rule !== undefined && isPastSeriesEnd(changedException, next)) {
+      return planDeletion(rows, [exception], previous.guestEmails);
+    }
 
-  return exceptions.map((exception) => {
-    if (next.rule === null) return deleteRow(eventKind, exception.id);
-
-    return updateRow(eventKind, exception.id, {
-      ...incrementSequence(applyChanges(exception, changes)),
-      seriesId: next.id,
-      uid: next.uid,
-      originalStart: shift(exception.originalStart ?? exception.start),
-    });
+    return [
+      updateRow(eventKind, exception.id, incrementSequence(changedException)),
+      ...planAnnouncement(omitSeriesInvitees(changedException, next), exception),
+    ];
   });
 }
 
@@ -121,7 +134,7 @@ export function planUpdate(rows: RowReader, previous: CalendarEvent, changes: Ev
 
   return [
     ...planReplacement(previous, next),
-    ...planExceptionUpdates(exceptions, previous, next, changes),
+    ...planExceptionUpdates(rows, exceptions, { previous, next, changes }),
     ...(next.meetingId === previous.meetingId
       ? []
       : planMeetingRelease(

@@ -85,6 +85,32 @@ export function formatOrdinalWeekday(wallClock: number, prefersLast = false): st
   return `${ordinal === 5 || (isLast && prefersLast) ? -1 : ordinal}${WEEKDAYS[date.getUTCDay()]}`;
 }
 
+/** Outlook writes the second Tuesday as BYDAY=TU;BYSETPOS=2. */
+function findOrdinalWeekday({ BYDAY, BYSETPOS = '' }: RuleParts): string | undefined {
+  return /^[+-]?\d[A-Z]{2}$/.exec(`${BYSETPOS}${BYDAY}`)?.[0];
+}
+
+/** Counts months from January 1970. */
+export function getMonthIndex(wallClock: number): number {
+  const date = new Date(wallClock);
+  return (date.getUTCFullYear() - 1970) * 12 + date.getUTCMonth();
+}
+
+/** The midnight of the one day that a monthly or yearly rule names in a month. `undefined` for any other rule. */
+export function findDayInMonth(parts: RuleParts, firstStart: number, monthIndex: number): number | undefined {
+  if (parts.FREQ !== 'MONTHLY' && parts.FREQ !== 'YEARLY') return undefined;
+  if (!parts.BYDAY) return Date.UTC(1970, monthIndex, new Date(firstStart).getUTCDate());
+
+  const ordinalWeekday = findOrdinalWeekday(parts);
+  if (!ordinalWeekday) return undefined;
+
+  const ordinal = Number(ordinalWeekday.slice(0, -2));
+  const weekdayIndex = WEEKDAYS.indexOf(ordinalWeekday.slice(-2));
+  return Array.from({ length: 31 }, (_value, index) => Date.UTC(1970, monthIndex, index + 1))
+    .filter((day) => getMonthIndex(day) === monthIndex && new Date(day).getUTCDay() === weekdayIndex)
+    .at(ordinal > 0 ? ordinal - 1 : ordinal);
+}
+
 /** Makes the days that a rule names follow a series whose first start moves between two wall-clock times. */
 export function moveRuleDays(parts: RuleParts, previousStart: number, nextStart: number): RuleParts {
   const dayCount = Math.floor(nextStart / MS_PER_DAY) - Math.floor(previousStart / MS_PER_DAY);
@@ -95,8 +121,7 @@ export function moveRuleDays(parts: RuleParts, previousStart: number, nextStart:
   const replaceSingleNumber = (text: string | undefined, value: number): string | undefined =>
     text?.replace(/^\d+$/, String(value));
   const { BYDAY, BYSETPOS } = parts;
-  // Outlook writes the second Tuesday as BYDAY=TU;BYSETPOS=2.
-  const ordinalWeekday = /^[+-]?\d[A-Z]{2}$/.exec(`${BYSETPOS ?? ''}${BYDAY}`)?.[0];
+  const ordinalWeekday = findOrdinalWeekday(parts);
 
   return {
     ...parts,

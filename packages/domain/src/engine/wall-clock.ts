@@ -44,6 +44,10 @@ export function fromWallClock(wallClock: number, timeZone: string): string {
   return toTimestamp(wallClock - (isAfterTransition ? laterOffset : earlierOffset));
 }
 
+export function getMidnight(wallClock: number): number {
+  return Math.floor(wallClock / MS_PER_DAY) * MS_PER_DAY;
+}
+
 export function splitTimestamp(timestamp: string, timeZone: string): { date: string; time: string } {
   const text = toTimestamp(toWallClock(timestamp, timeZone));
   return { date: text.slice(0, 10), time: text.slice(11, 16) };

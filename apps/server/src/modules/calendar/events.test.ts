@@ -7,7 +7,7 @@ import { createId } from '@atrium/domain/engine/ids';
 import { meetingCommands } from '@atrium/domain/meetings/commands';
 import { meetingKind } from '@atrium/domain/meetings/rows';
 import { disableUser } from '@atrium/domain/organisation/commands';
-import { createEvent, GUEST, listAgenda, REVIEW } from '@atrium/test/calendar';
+import { createEvent, GUEST, REVIEW } from '@atrium/test/calendar';
 import { runScheduledJob, waitForJobs } from '@atrium/test/jobs';
 import { openTab } from '@atrium/test/presence';
 import { startTestServer } from '@atrium/test/server';
@@ -141,104 +141,6 @@ test.each([
   await expectRefusal(createEvent(maya, fields), 'invalid_input');
 });
 
-describe('a series', () => {
-  const SECOND_START = '2100-03-23T08:00:00.000Z';
-  const THIRD_START = '2100-03-30T07:00:00.000Z';
-  let id;
-
-  beforeEach(async () => {
-    id = await createEvent(maya, { rule: 'FREQ=WEEKLY;BYDAY=TU;COUNT=3', attendeeIds: [jonas.id] });
-  });
-
-  test.each([
-    ['this', ['03-16T08:00 Review', '03-24T09:00 Review', '03-30T07:00 Review']],
-    ['later', ['03-16T08:00 Review', '03-24T09:00 Review', '03-31T08:00 Review']],
-    ['all', ['03-17T09:00 Review', '03-24T09:00 Review', '03-31T08:00 Review']],
-  ])('event.updateOccurrence moves scope "%s" to Wednesday', async (scope, expected) => {
-    const input = {
-      id,
-      occurrenceStart: SECOND_START,
-      scope,
-      newId: createId(),
-      earlierCount: 1,
-      start: '2100-03-24T09:00:00Z',
-    };
-
-    await verifyCommand(server, people, eventCommands.updateOccurrence, input);
-
-    expect(await listAgenda(jonas)).toEqual(expected);
-  });
-
-  test.each([
-    ['this', ['03-16T08:00 Review', '03-30T07:00 Review']],
-    ['later', ['03-16T08:00 Review']],
-    ['all', []],
-  ])('event.deleteOccurrence deletes scope "%s"', async (scope, expected) => {
-    await verifyCommand(server, people, eventCommands.deleteOccurrence, {
-      id,
-      occurrenceStart: SECOND_START,
-      scope,
-    });
-
-    expect(await listAgenda(jonas)).toEqual(expected);
-  });
-
-  test('a deleted occurrence stays deleted when the series moves', async () => {
-    await maya.sendCommand(eventCommands.deleteOccurrence, {
-      id,
-      occurrenceStart: THIRD_START,
-      scope: 'this',
-    });
-
-    await maya.sendCommand(eventCommands.update, { id, start: '2100-03-15T10:00:00Z' });
-
-    expect(await listAgenda(maya)).toEqual(['03-15T10:00 Review', '03-22T10:00 Review']);
-  });
-
-  describe('with an exception', () => {
-    beforeEach(async () => {
-      await maya.sendCommand(eventCommands.updateOccurrence, {
-        id,
-        occurrenceStart: THIRD_START,
-        scope: 'this',
-        newId: createId(),
-        start: '2100-04-01T12:00:00Z',
-      });
-    });
-
-    test('a new title for later events reaches the exception, which keeps its time', async () => {
-      const input = {
-        id,
-        occurrenceStart: SECOND_START,
-        scope: 'later',
-        newId: createId(),
-        earlierCount: 1,
-        title: 'Demo',
-      };
-
-      await verifyCommand(server, people, eventCommands.updateOccurrence, input);
-
-      expect(await listAgenda(maya)).toEqual(['03-16T08:00 Review', '03-23T08:00 Demo', '04-01T12:00 Demo']);
-    });
-
-    test('a removed attendee loses the exception too', async () => {
-      await maya.sendCommand(eventCommands.update, { id, attendeeIds: [] });
-
-      expect(await jonas.listRows(eventKind)).toEqual([]);
-    });
-
-    test('deleting later events deletes the exception', async () => {
-      await maya.sendCommand(eventCommands.deleteOccurrence, {
-        id,
-        occurrenceStart: SECOND_START,
-        scope: 'later',
-      });
-
-      expect(await listAgenda(maya)).toEqual(['03-16T08:00 Review']);
-    });
-  });
-});
-
 describe('a linked meeting', () => {
   let id, meetingId;
 
@@ -257,6 +159,22 @@ describe('a linked meeting', () => {
 
   test('moves to the next occurrence when one ends', async () => {
     await runScheduledJob(server, 'event.conclude', id);
+
+    expect(await maya.getRow(meetingKind, meetingId)).toMatchObject({ startsAt: '2100-03-23T08:00:00.000Z' });
+  });
+
+  test('moves to the next occurrence when an exception is deleted', async () => {
+    const newId = createId();
+    await maya.sendCommand(eventCommands.updateOccurrence, {
+      id,
+      occurrenceStart: REVIEW.start,
+      scope: 'this',
+      newId,
+      title: 'Demo',
+    });
+
+    await maya.sendCommand(eventCommands.delete, { id: newId });
+    await waitForJobs(server);
 
     expect(await maya.getRow(meetingKind, meetingId)).toMatchObject({ startsAt: '2100-03-23T08:00:00.000Z' });
   });

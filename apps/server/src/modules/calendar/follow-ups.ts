@@ -1,5 +1,6 @@
 import { eventCommands } from '@atrium/domain/calendar/commands';
 import { listCopies } from '@atrium/domain/calendar/copies';
+import { meetingUnlinked } from '@atrium/domain/calendar/events';
 import { answerInvitation } from '@atrium/domain/calendar/invitation-commands';
 import {
   assertRulePossible,
@@ -19,7 +20,7 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import { extendCommand, type StepContext } from '#platform/commands/steps';
-import { defineJob, type Job } from '#platform/jobs/job';
+import { defineJob, defineListener, type Job } from '#platform/jobs/job';
 import { createReminderScheduler } from '#platform/reminders/scheduler';
 import type { Transaction } from '#platform/rows/transaction';
 
@@ -127,7 +128,19 @@ async function followCommand({
   await scheduleFollowUps(transaction, events);
 }
 
-export const followUpJobs = [reminderJob, concludeJob];
+const replanMeetings = defineListener(
+  'calendar.replanMeetings',
+  meetingUnlinked,
+  ({ platform, workspaceId }, payloads) =>
+    platform.runTransaction({ workspaceId, module: CALENDAR }, async (transaction) => {
+      for (const { meetingId } of payloads) {
+        const [event] = await transaction.read((rows) => rows.list(eventKind, { meetingId }));
+        if (event) await followOccurrence(transaction, event, transaction.now);
+      }
+    }),
+);
+
+export const followUpJobs = [reminderJob, concludeJob, replanMeetings];
 
 export const followUpSteps = [
   extendCommand(eventCommands.create, followCommand),

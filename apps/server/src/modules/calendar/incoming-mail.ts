@@ -1,6 +1,7 @@
 import { buildException } from '@atrium/domain/calendar/changes';
 import { listCopies, mergeInvitation } from '@atrium/domain/calendar/copies';
 import { listOccurrences } from '@atrium/domain/calendar/occurrences';
+import { listExceptions } from '@atrium/domain/calendar/plans';
 import {
   CALENDAR,
   type CalendarEvent,
@@ -41,10 +42,17 @@ function planReply(rows: RowReader, invitation: Invitation, reply: PortableEvent
   const response = reply.responses[sender];
   if (!event?.guestEmails.includes(sender) || !response) return [];
 
-  const responses = { ...event.responses, [sender]: response };
   if (originalStart === null || event.originalStart !== null) {
     const isForEarlierTime = reply.sequence < event.sequence && reply.start !== event.start;
-    return isForEarlierTime ? [] : [updateRow(eventKind, event.id, { responses })];
+    if (isForEarlierTime) return [];
+
+    // An exception that the guest answered by itself keeps that answer.
+    const exceptions = listExceptions(rows, event).filter(
+      (row) => row.guestEmails.includes(sender) && row.responses[sender] === event.responses[sender],
+    );
+    return [event, ...exceptions].map((row) =>
+      updateRow(eventKind, row.id, { responses: { ...row.responses, [sender]: response } }),
+    );
   }
 
   const occurrences = listOccurrences(event, originalStart, shiftTimestamp(originalStart, 1));
@@ -55,6 +63,7 @@ function planReply(rows: RowReader, invitation: Invitation, reply: PortableEvent
     originalStart,
     deriveId(eventKind.name, invitation.id, originalStart),
   );
+  const responses = { ...event.responses, [sender]: response };
   return [planExclusion(event, originalStart), insertRow(eventKind, { ...exception, responses })];
 }
 

@@ -1,6 +1,7 @@
 import { eventCommands } from '@atrium/domain/calendar/commands';
 import { answerInvitation } from '@atrium/domain/calendar/invitation-commands';
 import { eventKind, invitationKind } from '@atrium/domain/calendar/rows';
+import { createId } from '@atrium/domain/engine/ids';
 import {
   buildCalendarText,
   createEvent,
@@ -48,6 +49,13 @@ describe('an outside guest', () => {
       buildCalendarText('REPLY', [`UID:${id}`, attendee, ...lines]),
       sender,
     );
+  }
+
+  async function editSecondOccurrence(changes) {
+    const newId = createId();
+    const input = { id, occurrenceStart: '2100-03-23T08:00:00Z', scope: 'this', newId, ...changes };
+    await maya.sendCommand(eventCommands.updateOccurrence, input);
+    return newId;
   }
 
   beforeEach(async () => {
@@ -110,6 +118,31 @@ describe('an outside guest', () => {
 
     const declinedEvents = (await maya.listRows(eventKind)).filter((event) => event.responses[GUEST.email]);
     expect(declinedEvents).toMatchObject([{ seriesId: id, start: '2100-03-23T08:00:00.000Z' }]);
+  });
+
+  test('answers an edited occurrence together with the series', async () => {
+    const newId = await editSecondOccurrence({ title: 'Demo' });
+
+    await receiveReply(['DTSTART:21000316T080000Z']);
+
+    expect((await maya.getRow(eventKind, newId)).responses).toEqual({ [GUEST.email]: 'declined' });
+  });
+
+  test('has a reply for an earlier time ignored', async () => {
+    await maya.sendCommand(eventCommands.update, { id, start: '2100-03-16T10:00:00Z' });
+
+    await receiveReply(['SEQUENCE:0', 'DTSTART:21000316T080000Z']);
+
+    expect((await maya.getRow(eventKind, id)).responses).toEqual({});
+  });
+
+  test('of one occurrence gets an update when it moves with the series', async () => {
+    await editSecondOccurrence({ guestEmails: [GUEST.email, 'owen@north.example'] });
+    await takeMails();
+
+    await maya.sendCommand(eventCommands.update, { id, start: '2100-03-16T10:00:00Z' });
+
+    expect((await takeMails()).map((mail) => mail.to).sort()).toEqual([GUEST.email, 'owen@north.example']);
   });
 
   test('cannot be answered for by another sender', async () => {

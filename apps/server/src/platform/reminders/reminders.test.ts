@@ -46,6 +46,15 @@ describe("a task's reminder", () => {
     ]);
   });
 
+  test('follows a move to an earlier time', async () => {
+    const reminderAt = '2100-03-01T08:00:00.000Z';
+    await maya.sendCommand(taskCommands.update, { id, reminderAt });
+
+    await runScheduledJob(server, 'task.remind', id);
+
+    expect(await tab.takeAlerts()).toMatchObject([{ reminderAt }]);
+  });
+
   test('is sent once when two processes run its job', async () => {
     const secondServer = await openTestServer({ databaseUrl: server.databaseUrl });
     onTestFinished(() => secondServer.close());
@@ -105,6 +114,19 @@ describe("a task's reminder", () => {
 
     expect(await tab.takeAlerts()).toEqual([]);
   });
+});
+
+test('a reminder that was set before a restart is sent after it', async () => {
+  const firstServer = await openTestServer();
+  const { maya: person } = await firstServer.createWorkspace();
+  const id = await person.createRow(taskCommands.create, { title: 'Call back', reminderAt: REMINDER_AT });
+  await firstServer.close();
+  const restartedServer = await startTestServer({ databaseUrl: firstServer.databaseUrl });
+  const newTab = await openTab(restartedServer, person);
+
+  await runScheduledJob(restartedServer, 'task.remind', id);
+
+  expect(await newTab.takeAlerts()).toMatchObject([{ title: 'Call back' }]);
 });
 
 describe("an event's reminder", () => {

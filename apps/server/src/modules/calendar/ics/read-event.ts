@@ -10,7 +10,13 @@ import { formatRule, parseRule } from '@atrium/domain/calendar/rule';
 import { emailField } from '@atrium/domain/engine/fields';
 import { parseInput } from '@atrium/domain/engine/input';
 import { ProblemError } from '@atrium/domain/engine/problem';
-import { fromWallClock, MS_PER_DAY, shiftTimestamp, toTimestamp } from '@atrium/domain/engine/wall-clock';
+import {
+  fromWallClock,
+  getMidnight,
+  MS_PER_DAY,
+  shiftTimestamp,
+  toTimestamp,
+} from '@atrium/domain/engine/wall-clock';
 import ICAL from 'ical.js';
 
 import { t } from '../translations.ts';
@@ -52,10 +58,6 @@ function readStart(component: Component, context: ReadContext): ZonedTime {
   ] = listRawValues(component, 'dtstart');
   if (!value) throw new ProblemError('invalid_input', 'The event has no valid start.');
   return readTime(value, context, context.defaultTzid);
-}
-
-function getMidnight(wallClock: number): number {
-  return Math.floor(wallClock / MS_PER_DAY) * MS_PER_DAY;
 }
 
 /** Reads times as the type of `start`: Exchange names an all-day occurrence by a time, and others a timed one by a date. */
