@@ -1,3 +1,6 @@
+import { listSwitchableModules } from '@atrium/domain/engine/registry';
+import { getModuleLabel } from '@atrium/domain/organisation/module-labels';
+
 import { connectTestMailbox, saveMailServers } from '../support/mail.ts';
 import { getButton, openModule, signIn } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -20,8 +23,12 @@ const EMPTY_STATES = [
 
 test('every module of a fresh account is empty and offers a create action @check-01 @both', async ({
   page,
+  server,
   workspace,
 }) => {
+  const moduleLabels = listSwitchableModules(server.platform.registry).map((name) => getModuleLabel(name));
+  expect(EMPTY_STATES.map(({ module }) => module)).toEqual(expect.arrayContaining(moduleLabels));
+
   await saveMailServers(workspace);
   await connectTestMailbox(workspace.maya);
   await signIn(page, workspace.maya);
