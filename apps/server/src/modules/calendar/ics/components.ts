@@ -13,7 +13,8 @@ export interface RawValue {
   readonly tzid: string | undefined;
 }
 
-const TIME_LINE = /^(DTSTART|DTEND|RECURRENCE-ID|EXDATE|RDATE|RRULE|TZOFFSETFROM|TZOFFSETTO)([;:].*)$/gim;
+const TIME_LINE =
+  /^(DTSTART|DTEND|DURATION|RECURRENCE-ID|EXDATE|RDATE|RRULE|TZOFFSETFROM|TZOFFSETTO)([;:].*)$/gim;
 /** The first colon need not start the value, because Outlook leaves a TZID such as `(UTC+01:00) Berlin` unquoted. */
 const PARAMETERS_AND_VALUE = /^(.{0,500}?):(\d{4}-?\d\d-?\d\d.*|[^:]*)$/;
 
@@ -35,6 +36,9 @@ export function parseComponents(file: Uint8Array): Component[] {
   );
   const text = decodeText(unfoldedFile)
     .replaceAll(/\n[ \t]|\0/g, '')
+    .split('\n')
+    .map((line) => line.trimEnd())
+    .join('\n')
     .trim();
   if (!/^BEGIN:V(CALENDAR|EVENT)/i.test(text)) {
     throw new ProblemError('invalid_input', 'This is not an iCalendar (.ics) file.');

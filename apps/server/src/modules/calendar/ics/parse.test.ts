@@ -36,6 +36,18 @@ test.each([
   expect(parseEvents([line])).toMatchObject([{ events: [{ start: '2023-08-14T06:18:00.000Z' }] }]);
 });
 
+test.each([
+  ['spaces at the end of each line', (text) => text.replaceAll('\r\n', ' \r\n')],
+  ['lower case', (text) => text.toLowerCase()],
+])('a file with %s reads as a clean one', (_name, changeText) => {
+  const alarm = ['BEGIN:VALARM', 'TRIGGER:-PT15M', 'END:VALARM'];
+  const text = buildCalendarText('PUBLISH', ['DTSTART:20230814T080000Z', 'DURATION:PT1H30M', ...alarm]);
+
+  expect(parseText(changeText(text))).toMatchObject([
+    { events: [{ end: '2023-08-14T09:30:00.000Z', reminderMin: 15 }] },
+  ]);
+});
+
 test("a zone is identified by the file's definition", () => {
   expect(parseWithZone('FREQ=YEARLY;BYDAY=-1SU;BYMONTH=3').start).toBe('2023-08-14T06:18:00.000Z');
 });

@@ -81,7 +81,7 @@ function listAlignedTimes(
 }
 
 function readEnd(component: Component, start: ZonedTime, context: ReadContext): string {
-  const duration = ICAL.Duration.fromString(getText(component, 'duration') || 'PT0S');
+  const duration = ICAL.Duration.fromString(listRawValues(component, 'duration')[0]?.text ?? 'PT0S');
   // Days of a duration follow the clock, and hours are exact.
   const daysMs = (duration.weeks * 7 + duration.days) * MS_PER_DAY;
   const [
@@ -140,7 +140,7 @@ function readReminderMinutes(component: Component): number | null {
     if (trigger?.type !== 'duration' || trigger.getParameter('related') === 'END') continue;
 
     // The jCal value is read as text, because decoding an invalid duration throws.
-    const text = String((trigger.toJSON() as unknown[])[3]);
+    const text = String((trigger.toJSON() as unknown[])[3]).toUpperCase();
     if (!ICAL.Duration.isValueString(text)) continue;
 
     const minutes = 0 - Math.round(ICAL.Duration.fromString(text).toSeconds() / 60);
