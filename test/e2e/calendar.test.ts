@@ -57,6 +57,18 @@ test('an event is created with a busy colleague and a meeting link @both', async
     .toMatchObject([{ title: 'Kickoff', startsAt: '2100-03-16T08:30:00.000Z' }]);
 });
 
+test('the month jumps to a date of the day view', async ({ page, workspace: { maya } }) => {
+  await createEvent(maya, { title: 'Audit', start: '2100-04-20T08:00:00Z', end: '2100-04-20T09:00:00Z' });
+  await openWeek(page, maya, await createEvent(maya));
+
+  await page.getByRole('tab', { name: 'Day', exact: true }).click();
+  await getButton(page, 'Next month').click();
+  await page.getByRole('button', { name: /^Tuesday,? 20 April/ }).click();
+
+  await expect(page.getByRole('link', { name: /^Audit/ })).toBeVisible();
+  await expect(getGroup(page, 'Monday')).toHaveCount(0);
+});
+
 test('a drag over free time creates an event', async ({ page, workspace: { maya } }) => {
   await openWeek(page, maya, await createEvent(maya));
 

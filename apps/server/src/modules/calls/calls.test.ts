@@ -2,11 +2,13 @@ import { markCallHeard, setForwardRule } from '@atrium/domain/calls/commands';
 import { pbxConnection } from '@atrium/domain/calls/connection';
 import { openLine, registerVoipToken } from '@atrium/domain/calls/requests';
 import { saveConnection } from '@atrium/domain/connections/requests';
-import { companyCommands } from '@atrium/domain/contacts/commands';
+import { companyCommands, contactCommands } from '@atrium/domain/contacts/commands';
+import { setContactFavourite } from '@atrium/domain/contacts/favourite-commands';
 import { companyKind } from '@atrium/domain/contacts/rows';
 import { createId } from '@atrium/domain/engine/ids';
 import { registerPushToken } from '@atrium/domain/notifications/requests';
 import { disableUser, setModuleEnabled } from '@atrium/domain/organisation/commands';
+import { setPresence } from '@atrium/domain/presence/commands';
 import { assignNumbers, createScriptedPbx, insertCall, listCalls, MAYA_NUMBER } from '@atrium/test/calls';
 import { waitForJobs } from '@atrium/test/jobs';
 import { openTestServer } from '@atrium/test/open-server';
@@ -130,6 +132,17 @@ describe('routing', () => {
     const person = await workspace.addPersonWithRights('Sam Whitlock', { calls: 'read' });
 
     await expectRefusal(person.sendCommand(setForwardRule, RULE), 'no_access');
+  });
+
+  test('on do-not-disturb, only the numbers of favourite contacts may ring', async () => {
+    const id = await maya.createRow(contactCommands.create, { name: 'Dana Reyes', phone: '(202) 555-0142' });
+    await maya.createRow(contactCommands.create, { name: 'Owen Park', phone: '(202) 555-0143' });
+    await maya.sendCommand(setContactFavourite, { id, isFavourite: true });
+
+    await maya.sendCommand(setPresence, { presence: 'doNotDisturb' });
+    await waitForJobs(server);
+
+    expect(findPbxUser(maya).allowedCallers).toEqual([OUTSIDE_NUMBER]);
   });
 
   test('a disabled person leaves the PBX', async () => {
