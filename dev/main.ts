@@ -39,6 +39,8 @@ function startProcesses(
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_NO_TYPESCRIPT_SETUP: '1',
+    // Expo announces itself by multicast DNS even when it listens only on loopback.
+    EXPO_UNSTABLE_BONJOUR: phoneServerUrl ? '1' : '0',
     EXPO_PUBLIC_SERVER_URL: phoneServerUrl,
   };
 
