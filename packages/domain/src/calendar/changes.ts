@@ -45,6 +45,21 @@ export function createShift(previous: Anchor, next: Anchor): (timestamp: string)
   };
 }
 
+/** The start that `series` needs for its occurrence at `occurrenceStart` to become `target`. */
+export function moveFirstStart(series: Anchor, occurrenceStart: string, target: Anchor): string {
+  const start = createShift({ ...series, start: occurrenceStart }, target)(series.start);
+
+  // The first month can lack the target's day, such as the 31st.
+  if (createShift(series, { ...target, start })(occurrenceStart) !== target.start) {
+    throw createFieldError(
+      'invalid_input',
+      'start',
+      'The earlier events cannot move to this day. Change this and later events instead.',
+    );
+  }
+  return start;
+}
+
 /** Checks the times, and writes `UNTIL` in the form that RFC 5545 requires for them. */
 export function normalizeTimes<TEvent extends PortableEvent>(event: TEvent): TEvent {
   const { start, end, isAllDay, rule } = event;

@@ -9,7 +9,7 @@ import { shiftTimestamp } from '../engine/wall-clock.ts';
 import { insertRow, updateRow, type Write } from '../engine/writes.ts';
 import { meetingKind } from '../meetings/rows.ts';
 import { userKind, workspaceKind } from '../organisation/rows.ts';
-import { applyChanges, buildException, buildLaterSeries, createShift, truncateSeries } from './changes.ts';
+import { applyChanges, buildException, buildLaterSeries, moveFirstStart, truncateSeries } from './changes.ts';
 import {
   incrementSequence,
   listExceptions,
@@ -142,9 +142,9 @@ export const eventCommands = {
         ];
       }
       if (scope === 'all' || occurrenceStart <= series.start) {
-        const shift = createShift({ ...occurrence, rule: series.rule }, exception);
         // Of a series that stops repeating, the edited occurrence stays.
-        const start = changes.rule === null ? exception.start : shift(series.start);
+        const start =
+          changes.rule === null ? exception.start : moveFirstStart(series, occurrenceStart, exception);
         return planUpdate(rows, series, {
           ...changes,
           start,

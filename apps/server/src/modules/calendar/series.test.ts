@@ -3,7 +3,7 @@ import { eventKind } from '@atrium/domain/calendar/rows';
 import { createId } from '@atrium/domain/engine/ids';
 import { createEvent, listAgenda } from '@atrium/test/calendar';
 import { startTestServer } from '@atrium/test/server';
-import { verifyCommand } from '@atrium/test/verify-command';
+import { expectRefusal, verifyCommand } from '@atrium/test/verify-command';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 const server = await startTestServer();
@@ -184,6 +184,19 @@ describe('a series on the second Wednesday of each month', () => {
 
     expect(await listAgenda(maya)).toEqual(['03-11T08:00 Review']);
   });
+});
+
+test('a monthly series cannot move as a whole to a day that its first month lacks', async () => {
+  const id = await createEvent(maya, {
+    start: '2100-02-10T08:00:00Z',
+    end: '2100-02-10T09:00:00Z',
+    rule: 'FREQ=MONTHLY',
+  });
+
+  await expectRefusal(
+    updateOccurrence(id, '2100-03-10T08:00:00Z', 'all', { start: '2100-03-31T07:00:00Z' }),
+    'invalid_input',
+  );
 });
 
 test('an endless daily series is still expanded after 900 years', async () => {
