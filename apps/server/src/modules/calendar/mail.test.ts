@@ -13,6 +13,7 @@ import { waitForJobs } from '@atrium/test/jobs';
 import { startTestServer } from '@atrium/test/server';
 import { connectMailer } from '@atrium/test/sign-in';
 import { verifyCommand } from '@atrium/test/verify-command';
+import { countBy } from 'es-toolkit';
 import ICAL from 'ical.js';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -142,7 +143,10 @@ describe('an outside guest', () => {
 
     await maya.sendCommand(eventCommands.update, { id, start: '2100-03-16T10:00:00Z' });
 
-    expect((await takeMails()).map((mail) => mail.to).sort()).toEqual([GUEST.email, 'owen@north.example']);
+    expect(countBy(await takeMails(), (mail) => mail.to)).toEqual({
+      [GUEST.email]: 1,
+      'owen@north.example': 1,
+    });
   });
 
   test('cannot be answered for by another sender', async () => {
