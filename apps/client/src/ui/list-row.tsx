@@ -44,12 +44,7 @@ export function ListRow({
   const styles = useStyles();
 
   return (
-    <Touchable
-      {...props}
-      aria-current={isSelected}
-      style={[styles.row, isSelected && styles.selected]}
-      activeStyle={isSelected ? styles.selected : undefined}
-    >
+    <Touchable {...props} isSelected={isSelected} style={styles.row}>
       {leading}
       <View style={[styles.content, hasDivider && styles.divided]}>
         <Column isFlexible>
@@ -92,7 +87,6 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
     paddingStart: isPhone ? GUTTER : 8,
     borderRadius: isPhone ? 0 : RADIUS.row,
   },
-  selected: { backgroundColor: colors.accentSoft },
   content: {
     flex: 1,
     minWidth: 0,

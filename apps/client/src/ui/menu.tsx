@@ -158,14 +158,11 @@ export function MenuButton({ icon = Ellipsis, buttonLabel, isBusy, ...props }: M
   );
 }
 
-const useStyles = createStyleHook(({ colors, isPhone, targetSize }) => ({
+const useStyles = createStyleHook(({ cardStyle, isPhone, targetSize }) => ({
   popover: {
+    ...cardStyle,
     position: 'absolute',
     padding: 4,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.raised,
     boxShadow: OVERLAY_SHADOW,
   },
   item: {

@@ -33,6 +33,8 @@ export interface Theme {
   readonly iconSize: 16 | 20 | 24;
   readonly fieldHeight: number;
   readonly controlRadius: number;
+  /** The fill and border of a card, a popover or a toast. */
+  readonly cardStyle: ViewStyle;
   readonly getTextStyle: (variant: TextVariant, weight?: FontWeight) => TextStyle;
 }
 
@@ -41,11 +43,12 @@ const ICON_SIZES = { phone: 24, tablet: 20, desktop: 16 } as const;
 const themes = new Map<string, Theme>();
 
 function createTheme(scheme: ColorScheme, layout: Layout, hasLargeText: boolean): Theme {
+  const colors = COLORS[scheme];
   const isPhone = layout === 'phone';
 
   return {
     scheme,
-    colors: COLORS[scheme],
+    colors,
     layout,
     isPhone,
     hasLargeText,
@@ -53,6 +56,12 @@ function createTheme(scheme: ColorScheme, layout: Layout, hasLargeText: boolean)
     iconSize: ICON_SIZES[layout],
     fieldHeight: { phone: 48, tablet: 44, desktop: 36 }[layout],
     controlRadius: isPhone ? RADIUS.card : RADIUS.row,
+    cardStyle: {
+      borderRadius: RADIUS.card,
+      borderWidth: 1,
+      borderColor: colors.line,
+      backgroundColor: colors.raised,
+    },
     getTextStyle(variant, weight = TYPE_SCALE[variant].weight) {
       const [fontSize, lineHeight] = TYPE_SCALE[variant][isPhone ? 'phone' : 'desktop'];
       return {

@@ -7,7 +7,7 @@ import { Button } from './button.tsx';
 import { Row } from './stack.tsx';
 import { Text } from './text.tsx';
 import { createStyleHook } from './theme.tsx';
-import { GUTTER, OVERLAY_SHADOW, RADIUS } from './tokens.ts';
+import { GUTTER, OVERLAY_SHADOW } from './tokens.ts';
 
 const VISIBLE_MS = 7000;
 
@@ -76,7 +76,7 @@ export function ToastHost(): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ cardStyle }) => ({
   host: {
     position: 'absolute',
     left: GUTTER,
@@ -85,12 +85,9 @@ const useStyles = createStyleHook(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   toast: {
+    ...cardStyle,
     maxWidth: 480,
     paddingHorizontal: 8,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.raised,
     boxShadow: OVERLAY_SHADOW,
   },
   message: { flexShrink: 1, paddingHorizontal: 8, paddingVertical: 12 },

@@ -14,7 +14,7 @@ import { UploadProgress } from '#platform/attachments/upload-progress.tsx';
 import { useAttachmentSource } from '#platform/attachments/use-attachment-source.ts';
 import { useUserId } from '#platform/data/viewer.ts';
 import { useUserName } from '#platform/people/directory.ts';
-import { formatFileSize, formatRecentTime } from '#ui/format.ts';
+import { formatFileSize, formatRecentTime, joinDetails } from '#ui/format.ts';
 import { Icon } from '#ui/icon.tsx';
 import { ListRow } from '#ui/list-row.tsx';
 import { Picture } from '#ui/picture.ts';
@@ -82,7 +82,7 @@ export function ItemRow({ item }: { item: FileItem }): ReactNode {
             role="link"
             leading={<Thumbnail item={item} size="small" />}
             title={item.name}
-            preview={hasColumns ? undefined : details.filter(Boolean).join(' · ')}
+            preview={hasColumns ? undefined : joinDetails(details)}
             trailing={
               hasColumns &&
               details.map((detail, index) => (

@@ -93,7 +93,7 @@ export function AlertStack(): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ colors, isPhone }) => ({
+const useStyles = createStyleHook(({ cardStyle, isPhone }) => ({
   // Below the headers, so that it does not cover their buttons.
   stack: {
     position: 'absolute',
@@ -102,11 +102,8 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
     ...(isPhone ? { top: 56, start: 8, end: 8 } : { top: 112, end: GUTTER, width: PANE_WIDTH.detail }),
   },
   card: {
+    ...cardStyle,
     padding: 4,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.raised,
     boxShadow: OVERLAY_SHADOW,
   },
   offer: { flex: 1, paddingStart: 8 },

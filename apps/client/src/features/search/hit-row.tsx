@@ -46,12 +46,7 @@ export function HitRow({
   const styles = useStyles();
 
   return (
-    <Touchable
-      {...props}
-      role="link"
-      aria-current={isSelected}
-      style={[styles.row, isSelected && styles.selected]}
-    >
+    <Touchable {...props} role="link" isSelected={isSelected} style={styles.row}>
       <IconTile glyph={icon} size={32} isSelected={isSelected} />
       <Column isFlexible justify="center" style={styles.content}>
         <Row gap={8} align="baseline">
@@ -73,7 +68,7 @@ export function HitRow({
   );
 }
 
-const useStyles = createStyleHook(({ colors, isPhone }) => ({
+const useStyles = createStyleHook(({ isPhone }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
@@ -82,7 +77,6 @@ const useStyles = createStyleHook(({ colors, isPhone }) => ({
     paddingVertical: isPhone ? 8 : 6,
     borderRadius: RADIUS.row,
   },
-  selected: { backgroundColor: colors.accentSoft },
   content: { minHeight: 32 },
   title: { flex: 1, minWidth: 0 },
 }));

@@ -44,9 +44,8 @@ export function TaskRow({
       </View>
       <Touchable
         role="link"
-        aria-current={isSelected}
-        style={[styles.link, isSelected && styles.selected]}
-        activeStyle={isSelected ? styles.selected : undefined}
+        isSelected={isSelected}
+        style={styles.link}
         onPress={() => router.navigate(`/tasks/${task.id}`)}
       >
         <View style={styles.content}>
@@ -69,7 +68,6 @@ const useStyles = createStyleHook(({ colors, isPhone, targetSize }) => ({
   row: { justifyContent: 'center', borderBottomWidth: 1, borderColor: colors.line },
   // Over the link, whose tint then spans the row.
   checkbox: { position: 'absolute', start: isPhone ? 4 : 8, zIndex: 1 },
-  selected: { backgroundColor: colors.accentSoft },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

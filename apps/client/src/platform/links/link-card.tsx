@@ -8,7 +8,6 @@ import { formatRecentTime, joinDetails } from '#ui/format.ts';
 import { Column } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
-import { RADIUS } from '#ui/tokens.ts';
 import { Touchable } from '#ui/touchable.tsx';
 
 import { useRow } from '../data/rows.ts';
@@ -64,8 +63,9 @@ export function LinkCard(props: LinkCardProps): ReactNode {
   return target && <RowCard {...props} target={target} />;
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ cardStyle }) => ({
   card: {
+    ...cardStyle,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
@@ -73,9 +73,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     marginTop: 4,
     paddingHorizontal: 10,
     paddingVertical: 8,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.raised,
   },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Text } from '../text.tsx';
 import { createStyleHook } from '../theme.tsx';
-import { OVERLAY_SHADOW, RADIUS } from '../tokens.ts';
+import { OVERLAY_SHADOW } from '../tokens.ts';
 import { Touchable } from '../touchable.tsx';
 
 interface CardFrameProps {
@@ -35,14 +35,11 @@ export function CardFrame({ title, isSelected, isRaised, onPress, children }: Ca
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ cardStyle, colors }) => ({
   card: {
+    ...cardStyle,
     minHeight: 44,
     padding: 12,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.raised,
   },
   active: { borderColor: colors.control },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },

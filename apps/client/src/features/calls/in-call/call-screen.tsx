@@ -124,7 +124,7 @@ export function CallScreen({ call }: { call: PhoneCall }): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ cardStyle, colors }) => ({
   // Above other features' overlays, so that a call shows during a meeting.
   screen: { zIndex: 1, backgroundColor: colors.panel },
   header: { minHeight: 52, paddingStart: 6, paddingEnd: 50 },
@@ -133,14 +133,11 @@ const useStyles = createStyleHook(({ colors }) => ({
   content: { flexGrow: 1, alignItems: 'center', gap: 12, padding: GUTTER },
   video: { flex: 1, alignSelf: 'stretch', minHeight: 180 },
   card: {
+    ...cardStyle,
     alignSelf: 'stretch',
     marginTop: 12,
     gap: 12,
     padding: 12,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.raised,
   },
   company: { flexDirection: 'row', alignItems: 'center', gap: 12, borderRadius: RADIUS.card },
   controls: {

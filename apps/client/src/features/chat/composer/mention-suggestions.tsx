@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { IconTile } from '#ui/avatar.tsx';
+import { CompactRow } from '#ui/compact-row.tsx';
 import { ScrollView } from '#ui/scroll-view.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
-import { GUTTER, OVERLAY_SHADOW, RADIUS } from '#ui/tokens.ts';
-import { Touchable } from '#ui/touchable.tsx';
+import { GUTTER, OVERLAY_SHADOW } from '#ui/tokens.ts';
 
 import { t } from '../translations.ts';
 import type { MentionCompletion } from './use-mentions.ts';
@@ -31,11 +31,10 @@ export function MentionSuggestions({
       style={styles.list}
     >
       {suggestions.map(({ alias, user }, index) => (
-        <Touchable
+        <CompactRow
           key={user?.id ?? alias}
           role="menuitem"
-          aria-current={index === activeIndex}
-          style={[styles.row, index === activeIndex && styles.activeRow]}
+          isSelected={index === activeIndex}
           onPress={() => selectSuggestion({ alias })}
         >
           {user ? (
@@ -49,17 +48,18 @@ export function MentionSuggestions({
           <Text variant="label" color="text3" numberOfLines={1} style={styles.detail}>
             {user?.email ?? t(isInThread ? 'everyoneInThreadHint' : 'everyoneHint')}
           </Text>
-        </Touchable>
+        </CompactRow>
       ))}
     </ScrollView>
   );
 }
 
-const useStyles = createStyleHook(({ colors, layout, targetSize }) => ({
+const useStyles = createStyleHook(({ cardStyle, colors, layout, targetSize }) => ({
   // In the flow on touch layouts, since Android does not scroll a view that lies outside its parent.
   list:
     layout === 'desktop'
       ? {
+          ...cardStyle,
           position: 'absolute',
           bottom: '100%',
           start: GUTTER,
@@ -67,21 +67,8 @@ const useStyles = createStyleHook(({ colors, layout, targetSize }) => ({
           maxWidth: 440,
           marginBottom: 4,
           padding: 4,
-          borderRadius: RADIUS.card,
-          borderWidth: 1,
-          borderColor: colors.line,
-          backgroundColor: colors.raised,
           boxShadow: OVERLAY_SHADOW,
         }
       : { flexGrow: 0, maxHeight: 3.5 * targetSize, padding: 4, borderTopWidth: 1, borderColor: colors.line },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    minHeight: targetSize,
-    paddingHorizontal: 8,
-    borderRadius: RADIUS.row,
-  },
-  activeRow: { backgroundColor: colors.accentSoft },
   detail: { flex: 1 },
 }));

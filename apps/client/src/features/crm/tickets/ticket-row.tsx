@@ -1,13 +1,12 @@
 import type { Ticket } from '@atrium/domain/crm/ticket-rows';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { UserAvatar } from '#platform/people/user-avatar.tsx';
 import { formatRecentTime, joinDetails } from '#ui/format.ts';
+import { GroupHeading } from '#ui/group-heading.tsx';
 import { ListRow } from '#ui/list-row.tsx';
 import { Text } from '#ui/text.tsx';
-import { GUTTER } from '#ui/tokens.ts';
 
 import { t as translateStatus } from '../translations.ts';
 import type { StatusHeading } from './ticket-groups.ts';
@@ -16,9 +15,9 @@ import { useRequester } from './use-requester.ts';
 
 export function StatusHeadingRow({ heading }: { heading: StatusHeading }): ReactNode {
   return (
-    <Text variant="label" weight={600} color="text2" role="heading" aria-level={2} style={styles.heading}>
-      {t('statusHeading', { status: translateStatus(heading.id), count: heading.ticketCount })}
-    </Text>
+    <GroupHeading
+      title={t('statusHeading', { status: translateStatus(heading.id), count: heading.ticketCount })}
+    />
   );
 }
 
@@ -48,7 +47,3 @@ export function TicketRow({ ticket, isSelected }: { ticket: Ticket; isSelected: 
     />
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingHorizontal: GUTTER, paddingTop: 14, paddingBottom: 4 },
-});

@@ -4,14 +4,14 @@ import { type ReactNode, useState } from 'react';
 
 import { useIsOffline } from '#platform/data/client.ts';
 import { IconButton } from '#ui/button.tsx';
+import { CompactRow } from '#ui/compact-row.tsx';
 import { Header } from '#ui/header.tsx';
 import { Icon } from '#ui/icon.tsx';
 import { ScrollView } from '#ui/scroll-view.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
-import { GUTTER, RADIUS } from '#ui/tokens.ts';
-import { Touchable } from '#ui/touchable.tsx';
+import { GUTTER } from '#ui/tokens.ts';
 
 import { SettingsDialog } from '../account/settings-dialog.tsx';
 import { ComposeButton } from '../compose/compose-buttons.tsx';
@@ -27,13 +27,7 @@ function FolderRow({ folder }: { folder: MailFolder }): ReactNode {
   const count = getBadgeCount(folder);
 
   return (
-    <Touchable
-      role="link"
-      aria-current={isSelected}
-      style={[styles.row, isSelected && styles.selected]}
-      activeStyle={isSelected ? styles.selected : undefined}
-      onPress={() => view.selectFolder(folder.id)}
-    >
+    <CompactRow role="link" isSelected={isSelected} onPress={() => view.selectFolder(folder.id)}>
       <Icon glyph={getFolderIcon(folder)} size={16} color={isSelected ? 'accent' : 'text2'} />
       <Text
         variant="label"
@@ -49,7 +43,7 @@ function FolderRow({ folder }: { folder: MailFolder }): ReactNode {
           {count}
         </Text>
       )}
-    </Touchable>
+    </CompactRow>
   );
 }
 
@@ -101,19 +95,10 @@ export function FolderPane({ account }: { account: MailAccount }): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ colors, targetSize }) => ({
+const useStyles = createStyleHook(({ colors }) => ({
   pane: { width: 200, borderEndWidth: 1, borderColor: colors.line, backgroundColor: colors.panel },
   content: { gap: 2, padding: 8 },
   compose: { marginTop: 4, marginBottom: 8 },
   heading: { marginTop: 12, paddingStart: 8 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    minHeight: targetSize,
-    paddingHorizontal: 8,
-    borderRadius: RADIUS.row,
-  },
-  selected: { backgroundColor: colors.accentSoft },
   name: { flex: 1 },
 }));

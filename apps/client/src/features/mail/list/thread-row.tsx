@@ -42,7 +42,6 @@ export function ThreadRow({
   const isOwnAddress = useIsOwnAddress();
   const isUnread = messages.some(({ isRead }) => !isRead);
   const isSelecting = isChecked !== undefined;
-  const selectedStyle = (isChecked ?? isOpen) ? styles.selected : undefined;
 
   return (
     <Touchable
@@ -50,8 +49,8 @@ export function ThreadRow({
       role={isSelecting ? 'checkbox' : 'link'}
       aria-checked={isChecked}
       aria-current={isOpen}
-      style={[styles.row, selectedStyle]}
-      activeStyle={selectedStyle}
+      isSelected={isChecked ?? isOpen}
+      style={styles.row}
     >
       {isUnread && <View role="img" aria-label={t('unread')} style={styles.dot} />}
       {isSelecting && <CheckMark isChecked={isChecked} />}
@@ -113,7 +112,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  selected: { backgroundColor: colors.accentSoft },
   dot: {
     position: 'absolute',
     top: 18,

@@ -7,7 +7,6 @@ import { IconTile } from '#ui/avatar.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
-import { RADIUS } from '#ui/tokens.ts';
 
 import { t } from '../translations.ts';
 import { JoinButton } from './join-button.tsx';
@@ -36,13 +35,6 @@ export function MeetingCard({ meetingId }: { meetingId: string }): ReactNode {
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  card: {
-    maxWidth: 360,
-    marginVertical: 4,
-    borderWidth: 1,
-    borderRadius: RADIUS.card,
-    borderColor: colors.line,
-    backgroundColor: colors.raised,
-  },
+const useStyles = createStyleHook(({ cardStyle }) => ({
+  card: { ...cardStyle, maxWidth: 360, marginVertical: 4 },
 }));

@@ -1,11 +1,9 @@
 import { type Meeting, meetingKind, MEETINGS } from '@atrium/domain/meetings/rows';
 import CalendarPlus from '@lucide/icons/icons/calendar-plus';
-import Hash from '@lucide/icons/icons/hash';
 import Video from '@lucide/icons/icons/video';
 import { router, useGlobalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useIsOffline } from '#platform/data/client.ts';
 import { useRows } from '#platform/data/rows.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
 import { AvatarStack } from '#platform/people/avatar-stack.tsx';
@@ -14,17 +12,17 @@ import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { IconTile } from '#ui/avatar.tsx';
 import { Button, HeaderButton } from '#ui/button.tsx';
 import { EmptyState } from '#ui/empty-state.tsx';
+import { GroupHeading } from '#ui/group-heading.tsx';
 import { ListRow } from '#ui/list-row.tsx';
 import { List } from '#ui/list.tsx';
 import { Column, Row } from '#ui/stack.tsx';
-import { Text } from '#ui/text.tsx';
 import { useTheme, createStyleHook } from '#ui/theme.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
 import { t } from '../translations.ts';
 import { JoinButton } from './join-button.tsx';
 import { describeMeetingTime, getMeetingStatus, type MeetingStatus } from './meeting-status.ts';
-import { useStartMeeting } from './use-start-meeting.ts';
+import { QuickActions } from './quick-actions.tsx';
 
 const SECTIONS: readonly MeetingStatus[] = ['inProgress', 'upcoming', 'earlier'];
 
@@ -48,14 +46,7 @@ function buildListItems(meetings: readonly Meeting[]): ListItem[] {
 function MeetingListItem({ item, isSelected }: { item: ListItem; isSelected: boolean }): ReactNode {
   const styles = useStyles();
   const { isPhone } = useTheme();
-
-  if (!('title' in item)) {
-    return (
-      <Text role="heading" aria-level={2} variant="label" weight={600} color="text2" style={styles.heading}>
-        {t(item.id)}
-      </Text>
-    );
-  }
+  if (!('title' in item)) return <GroupHeading title={t(item.id)} />;
 
   return (
     <Row style={styles.row}>
@@ -72,42 +63,6 @@ function MeetingListItem({ item, isSelected }: { item: ListItem; isSelected: boo
       </Column>
       {getMeetingStatus(item) !== 'earlier' && <JoinButton meeting={item} />}
     </Row>
-  );
-}
-
-function QuickActions({ canHost }: { canHost: boolean }): ReactNode {
-  const styles = useStyles();
-  const isOffline = useIsOffline();
-  const startProps = useStartMeeting();
-
-  return (
-    <Column gap={8} style={styles.actions}>
-      <Row gap={8}>
-        {canHost && (
-          <Button
-            {...startProps}
-            variant="primary"
-            isLarge
-            icon={Video}
-            label={t('startNow')}
-            style={styles.action}
-          />
-        )}
-        <Button
-          isLarge
-          icon={Hash}
-          label={t('joinByCode')}
-          isDisabled={isOffline}
-          style={styles.action}
-          onPress={() => router.navigate('/meetings/join')}
-        />
-      </Row>
-      {isOffline && (
-        <Text variant="label" color="text3">
-          {t('offlineHint')}
-        </Text>
-      )}
-    </Column>
   );
 }
 
@@ -141,8 +96,5 @@ export function MeetingListScreen(): ReactNode {
 }
 
 const useStyles = createStyleHook(({ isPhone }) => ({
-  actions: { paddingHorizontal: GUTTER, paddingTop: isPhone ? 8 : GUTTER, paddingBottom: 4 },
-  action: { flexGrow: isPhone ? 1 : 0 },
-  heading: { paddingHorizontal: GUTTER, paddingTop: 20, paddingBottom: 4 },
   row: { paddingEnd: isPhone ? GUTTER : 12 },
 }));
