@@ -1,9 +1,9 @@
 import { listSwitchableModules } from '@atrium/domain/engine/registry';
 import { startSession } from '@atrium/server/platform/auth/sessions';
 import { waitForJobs } from '@atrium/test/jobs';
+import { createTokenStore } from '@atrium/test/person';
 import { startTestServer } from '@atrium/test/server';
 import { PASSWORD } from '@atrium/test/settings';
-import { createTokenStore } from '@atrium/test/workspace';
 import { expect, test } from 'vitest';
 
 import { seedDemoWorkspace } from './seed.ts';

@@ -14,8 +14,8 @@ import { addPerson } from '../e2e/support/console.ts';
 import { test as baseTest, expect } from '../e2e/support/fixtures.ts';
 import { downloadAttachment, uploadAttachment } from '../support/attachments.ts';
 import { importFile, joinLines } from '../support/imports.ts';
+import { createPerson, createTokenStore } from '../support/person.ts';
 import { PASSWORD } from '../support/settings.ts';
-import { createPerson, createTokenStore } from '../support/workspace.ts';
 import { runDocumentedCommands, startServices } from './services.ts';
 
 const BUILD_TIMEOUT_MS = 900_000;

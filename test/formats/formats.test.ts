@@ -14,10 +14,10 @@ import { downloadAttachment } from '../support/attachments.ts';
 import { cleanups } from '../support/cleanups.ts';
 import { openTestDevice } from '../support/device.ts';
 import { createTestDatabase } from '../support/open-server.ts';
+import { createPerson, createTokenStore } from '../support/person.ts';
 import { searchIds } from '../support/search.ts';
 import { startTestServer } from '../support/server.ts';
 import { generateNextCode, postSession } from '../support/sign-in.ts';
-import { createPerson, createTokenStore } from '../support/workspace.ts';
 import { DEVICE_ENGINES } from './device-dumps.ts';
 import { describeSchema, loadDatabase, loadFiles } from './server-dumps.ts';
 

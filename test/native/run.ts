@@ -8,14 +8,25 @@ import { openTestServer } from '../support/open-server.ts';
 import { callPorts, callTestRoutes } from './call-services.ts';
 import { JEST_CONFIG } from './jest-config.ts';
 
+async function serializePerson({ id, workspaceId, email, tokenStore }) {
+  return { id, workspaceId, email, refreshToken: await tokenStore.readToken() };
+}
+
+async function serializeWorkspace({ domain, administrator, maya, jonas }) {
+  return {
+    domain,
+    administrator: await serializePerson(administrator),
+    maya: await serializePerson(maya),
+    jonas: await serializePerson(jonas),
+  };
+}
+
 // The server cannot load inside Jest's React Native environment, so it runs here and the tests reach it by HTTP.
 await runProgram(async () => {
   const tearDown = await setUpTemplateDatabase();
   const testRoutes = {
     registerRoutes: (app) =>
-      void app.post('/api/test/workspaces', async () => ({
-        domain: (await server.createWorkspace()).domain,
-      })),
+      void app.post('/api/test/workspaces', async () => serializeWorkspace(await server.createWorkspace())),
   };
   const server = await openTestServer({
     modules: [...serverModules, testRoutes, callTestRoutes],

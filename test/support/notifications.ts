@@ -3,7 +3,7 @@ import { sendNotifications } from '@atrium/server/platform/notify/send-notificat
 import { ApiClient } from '@atrium/sync/api/api-client';
 
 import { createGroup } from './chat.ts';
-import { createTokenStore } from './workspace.ts';
+import { createTokenStore } from './person.ts';
 
 /** The same person, signed in on another device. */
 export async function addSession(server, person) {

@@ -9,36 +9,10 @@ import { insertUser } from '@atrium/server/platform/organisation/users';
 import { createWorkspace } from '@atrium/server/platform/organisation/workspaces';
 import { ApiClient } from '@atrium/sync/api/api-client';
 
+import { createPerson, createTokenStore } from './person.ts';
 import { PASSWORD } from './settings.ts';
 
 const passwordHash = hashPassword(PASSWORD);
-
-export function createTokenStore(initialToken) {
-  let token = initialToken;
-  return { readToken: async () => token, writeToken: async (newToken) => void (token = newToken) };
-}
-
-/** A signed-in user who acts through REST. */
-export function createPerson(server, user, tokenStore) {
-  const api = new ApiClient(server.url, tokenStore);
-
-  return {
-    ...user,
-    api,
-    tokenStore,
-    sendCommand: (command, input) => api.sendCommand(command, input),
-    sendRequest: (request, input) => api.sendRequest(request, input),
-    listRows: (kind, parameters) => api.fetchAllRows(kind, parameters),
-    getRow: (kind, id) => api.fetchAuthorized(`/${kind.collection}/${id}`),
-
-    /** Runs a command that takes a new `id`, and returns that id. */
-    async createRow(command, input) {
-      const id = createId();
-      await api.sendCommand(command, { id, ...input });
-      return id;
-    },
-  };
-}
 
 /** A workspace with an administrator and the members Maya, Jonas and Priya. */
 export async function createTestWorkspace(server) {

@@ -78,7 +78,7 @@ test('a file that is sent offline arrives after a restart', async () => {
   launchApp(href);
   await pickFile(await writeCacheFile('plan.txt', 'North gate'));
   await pressControl('Send');
-  await findText('Waiting');
+  await findText('Pending');
   await quitApp();
 
   fetchSpy.mockRestore();

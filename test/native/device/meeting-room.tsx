@@ -20,7 +20,7 @@ let workspace;
 
 beforeEach(async () => {
   workspace = await createWorkspaceWithPbx();
-  const { api } = await workspace.signInByRest('admin');
+  const { api } = workspace.administrator;
   const settings = { url: 'ws://media.invalid', apiSecret: 'unused' };
   await api.sendRequest(saveConnection, { name: mediaServerConnection.name, settings });
 

@@ -2,10 +2,18 @@ import { createConversation } from '@atrium/domain/chat/conversation-commands';
 import { sendMessage } from '@atrium/domain/chat/message-commands';
 import { messageKind } from '@atrium/domain/chat/rows';
 import { createId } from '@atrium/domain/engine/ids';
+import { setModuleNotifications } from '@atrium/domain/notifications/commands';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createWorkspace, findInList, pressControl, signIn, typeText } from '../support/app.tsx';
 import { testRoute } from '../support/routes.ts';
+
+/** An alert would repeat a message's text on the screen. */
+async function createWorkspaceWithoutAlerts() {
+  const workspace = await createWorkspace();
+  await workspace.maya.sendCommand(setModuleNotifications, { module: 'chat', isEnabled: false });
+  return workspace;
+}
 
 testRoute('/chat', 'starts a conversation', async () => {
   const { maya, jonas } = await createWorkspace();
@@ -22,7 +30,7 @@ testRoute('/chat', 'starts a conversation', async () => {
 });
 
 test('an incoming message shows in the conversation list', async () => {
-  const { maya, jonas } = await createWorkspace();
+  const { maya, jonas } = await createWorkspaceWithoutAlerts();
   await signIn(maya);
   await screen.findByText('No conversations yet');
 
@@ -38,7 +46,7 @@ test('an incoming message shows in the conversation list', async () => {
 });
 
 testRoute('/chat/[conversationId]', 'replies in a thread after a long press', async () => {
-  const { maya, jonas } = await createWorkspace();
+  const { maya, jonas } = await createWorkspaceWithoutAlerts();
   const [conversationId, parentId] = [createId(), createId()];
   await jonas.api.sendCommand(createConversation, {
     id: conversationId,
@@ -62,7 +70,7 @@ testRoute('/chat/[conversationId]', 'replies in a thread after a long press', as
 });
 
 test("a screen reader opens a message's menu", async () => {
-  const { maya, jonas } = await createWorkspace();
+  const { maya, jonas } = await createWorkspaceWithoutAlerts();
   const conversationId = await jonas.createRow(createConversation, { type: 'group', memberIds: [maya.id] });
   await jonas.createRow(sendMessage, { conversationId, body: 'When do we start?' });
   await signIn(maya, `/chat/${conversationId}`);

@@ -49,8 +49,7 @@ testRoute('/contacts/colleagues/[userId]', 'starts a chat', async () => {
 });
 
 testRoute('/contacts/teams/[teamId]', 'opens a contact of the team', async () => {
-  const { maya, signInByRest } = await createWorkspace();
-  const administrator = await signInByRest('admin');
+  const { maya, administrator } = await createWorkspace();
   const teamId = await administrator.createRow(teamCommands.create, { name: 'Sales' });
   await maya.createRow(contactCommands.create, { name: 'Dana Reyes', teamId });
   await signIn(maya, `/contacts/teams/${teamId}`);

@@ -5,8 +5,7 @@ import { customFieldCommands } from '@atrium/domain/organisation/custom-field-co
 import { createWorkspace, expectRows, pressControl, signIn, typeText } from '../support/app.tsx';
 
 test('a custom number is entered with a decimal comma', async () => {
-  const { maya, signInByRest } = await createWorkspace();
-  const administrator = await signInByRest('admin');
+  const { maya, administrator } = await createWorkspace();
   await administrator.api.sendCommand(customFieldCommands.create, {
     id: createId(),
     entity: 'contact',

@@ -10,8 +10,8 @@ import { testRoute } from '../support/routes.ts';
 
 /** Maya's inbox holds one mail from Jonas. */
 async function createInbox() {
-  const { maya, jonas, signInByRest } = await createWorkspace();
-  await saveMailServers({ administrator: await signInByRest('admin') });
+  const { maya, jonas, administrator } = await createWorkspace();
+  await saveMailServers({ administrator });
   await Promise.all([maya, jonas].map(connectTestMailbox));
   await jonas.api.sendCommand(sendMail, {
     id: createId(),

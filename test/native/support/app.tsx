@@ -1,8 +1,6 @@
-import { createId } from '@atrium/domain/engine/ids';
-import { ApiClient } from '@atrium/sync/api/api-client';
 import { fetchJson } from '@atrium/sync/api/http';
-import { cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { once } from 'es-toolkit';
+import { cleanupAsync, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { mapValues, once } from 'es-toolkit';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { deleteItemAsync } from 'expo-secure-store';
@@ -12,6 +10,7 @@ import { createProductionPorts } from '../../../apps/client/adapters/ports.nativ
 import { features } from '../../../apps/client/src/features.ts';
 import { AppContext, createAppServices } from '../../../apps/client/src/platform/app.ts';
 import { hideToast } from '../../../apps/client/src/ui/toast.tsx';
+import { createPerson, createTokenStore } from '../../support/person.ts';
 import { PASSWORD } from '../../support/settings.ts';
 import { callKitModule, phoneSystem } from './callkit.ts';
 import { resetAppState } from './device.ts';
@@ -41,7 +40,7 @@ function trackFeature(feature) {
 }
 
 export async function quitApp() {
-  cleanup();
+  await cleanupAsync();
   hideToast();
   for (const stopFeature of featureStops.splice(0)) stopFeature();
   callKitModule.removeAllListeners();
@@ -85,24 +84,14 @@ export function launchApp(location) {
   renderApp(location);
 }
 
-/** Returns the workspace's domain, and REST clients for Maya and Jonas. */
-export async function createWorkspace() {
-  const { domain } = await fetchJson(`${SERVER_URL}/api/test/workspaces`, { body: {} });
+function connectPerson({ refreshToken, ...user }) {
+  return createPerson({ url: SERVER_URL }, user, createTokenStore(refreshToken));
+}
 
-  async function signInByRest(name) {
-    const api = new ApiClient(SERVER_URL, { writeToken: async () => {} });
-    return {
-      api,
-      sendCommand: (command, input) => api.sendCommand(command, input),
-      async createRow(command, input) {
-        const id = createId();
-        await api.sendCommand(command, { ...input, id });
-        return id;
-      },
-      ...(await api.signIn({ workspace: domain, email: `${name}@${domain}`, password: PASSWORD })),
-    };
-  }
-  return { domain, signInByRest, maya: await signInByRest('maya'), jonas: await signInByRest('jonas') };
+/** Returns the workspace's domain, and REST clients for `administrator`, `maya` and `jonas`. */
+export async function createWorkspace() {
+  const { domain, ...people } = await fetchJson(`${SERVER_URL}/api/test/workspaces`, { body: {} });
+  return { domain, ...mapValues(people, connectPerson) };
 }
 
 export async function typeText(label, text) {

@@ -23,7 +23,7 @@ globalThis.setTimeout = (callback, delayMs, ...parameters) => {
 /** A workspace on the development relay, in which Maya is 201 and Jonas is 202. */
 export async function createWorkspaceWithPbx() {
   const workspace = await createWorkspace();
-  const { api } = await workspace.signInByRest('admin');
+  const { api } = workspace.administrator;
   const webSocketUrl = `ws://127.0.0.1:${await getPort({ host: '127.0.0.1' })}`;
   const settings = { webSocketUrl, ariUrl: 'http://127.0.0.1', password: 'unused', ringSeconds: 120 };
 

@@ -3,10 +3,10 @@ import { disableUser, enableUser, setModuleEnabled } from '@atrium/domain/organi
 import { createUser } from '@atrium/domain/organisation/requests';
 import { taskCommands } from '@atrium/domain/tasks/commands';
 import { ApiClient } from '@atrium/sync/api/api-client';
+import { createTokenStore } from '@atrium/test/person';
 import { startTestServer } from '@atrium/test/server';
 import { PASSWORD } from '@atrium/test/settings';
 import { expectRefusal, verifyCommand } from '@atrium/test/verify-command';
-import { createTokenStore } from '@atrium/test/workspace';
 import { beforeEach, expect, test } from 'vitest';
 
 const server = await startTestServer();
