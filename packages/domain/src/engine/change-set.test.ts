@@ -2,6 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { z } from 'zod';
 
 import { planChanges } from './change-set.ts';
+import { runToCompletion } from './coroutine.ts';
 import { defineKind } from './kind.ts';
 import { RecordStore } from './record-store.ts';
 import { createRegistry } from './registry.ts';
@@ -22,17 +23,19 @@ const registry = createRegistry([{ name: 'tree', kinds: [nodeKind], commands: []
 let store;
 
 function planAudiences(...writes) {
-  const { changes } = planChanges(registry, store, writes);
+  const { changes } = runToCompletion(planChanges(registry, store, writes));
   return Object.fromEntries(changes.map(({ id, next }) => [id, next?.audience ?? 'deleted']));
 }
 
 beforeEach(() => {
   store = new RecordStore();
-  const { changes } = planChanges(registry, store, [
-    insertRow(nodeKind, { id: 'root', parentId: null, keys: ['team'] }),
-    insertRow(nodeKind, { id: 'child', parentId: 'root', keys: [] }),
-    insertRow(nodeKind, { id: 'grandchild', parentId: 'child', keys: ['guest'] }),
-  ]);
+  const { changes } = runToCompletion(
+    planChanges(registry, store, [
+      insertRow(nodeKind, { id: 'root', parentId: null, keys: ['team'] }),
+      insertRow(nodeKind, { id: 'child', parentId: 'root', keys: [] }),
+      insertRow(nodeKind, { id: 'grandchild', parentId: 'child', keys: ['guest'] }),
+    ]),
+  );
   for (const { next } of changes) store.putRecord(next);
 });
 

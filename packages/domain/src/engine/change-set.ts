@@ -1,4 +1,5 @@
 import { areKeysEqual, type RowAccess } from './access.ts';
+import type { Coroutine } from './coroutine.ts';
 import { toValidationError } from './input.ts';
 import type { Row, RowKind, RowRecord } from './kind.ts';
 import { createNoAccessError } from './problem.ts';
@@ -39,7 +40,7 @@ class ChangePlanner {
     private readonly source: RecordSource,
   ) {}
 
-  applyWrite(write: Exclude<Write, RaisedEvent>): void {
+  applyWrite(write: Exclude<Write, RaisedEvent>): Coroutine {
     const { kind } = write;
 
     switch (write.type) {
@@ -56,36 +57,38 @@ class ChangePlanner {
     }
   }
 
-  private putRow(kind: RowKind, unvalidatedRow: Row, current: RowRecord | undefined): void {
+  private putRow(kind: RowKind, unvalidatedRow: Row, current: RowRecord | undefined): Coroutine {
     const result = kind.schema.safeParse(unvalidatedRow);
     if (!result.success) throw toValidationError(result.error);
 
-    this.putValidRow(kind, result.data, current);
+    return this.putValidRow(kind, result.data, current);
   }
 
   /** A child whose access changes keeps its `row` object, by which the server stores only that change. */
-  private putValidRow(kind: RowKind, row: Row, current: RowRecord | undefined): void {
+  private *putValidRow(kind: RowKind, row: Row, current: RowRecord | undefined): Coroutine {
     const { audience, editors } = kind.getAccess(row, () => this.getParentAccess(kind, row, current));
     const next = { kind: kind.name, row, audience, editors };
     this.written.putRecord(next);
     mergeChange(this.changes, { kind, id: row.id, previous: current, next });
+    yield;
 
     if (current && !(areKeysEqual(current.audience, audience) && areKeysEqual(current.editors, editors))) {
       for (const child of this.listChildren(kind, row.id)) {
-        this.putValidRow(this.registry.getKind(child.kind), child.row, child);
+        yield* this.putValidRow(this.registry.getKind(child.kind), child.row, child);
       }
     }
   }
 
-  private deleteRow(kind: RowKind, id: string): void {
+  private *deleteRow(kind: RowKind, id: string): Coroutine {
     const current = this.findRecord(kind.name, id);
     if (!current) return;
 
     this.written.deleteRecord(kind.name, id);
     mergeChange(this.changes, { kind, id, previous: current, next: undefined });
+    yield;
 
     for (const child of this.listChildren(kind, id)) {
-      this.deleteRow(this.registry.getKind(child.kind), child.row.id);
+      yield* this.deleteRow(this.registry.getKind(child.kind), child.row.id);
     }
   }
 
@@ -133,13 +136,17 @@ export function mergeChange(changes: Map<string, RowChange>, change: RowChange):
 }
 
 /** Turns writes into validated row changes, with access computed and cascades applied. */
-export function planChanges(registry: Registry, source: RecordSource, writes: readonly Write[]): ChangeSet {
+export function* planChanges(
+  registry: Registry,
+  source: RecordSource,
+  writes: readonly Write[],
+): Coroutine<ChangeSet> {
   const planner = new ChangePlanner(registry, source);
   const events: RaisedEvent[] = [];
 
   for (const write of writes) {
     if (write.type === 'event') events.push(write);
-    else planner.applyWrite(write);
+    else yield* planner.applyWrite(write);
   }
   return { changes: [...planner.changes.values()], events };
 }

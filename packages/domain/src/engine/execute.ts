@@ -1,5 +1,6 @@
 import { type ChangeSet, planChanges } from './change-set.ts';
 import type { Command, CommandContext } from './command.ts';
+import type { Coroutine } from './coroutine.ts';
 import { authorizeOperation } from './operation.ts';
 import type { RecordSource } from './record-store.ts';
 import type { Registry } from './registry.ts';
@@ -10,10 +11,14 @@ export interface Invocation extends Omit<CommandContext, 'rows'> {
 }
 
 /** Checks access and runs a command whose input is already parsed. Throws a `ProblemError` to refuse. */
-export function executeCommand(registry: Registry, source: RecordSource, invocation: Invocation): ChangeSet {
+export function* executeCommand(
+  registry: Registry,
+  source: RecordSource,
+  invocation: Invocation,
+): Coroutine<ChangeSet> {
   const { command, input, viewer, now } = invocation;
   authorizeOperation(command, input, viewer, source);
 
   const writes = command.apply({ input, viewer, now, rows: createRowReader(source) });
-  return planChanges(registry, source, writes);
+  return yield* planChanges(registry, source, writes);
 }

@@ -1,5 +1,6 @@
 import { canRead, type Viewer } from '@atrium/domain/engine/access';
 import type { RowChange } from '@atrium/domain/engine/change-set';
+import { runToCompletion } from '@atrium/domain/engine/coroutine';
 import { executeCommand } from '@atrium/domain/engine/execute';
 import { parseInput } from '@atrium/domain/engine/input';
 import type { RecordSource } from '@atrium/domain/engine/record-store';
@@ -48,7 +49,7 @@ export function dryRunEntry(
       viewer,
       now: entry.createdAt,
     };
-    return { changes: executeCommand(registry, source, invocation).changes, scopes };
+    return { changes: runToCompletion(executeCommand(registry, source, invocation)).changes, scopes };
   } catch (error) {
     return { changes: [], error, scopes };
   }

@@ -1,4 +1,5 @@
 import { getRecordKey, type RowChange } from '@atrium/domain/engine/change-set';
+import type { Coroutine } from '@atrium/domain/engine/coroutine';
 import type { Link, RowRecord } from '@atrium/domain/engine/kind';
 import { type Filter, isRange } from '@atrium/domain/engine/query';
 import { type RecordSource, RecordStore } from '@atrium/domain/engine/record-store';
@@ -7,6 +8,7 @@ import { createRowReader, type RowReader } from '@atrium/domain/engine/row-reade
 import { groupBy } from 'es-toolkit';
 
 import type { Connection } from '../db/connection.ts';
+import { runInSlices } from '../time-slices.ts';
 import { buildFilterCondition } from './conditions.ts';
 import { selectLinkedRecords, selectRecords, selectRecordsByField } from './select.ts';
 
@@ -52,11 +54,11 @@ export class RecordCache implements RecordSource {
   }
 
   /** Returns the result, or throws the error, of the first run of `compute` that missed nothing. */
-  async evaluate<TResult>(compute: (source: RecordSource) => TResult): Promise<TResult> {
+  async evaluate<TResult>(compute: (source: RecordSource) => TResult | Promise<TResult>): Promise<TResult> {
     for (;;) {
       const missCountBefore = this.missCount;
       try {
-        const result = compute(this);
+        const result = await compute(this);
         if (this.missCount === missCountBefore) return result;
       } catch (error) {
         if (this.missCount === missCountBefore) throw error;
@@ -79,12 +81,7 @@ export class RecordCache implements RecordSource {
     this.missingLinks.clear();
     this.missingListings.clear();
 
-    for (const record of (await Promise.all(selections)).flat()) {
-      const key = getRecordKey(record.kind, record.row.id);
-      // A row that is already loaded may hold changes that the database has not seen yet.
-      if (!this.loadedKeys.has(key)) this.store.putRecord(record);
-      this.loadedKeys.add(key);
-    }
+    await runInSlices(this.addRecords((await Promise.all(selections)).flat()));
     for (const key of keys) this.loadedKeys.add(key);
   }
 
@@ -96,6 +93,16 @@ export class RecordCache implements RecordSource {
     this.loadedKeys.add(getRecordKey(kind.name, id));
     if (next) this.store.putRecord(next);
     else this.store.deleteRecord(kind.name, id);
+  }
+
+  private *addRecords(records: readonly RowRecord[]): Coroutine {
+    for (const record of records) {
+      const key = getRecordKey(record.kind, record.row.id);
+      // A row that is already loaded may hold changes that the database has not seen yet.
+      if (!this.loadedKeys.has(key)) this.store.putRecord(record);
+      this.loadedKeys.add(key);
+      yield;
+    }
   }
 
   private recordCacheMiss<TMissing>(missing: Map<string, TMissing>, key: string, value: TMissing): void {

@@ -1,11 +1,14 @@
 import type { RowChange } from '@atrium/domain/engine/change-set';
 import { getOrCreate } from '@atrium/domain/engine/collections';
 import type { RowKind, RowRecord } from '@atrium/domain/engine/kind';
-import { groupBy } from 'es-toolkit';
+import { chunk, groupBy } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Statement } from '../db/connection.ts';
 import { type Column, getTable } from './table.ts';
+
+/** Building the statements of more would block the event loop. A full batch of commands has fewer. */
+export const CHANGES_PER_CHUNK = 1000;
 
 const ACCESS_COLUMNS: readonly Column[] = ['audience', 'editors'].map((name) => ({
   field: name,
@@ -59,6 +62,16 @@ function buildKindStatements(kind: RowKind, changes: readonly RowChange[]): Stat
   if (updated.length > 0) statements.push(buildUpdate(kind, updated));
   if (inserted.length > 0) statements.push(buildInsert(kind, inserted));
   return [...statements, ...buildAccessUpdates(kind, accessUpdated)];
+}
+
+/** Deletions come first and inserts last, as they do within a chunk. */
+export function chunkChanges(changes: readonly RowChange[]): RowChange[][] {
+  const orderedChanges = [
+    ...changes.filter(({ next }) => !next),
+    ...changes.filter(({ previous, next }) => previous && next),
+    ...changes.filter(({ previous, next }) => !previous && next),
+  ];
+  return chunk(orderedChanges, CHANGES_PER_CHUNK);
 }
 
 /** At most three statements per table, and one for each access that unchanged rows inherit. */

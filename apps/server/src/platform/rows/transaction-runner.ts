@@ -46,7 +46,7 @@ export function createTransactionRunner(
   // Waiting here, and not for the advisory lock, keeps a busy lane from occupying the whole pool.
   const laneQueues = new Map<string, LimitFunction>();
 
-  /** Everything leaves in one round trip. The log entry comes last, because its counter blocks other commits. */
+  /** All but a bulk change leaves in one round trip. The log entry comes last, because its counter blocks other commits. */
   async function commitTransaction(
     connection: OpenTransaction,
     transaction: StagedTransaction,
@@ -66,7 +66,7 @@ export function createTransactionRunner(
     const isLogged = rowChanges.length + content.accessChanges.length + content.acknowledgements.length > 0;
 
     const statements = [
-      ...transaction.takeUnflushedStatements(),
+      ...(await transaction.flushExceptLastChunk()),
       ...access.statements,
       ...buildAcknowledgementStatements(transaction.acknowledgements),
       ...eventOutbox.buildInsertStatements(transaction.events),

@@ -1,6 +1,7 @@
 import { listAddedAttachments } from '@atrium/domain/attachments/changes';
 import type { Viewer } from '@atrium/domain/engine/access';
 import { type ChangeSet, mergeChange, planChanges, type RowChange } from '@atrium/domain/engine/change-set';
+import type { Coroutine } from '@atrium/domain/engine/coroutine';
 import { executeCommand, type Invocation } from '@atrium/domain/engine/execute';
 import { ProblemError } from '@atrium/domain/engine/problem';
 import type { Registry } from '@atrium/domain/engine/registry';
@@ -15,8 +16,9 @@ import type { WorkspaceConnection } from '../db/database.ts';
 import type { DeviceAcknowledgement } from '../feed/delta.ts';
 import type { JobDefinition, JobOptions, QueuedJob } from '../jobs/definition.ts';
 import { buildSearchStatements } from '../search/index-rows.ts';
+import { runInSlices } from '../time-slices.ts';
 import { RecordCache } from './record-cache.ts';
-import { buildRowStatements } from './store-rows.ts';
+import { buildRowStatements, chunkChanges } from './store-rows.ts';
 
 /** The one way to write declared rows. Each write is stored with its audience, search text and log entry. */
 export interface Transaction extends WorkspaceConnection {
@@ -62,32 +64,34 @@ export class StagedTransaction implements Transaction {
   }
 
   async write(writes: readonly Write[]): Promise<void> {
-    const changeSet = await this.cache.evaluate((source) => planChanges(this.registry, source, writes));
+    const changeSet = await this.cache.evaluate((source) =>
+      runInSlices(planChanges(this.registry, source, writes)),
+    );
     if (this.caller) await this.assertAttachments(changeSet, this.caller);
-    this.stage(changeSet);
+    await runInSlices(this.stageChanges(changeSet));
   }
 
   async runCommand(invocation: Omit<Invocation, 'now'>): Promise<void> {
     const timedInvocation = { ...invocation, now: this.now };
     const changeSet = await this.cache.evaluate((source) =>
-      executeCommand(this.registry, source, timedInvocation),
+      runInSlices(executeCommand(this.registry, source, timedInvocation)),
     );
     await this.assertAttachments(changeSet, invocation.viewer);
-    this.stage(changeSet);
+    await runInSlices(this.stageChanges(changeSet));
   }
 
   async flush(): Promise<void> {
-    await Promise.all(this.takeUnflushedStatements().map((statement) => this.query(statement)));
+    await this.runStatements(await this.flushExceptLastChunk());
   }
 
-  takeUnflushedStatements(): Statement[] {
-    const changes = [...this.unflushedChanges.values()];
+  /** Returns the statements of the last chunk, which can share a round trip with the commit. */
+  async flushExceptLastChunk(): Promise<Statement[]> {
+    const chunks = chunkChanges([...this.unflushedChanges.values()]);
+    const lastChunk = chunks.pop() ?? [];
     this.unflushedChanges.clear();
-    return [
-      ...buildRowStatements(changes),
-      ...buildSearchStatements(changes),
-      ...buildBlobReferenceStatements(changes, this.now),
-    ];
+
+    for (const changes of chunks) await this.runStatements(this.buildStatements(changes));
+    return this.buildStatements(lastChunk);
   }
 
   enqueueJob<TPayload>(job: JobDefinition<TPayload>, payload: TPayload, options: JobOptions = {}): void {
@@ -98,13 +102,25 @@ export class StagedTransaction implements Transaction {
     this.accessChanges.push({ subject });
   }
 
+  private async runStatements(statements: readonly Statement[]): Promise<void> {
+    await Promise.all(statements.map((statement) => this.query(statement)));
+  }
+
+  private buildStatements(changes: readonly RowChange[]): Statement[] {
+    return [
+      ...buildRowStatements(changes),
+      ...buildSearchStatements(changes),
+      ...buildBlobReferenceStatements(changes, this.now),
+    ];
+  }
+
   private async assertAttachments({ changes }: ChangeSet, viewer: Viewer): Promise<void> {
     for (const attachment of changes.flatMap(listAddedAttachments)) {
       await assertAttachable(this, this.registry, viewer, attachment);
     }
   }
 
-  private stage({ changes, events }: ChangeSet): void {
+  private *stageChanges({ changes, events }: ChangeSet): Coroutine {
     // The primary key catches other duplicates, but here the insert would be merged into an update.
     if (changes.some(({ kind, id, previous }) => !previous && this.cache.hasLoadedRecord(kind.name, id))) {
       throw new ProblemError('conflict', 'An item with this id already exists.');
@@ -114,6 +130,7 @@ export class StagedTransaction implements Transaction {
       this.cache.applyChange(change);
       mergeChange(this.changes, change);
       mergeChange(this.unflushedChanges, change);
+      yield;
     }
     for (const event of events) this.events.push(event);
   }
