@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { createRequiredTextField } from '../engine/fields.ts';
+import { createRequiredTextField, uncheckedId } from '../engine/fields.ts';
 import { ProblemError } from '../engine/problem.ts';
-import { uncheckedId } from '../engine/references.ts';
 import { truncateText } from '../engine/text.ts';
 
 export const MAX_ATTACHMENT_BYTES = 100 * 1024 * 1024;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { newId, uncheckedId } from '../engine/references.ts';
+import { newId, uncheckedId } from '../engine/fields.ts';
 import { defineRequest } from '../engine/request.ts';
 import { ORGANISATION } from '../organisation/rows.ts';
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { createTextField, idField, timestampField } from '../engine/fields.ts';
-import { uncheckedId } from '../engine/references.ts';
+import { createTextField, idField, timestampField, uncheckedId } from '../engine/fields.ts';
 import { defineRequest } from '../engine/request.ts';
 import { ORGANISATION } from '../organisation/rows.ts';
 

@@ -1,8 +1,7 @@
 /** Requests about the caller's own account. */
 import { z } from 'zod';
 
-import { idField, timestampField } from '../engine/fields.ts';
-import { uncheckedId } from '../engine/references.ts';
+import { idField, timestampField, uncheckedId } from '../engine/fields.ts';
 import { defineRequest } from '../engine/request.ts';
 import { ORGANISATION } from '../organisation/rows.ts';
 import { currentPasswordField, newPasswordField, twoStepCodeSchema, twoStepSetupSchema } from './protocol.ts';

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { defineCommand } from '../engine/command.ts';
 import { toPatchShape } from '../engine/crud.ts';
+import { newId } from '../engine/fields.ts';
 import { ProblemError } from '../engine/problem.ts';
-import { newId, requireEditable, requireReadable } from '../engine/references.ts';
+import { requireEditable, requireReadable } from '../engine/references.ts';
 import type { RowReader } from '../engine/row-reader.ts';
 import { shiftTimestamp } from '../engine/wall-clock.ts';
 import { insertRow, updateRow, type Write } from '../engine/writes.ts';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { idField, timestampField } from '../engine/fields.ts';
-import { requireReadable, uncheckedId } from '../engine/references.ts';
+import { idField, timestampField, uncheckedId } from '../engine/fields.ts';
+import { requireReadable } from '../engine/references.ts';
 import { defineRequest } from '../engine/request.ts';
 import { MS_PER_DAY } from '../engine/wall-clock.ts';
 import { userKind } from '../organisation/rows.ts';

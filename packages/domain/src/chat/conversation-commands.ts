@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { type CommandContext, defineCommand } from '../engine/command.ts';
+import { uncheckedId } from '../engine/fields.ts';
 import { deriveId, isDerivedId } from '../engine/ids.ts';
 import { createFieldError, ProblemError } from '../engine/problem.ts';
-import { requireEditable, requireReadable, uncheckedId } from '../engine/references.ts';
+import { requireEditable, requireReadable } from '../engine/references.ts';
 import { insertRow, updateRow, type Write } from '../engine/writes.ts';
 import { userKind } from '../organisation/rows.ts';
 import {

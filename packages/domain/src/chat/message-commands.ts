@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { attachmentsField } from '../attachments/attachment.ts';
 import { defineCommand } from '../engine/command.ts';
+import { newId } from '../engine/fields.ts';
 import { deriveId } from '../engine/ids.ts';
 import { createFieldError, ProblemError } from '../engine/problem.ts';
-import { newId, requireEditable, requireReadable } from '../engine/references.ts';
+import { requireEditable, requireReadable } from '../engine/references.ts';
 import type { RowReader } from '../engine/row-reader.ts';
 import { deleteRow, insertRow, raiseEvent, updateRow, type Write } from '../engine/writes.ts';
 import { userKind } from '../organisation/rows.ts';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { defineCommand } from '../engine/command.ts';
-import { requireEditable, uncheckedId } from '../engine/references.ts';
+import { uncheckedId } from '../engine/fields.ts';
+import { requireEditable } from '../engine/references.ts';
 import type { RowReader } from '../engine/row-reader.ts';
 import { deleteRow, insertRow, raiseEvent, updateRow, type Write } from '../engine/writes.ts';
 import { contactMade } from './events.ts';

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import { getAdminKey, getUserKey, WORKSPACE_KEY } from '../engine/access.ts';
-import { createTextField, idField, timestampField } from '../engine/fields.ts';
+import { createTextField, idField, newId, timestampField } from '../engine/fields.ts';
 import { defineTranslations } from '../engine/i18n.ts';
 import { defineKind, type SearchText } from '../engine/kind.ts';
-import { newId } from '../engine/references.ts';
 import { channelField } from './events.ts';
 import { CONTACTS } from './rows.ts';
 

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import type { AccessLevel } from './access.ts';
 import { type Command, type CommandContext, defineCommand } from './command.ts';
+import { newId } from './fields.ts';
 import type { Row, RowKind } from './kind.ts';
-import { newId, requireEditable } from './references.ts';
+import { requireEditable } from './references.ts';
 import { deleteRow, insertRow, updateRow } from './writes.ts';
 
 type InputWithId<TShape extends z.ZodRawShape> = z.ZodObject<{ id: z.ZodUUID } & TShape, z.core.$strict>;

@@ -1,7 +1,17 @@
 import { z } from 'zod';
 
+import { isDerivedId } from './ids.ts';
+
 /** Lower case, because ids are compared as strings and PostgreSQL returns them in lower case. */
 export const idField = z.uuid().toLowerCase();
+
+/** The id of a row that a command inserts. Derived ids are reserved, so that no caller can occupy another's. */
+export const newId = idField
+  .refine((id) => !isDerivedId(id), 'Use a random UUID (version 4 or 7).')
+  .describe('A new random UUID.');
+
+/** An id in an input that does not name a declared row, or that the operation checks itself. */
+export const uncheckedId = idField.clone();
 
 const STORABLE_YEAR = /^(?!0000)\d{4}-/;
 const NORMALIZED_TIMESTAMP_END = /\.\d{3}Z$/;

@@ -1,8 +1,8 @@
 import { canRead } from './access.ts';
 import type { CommandContext } from './command.ts';
+import { uncheckedId } from './fields.ts';
 import type { Row, RowKind } from './kind.ts';
 import { type Filter, matchesFilter } from './query.ts';
-import { uncheckedId } from './references.ts';
 import { updateRow, type Write } from './writes.ts';
 
 /** The distance between ranks at either end of a list. */

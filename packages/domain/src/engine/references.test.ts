@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { z } from 'zod';
 
 import { userKind } from '../organisation/rows.ts';
-import { idField } from './fields.ts';
-import { listIdsAtPath, listReferences, newId, requireReadable } from './references.ts';
+import { idField, newId } from './fields.ts';
+import { listIdsAtPath, listReferences, requireReadable } from './references.ts';
 
 test('an id without a rule cannot be part of an input', () => {
   const schema = z.object({ items: z.array(z.object({ ownerId: idField.nullish() })) });

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { canEdit, canRead, type Viewer } from './access.ts';
-import { idField } from './fields.ts';
-import { isDerivedId } from './ids.ts';
+import { idField, newId, uncheckedId } from './fields.ts';
 import type { RowKind } from './kind.ts';
 import { createNoAccessError } from './problem.ts';
 import type { RecordSource } from './record-store.ts';
@@ -17,23 +16,12 @@ export interface Reference extends IdRule {
   readonly path: readonly string[];
 }
 
-const idRules = new WeakMap<z.core.$ZodType, IdRule | 'unchecked'>();
+const idRules = new WeakMap<z.core.$ZodType, IdRule>();
 
-function markId(schema: z.ZodUUID, rule: IdRule | 'unchecked'): z.ZodUUID {
+function markId(schema: z.ZodUUID, rule: IdRule): z.ZodUUID {
   idRules.set(schema, rule);
   return schema;
 }
-
-/** The id of a row that the command inserts. Derived ids are reserved, so that no caller can occupy another's. */
-export const newId = markId(
-  idField
-    .refine((id) => !isDerivedId(id), 'Use a random UUID (version 4 or 7).')
-    .describe('A new random UUID.'),
-  'unchecked',
-);
-
-/** An id that does not name a declared row, or that the command checks itself. */
-export const uncheckedId = markId(idField.clone(), 'unchecked');
 
 export function requireReadable(kind: RowKind): z.ZodUUID {
   return markId(idField.describe(`The id of a readable ${kind.name}.`), { kind, isAllowed: canRead });
@@ -65,13 +53,15 @@ export function listReferences(schema: z.core.$ZodType, path: readonly string[] 
     return listInnerSchemas(schema).flatMap((child) => listReferences(child, path));
   }
 
+  if (schema === newId || schema === uncheckedId) return [];
+
   const rule = idRules.get(schema);
   if (!rule) {
     throw new Error(
       `Input id "${path.join('.')}" must be newId, uncheckedId, requireReadable or requireEditable`,
     );
   }
-  return rule === 'unchecked' ? [] : [{ ...rule, path }];
+  return [{ ...rule, path }];
 }
 
 /** Lists the ids that `input` holds at `path`. */

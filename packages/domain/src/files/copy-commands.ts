@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { attachmentSchema } from '../attachments/attachment.ts';
 import { defineCommand } from '../engine/command.ts';
-import { newId } from '../engine/references.ts';
+import { newId } from '../engine/fields.ts';
 import { uploadFile } from './commands.ts';
 import { FILES } from './rows.ts';
 import { listItemsByName, resolveLocation } from './tree.ts';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { uncheckedId } from '../engine/references.ts';
+import { uncheckedId } from '../engine/fields.ts';
 import { defineRequest } from '../engine/request.ts';
 import { ORGANISATION } from '../organisation/rows.ts';
 import { importProgressSchema } from './protocol.ts';

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { attachmentsField } from '../attachments/attachment.ts';
 import { type CommandContext, defineCommand } from '../engine/command.ts';
-import { createTextField } from '../engine/fields.ts';
+import { createTextField, newId, uncheckedId } from '../engine/fields.ts';
 import { createNoAccessError, ProblemError } from '../engine/problem.ts';
-import { newId, requireEditable, uncheckedId } from '../engine/references.ts';
+import { requireEditable } from '../engine/references.ts';
 import type { RowReader } from '../engine/row-reader.ts';
 import { updateRow, type Write } from '../engine/writes.ts';
 import { isValidAddress } from './addresses.ts';

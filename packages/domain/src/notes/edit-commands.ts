@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { type CommandContext, defineCommand } from '../engine/command.ts';
+import { newId } from '../engine/fields.ts';
 import { deriveId } from '../engine/ids.ts';
 import { createNoAccessError } from '../engine/problem.ts';
-import { newId, requireEditable } from '../engine/references.ts';
+import { requireEditable } from '../engine/references.ts';
 import { MS_PER_MINUTE } from '../engine/wall-clock.ts';
 import { deleteRow, insertRow, updateRow, type Write } from '../engine/writes.ts';
 import {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { requireEditable, uncheckedId } from '../engine/references.ts';
+import { uncheckedId } from '../engine/fields.ts';
+import { requireEditable } from '../engine/references.ts';
 import { defineSignal } from '../engine/signal.ts';
 import { noteKind, NOTES } from './rows.ts';
 

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { defineCommand } from '../engine/command.ts';
 import { toPatchShape } from '../engine/crud.ts';
+import { newId } from '../engine/fields.ts';
 import { createFieldError, ProblemError } from '../engine/problem.ts';
-import { newId, requireEditable } from '../engine/references.ts';
+import { requireEditable } from '../engine/references.ts';
 import type { RowReader } from '../engine/row-reader.ts';
 import { insertRow, updateRow } from '../engine/writes.ts';
 import { type CustomField, customFieldKind, customFieldSchema, getOptionLabel } from './custom-field-rows.ts';

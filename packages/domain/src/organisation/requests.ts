@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { newPasswordField } from '../auth/protocol.ts';
-import { newId, requireEditable } from '../engine/references.ts';
+import { newId } from '../engine/fields.ts';
+import { requireEditable } from '../engine/references.ts';
 import { defineRequest } from '../engine/request.ts';
 import { roleIdsField } from './commands.ts';
 import { moduleNameField, ORGANISATION, userFields, userKind, userSchema } from './rows.ts';

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { defineCommand } from '../engine/command.ts';
 import { toPatchShape } from '../engine/crud.ts';
+import { newId } from '../engine/fields.ts';
 import { ProblemError } from '../engine/problem.ts';
-import { newId, requireEditable } from '../engine/references.ts';
+import { requireEditable } from '../engine/references.ts';
 import { deleteRow, insertRow, updateRow } from '../engine/writes.ts';
 import { assertAdministratorRemains } from './administrators.ts';
 import { isAdministratorRole, isBuiltInRole } from './roles.ts';

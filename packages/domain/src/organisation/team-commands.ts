@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { defineCommand } from '../engine/command.ts';
-import { newId, requireEditable, requireReadable } from '../engine/references.ts';
+import { newId } from '../engine/fields.ts';
+import { requireEditable, requireReadable } from '../engine/references.ts';
 import { deleteRow, insertRow, raiseEvent, updateRow, upsertRow, type Write } from '../engine/writes.ts';
 import { teamDeleted } from './events.ts';
 import { ORGANISATION, userKind } from './rows.ts';

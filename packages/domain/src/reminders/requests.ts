@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { timestampField } from '../engine/fields.ts';
-import { uncheckedId } from '../engine/references.ts';
+import { timestampField, uncheckedId } from '../engine/fields.ts';
 import { defineRequest } from '../engine/request.ts';
 import { NOTIFICATIONS } from '../notifications/rows.ts';
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { createRequiredTextField, idField, timestampField } from '../engine/fields.ts';
-import { uncheckedId } from '../engine/references.ts';
+import { createRequiredTextField, idField, timestampField, uncheckedId } from '../engine/fields.ts';
 import { defineRequest } from '../engine/request.ts';
 import { ORGANISATION } from '../organisation/rows.ts';
 
