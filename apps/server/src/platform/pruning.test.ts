@@ -11,8 +11,9 @@ const server = await startTestServer();
 let workspace;
 
 async function countRows(table) {
-  const rows = await server.platform.database.readSnapshot(workspace.id, (connection) =>
-    connection.query(sql`select from ${sql.table(table)}`),
+  const rows = await server.platform.database.queryWorkspace(
+    workspace.id,
+    sql`select from ${sql.table(table)}`,
   );
   return rows.length;
 }

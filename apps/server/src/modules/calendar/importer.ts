@@ -107,13 +107,12 @@ export const eventImporter: Importer = {
     return {
       preview: { rowCount: entries.length, columns: [], fields: [], notes },
       async planImport() {
-        const storedRows = await platform.database.readSnapshot(workspaceId, (connection) =>
-          connection.query(
-            sql<{
-              id: string;
-              uid: string;
-            }>`select id, uid from events where ${buildAudienceCondition(viewer.keys)}`,
-          ),
+        const storedRows = await platform.database.queryWorkspace(
+          workspaceId,
+          sql<{
+            id: string;
+            uid: string;
+          }>`select id, uid from events where ${buildAudienceCondition(viewer.keys)}`,
         );
         const rowsByUid = groupBy(storedRows, (row) => getUidKey(row.uid));
         const listStoredIds = ({ events }: CalendarEntry): string[] =>

@@ -33,12 +33,13 @@ export async function wakePhone(
   { wakeKey, accountName, from }: WakeRequest,
 ): Promise<'sent' | 'skipped' | 'failed'> {
   const { database, feed, ports, logger } = context.platform;
-  const [account] = await database.writeTables(context.workspaceId, (connection) =>
-    connection.query(sql<{ userId: string; voipToken: VoipToken | null }>`
+  const [account] = await database.queryWorkspace(
+    context.workspaceId,
+    sql<{ userId: string; voipToken: VoipToken | null }>`
       update sip_accounts set last_wake_key = ${wakeKey} from sessions
       where name = ${accountName} and last_wake_key is distinct from ${wakeKey}
         and sessions.id = session_id and revoked_at is null
-      returning user_id, voip_token`),
+      returning user_id, voip_token`,
   );
   if (!account) return 'skipped';
 

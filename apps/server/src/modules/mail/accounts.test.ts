@@ -28,9 +28,7 @@ mailbox.openSession = async (sessionLogin, onChange) => {
 
 const countSessions = () => [...openLogins].filter(({ username }) => username === maya.email).length;
 const selectLogins = () =>
-  server.platform.database.readSnapshot(workspace.id, (connection) =>
-    connection.query(sql`select * from mail_logins`),
-  );
+  server.platform.database.queryWorkspace(workspace.id, sql`select * from mail_logins`);
 
 beforeEach(async () => {
   workspace = await server.createWorkspace();

@@ -59,13 +59,12 @@ export async function findLogin({
   ownerId,
 }: OwnerContext): Promise<MailLogin | undefined> {
   const servers = await readConnection(platform, workspaceId, mailConnection);
-  const [stored] = await platform.database.readSnapshot(workspaceId, (connection) =>
-    connection.query(
-      queryBuilder
-        .selectFrom('mailLogins')
-        .select(['username', 'encryptedPassword'])
-        .where('ownerId', '=', ownerId),
-    ),
+  const [stored] = await platform.database.queryWorkspace(
+    workspaceId,
+    queryBuilder
+      .selectFrom('mailLogins')
+      .select(['username', 'encryptedPassword'])
+      .where('ownerId', '=', ownerId),
   );
   if (!servers || !stored) return undefined;
 

@@ -23,22 +23,21 @@ export const listEntriesHandler = handleRequest(listAuditEntries, async ({ platf
     );
   }
 
-  const entries = await platform.database.readSnapshot(viewer.workspaceId, (connection) =>
-    connection.query(query, { isPrepared: false }),
-  );
+  const entries = await platform.database.queryWorkspace(viewer.workspaceId, query, { isPrepared: false });
   return { items: entries.slice(0, DEFAULT_PAGE_SIZE), next: entries[DEFAULT_PAGE_SIZE]?.id ?? null };
 });
 
 export const listActionsHandler = handleRequest(listAuditActions, async ({ platform, viewer }) => {
   // One index lookup per distinct action, where `select distinct` would read every entry.
-  const rows = await platform.database.readSnapshot(viewer.workspaceId, (connection) =>
-    connection.query(sql<{ name: string }>`
+  const rows = await platform.database.queryWorkspace(
+    viewer.workspaceId,
+    sql<{ name: string }>`
       with recursive actions (name) as (
         select min(action) from audit_entries
         union all
         select (select min(action) from audit_entries where action > name) from actions where name is not null
       )
-      select name from actions where name is not null`),
+      select name from actions where name is not null`,
   );
   return { actions: rows.map((row) => row.name) };
 });

@@ -51,18 +51,17 @@ const changePasswordHandler = handleRequest(changePassword, async (context) => {
 });
 
 const listSessionsHandler = handleRequest(listSessions, async ({ platform, identity }) => ({
-  sessions: await platform.database.readSnapshot(identity.workspaceId, (connection) =>
-    connection.query(
-      queryBuilder
-        .selectFrom('sessions')
-        .select(['id', 'deviceName', 'clientAddress', 'createdAt', 'rotatedAt as lastActiveAt'])
-        .select((expression) => expression('id', '=', identity.sessionId).$castTo<boolean>().as('isCurrent'))
-        .where('userId', '=', identity.userId)
-        .where('revokedAt', 'is', null)
-        .where('expiresAt', '>', platform.ports.getCurrentTime().toISOString())
-        .orderBy('isCurrent', 'desc')
-        .orderBy('rotatedAt', 'desc'),
-    ),
+  sessions: await platform.database.queryWorkspace(
+    identity.workspaceId,
+    queryBuilder
+      .selectFrom('sessions')
+      .select(['id', 'deviceName', 'clientAddress', 'createdAt', 'rotatedAt as lastActiveAt'])
+      .select((expression) => expression('id', '=', identity.sessionId).$castTo<boolean>().as('isCurrent'))
+      .where('userId', '=', identity.userId)
+      .where('revokedAt', 'is', null)
+      .where('expiresAt', '>', platform.ports.getCurrentTime().toISOString())
+      .orderBy('isCurrent', 'desc')
+      .orderBy('rotatedAt', 'desc'),
   ),
 }));
 

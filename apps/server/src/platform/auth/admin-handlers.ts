@@ -72,14 +72,15 @@ const listStatesHandler = handleRequest(
   listSignInStates,
   async ({ platform, identity: { workspaceId } }) => ({
     canSendMail: (await readConnection(platform, workspaceId, mailerConnection)) !== undefined,
-    states: await platform.database.readSnapshot(workspaceId, (connection) =>
-      connection.query(sql<SignInState>`
+    states: await platform.database.queryWorkspace(
+      workspaceId,
+      sql<SignInState>`
       select id as user_id, link.expires_at as link_expires_at, link.mail_error,
         exists (select from passwords where user_id = users.id) as has_password,
         exists (select from two_step_keys where user_id = users.id and state = 'active') as has_two_step
       from users left join link_codes as link
         on link.user_id = users.id and issuer = 'administrator' and expires_at > ${platform.ports.getCurrentTime().toISOString()}
-      where not is_disabled`),
+      where not is_disabled`,
     ),
   }),
 );

@@ -33,21 +33,20 @@ export async function findAccount(
   const workspaceId = await findWorkspaceId(database, workspace);
   if (!workspaceId) return undefined;
 
-  const [user] = await database.readSnapshot(workspaceId, (connection) =>
-    connection.query(
-      queryBuilder
-        .selectFrom('users')
-        .leftJoin('passwords', 'passwords.userId', 'users.id')
-        .select([
-          'id',
-          'name',
-          'email',
-          'isDisabled',
-          'hash as passwordHash',
-          'mustChange as mustChangePassword',
-        ])
-        .where('email', '=', email),
-    ),
+  const [user] = await database.queryWorkspace(
+    workspaceId,
+    queryBuilder
+      .selectFrom('users')
+      .leftJoin('passwords', 'passwords.userId', 'users.id')
+      .select([
+        'id',
+        'name',
+        'email',
+        'isDisabled',
+        'hash as passwordHash',
+        'mustChange as mustChangePassword',
+      ])
+      .where('email', '=', email),
   );
   return user && { ...user, workspaceId };
 }

@@ -24,7 +24,7 @@ export async function registerBlob(
     )
     .returningAll();
 
-  const [blob] = await database.writeTables(newBlob.workspaceId, (connection) => connection.query(statement));
+  const [blob] = await database.queryWorkspace(newBlob.workspaceId, statement);
   if (!blob) throw new ProblemError('conflict', 'Another upload already has this id.');
   return blob;
 }
@@ -34,8 +34,9 @@ export async function updateBlob(
   { workspaceId, id }: BlobRow,
   fields: UpdateObject<Tables, 'blobs'>,
 ): Promise<BlobRow> {
-  const [blob] = await database.writeTables(workspaceId, (connection) =>
-    connection.query(queryBuilder.updateTable('blobs').set(fields).where('id', '=', id).returningAll()),
+  const [blob] = await database.queryWorkspace(
+    workspaceId,
+    queryBuilder.updateTable('blobs').set(fields).where('id', '=', id).returningAll(),
   );
   if (!blob) throw new ProblemError('not_found', 'The upload has expired. Start it again.');
   return blob;

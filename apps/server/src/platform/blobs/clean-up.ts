@@ -30,10 +30,9 @@ export async function deleteUnreferencedBlobs(
     });
   }
 
-  await database.writeTables(workspaceId, (connection) =>
-    connection.query(
-      sql`update blobs set released_at = null where released_at < ${cutoff} and ${IS_REFERENCED}`,
-    ),
+  await database.queryWorkspace(
+    workspaceId,
+    sql`update blobs set released_at = null where released_at < ${cutoff} and ${IS_REFERENCED}`,
   );
 
   let deletedCount: number;

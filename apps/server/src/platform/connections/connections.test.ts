@@ -62,9 +62,7 @@ test('the administrator learns only that a secret is stored', async () => {
 });
 
 test('the table holds no secret in plain text', async () => {
-  const rows = await platform.database.readSnapshot(workspaceId, (snapshot) =>
-    snapshot.query(sql`select * from connections`),
-  );
+  const rows = await platform.database.queryWorkspace(workspaceId, sql`select * from connections`);
 
   expect(JSON.stringify(rows)).toContain(SETTINGS.host);
   expect(JSON.stringify(rows)).not.toContain(password);

@@ -95,7 +95,7 @@ const testHandler = handleRequest(testConnection, async ({ platform, viewer, inp
       .set({ state })
       .where('name', '=', input.name)
       .where('encryptedSecrets', '=', stored.encryptedSecrets);
-    await database.writeTables(viewer.workspaceId, (transaction) => transaction.query(update));
+    await database.queryWorkspace(viewer.workspaceId, update);
   }
   return state;
 });

@@ -1,7 +1,13 @@
 import { sql } from 'kysely';
 import type pg from 'pg';
 
-import { type Connection, createConnection, queryBuilder, type Statement } from './connection.ts';
+import {
+  type Connection,
+  createConnection,
+  queryBuilder,
+  type QueryOptions,
+  type Statement,
+} from './connection.ts';
 import { DatabaseUnavailableError, isServerStateError } from './errors.ts';
 
 declare module './tables.ts' {
@@ -10,6 +16,9 @@ declare module './tables.ts' {
     tenants: { id: string; domain: string };
   }
 }
+
+const BEGIN_SNAPSHOT = sql`begin isolation level repeatable read read only`;
+const BEGIN_WRITE = sql`begin isolation level read committed`;
 
 export interface WorkspaceConnection extends Connection {
   readonly workspaceId: string;
@@ -23,6 +32,12 @@ export interface OpenTransaction extends WorkspaceConnection {
 /** `query` runs outside any workspace, where tables under row-level security look empty. */
 export interface Database extends Connection {
   readonly pool: pg.Pool;
+  /** Runs one statement in the workspace, in one round trip. It must not write declared rows. */
+  queryWorkspace<TResult>(
+    workspaceId: string,
+    statement: Statement<TResult>,
+    options?: QueryOptions,
+  ): Promise<TResult[]>;
   /** Runs `read` on one consistent snapshot of the workspace. */
   readSnapshot<TResult>(
     workspaceId: string,
@@ -92,10 +107,13 @@ export function createDatabase(pool: pg.Pool): Database {
   return {
     ...createConnection(pool),
     pool,
-    readSnapshot: (workspaceId, read) =>
-      runInWorkspace(workspaceId, sql`begin isolation level repeatable read read only`, read),
-    writeTables: (workspaceId, write) =>
-      runInWorkspace(workspaceId, sql`begin isolation level read committed`, write),
+    queryWorkspace: (workspaceId, statement, options) =>
+      runInWorkspace(workspaceId, BEGIN_WRITE, async (transaction) => {
+        const [rows] = await Promise.all([transaction.query(statement, options), transaction.commit()]);
+        return rows;
+      }),
+    readSnapshot: (workspaceId, read) => runInWorkspace(workspaceId, BEGIN_SNAPSHOT, read),
+    writeTables: (workspaceId, write) => runInWorkspace(workspaceId, BEGIN_WRITE, write),
   };
 }
 

@@ -50,8 +50,7 @@ test('only the known tables lack forced row-level security', async () => {
 
 test('a query without a filter sees only its own workspace', async () => {
   const countTasks = async (workspace) =>
-    (await database.readSnapshot(workspace.id, (connection) => connection.query(sql`select id from tasks`)))
-      .length;
+    (await database.queryWorkspace(workspace.id, sql`select id from tasks`)).length;
 
   expect([await countTasks(firstWorkspace), await countTasks(secondWorkspace)]).toEqual([1, 0]);
 });
@@ -61,8 +60,9 @@ test('a query outside any workspace sees no rows', async () => {
 });
 
 test('a row cannot be moved to another workspace', async () => {
-  const result = database.writeTables(firstWorkspace.id, (connection) =>
-    connection.query(sql`update tasks set workspace_id = ${secondWorkspace.id}`),
+  const result = database.queryWorkspace(
+    firstWorkspace.id,
+    sql`update tasks set workspace_id = ${secondWorkspace.id}`,
   );
 
   await expect(result).rejects.toThrow(/row-level security/);

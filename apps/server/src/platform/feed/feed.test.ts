@@ -85,9 +85,7 @@ test('catch-up carries no text that was since replaced', async () => {
 test('the change log holds no text', async () => {
   const messageId = await postMessage(maya, conversationId, 'Confidential');
 
-  const entries = await database.readSnapshot(workspace.id, (connection) =>
-    connection.query(sql`select * from change_log`),
-  );
+  const entries = await database.queryWorkspace(workspace.id, sql`select * from change_log`);
 
   expect(JSON.stringify(entries)).toContain(messageId);
   expect(JSON.stringify(entries)).not.toContain('Confidential');

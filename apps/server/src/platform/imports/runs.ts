@@ -57,8 +57,9 @@ export async function updateRun(
 export async function pruneRuns({ database, ports }: Platform, workspaceId: string): Promise<void> {
   const cutoff = addDays(ports.getCurrentTime().toISOString(), -RETENTION_DAYS);
 
-  await database.writeTables(workspaceId, (connection) =>
-    connection.query(queryBuilder.deleteFrom('importRuns').where('updatedAt', '<', cutoff)),
+  await database.queryWorkspace(
+    workspaceId,
+    queryBuilder.deleteFrom('importRuns').where('updatedAt', '<', cutoff),
   );
 }
 

@@ -13,8 +13,9 @@ const t = defineTranslations('mailer', {
 
 /** Sends a real message, because a server that accepts the login may still refuse the sender. */
 const mailerHandler = handleConnection(mailerConnection, async ({ platform, viewer, settings }) => {
-  const [user] = await platform.database.readSnapshot(viewer.workspaceId, (connection) =>
-    connection.query(queryBuilder.selectFrom('users').select('email').where('id', '=', viewer.userId)),
+  const [user] = await platform.database.queryWorkspace(
+    viewer.workspaceId,
+    queryBuilder.selectFrom('users').select('email').where('id', '=', viewer.userId),
   );
   if (!user) throw new Error(`User ${viewer.userId} does not exist`);
 

@@ -36,9 +36,7 @@ async function runScheduledJobs() {
 }
 
 function listStoredTokens() {
-  return database.readSnapshot(jonas.workspaceId, (connection) =>
-    connection.query(sql`select address from push_tokens`),
-  );
+  return database.queryWorkspace(jonas.workspaceId, sql`select address from push_tokens`);
 }
 
 beforeEach(async () => {

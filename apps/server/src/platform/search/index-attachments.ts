@@ -46,10 +46,9 @@ async function storeText(context: JobContext, attachment: Attachment): Promise<v
   const extractedText = await extractText(context, attachment);
   const text = replaceUnstorableCharacters(extractedText.slice(0, MAX_INDEXED_TEXT_LENGTH), ' ');
 
-  await context.platform.database.writeTables(context.workspaceId, (connection) =>
-    connection.query(
-      sql`insert into attachment_texts (blob_id, text) values (${attachment.id}, ${text}) on conflict do nothing`,
-    ),
+  await context.platform.database.queryWorkspace(
+    context.workspaceId,
+    sql`insert into attachment_texts (blob_id, text) values (${attachment.id}, ${text}) on conflict do nothing`,
   );
 }
 

@@ -26,7 +26,7 @@ export function runStatement<TRow>(
   { platform, workspaceId }: OwnerContext,
   statement: Statement<TRow>,
 ): Promise<TRow[]> {
-  return platform.database.writeTables(workspaceId, (connection) => connection.query(statement));
+  return platform.database.queryWorkspace(workspaceId, statement);
 }
 
 /** Resolves to `undefined` if the server refuses `work`, so that one folder or message stops no other. */

@@ -96,10 +96,9 @@ export function startSupervisor(platform: Platform): Stop {
     for (const workspaceId of new Set([...watchesByOwner.values()].map((watch) => watch.workspaceId))) {
       await applyLeases(workspaceId, new Map());
       await database
-        .writeTables(workspaceId, (connection) =>
-          connection.query(
-            sql`update mail_logins set lease_expires_at = '-infinity' where watcher_id = ${watcherId}`,
-          ),
+        .queryWorkspace(
+          workspaceId,
+          sql`update mail_logins set lease_expires_at = '-infinity' where watcher_id = ${watcherId}`,
         )
         .catch((error: unknown) => logger.warn({ err: error }, 'Cannot release the mailbox leases'));
       await channels.publish(LOGINS_TOPIC, workspaceId);

@@ -22,10 +22,11 @@ export async function readLiveFile(
   token: string,
   name: string,
 ): Promise<LiveFileLookup | undefined> {
-  const [lookup] = await platform.database.readSnapshot(workspaceId, (connection) =>
-    connection.query(sql<LiveFileLookup>`
+  const [lookup] = await platform.database.queryWorkspace(
+    workspaceId,
+    sql<LiveFileLookup>`
       select ${token} in ${ACTIVE_TOKENS} as is_live,
-        (select content from live_files where token = ${token} and name = ${name}) as content`),
+        (select content from live_files where token = ${token} and name = ${name}) as content`,
   );
   return lookup;
 }
@@ -36,10 +37,11 @@ export async function writeLiveFile(
   name: string,
   content: Buffer,
 ): Promise<void> {
-  await platform.database.writeTables(workspaceId, (connection) =>
-    connection.query(sql`
+  await platform.database.queryWorkspace(
+    workspaceId,
+    sql`
       insert into live_files (token, name, content) values (${token}, ${name}, ${content})
-      on conflict (token, name) do update set content = excluded.content`),
+      on conflict (token, name) do update set content = excluded.content`,
   );
 }
 
@@ -50,14 +52,16 @@ export async function deleteLiveFiles(
   name?: string,
 ): Promise<void> {
   const statement = queryBuilder.deleteFrom('liveFiles').where('token', '=', token);
-  await platform.database.writeTables(workspaceId, (connection) =>
-    connection.query(name === undefined ? statement : statement.where('name', '=', name)),
+  await platform.database.queryWorkspace(
+    workspaceId,
+    name === undefined ? statement : statement.where('name', '=', name),
   );
 }
 
 /** A process that crashes while it streams leaves its files behind. */
 export async function deleteOrphanedLiveFiles(platform: Platform, workspaceId: string): Promise<void> {
-  await platform.database.writeTables(workspaceId, (connection) =>
-    connection.query(sql`delete from live_files where token not in ${ACTIVE_TOKENS}`),
+  await platform.database.queryWorkspace(
+    workspaceId,
+    sql`delete from live_files where token not in ${ACTIVE_TOKENS}`,
   );
 }

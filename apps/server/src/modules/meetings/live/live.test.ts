@@ -21,9 +21,7 @@ beforeEach(async () => {
 
 async function expectStreamEnded() {
   const listFiles = () =>
-    server.platform.database.readSnapshot(fixture.workspace.id, (connection) =>
-      connection.query(sql`select name from live_files`),
-    );
+    server.platform.database.queryWorkspace(fixture.workspace.id, sql`select name from live_files`);
 
   await waitUntil(async () => broadcast.isStopped && (await listFiles()).length === 0);
   expect((await fetch(playlistUrl)).status).toBe(404);
