@@ -21,12 +21,10 @@ const IDEMPOTENCY_RETENTION_DAYS = 7;
 
 export const engineModule: ServerModule = {
   migrations: new URL('./db/migrations/', import.meta.url),
-  runMaintenance: ({ database, ports }, workspaceId) =>
-    database.writeTables(workspaceId, async (connection) => {
-      const now = ports.getCurrentTime().toISOString();
-      await pruneLog(connection, addDays(now, -LOG_RETENTION_DAYS));
-      await pruneIdempotencyKeys(connection, addDays(now, -IDEMPOTENCY_RETENTION_DAYS));
-    }),
+  async pruneTables(connection, now) {
+    await pruneLog(connection, addDays(now, -LOG_RETENTION_DAYS));
+    await pruneIdempotencyKeys(connection, addDays(now, -IDEMPOTENCY_RETENTION_DAYS));
+  },
 };
 
 /** The parts of the platform, which every server runs. */

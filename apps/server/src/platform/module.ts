@@ -4,9 +4,10 @@ import type { FastifyInstance } from 'fastify';
 import type { RequestHandler } from './commands/requests.ts';
 import type { CommandStep } from './commands/steps.ts';
 import type { ConnectionHandler } from './connections/handler.ts';
+import type { Connection } from './db/connection.ts';
 import type { Importer } from './imports/importer.ts';
-import type { Job, JobContext } from './jobs/job.ts';
-import type { Platform } from './platform.ts';
+import type { Job } from './jobs/job.ts';
+import type { Platform, WorkspaceContext } from './platform.ts';
 import type { Recurrence } from './search/recurrence.ts';
 
 export type Stop = () => Promise<void>;
@@ -15,7 +16,7 @@ export type Stop = () => Promise<void>;
 interface Recovery {
   /** Jobs with an external effect, which may have run since the backup. */
   readonly discardedJobs?: readonly Job[];
-  readonly recoverWorkspace?: (context: JobContext) => Promise<void>;
+  readonly recoverWorkspace?: (context: WorkspaceContext) => Promise<void>;
 }
 
 /** The manifest of a module, or of a part of the platform. */
@@ -33,7 +34,9 @@ export interface ServerModule {
   /** For what commands and requests cannot express, such as streamed bodies. */
   readonly registerRoutes?: (app: FastifyInstance, platform: Platform) => void | Promise<void>;
   /** Runs hourly for each workspace, on one process. */
-  readonly runMaintenance?: (platform: Platform, workspaceId: string) => Promise<void>;
+  readonly runMaintenance?: (context: WorkspaceContext) => Promise<void>;
+  /** Like `runMaintenance`, for deleting what has expired from tables that hold no declared rows. */
+  readonly pruneTables?: (connection: Connection, now: string) => Promise<void>;
   readonly afterRestore?: Recovery;
   /** Starts work that lasts as long as the process. */
   readonly start?: (platform: Platform) => Stop | Promise<Stop>;

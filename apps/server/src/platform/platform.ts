@@ -17,3 +17,9 @@ export interface Platform extends Foundation {
   readonly getConnectionHandler: (name: string) => ConnectionHandler;
   readonly runTransaction: TransactionRunner;
 }
+
+/** For work in a workspace that has no caller, such as a job. */
+export interface WorkspaceContext {
+  readonly platform: Platform;
+  readonly workspaceId: string;
+}

@@ -4,6 +4,7 @@ import { startTestServer } from '@atrium/test/server';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 
+import { maintainModule } from './jobs/maintenance.ts';
 import { engineModule } from './manifest.ts';
 import { addDays } from './time.ts';
 
@@ -20,7 +21,8 @@ async function countRows(table) {
 
 function runMaintenanceAfter(days) {
   const getCurrentTime = () => new Date(addDays(new Date().toISOString(), days));
-  return engineModule.runMaintenance({ ...server.platform, ports: { getCurrentTime } }, workspace.id);
+  const platform = { ...server.platform, ports: { getCurrentTime } };
+  return maintainModule({ platform, workspaceId: workspace.id }, engineModule);
 }
 
 beforeEach(async () => {

@@ -167,7 +167,7 @@ describe('an answer', () => {
     const id = await startEndlessAnswer();
     server.clock.advance({ minutes: 31 });
 
-    await failAbandonedAnswers(server.platform, workspace.id);
+    await failAbandonedAnswers({ platform: server.platform, workspaceId: workspace.id });
 
     expect(await maya.getRow(assistantTurnKind, id)).toMatchObject({ status: 'failed' });
   });

@@ -2,7 +2,7 @@ import { ASSISTANT, assistantTurnKind } from '@atrium/domain/assistant/rows';
 import { updateRow } from '@atrium/domain/engine/writes';
 import { sql } from 'kysely';
 
-import type { Platform } from '#platform/platform';
+import type { Platform, WorkspaceContext } from '#platform/platform';
 import { selectRecords } from '#platform/rows/select';
 
 import { type AnswerTask, streamAnswer } from './stream-answer.ts';
@@ -32,7 +32,7 @@ export async function interruptAnswers(platform: Platform): Promise<void> {
 }
 
 /** Ends the answers whose process crashed. */
-export function failAbandonedAnswers(platform: Platform, workspaceId: string): Promise<void> {
+export function failAbandonedAnswers({ platform, workspaceId }: WorkspaceContext): Promise<void> {
   return platform.runTransaction({ workspaceId, module: ASSISTANT }, async (transaction) => {
     const records = await selectRecords(
       transaction,

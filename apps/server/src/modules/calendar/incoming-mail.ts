@@ -20,7 +20,8 @@ import { workspaceKind } from '@atrium/domain/organisation/rows';
 import { union } from 'es-toolkit';
 import type { z } from 'zod';
 
-import { defineListener, type JobContext } from '#platform/jobs/job';
+import { defineListener } from '#platform/jobs/job';
+import type { WorkspaceContext } from '#platform/platform';
 import { readRows } from '#platform/rows/read-rows';
 import type { Transaction } from '#platform/rows/transaction';
 
@@ -111,7 +112,7 @@ async function applyInvitation(
 
 /** Resolves to `undefined` for a part that is no valid scheduling message. It stays an attachment of its mail. */
 async function parseInvitation(
-  context: JobContext,
+  context: WorkspaceContext,
   { ownerId, link, calendarText }: CalendarPart,
 ): Promise<Invitation | undefined> {
   const { timeZone } = await readRows(context, (rows) => rows.get(workspaceKind, context.workspaceId));

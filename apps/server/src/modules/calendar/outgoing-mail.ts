@@ -21,8 +21,9 @@ import { z } from 'zod';
 
 import { extendCommand } from '#platform/commands/steps';
 import { readConnection } from '#platform/connections/store';
-import { defineJob, defineListener, type JobContext } from '#platform/jobs/job';
+import { defineJob, defineListener } from '#platform/jobs/job';
 import { sendNotifications } from '#platform/notify/send-notifications';
+import type { WorkspaceContext } from '#platform/platform';
 import { readRows } from '#platform/rows/read-rows';
 import type { Transaction } from '#platform/rows/transaction';
 
@@ -66,7 +67,7 @@ function describeEvent({ subject, event, meetingUrl }: Message): string {
 
 /** The workspace's mail server sends it in the user's name. Answers go to the user's own address. */
 async function sendMessage(
-  context: JobContext,
+  context: WorkspaceContext,
   composeMessage: (rows: RowReader) => Message | undefined,
 ): Promise<void> {
   const { platform, workspaceId } = context;

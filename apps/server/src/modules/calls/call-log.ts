@@ -8,8 +8,9 @@ import { userKind, workspaceKind } from '@atrium/domain/organisation/rows';
 import { chunk, isEqual, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 
-import { defineJob, type JobContext } from '#platform/jobs/job';
+import { defineJob } from '#platform/jobs/job';
 import { sendNotifications } from '#platform/notify/send-notifications';
+import type { WorkspaceContext } from '#platform/platform';
 import type { Transaction } from '#platform/rows/transaction';
 import { CALL_EVENT_TYPES, type CallEvent, type PbxClient } from '#ports/pbx';
 
@@ -72,7 +73,7 @@ async function recordEvent(
 
 /** Moves the PBX's stored events into the log. They are deleted only after the commit. */
 export async function importCallEvents(
-  context: JobContext,
+  context: WorkspaceContext,
   client: Pick<PbxClient, 'listCallEvents' | 'findRecording' | 'deleteCallEvents'>,
 ): Promise<void> {
   const events = sortBy(await client.listCallEvents(), [

@@ -3,14 +3,14 @@ import { formatPhoneNumber, normalizeAddress } from '@atrium/domain/engine/norma
 import { workspaceKind } from '@atrium/domain/organisation/rows';
 import { findUserByAddress } from '@atrium/domain/organisation/user-lookup';
 
-import type { JobContext } from '#platform/jobs/job';
+import type { WorkspaceContext } from '#platform/platform';
 import { RecordCache } from '#platform/rows/record-cache';
 
 import { t } from './translations.ts';
 
 /** The name that `userId` may see for `number`, or else the formatted number. */
 export async function getCallerName(
-  { platform, workspaceId }: JobContext,
+  { platform, workspaceId }: WorkspaceContext,
   userId: string,
   number: string,
 ): Promise<string> {

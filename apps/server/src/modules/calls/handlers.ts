@@ -47,7 +47,7 @@ const voipTokenHandler = handleRequest(
           .where('sessionId', '=', identity.sessionId),
       );
     });
-    await syncDirectory(platform, identity.workspaceId);
+    await syncDirectory({ platform, workspaceId: identity.workspaceId });
     return {};
   },
 );

@@ -7,7 +7,7 @@ import { roleKind, userKind, workspaceKind } from '@atrium/domain/organisation/r
 import { doNotDisturbChanged } from '@atrium/domain/presence/events';
 
 import { handleConnection } from '#platform/connections/handler';
-import { defineChangeListener, defineListener, type Job, type JobContext } from '#platform/jobs/job';
+import { defineChangeListener, defineListener, type Job } from '#platform/jobs/job';
 import type { ServerModule } from '#platform/module';
 
 import { notifyMissedCall } from './call-log.ts';
@@ -16,14 +16,10 @@ import { startPbxLinks, syncDirectory } from './pbx-links.ts';
 
 const DIRECTORY_KINDS = [workspaceKind, roleKind, userKind, forwardRuleKind, favouriteKind, contactKind];
 
-function runDirectorySync({ platform, workspaceId }: JobContext): Promise<void> {
-  return syncDirectory(platform, workspaceId);
-}
-
 const directoryJobs = [
-  defineChangeListener('calls.syncDirectory', DIRECTORY_KINDS, runDirectorySync),
-  defineListener('calls.syncDoNotDisturb', doNotDisturbChanged, runDirectorySync),
-  defineListener('calls.revokeAccounts', sessionEnded, runDirectorySync),
+  defineChangeListener('calls.syncDirectory', DIRECTORY_KINDS, syncDirectory),
+  defineListener('calls.syncDoNotDisturb', doNotDisturbChanged, syncDirectory),
+  defineListener('calls.revokeAccounts', sessionEnded, syncDirectory),
 ].map((job): Job => ({ ...job, service: 'pbx' }));
 
 export const callsModule: ServerModule = {

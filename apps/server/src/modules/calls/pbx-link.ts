@@ -4,7 +4,7 @@ import { WORKSPACE_KEY } from '@atrium/domain/engine/access';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 
-import type { JobContext } from '#platform/jobs/job';
+import type { WorkspaceContext } from '#platform/platform';
 import { ThrottledTask } from '#platform/throttled-task';
 import type { PbxClient, WakeRequest } from '#ports/pbx';
 
@@ -17,7 +17,7 @@ const RETRY_DELAY_MS = 10_000;
 /** A write holds a connection of the pool while it waits for the PBX. The limit is for all workspaces together. */
 const limitDirectoryWrites = pLimit(2);
 
-export function announcePbxChange({ platform, workspaceId }: JobContext): Promise<void> {
+export function announcePbxChange({ platform, workspaceId }: WorkspaceContext): Promise<void> {
   return platform.feed.sendSignal({ workspaceId, key: WORKSPACE_KEY }, pbxChangedSignal, {});
 }
 
@@ -33,7 +33,7 @@ export class PbxLink {
   private retryTimer: NodeJS.Timeout | undefined;
 
   constructor(
-    private readonly context: JobContext,
+    private readonly context: WorkspaceContext,
     readonly settings: PbxSettings,
   ) {
     const { platform, workspaceId } = context;

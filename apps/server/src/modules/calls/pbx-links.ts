@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { readConnection, subscribeToConnection } from '#platform/connections/store';
 import { listWorkspaceIds } from '#platform/db/database';
 import type { Stop } from '#platform/module';
-import type { Platform } from '#platform/platform';
+import type { Platform, WorkspaceContext } from '#platform/platform';
 
 import { announcePbxChange, PbxLink } from './pbx-link.ts';
 
@@ -16,7 +16,7 @@ export function findPbxLink(platform: Platform, workspaceId: string): PbxLink | 
 }
 
 /** Does nothing while the PBX is unreachable, because connecting writes the directory too. */
-export async function syncDirectory(platform: Platform, workspaceId: string): Promise<void> {
+export async function syncDirectory({ platform, workspaceId }: WorkspaceContext): Promise<void> {
   const link = findPbxLink(platform, workspaceId);
   if (link?.isConnected) await link.syncDirectory();
 }

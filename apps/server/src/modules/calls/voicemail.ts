@@ -1,7 +1,7 @@
 import { type Attachment, MAX_WAVEFORM_LEVEL, WAVEFORM_LENGTH } from '@atrium/domain/attachments/attachment';
 
 import { storeAttachment } from '#platform/blobs/attachments';
-import type { JobContext } from '#platform/jobs/job';
+import type { WorkspaceContext } from '#platform/platform';
 
 const HEADER_BYTES = 44;
 const SAMPLE_BYTES = 2;
@@ -21,7 +21,7 @@ function computeWaveform(samples: Buffer): number[] {
 
 /** Returns `undefined` for a caller who hung up at the tone. */
 export async function storeVoicemail(
-  { platform, workspaceId }: JobContext,
+  { platform, workspaceId }: WorkspaceContext,
   recording: Buffer,
 ): Promise<Attachment | undefined> {
   const samples = recording.subarray(HEADER_BYTES);

@@ -5,7 +5,7 @@ import { createId } from '@atrium/domain/engine/ids';
 import { sql } from 'kysely';
 
 import type { Connection } from '#platform/db/connection';
-import type { JobContext } from '#platform/jobs/job';
+import type { WorkspaceContext } from '#platform/platform';
 import type { WakeRequest } from '#ports/pbx';
 import type { IncomingCallPush } from '#ports/voip-push';
 
@@ -29,7 +29,7 @@ export function buildIncomingCallPush(wakeKey: string, from: string, displayName
 
 /** Resolves to `skipped` if another process sends the push, or the session has ended. */
 export async function wakePhone(
-  context: JobContext,
+  context: WorkspaceContext,
   { wakeKey, accountName, from }: WakeRequest,
 ): Promise<'sent' | 'skipped' | 'failed'> {
   const { database, feed, ports, logger } = context.platform;

@@ -3,11 +3,12 @@ import { opportunityKind } from '@atrium/domain/crm/rows';
 import { ticketKind } from '@atrium/domain/crm/ticket-rows';
 import { updateRow } from '@atrium/domain/engine/writes';
 
-import { defineListener, type JobContext } from '#platform/jobs/job';
+import { defineListener } from '#platform/jobs/job';
+import type { WorkspaceContext } from '#platform/platform';
 import { updateMatchingRows } from '#platform/rows/matching-rows';
 
 async function replaceCompany(
-  context: JobContext,
+  context: WorkspaceContext,
   previousId: string,
   companyId: string | null,
 ): Promise<void> {
@@ -21,7 +22,11 @@ async function replaceCompany(
   ]);
 }
 
-async function replaceContact(context: JobContext, previousId: string, nextId: string | null): Promise<void> {
+async function replaceContact(
+  context: WorkspaceContext,
+  previousId: string,
+  nextId: string | null,
+): Promise<void> {
   await updateMatchingRows(context, opportunityKind, { contactIds: previousId }, (opportunity) => {
     const contactIds = opportunity.contactIds.flatMap((id) => (id === previousId ? (nextId ?? []) : id));
     return [updateRow(opportunityKind, opportunity.id, { contactIds: [...new Set(contactIds)] })];

@@ -19,7 +19,8 @@ import { capitalize, noop } from 'es-toolkit';
 import { handleRequest, type RequestContext } from '#platform/commands/requests';
 import { readConnection } from '#platform/connections/store';
 import { buildPublishStatement } from '#platform/db/channels';
-import { defineListener, type JobContext } from '#platform/jobs/job';
+import { defineListener } from '#platform/jobs/job';
+import type { WorkspaceContext } from '#platform/platform';
 import type { Transaction } from '#platform/rows/transaction';
 import type { Mailbox, MailLogin } from '#ports/mailbox';
 
@@ -110,7 +111,7 @@ export const accountHandlers = [
   ),
 ];
 
-async function refreshWatchers({ platform, workspaceId }: JobContext): Promise<void> {
+async function refreshWatchers({ platform, workspaceId }: WorkspaceContext): Promise<void> {
   await platform.database.query(buildPublishStatement(LOGINS_TOPIC, workspaceId));
 }
 

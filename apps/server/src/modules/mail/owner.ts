@@ -4,10 +4,10 @@ import { type MessageChange, planMessageWrites } from '@atrium/domain/mail/messa
 import { MAIL, type MailAccount, mailAccountKind } from '@atrium/domain/mail/rows';
 
 import type { RequestContext } from '#platform/commands/requests';
-import type { JobContext } from '#platform/jobs/job';
+import type { WorkspaceContext } from '#platform/platform';
 import type { Transaction } from '#platform/rows/transaction';
 
-export interface OwnerContext extends JobContext {
+export interface OwnerContext extends WorkspaceContext {
   readonly ownerId: string;
 }
 

@@ -9,7 +9,8 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import { extendCommand } from '#platform/commands/steps';
-import { defineJob, type JobContext } from '#platform/jobs/job';
+import { defineJob } from '#platform/jobs/job';
+import type { WorkspaceContext } from '#platform/platform';
 import type { Transaction } from '#platform/rows/transaction';
 import { addSeconds } from '#platform/time';
 
@@ -93,7 +94,7 @@ export const deliverMail = defineJob({
 });
 
 /** After a restore, a queued message may already have been sent. Its owner decides whether to send it again. */
-export function withholdQueuedMail({ platform, workspaceId }: JobContext): Promise<void> {
+export function withholdQueuedMail({ platform, workspaceId }: WorkspaceContext): Promise<void> {
   return platform.runTransaction({ workspaceId, module: MAIL }, async (transaction) => {
     const messages = await transaction.query(
       sql<{ id: string }>`select id from mail_messages where send_state = 'queued'`,

@@ -18,7 +18,7 @@ export const meetingsModule: ServerModule = {
   steps: [assignCode],
   jobs: [...planListeners, ...roomJobs, notifyAttendees, handOverMeetings],
   connections: [mediaServerHandler],
-  runMaintenance: deleteOrphanedLiveFiles,
+  pruneTables: deleteOrphanedLiveFiles,
   registerRoutes(app, platform) {
     registerRoomRoutes(app, platform);
     registerLiveRoutes(app, platform);

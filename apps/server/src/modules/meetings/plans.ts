@@ -2,10 +2,11 @@ import { deleteRow, updateRow, type Write } from '@atrium/domain/engine/writes';
 import { meetingPlanCancelled, meetingPlanChanged } from '@atrium/domain/meetings/events';
 import { type Meeting, meetingKind, MEETINGS } from '@atrium/domain/meetings/rows';
 
-import { defineListener, type JobContext } from '#platform/jobs/job';
+import { defineListener } from '#platform/jobs/job';
+import type { WorkspaceContext } from '#platform/platform';
 
 async function writeHostedMeetings<TPlan extends { meetingId: string; organiserId: string }>(
-  { platform, workspaceId }: JobContext,
+  { platform, workspaceId }: WorkspaceContext,
   plans: readonly TPlan[],
   planWrites: (meeting: Meeting, plan: TPlan) => Write[],
 ): Promise<void> {

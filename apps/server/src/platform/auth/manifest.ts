@@ -25,8 +25,5 @@ export const authModule: ServerModule = {
       }),
   },
   registerRoutes: registerSessionRoutes,
-  runMaintenance: ({ database, ports }, workspaceId) =>
-    database.writeTables(workspaceId, (connection) =>
-      pruneSessions(connection, ports.getCurrentTime().toISOString()),
-    ),
+  pruneTables: pruneSessions,
 };

@@ -22,7 +22,7 @@ function hasFilesOnDisk({ storageKey }) {
 
 function runCleanUpAfter(duration) {
   server.clock.advance(duration);
-  return deleteUnreferencedBlobs(server.platform, workspaceId);
+  return deleteUnreferencedBlobs({ platform: server.platform, workspaceId });
 }
 
 test.each([

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { Foundation } from '../foundation.ts';
+import type { WorkspaceContext } from '../platform.ts';
 import { addDays } from '../time.ts';
 import { listObjectKeys } from './keys.ts';
 import type { BlobRow } from './tables.ts';
@@ -11,10 +11,8 @@ const BATCH_SIZE = 200;
 const IS_REFERENCED = sql`exists (select from blob_references where blob_id = blobs.id)`;
 
 /** Deletes the blobs, complete or not, that no row has held for `RETENTION_DAYS`. */
-export async function deleteUnreferencedBlobs(
-  { database, ports }: Foundation,
-  workspaceId: string,
-): Promise<void> {
+export async function deleteUnreferencedBlobs({ platform, workspaceId }: WorkspaceContext): Promise<void> {
+  const { database, ports } = platform;
   const cutoff = addDays(ports.getCurrentTime().toISOString(), -RETENTION_DAYS);
 
   /** The rows stay locked until their objects are deleted, and the foreign key refuses a reference to them. */

@@ -4,5 +4,5 @@ import { getProgressHandler, pruneRuns } from './runs.ts';
 export const importsModule: ServerModule = {
   migrations: new URL('./migrations/', import.meta.url),
   requests: [getProgressHandler],
-  runMaintenance: pruneRuns,
+  pruneTables: pruneRuns,
 };

@@ -4,7 +4,6 @@ import { getImportProgress } from '@atrium/domain/imports/requests';
 
 import { handleRequest } from '../commands/requests.ts';
 import { type Connection, queryBuilder } from '../db/connection.ts';
-import type { Platform } from '../platform.ts';
 import { addDays, addSeconds } from '../time.ts';
 import type { ImportCaller } from './importer.ts';
 
@@ -54,12 +53,9 @@ export async function updateRun(
   await connection.query(queryBuilder.updateTable('importRuns').set(fields).where('id', '=', id));
 }
 
-export async function pruneRuns({ database, ports }: Platform, workspaceId: string): Promise<void> {
-  const cutoff = addDays(ports.getCurrentTime().toISOString(), -RETENTION_DAYS);
-
-  await database.queryWorkspace(
-    workspaceId,
-    queryBuilder.deleteFrom('importRuns').where('updatedAt', '<', cutoff),
+export async function pruneRuns(connection: Connection, now: string): Promise<void> {
+  await connection.query(
+    queryBuilder.deleteFrom('importRuns').where('updatedAt', '<', addDays(now, -RETENTION_DAYS)),
   );
 }
 

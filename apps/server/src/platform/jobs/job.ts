@@ -2,17 +2,12 @@ import type { DomainEvent } from '@atrium/domain/engine/event';
 import type { RowKind } from '@atrium/domain/engine/kind';
 import { z } from 'zod';
 
-import type { Platform } from '../platform.ts';
+import type { WorkspaceContext } from '../platform.ts';
 import type { JobDefinition } from './definition.ts';
-
-export interface JobContext {
-  readonly platform: Platform;
-  readonly workspaceId: string;
-}
 
 /** Work that runs after a commit. It is retried when it throws and can run twice, so `run` must be idempotent. */
 export interface Job<TPayload = unknown> extends JobDefinition<TPayload> {
-  run(context: JobContext, payload: TPayload): Promise<void>;
+  run(context: WorkspaceContext, payload: TPayload): Promise<void>;
 }
 
 export function defineJob<TPayload>(job: Job<TPayload>): Job<TPayload> {
@@ -23,7 +18,7 @@ export function defineJob<TPayload>(job: Job<TPayload>): Job<TPayload> {
 export function defineListener<TPayload>(
   name: string,
   event: DomainEvent<TPayload>,
-  run: (context: JobContext, payloads: TPayload[]) => Promise<void>,
+  run: (context: WorkspaceContext, payloads: TPayload[]) => Promise<void>,
 ): Job<TPayload[]> {
   return { name, eventName: event.name, payload: z.array(event.payload), run };
 }
@@ -32,7 +27,7 @@ export function defineListener<TPayload>(
 export function defineChangeListener(
   name: string,
   kinds: readonly RowKind[],
-  run: (context: JobContext) => Promise<void>,
+  run: (context: WorkspaceContext) => Promise<void>,
 ): Job<null> {
   return { name, kindNames: kinds.map((kind) => kind.name), payload: z.null(), run };
 }

@@ -10,10 +10,10 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 
-import { listWorkspaceIds } from '../db/database.ts';
 import type { ServerModule, Stop } from '../module.ts';
 import type { Platform } from '../platform.ts';
 import type { Job } from './job.ts';
+import { runMaintenance } from './maintenance.ts';
 import { startSupervisedRunner } from './runner.ts';
 import { EXTERNAL_WORKER_COUNT } from './service-limits.ts';
 
@@ -41,16 +41,6 @@ function adaptLogger(logger: Logger): WorkerLogger {
 function runJob(platform: Platform, job: Job, envelope: unknown): Promise<void> {
   const { workspaceId, payload } = envelopeSchema.parse(envelope);
   return job.run({ platform, workspaceId }, job.payload.parse(payload));
-}
-
-async function runMaintenance(platform: Platform, modules: readonly ServerModule[]): Promise<void> {
-  for (const workspaceId of await listWorkspaceIds(platform.database)) {
-    for (const module of modules) {
-      await module.runMaintenance?.(platform, workspaceId).catch((error: unknown) => {
-        platform.logger.error({ err: error, workspaceId }, 'Maintenance failed');
-      });
-    }
-  }
 }
 
 export function migrateJobQueue(pool: pg.Pool, logger: Logger): Promise<void> {

@@ -2,7 +2,7 @@ import { NOTIFICATIONS } from '@atrium/domain/notifications/rows';
 import { dismissalSignal } from '@atrium/domain/notifications/signals';
 import { chunk, groupBy } from 'es-toolkit';
 
-import type { JobContext } from '../jobs/job.ts';
+import type { WorkspaceContext } from '../platform.ts';
 import type { Transaction } from '../rows/transaction.ts';
 import { enqueuePushes } from './push-jobs.ts';
 import { markTopicsRead, selectUnreadTopics, type ShownTopic } from './unread-topics.ts';
@@ -47,7 +47,7 @@ async function storeDismissals(
 
 /** Removes the topics' notifications from all their users' devices, and lowers the count on the app icon. */
 export async function dismissNotifications(
-  { platform, workspaceId }: JobContext,
+  { platform, workspaceId }: WorkspaceContext,
   shownTopics: readonly ShownTopic[],
 ): Promise<void> {
   const dismissals = await platform.runTransaction({ workspaceId, module: NOTIFICATIONS }, (transaction) =>

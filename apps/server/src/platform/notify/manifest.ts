@@ -32,8 +32,5 @@ export const notifyModule: ServerModule = {
     deleteTokensListener,
     defineListener('notification.dismiss', topicShown, dismissNotifications),
   ],
-  runMaintenance: ({ database, ports }, workspaceId) =>
-    database.writeTables(workspaceId, (connection) =>
-      pruneUnreadTopics(connection, ports.getCurrentTime().toISOString()),
-    ),
+  pruneTables: pruneUnreadTopics,
 };

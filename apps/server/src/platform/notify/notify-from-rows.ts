@@ -1,13 +1,14 @@
 import type { DomainEvent } from '@atrium/domain/engine/event';
 import type { RowReader } from '@atrium/domain/engine/row-reader';
 
-import { defineListener, type Job, type JobContext } from '../jobs/job.ts';
+import { defineListener, type Job } from '../jobs/job.ts';
+import type { WorkspaceContext } from '../platform.ts';
 import { readRows } from '../rows/read-rows.ts';
 import { type Notification, sendNotifications } from './send-notifications.ts';
 
 /** Sends what `buildNotifications` makes of the current rows. It must be pure. */
 export async function notifyFromRows(
-  context: JobContext,
+  context: WorkspaceContext,
   buildNotifications: (rows: RowReader) => Notification[],
 ): Promise<void> {
   await sendNotifications(context, await readRows(context, buildNotifications));

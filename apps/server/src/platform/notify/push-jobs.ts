@@ -5,7 +5,8 @@ import { z } from 'zod';
 
 import type { PushMessage, PushResult } from '#ports/push';
 
-import { defineJob, type Job, type JobContext } from '../jobs/job.ts';
+import { defineJob, type Job } from '../jobs/job.ts';
+import type { WorkspaceContext } from '../platform.ts';
 import type { Transaction } from '../rows/transaction.ts';
 import { addSeconds } from '../time.ts';
 import { loadLinkAccess } from './access.ts';
@@ -30,7 +31,7 @@ interface Outcome {
 
 /** Drops the pushes whose session ended, whose link was lost or whose topic was read while they waited. */
 async function buildMessages(
-  { platform, workspaceId }: JobContext,
+  { platform, workspaceId }: WorkspaceContext,
   pushes: readonly QueuedPush[],
 ): Promise<{ push: QueuedPush; message: PushMessage }[]> {
   const userIds = [...new Set(pushes.map((push) => push.userId))];
@@ -62,7 +63,7 @@ async function buildMessages(
 
 /** Logs failures for the operator, and deletes the tokens that will never work again. */
 async function handleFailures(
-  { platform, workspaceId }: JobContext,
+  { platform, workspaceId }: WorkspaceContext,
   outcomes: readonly Outcome[],
 ): Promise<void> {
   const reasons = outcomes.flatMap(({ result }) => (result && 'reason' in result ? result.reason : []));

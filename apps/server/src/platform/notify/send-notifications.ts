@@ -6,8 +6,7 @@ import { NOTIFICATIONS, notificationSettingKind } from '@atrium/domain/notificat
 import { alertSignal } from '@atrium/domain/notifications/signals';
 
 import type { WorkspaceConnection } from '../db/database.ts';
-import type { JobContext } from '../jobs/job.ts';
-import type { Platform } from '../platform.ts';
+import type { Platform, WorkspaceContext } from '../platform.ts';
 import { selectDoNotDisturbUserIds } from '../presence/queries.ts';
 import { selectRecordsByField } from '../rows/select.ts';
 import { loadLinkAccess } from './access.ts';
@@ -111,7 +110,7 @@ async function planDeliveries(
 
 /** Records the alerts that go to a device's tray, and enqueues those that need a push service. */
 async function storeSystemAlerts(
-  { platform, workspaceId }: JobContext,
+  { platform, workspaceId }: WorkspaceContext,
   deliveries: readonly Delivery[],
   now: string,
 ): Promise<void> {
@@ -135,7 +134,7 @@ async function storeSystemAlerts(
 
 /** Alerts those recipients who may read the link and want to be told. The query count does not grow with the batch. */
 export async function sendNotifications(
-  { platform, workspaceId }: JobContext,
+  { platform, workspaceId }: WorkspaceContext,
   notifications: readonly Notification[],
 ): Promise<void> {
   if (notifications.every(({ recipients }) => recipients.length === 0)) return;

@@ -4,7 +4,8 @@ import type { Write } from '@atrium/domain/engine/writes';
 import { userDisabled } from '@atrium/domain/organisation/events';
 
 import { recordAudit } from '../audit/record-audit.ts';
-import { defineListener, type Job, type JobContext } from '../jobs/job.ts';
+import { defineListener, type Job } from '../jobs/job.ts';
+import type { WorkspaceContext } from '../platform.ts';
 import { processMatchingRows, type RowSelection } from '../rows/matching-rows.ts';
 
 export interface HandOver<TRow extends Row> extends RowSelection<TRow> {
@@ -22,7 +23,7 @@ export function defineHandOver<TRow extends Row>({
 }: HandOver<TRow>): Job {
   const action = `${selection.kind.name}.handOver`;
 
-  function handOverRows(context: JobContext, userId: string, successorId: string): Promise<void> {
+  function handOverRows(context: WorkspaceContext, userId: string, successorId: string): Promise<void> {
     const filter = { ...selection.filter, [userField]: userId };
 
     return processMatchingRows(context, { ...selection, filter }, async (transaction, batch) => {

@@ -19,8 +19,5 @@ export const presenceModule: ServerModule = {
     extendCommand(setPresence, ({ transaction, viewer }) => invalidatePresence(transaction, viewer.userId)),
     extendCommand(disableUser, ({ transaction, input }) => invalidatePresence(transaction, input.id)),
   ],
-  runMaintenance: ({ database, ports }, workspaceId) =>
-    database.writeTables(workspaceId, (connection) =>
-      pruneLeases(connection, ports.getCurrentTime().toISOString()),
-    ),
+  pruneTables: pruneLeases,
 };

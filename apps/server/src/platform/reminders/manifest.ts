@@ -29,10 +29,9 @@ const deviceRemindersHandler = handleRequest(setDeviceReminders, async ({ platfo
 export const remindersModule: ServerModule = {
   migrations: new URL('./migrations/', import.meta.url),
   requests: [deviceRemindersHandler],
-  runMaintenance: ({ database, ports }, workspaceId) =>
-    database.writeTables(workspaceId, async (connection) => {
-      const cutoff = addDays(ports.getCurrentTime().toISOString(), -RETENTION_DAYS);
-      await connection.query(sql`delete from sent_reminders where at < ${cutoff}`);
-      await connection.query(sql`delete from device_reminders where at < ${cutoff}`);
-    }),
+  async pruneTables(connection, now) {
+    const cutoff = addDays(now, -RETENTION_DAYS);
+    await connection.query(sql`delete from sent_reminders where at < ${cutoff}`);
+    await connection.query(sql`delete from device_reminders where at < ${cutoff}`);
+  },
 };

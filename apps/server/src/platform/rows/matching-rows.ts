@@ -3,7 +3,7 @@ import { type Filter, matchesFilter } from '@atrium/domain/engine/query';
 import type { Write } from '@atrium/domain/engine/writes';
 import { chunk } from 'es-toolkit';
 
-import type { JobContext } from '../jobs/job.ts';
+import type { WorkspaceContext } from '../platform.ts';
 import { buildFilterCondition } from './conditions.ts';
 import { selectRecords } from './select.ts';
 import type { Transaction } from './transaction.ts';
@@ -19,7 +19,7 @@ export interface RowSelection<TRow extends Row> {
 
 /** Runs `processBatch` on the matching rows in short transactions, so that bulk work does not hold a module's lock. */
 export async function processMatchingRows<TRow extends Row>(
-  { platform, workspaceId }: JobContext,
+  { platform, workspaceId }: WorkspaceContext,
   { kind, filter = {}, batchSize = DEFAULT_BATCH_SIZE }: RowSelection<TRow>,
   processBatch: (transaction: Transaction, rows: TRow[]) => Promise<void>,
 ): Promise<void> {
@@ -41,7 +41,7 @@ export async function processMatchingRows<TRow extends Row>(
 }
 
 export function updateMatchingRows<TRow extends Row>(
-  context: JobContext,
+  context: WorkspaceContext,
   kind: RowKind<TRow>,
   filter: Filter<NoInfer<TRow>>,
   planWrites: (row: TRow) => Write[],

@@ -1,11 +1,11 @@
 import type { RowReader } from '@atrium/domain/engine/row-reader';
 
-import type { JobContext } from '../jobs/job.ts';
+import type { WorkspaceContext } from '../platform.ts';
 import { RecordCache } from './record-cache.ts';
 
 /** Reads from a snapshot, without a module's lock and without access checks. `select` must be pure. */
 export function readRows<TResult>(
-  { platform, workspaceId }: JobContext,
+  { platform, workspaceId }: WorkspaceContext,
   select: (rows: RowReader) => TResult,
 ): Promise<TResult> {
   return platform.database.readSnapshot(workspaceId, (connection) =>

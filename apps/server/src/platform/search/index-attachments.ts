@@ -9,7 +9,8 @@ import { sql } from 'kysely';
 import { readAttachment } from '../blobs/attachments.ts';
 import { parseInSubprocess } from '../imports/parsing/subprocess.ts';
 import { decodeText } from '../imports/parsing/text.ts';
-import { defineJob, type JobContext } from '../jobs/job.ts';
+import { defineJob } from '../jobs/job.ts';
+import type { WorkspaceContext } from '../platform.ts';
 import { selectLinkedRecords } from '../rows/select.ts';
 import { findTextFormat, listTextAttachments } from './attachment-formats.ts';
 import { attachmentIndexJob } from './attachment-jobs.ts';
@@ -20,7 +21,7 @@ const EXTRACTOR_SCRIPT = new URL('./extract-text.process.ts', import.meta.url);
 const MAX_PLAIN_TEXT_BYTES = 4 * MAX_INDEXED_TEXT_LENGTH;
 const UTF8_CONTINUATION_PREFIX = 0b10;
 
-async function readPlainText({ platform }: JobContext, attachment: Attachment): Promise<string> {
+async function readPlainText({ platform }: WorkspaceContext, attachment: Attachment): Promise<string> {
   const end = Math.min(attachment.size, MAX_PLAIN_TEXT_BYTES);
   const bytes = await buffer(await readAttachment(platform, attachment, { start: 0, end }));
   if (end === attachment.size) return decodeText(bytes);
@@ -31,7 +32,7 @@ async function readPlainText({ platform }: JobContext, attachment: Attachment): 
 }
 
 /** A damaged, encrypted or oversized document has no text, and is still found by its name. */
-async function extractText(context: JobContext, attachment: Attachment): Promise<string> {
+async function extractText(context: WorkspaceContext, attachment: Attachment): Promise<string> {
   const format = findTextFormat(attachment);
   if (format === 'plain') return readPlainText(context, attachment);
 
@@ -42,7 +43,7 @@ async function extractText(context: JobContext, attachment: Attachment): Promise
   });
 }
 
-async function storeText(context: JobContext, attachment: Attachment): Promise<void> {
+async function storeText(context: WorkspaceContext, attachment: Attachment): Promise<void> {
   const extractedText = await extractText(context, attachment);
   const text = replaceUnstorableCharacters(extractedText.slice(0, MAX_INDEXED_TEXT_LENGTH), ' ');
 
@@ -52,7 +53,7 @@ async function storeText(context: JobContext, attachment: Attachment): Promise<v
   );
 }
 
-async function indexRow(context: JobContext, link: Link): Promise<void> {
+async function indexRow(context: WorkspaceContext, link: Link): Promise<void> {
   const { platform, workspaceId } = context;
   const { registry, database } = platform;
   const kind = registry.getKind(link.kind);

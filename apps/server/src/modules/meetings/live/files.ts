@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 
-import { queryBuilder } from '#platform/db/connection';
-import type { JobContext } from '#platform/jobs/job';
-import type { Platform } from '#platform/platform';
+import { type Connection, queryBuilder } from '#platform/db/connection';
+import type { WorkspaceContext } from '#platform/platform';
 
 declare module '#platform/db/tables' {
   interface Tables {
@@ -18,7 +17,7 @@ export interface LiveFileLookup {
 }
 
 export async function readLiveFile(
-  { platform, workspaceId }: JobContext,
+  { platform, workspaceId }: WorkspaceContext,
   token: string,
   name: string,
 ): Promise<LiveFileLookup | undefined> {
@@ -32,7 +31,7 @@ export async function readLiveFile(
 }
 
 export async function writeLiveFile(
-  { platform, workspaceId }: JobContext,
+  { platform, workspaceId }: WorkspaceContext,
   token: string,
   name: string,
   content: Buffer,
@@ -47,7 +46,7 @@ export async function writeLiveFile(
 
 /** Without a `name`, deletes all files of the stream. */
 export async function deleteLiveFiles(
-  { platform, workspaceId }: JobContext,
+  { platform, workspaceId }: WorkspaceContext,
   token: string,
   name?: string,
 ): Promise<void> {
@@ -59,9 +58,6 @@ export async function deleteLiveFiles(
 }
 
 /** A process that crashes while it streams leaves its files behind. */
-export async function deleteOrphanedLiveFiles(platform: Platform, workspaceId: string): Promise<void> {
-  await platform.database.queryWorkspace(
-    workspaceId,
-    sql`delete from live_files where token not in ${ACTIVE_TOKENS}`,
-  );
+export async function deleteOrphanedLiveFiles(connection: Connection): Promise<void> {
+  await connection.query(sql`delete from live_files where token not in ${ACTIVE_TOKENS}`);
 }

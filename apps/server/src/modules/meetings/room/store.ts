@@ -9,7 +9,8 @@ import { z } from 'zod';
 
 import { readConnection } from '#platform/connections/store';
 import { type Connection, queryBuilder } from '#platform/db/connection';
-import { defineJob, type Job, type JobContext } from '#platform/jobs/job';
+import { defineJob, type Job } from '#platform/jobs/job';
+import type { WorkspaceContext } from '#platform/platform';
 import type { Transaction } from '#platform/rows/transaction';
 
 import { publishNotice } from './notices.ts';
@@ -23,7 +24,7 @@ declare module '#platform/db/tables' {
 /** How long a room that everyone dropped out of waits for them to reconnect. */
 const ABANDONED_ROOM_TIMEOUT_MS = 90_000;
 
-export interface RoomContext extends JobContext {
+export interface RoomContext extends WorkspaceContext {
   readonly meetingId: string;
 }
 
