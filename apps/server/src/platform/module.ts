@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 
 import type { RequestHandler } from './commands/requests.ts';
 import type { CommandStep } from './commands/steps.ts';
-import type { ConnectionHandler } from './connections/handler.ts';
+import type { ConnectionHandler } from './connections/connection-handler.ts';
 import type { Connection } from './db/connection.ts';
 import type { Importer } from './imports/importer.ts';
 import type { Job } from './jobs/job.ts';

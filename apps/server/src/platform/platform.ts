@@ -1,5 +1,5 @@
 import type { TokenService } from './auth/tokens.ts';
-import type { ConnectionHandler } from './connections/handler.ts';
+import type { ConnectionHandler } from './connections/connection-handler.ts';
 import type { Feed } from './feed/feed.ts';
 import type { Foundation } from './foundation.ts';
 import type { EventOutbox } from './jobs/event-outbox.ts';

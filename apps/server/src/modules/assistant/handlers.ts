@@ -6,7 +6,7 @@ import { insertRow } from '@atrium/domain/engine/writes';
 import { sql } from 'kysely';
 
 import { handleRequest } from '#platform/commands/requests';
-import { handleConnection } from '#platform/connections/handler';
+import { handleConnection } from '#platform/connections/connection-handler';
 import { readConnection } from '#platform/connections/store';
 import type { Connection } from '#platform/db/connection';
 import { selectRecords } from '#platform/rows/select';

@@ -53,7 +53,7 @@ function planMeeting(rows: RowReader, changedEvent: CalendarEvent, now: string):
 }
 
 /** The outside people whom the owner of the row meets at the event. */
-function listMetAddresses({
+function listExternalAddresses({
   isAllDay,
   organiserId,
   organiserEmail,
@@ -66,15 +66,19 @@ function listMetAddresses({
   );
 }
 
-async function followOccurrence(transaction: Transaction, event: CalendarEvent, now: string): Promise<void> {
-  if (event.meetingId === null && listMetAddresses(event).length === 0) return;
+async function planCurrentOccurrence(
+  transaction: Transaction,
+  event: CalendarEvent,
+  now: string,
+): Promise<void> {
+  if (event.meetingId === null && listExternalAddresses(event).length === 0) return;
 
   await transaction.write(await transaction.read((rows) => planMeeting(rows, event, now)));
 
   const end = findCurrentOccurrence(event, now)?.end;
   if (end) {
     transaction.enqueueJob(
-      concludeJob,
+      endOccurrenceJob,
       { eventId: event.id, end },
       { runAt: new Date(end), key: `${event.id}/${end}` },
     );
@@ -82,7 +86,7 @@ async function followOccurrence(transaction: Transaction, event: CalendarEvent, 
 }
 
 /** Runs when an occurrence ends: it logs the contact with guests, and moves on to the next occurrence. */
-const concludeJob: Job<{ eventId: string; end: string }> = defineJob({
+const endOccurrenceJob: Job<{ eventId: string; end: string }> = defineJob({
   name: 'event.conclude',
   payload: z.object({ eventId: idField, end: timestampField }),
   run: ({ platform, workspaceId }, { eventId, end }) =>
@@ -91,7 +95,7 @@ const concludeJob: Job<{ eventId: string; end: string }> = defineJob({
       if (!event || findCurrentOccurrence(event, shiftTimestamp(end, -1))?.end !== end) return;
 
       await transaction.write(
-        listMetAddresses(event).map((address) =>
+        listExternalAddresses(event).map((address) =>
           raiseEvent(communicationLogged, {
             address,
             channel: 'meeting',
@@ -100,7 +104,7 @@ const concludeJob: Job<{ eventId: string; end: string }> = defineJob({
           }),
         ),
       );
-      await followOccurrence(transaction, event, end > transaction.now ? end : transaction.now);
+      await planCurrentOccurrence(transaction, event, end > transaction.now ? end : transaction.now);
     }),
 });
 
@@ -111,11 +115,11 @@ export async function scheduleFollowUps(
 ): Promise<void> {
   for (const event of events) {
     await scheduleReminder(transaction, event.id);
-    await followOccurrence(transaction, event, transaction.now);
+    await planCurrentOccurrence(transaction, event, transaction.now);
   }
 }
 
-async function followCommand({
+async function scheduleCommandFollowUps({
   transaction,
   input,
 }: StepContext<{ id: string; newId?: string }>): Promise<void> {
@@ -128,25 +132,25 @@ async function followCommand({
   await scheduleFollowUps(transaction, events);
 }
 
-const replanMeetings = defineListener(
+const replanMeetingsListener = defineListener(
   'calendar.replanMeetings',
   meetingUnlinked,
   ({ platform, workspaceId }, payloads) =>
     platform.runTransaction({ workspaceId, module: CALENDAR }, async (transaction) => {
       for (const { meetingId } of payloads) {
         const [event] = await transaction.read((rows) => rows.list(eventKind, { meetingId }));
-        if (event) await followOccurrence(transaction, event, transaction.now);
+        if (event) await planCurrentOccurrence(transaction, event, transaction.now);
       }
     }),
 );
 
-export const followUpJobs = [reminderJob, concludeJob, replanMeetings];
+export const followUpJobs = [reminderJob, endOccurrenceJob, replanMeetingsListener];
 
 export const followUpSteps = [
-  extendCommand(eventCommands.create, followCommand),
-  extendCommand(eventCommands.update, followCommand),
-  extendCommand(eventCommands.updateOccurrence, followCommand),
-  extendCommand(eventCommands.deleteOccurrence, followCommand),
+  extendCommand(eventCommands.create, scheduleCommandFollowUps),
+  extendCommand(eventCommands.update, scheduleCommandFollowUps),
+  extendCommand(eventCommands.updateOccurrence, scheduleCommandFollowUps),
+  extendCommand(eventCommands.deleteOccurrence, scheduleCommandFollowUps),
   extendCommand(answerInvitation, async ({ transaction, input }) =>
     scheduleFollowUps(
       transaction,

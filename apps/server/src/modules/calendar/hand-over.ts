@@ -5,7 +5,7 @@ import { without } from 'es-toolkit';
 import { defineHandOver } from '#platform/organisation/hand-over';
 
 /** Only its organiser can cancel an event. Events without attendees are private, and stay with their owner. */
-export const handOverEvents = defineHandOver({
+export const handOverEventsListener = defineHandOver({
   kind: eventKind,
   userField: 'organiserId',
   planWrites({ id, attendeeIds, rule, end }, { successorId, now }) {

@@ -10,10 +10,10 @@ import { groupBy, isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { ImportAction, ImportCaller, ImportEntry, Importer } from '#platform/imports/importer';
-import { parseInSubprocess } from '#platform/imports/parsing/subprocess';
 import { buildAudienceCondition } from '#platform/rows/conditions';
 import { readRows } from '#platform/rows/read-rows';
 import { selectRecords } from '#platform/rows/select';
+import { parseInSubprocess } from '#platform/subprocess';
 
 import { scheduleFollowUps } from './follow-ups.ts';
 import { generateCalendar } from './ics/format.ts';

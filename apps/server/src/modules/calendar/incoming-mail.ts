@@ -133,7 +133,7 @@ async function parseInvitation(
   }).data;
 }
 
-export const receiveCalendarParts = defineListener(
+export const receiveCalendarPartsListener = defineListener(
   'calendar.receiveParts',
   calendarPartReceived,
   async (context, parts) => {

@@ -20,7 +20,7 @@ export function buildNotification(
   };
 }
 
-export const notifyAttendees = defineNotifier(
+export const notifyAttendeesListener = defineNotifier(
   'calendar.notifyAttendees',
   eventAnnounced,
   (rows, { eventId, invitedIds, rescheduledIds }) => {

@@ -161,7 +161,7 @@ const sendReplyJob = defineJob({
 
 // One job per guest, so that a refused address delays and repeats no other guest's mail.
 
-const inviteGuests = defineListener(
+const inviteGuestsListener = defineListener(
   'calendar.inviteGuests',
   eventAnnounced,
   ({ platform, workspaceId }, announcements) =>
@@ -174,7 +174,7 @@ const inviteGuests = defineListener(
     }),
 );
 
-const uninviteGuests = defineListener(
+const uninviteGuestsListener = defineListener(
   'calendar.uninviteGuests',
   guestsUninvited,
   ({ platform, workspaceId }, cancellations) =>
@@ -195,8 +195,8 @@ function enqueueReply(transaction: Transaction, event: CalendarEvent | undefined
 }
 
 export const outgoingMailJobs = [
-  inviteGuests,
-  uninviteGuests,
+  inviteGuestsListener,
+  uninviteGuestsListener,
   sendRequestJob,
   sendCancellationJob,
   sendReplyJob,

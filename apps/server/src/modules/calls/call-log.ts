@@ -21,7 +21,7 @@ import { storeVoicemail } from './voicemail.ts';
 
 const BATCH_SIZE = 100;
 
-export const notifyMissedCall = defineJob({
+export const notifyMissedCallJob = defineJob({
   name: 'calls.notifyMissed',
   payload: z.object({
     id: idField,
@@ -37,12 +37,12 @@ export const notifyMissedCall = defineJob({
   },
 });
 
-async function announceStatus(transaction: Transaction, call: Call): Promise<void> {
+async function publishStatus(transaction: Transaction, call: Call): Promise<void> {
   const { id, userId, from, status, startedAt } = call;
   const address = getRemoteNumber(call);
 
   if (status === 'missed' || status === 'voicemail') {
-    transaction.enqueueJob(notifyMissedCall, { id, userId, from, status });
+    transaction.enqueueJob(notifyMissedCallJob, { id, userId, from, status });
   }
   if (status === 'active' && address !== '') {
     await transaction.write([
@@ -68,7 +68,7 @@ async function recordEvent(
   if (!user || !call || isEqual(call, previous)) return;
 
   await transaction.write([upsertRow(callKind, call)]);
-  if (call.status !== previous?.status) await announceStatus(transaction, call);
+  if (call.status !== previous?.status) await publishStatus(transaction, call);
 }
 
 /** Moves the PBX's stored events into the log. They are deleted only after the commit. */

@@ -6,11 +6,11 @@ import { contactKind, favouriteKind } from '@atrium/domain/contacts/rows';
 import { roleKind, userKind, workspaceKind } from '@atrium/domain/organisation/rows';
 import { doNotDisturbChanged } from '@atrium/domain/presence/events';
 
-import { handleConnection } from '#platform/connections/handler';
+import { handleConnection } from '#platform/connections/connection-handler';
 import { defineChangeListener, defineListener, type Job } from '#platform/jobs/job';
 import type { ServerModule } from '#platform/module';
 
-import { notifyMissedCall } from './call-log.ts';
+import { notifyMissedCallJob } from './call-log.ts';
 import { callHandlers } from './handlers.ts';
 import { startPbxLinks, syncDirectory } from './pbx-links.ts';
 
@@ -26,7 +26,7 @@ export const callsModule: ServerModule = {
   domain: callsDomain,
   migrations: new URL('./migrations/', import.meta.url),
   requests: callHandlers,
-  jobs: [notifyMissedCall, ...directoryJobs],
+  jobs: [notifyMissedCallJob, ...directoryJobs],
   connections: [
     handleConnection(pbxConnection, ({ platform, viewer, settings }) =>
       platform.ports.pbx.testSettings(viewer.workspaceId, settings),

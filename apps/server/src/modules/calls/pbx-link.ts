@@ -17,7 +17,7 @@ const RETRY_DELAY_MS = 10_000;
 /** A write holds a connection of the pool while it waits for the PBX. The limit is for all workspaces together. */
 const limitDirectoryWrites = pLimit(2);
 
-export function announcePbxChange({ platform, workspaceId }: WorkspaceContext): Promise<void> {
+export function signalPbxChange({ platform, workspaceId }: WorkspaceContext): Promise<void> {
   return platform.feed.sendSignal({ workspaceId, key: WORKSPACE_KEY }, pbxChangedSignal, {});
 }
 
@@ -41,7 +41,7 @@ export class PbxLink {
     this.client = platform.ports.pbx.connect(workspaceId, settings, {
       onConnect: () => {
         this.isConnected = true;
-        this.trackTask(this.catchUp().then(() => announcePbxChange(context)));
+        this.trackTask(this.catchUp().then(() => signalPbxChange(context)));
       },
       onDisconnect: (error) => {
         this.isConnected = false;

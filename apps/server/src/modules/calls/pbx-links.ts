@@ -7,7 +7,7 @@ import { listWorkspaceIds } from '#platform/db/database';
 import type { Stop } from '#platform/module';
 import type { Platform, WorkspaceContext } from '#platform/platform';
 
-import { announcePbxChange, PbxLink } from './pbx-link.ts';
+import { signalPbxChange, PbxLink } from './pbx-link.ts';
 
 const linksByPlatform = new WeakMap<Platform, Map<string, PbxLink>>();
 
@@ -39,7 +39,7 @@ export async function startPbxLinks(platform: Platform): Promise<Stop> {
       links.set(workspaceId, new PbxLink({ platform, workspaceId }, settings));
     } else {
       links.delete(workspaceId);
-      await announcePbxChange({ platform, workspaceId });
+      await signalPbxChange({ platform, workspaceId });
     }
   }
 

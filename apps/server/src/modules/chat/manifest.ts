@@ -2,12 +2,12 @@ import { chatDomain } from '@atrium/domain/chat/module';
 
 import type { ServerModule } from '#platform/module';
 
-import { joinHandler } from './join.ts';
-import { notifyOfMessages } from './notifications.ts';
+import { joinHandler } from './handlers.ts';
+import { notifyOfMessagesListener } from './notifications.ts';
 
 export const chatModule: ServerModule = {
   domain: chatDomain,
   migrations: new URL('./migrations/', import.meta.url),
   requests: [joinHandler],
-  jobs: [notifyOfMessages],
+  jobs: [notifyOfMessagesListener],
 };

@@ -91,18 +91,26 @@ function buildNotification(
 }
 
 /** A message that everyone has read or has on screen, as in a lively conversation, is never loaded. */
-export const notifyOfMessages = defineListener('chat.notify', messageSent, async (context, sentMessages) => {
-  const { database, registry, ports } = context.platform;
+export const notifyOfMessagesListener = defineListener(
+  'chat.notify',
+  messageSent,
+  async (context, sentMessages) => {
+    const { database, registry, ports } = context.platform;
 
-  const notifications = await database.readSnapshot(context.workspaceId, async (connection) => {
-    const cache = new RecordCache(connection, registry);
-    const candidates = await cache.read((rows) =>
-      sentMessages.map((message) => buildCandidate(rows, message)),
-    );
-    const { reachable } = await selectReachable(connection, candidates, ports.getCurrentTime().toISOString());
+    const notifications = await database.readSnapshot(context.workspaceId, async (connection) => {
+      const cache = new RecordCache(connection, registry);
+      const candidates = await cache.read((rows) =>
+        sentMessages.map((message) => buildCandidate(rows, message)),
+      );
+      const { reachable } = await selectReachable(
+        connection,
+        candidates,
+        ports.getCurrentTime().toISOString(),
+      );
 
-    return cache.read((rows) => reachable.flatMap((candidate) => buildNotification(rows, candidate) ?? []));
-  });
+      return cache.read((rows) => reachable.flatMap((candidate) => buildNotification(rows, candidate) ?? []));
+    });
 
-  await sendNotifications(context, notifications);
-});
+    await sendNotifications(context, notifications);
+  },
+);

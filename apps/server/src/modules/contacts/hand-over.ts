@@ -4,7 +4,7 @@ import { updateRow } from '@atrium/domain/engine/writes';
 
 import { defineHandOver } from '#platform/organisation/hand-over';
 
-export const handOverJobs = [contactKind, companyKind].map((kind: RowKind<Party>) =>
+export const handOverListeners = [contactKind, companyKind].map((kind: RowKind<Party>) =>
   defineHandOver({
     kind,
     userField: 'ownerId',

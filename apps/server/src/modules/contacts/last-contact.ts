@@ -44,7 +44,7 @@ function listCounterparts(address: string, match: AddressMatch, userEmail: strin
   ];
 }
 
-export const resolveCommunications = defineListener(
+export const resolveCommunicationsListener = defineListener(
   'contacts.resolveCommunications',
   communicationLogged,
   async ({ platform, workspaceId }, allEvents) => {
@@ -82,7 +82,7 @@ function advanceLastContact(rows: RowReader, kind: RowKind<Party>, id: string | 
   return party && at > (party.lastContactAt ?? '') ? [updateRow(kind, party.id, { lastContactAt: at })] : [];
 }
 
-export const recordLastContact = defineListener(
+export const recordLastContactListener = defineListener(
   'contacts.recordLastContact',
   contactMade,
   async ({ platform, workspaceId }, allEvents) => {

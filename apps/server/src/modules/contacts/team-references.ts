@@ -5,7 +5,7 @@ import { teamDeleted } from '@atrium/domain/organisation/events';
 import { defineListener } from '#platform/jobs/job';
 import { updateMatchingRows } from '#platform/rows/matching-rows';
 
-export const clearDeletedTeams = defineListener(
+export const clearDeletedTeamsListener = defineListener(
   'contacts.clearDeletedTeams',
   teamDeleted,
   async (context, events) => {

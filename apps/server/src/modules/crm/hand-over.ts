@@ -6,7 +6,7 @@ import { updateRow } from '@atrium/domain/engine/writes';
 import { defineHandOver } from '#platform/organisation/hand-over';
 
 /** Won and lost opportunities keep their owner, as history. */
-export const handOverOpportunities = defineHandOver({
+export const handOverOpportunitiesListener = defineHandOver({
   kind: opportunityKind,
   userField: 'ownerId',
   planWrites: (opportunity, { successorId }) =>
@@ -15,7 +15,7 @@ export const handOverOpportunities = defineHandOver({
       : [],
 });
 
-export const handOverTickets = defineHandOver({
+export const handOverTicketsListener = defineHandOver({
   kind: ticketKind,
   userField: 'assigneeId',
   planWrites: (ticket, { successorId }) =>

@@ -7,7 +7,7 @@ import type { Write } from '@atrium/domain/engine/writes';
 import { defineListener } from '#platform/jobs/job';
 import { updateMatchingRows } from '#platform/rows/matching-rows';
 
-export const updateLastContact = defineListener(
+export const updateLastContactListener = defineListener(
   'crm.updateLastContact',
   contactMade,
   async (context, events) => {

@@ -3,23 +3,23 @@ import { crmDomain } from '@atrium/domain/crm/module';
 import type { ServerModule } from '#platform/module';
 
 import { contactReferenceListeners } from './contact-references.ts';
-import { handOverOpportunities, handOverTickets } from './hand-over.ts';
-import { updateLastContact } from './last-contact.ts';
-import { notifyOfAssignment, notifyOfComment } from './notifications.ts';
+import { handOverOpportunitiesListener, handOverTicketsListener } from './hand-over.ts';
+import { updateLastContactListener } from './last-contact.ts';
+import { notifyOfAssignmentListener, notifyOfCommentListener } from './notifications.ts';
 import { opportunityImporter } from './opportunity-importer.ts';
-import { assignTicketNumber } from './ticket-numbers.ts';
+import { assignTicketNumberStep } from './ticket-numbers.ts';
 
 export const crmModule: ServerModule = {
   domain: crmDomain,
   migrations: new URL('./migrations/', import.meta.url),
   importers: [opportunityImporter],
-  steps: [assignTicketNumber],
+  steps: [assignTicketNumberStep],
   jobs: [
-    updateLastContact,
-    handOverOpportunities,
-    handOverTickets,
+    updateLastContactListener,
+    handOverOpportunitiesListener,
+    handOverTicketsListener,
     ...contactReferenceListeners,
-    notifyOfAssignment,
-    notifyOfComment,
+    notifyOfAssignmentListener,
+    notifyOfCommentListener,
   ],
 };

@@ -10,7 +10,7 @@ const t = defineTranslations('ticketNotifications', {
   commented: '{{name}}: {{text}}',
 });
 
-export const notifyOfAssignment = defineNotifier(
+export const notifyOfAssignmentListener = defineNotifier(
   'crm.notifyAssignment',
   ticketAssigned,
   (rows, { ticketId, assigneeId, actorId }) => {
@@ -27,23 +27,27 @@ export const notifyOfAssignment = defineNotifier(
 );
 
 /** Addresses the assignee, the creator, a requester who is a user, and everyone who has commented. */
-export const notifyOfComment = defineNotifier('crm.notifyComment', ticketCommented, (rows, { commentId }) => {
-  const comment = rows.find(ticketCommentKind, commentId);
-  if (!comment) return [];
+export const notifyOfCommentListener = defineNotifier(
+  'crm.notifyComment',
+  ticketCommented,
+  (rows, { commentId }) => {
+    const comment = rows.find(ticketCommentKind, commentId);
+    if (!comment) return [];
 
-  const ticket = rows.get(ticketKind, comment.ticketId);
-  const authorIds = rows.list(ticketCommentKind, { ticketId: ticket.id }).map(({ authorId }) => authorId);
-  const participantIds = new Set([ticket.assigneeId, ticket.creatorId, ticket.requesterId, ...authorIds]);
-  participantIds.delete(comment.authorId);
-  const text = comment.body || comment.attachments.map(({ name }) => name).join(', ');
+    const ticket = rows.get(ticketKind, comment.ticketId);
+    const authorIds = rows.list(ticketCommentKind, { ticketId: ticket.id }).map(({ authorId }) => authorId);
+    const participantIds = new Set([ticket.assigneeId, ticket.creatorId, ticket.requesterId, ...authorIds]);
+    participantIds.delete(comment.authorId);
+    const text = comment.body || comment.attachments.map(({ name }) => name).join(', ');
 
-  return {
-    link: { kind: ticketCommentKind.name, id: commentId },
-    topic: { kind: ticketKind.name, id: ticket.id },
-    title: getTicketTitle(ticket),
-    text: t('commented', { name: rows.get(userKind, comment.authorId).name, text }),
-    recipients: [...participantIds].flatMap((userId) =>
-      userId && rows.find(userKind, userId) ? { userId } : [],
-    ),
-  };
-});
+    return {
+      link: { kind: ticketCommentKind.name, id: commentId },
+      topic: { kind: ticketKind.name, id: ticket.id },
+      title: getTicketTitle(ticket),
+      text: t('commented', { name: rows.get(userKind, comment.authorId).name, text }),
+      recipients: [...participantIds].flatMap((userId) =>
+        userId && rows.find(userKind, userId) ? { userId } : [],
+      ),
+    };
+  },
+);

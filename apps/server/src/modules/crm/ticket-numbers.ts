@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 
 import { extendCommand } from '#platform/commands/steps';
 
-export const assignTicketNumber = extendCommand(ticketCommands.create, async ({ transaction, input }) => {
+export const assignTicketNumberStep = extendCommand(ticketCommands.create, async ({ transaction, input }) => {
   const [counter] = await transaction.query(sql<{ lastNumber: number }>`
     insert into ticket_counters (last_number) values (1)
     on conflict (workspace_id) do update set last_number = ticket_counters.last_number + 1

@@ -4,7 +4,7 @@ import { listPathIds, relocateSubtree } from '@atrium/domain/files/tree';
 import { defineSharedRowHandOver } from '#platform/sharing/hand-over';
 
 /** The outermost shared items move to the successor's top level, so the private folders around them stay closed. */
-export const handOverFiles = defineSharedRowHandOver(fileKind, (item, { rows, successorId }) => {
+export const handOverFilesListener = defineSharedRowHandOver(fileKind, (item, { rows, successorId }) => {
   const isInSharedFolder = listPathIds(rows, item.folderId).some((id) => rows.get(fileKind, id).isShared);
   if (isInSharedFolder || item.trashState !== 'none') return [];
 

@@ -4,10 +4,10 @@ import { fileKind } from '@atrium/domain/files/rows';
 import type { ServerModule } from '#platform/module';
 import { defineShareNotifier } from '#platform/sharing/notifications';
 
-import { handOverFiles } from './hand-over.ts';
+import { handOverFilesListener } from './hand-over.ts';
 
 export const filesModule: ServerModule = {
   domain: filesDomain,
   migrations: new URL('./migrations/', import.meta.url),
-  jobs: [handOverFiles, defineShareNotifier(fileKind)],
+  jobs: [handOverFilesListener, defineShareNotifier(fileKind)],
 };

@@ -4,44 +4,44 @@ import { cancelSend, saveDraft } from '@atrium/domain/mail/draft-commands';
 import { mailDomain } from '@atrium/domain/mail/module';
 
 import { extendCommand, type StepContext } from '#platform/commands/steps';
-import { handleConnection } from '#platform/connections/handler';
+import { handleConnection } from '#platform/connections/connection-handler';
 import type { ServerModule } from '#platform/module';
 
 import { accountHandlers, accountListeners } from './accounts.ts';
 import { folderHandlers } from './folder-handlers.ts';
-import { notifyOwner } from './notifications.ts';
+import { notifyOwnerJob } from './notifications.ts';
 import { searchHandler } from './search.ts';
-import { deliverMail, scheduleDelivery, withholdQueuedMail } from './send.ts';
-import { queueChanges } from './sync/changes.ts';
+import { deliverMailJob, scheduleDeliveryStep, suspendQueuedMail } from './send.ts';
+import { enqueueChanges } from './sync/changes.ts';
 import { undoRefusedChangesHandler } from './sync/refusals.ts';
 import { startSupervisor } from './sync/supervisor.ts';
 
-function queuePush({
+function enqueuePush({
   transaction,
   viewer,
   input,
 }: StepContext<{ id: string } | { ids: string[] }>): Promise<void> {
-  return queueChanges(transaction, viewer.userId, 'ids' in input ? input.ids : [input.id]);
+  return enqueueChanges(transaction, viewer.userId, 'ids' in input ? input.ids : [input.id]);
 }
 
 export const mailModule: ServerModule = {
   domain: mailDomain,
   migrations: new URL('./migrations/', import.meta.url),
   steps: [
-    extendCommand(flagMessages, queuePush),
-    extendCommand(moveMessages, queuePush),
-    extendCommand(deleteMessages, queuePush),
-    extendCommand(saveDraft, queuePush),
-    extendCommand(cancelSend, queuePush),
-    scheduleDelivery,
+    extendCommand(flagMessages, enqueuePush),
+    extendCommand(moveMessages, enqueuePush),
+    extendCommand(deleteMessages, enqueuePush),
+    extendCommand(saveDraft, enqueuePush),
+    extendCommand(cancelSend, enqueuePush),
+    scheduleDeliveryStep,
   ],
   requests: [...accountHandlers, ...folderHandlers, searchHandler, undoRefusedChangesHandler],
-  jobs: [...accountListeners, deliverMail, notifyOwner],
+  jobs: [...accountListeners, deliverMailJob, notifyOwnerJob],
   connections: [
     handleConnection(mailConnection, ({ platform, settings }) =>
       platform.ports.mailbox.checkServers(settings),
     ),
   ],
-  afterRestore: { recoverWorkspace: withholdQueuedMail },
+  afterRestore: { recoverWorkspace: suspendQueuedMail },
   start: startSupervisor,
 };

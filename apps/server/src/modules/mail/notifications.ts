@@ -26,7 +26,7 @@ function buildNotification({ id, ownerId, from, subject, preview, sendState }: M
 }
 
 /** Tells the owner of new mail, or of a problem with a mail that they sent. */
-export const notifyOwner = defineJob({
+export const notifyOwnerJob = defineJob({
   name: 'mail.notify',
   payload: z.object({ ids: z.array(idField) }),
   run: (context, { ids }) =>

@@ -11,7 +11,7 @@ import { beforeEach, expect, test, vi } from 'vitest';
 
 import { MailboxError } from '#ports/mailbox';
 
-import { deliverMail } from './send.ts';
+import { deliverMailJob } from './send.ts';
 
 const server = await startTestServer();
 const workspace = await server.createWorkspace();
@@ -27,7 +27,7 @@ beforeEach(async () => {
 });
 
 const runDelivery = (id) =>
-  deliverMail.run({ platform, workspaceId: workspace.id }, { id, ownerId: maya.id });
+  deliverMailJob.run({ platform, workspaceId: workspace.id }, { id, ownerId: maya.id });
 
 test('a reply joins the thread on both sides', async () => {
   const jonas = await addMailUser(workspace);

@@ -19,9 +19,9 @@ import { getConnectionFailure, hasReason } from './failures.ts';
 import { findLogin } from './logins.ts';
 import { renderDraft } from './mime/body.ts';
 import { buildSource } from './mime/build.ts';
-import { notifyOwner } from './notifications.ts';
+import { notifyOwnerJob } from './notifications.ts';
 import { type OwnerContext, runOwnerTransaction, writeMessages } from './owner.ts';
-import { queueChanges } from './sync/changes.ts';
+import { enqueueChanges } from './sync/changes.ts';
 
 type Outcome = Pick<MailMessage, 'sendState' | 'sendDetail'>;
 
@@ -67,12 +67,12 @@ async function recordOutcome(transaction: Transaction, id: string, outcome: Outc
 
   await writeMessages(transaction, [{ previous, next }]);
   await transaction.write(listCommunicationEvents([next]));
-  await queueChanges(transaction, next.ownerId, [id]);
-  if (outcome.sendState !== null) transaction.enqueueJob(notifyOwner, { ids: [id] });
+  await enqueueChanges(transaction, next.ownerId, [id]);
+  if (outcome.sendState !== null) transaction.enqueueJob(notifyOwnerJob, { ids: [id] });
 }
 
 /** `sending` is committed before the submission, so a second run finds it and never submits again. */
-export const deliverMail = defineJob({
+export const deliverMailJob = defineJob({
   name: 'mail.deliver',
   service: 'mailbox',
   payload: z.object({ id: idField, ownerId: idField }),
@@ -94,7 +94,7 @@ export const deliverMail = defineJob({
 });
 
 /** After a restore, a queued message may already have been sent. Its owner decides whether to send it again. */
-export function withholdQueuedMail({ platform, workspaceId }: WorkspaceContext): Promise<void> {
+export function suspendQueuedMail({ platform, workspaceId }: WorkspaceContext): Promise<void> {
   return platform.runTransaction({ workspaceId, module: MAIL }, async (transaction) => {
     const messages = await transaction.query(
       sql<{ id: string }>`select id from mail_messages where send_state = 'queued'`,
@@ -103,10 +103,10 @@ export function withholdQueuedMail({ platform, workspaceId }: WorkspaceContext):
   });
 }
 
-export const scheduleDelivery = extendCommand(
+export const scheduleDeliveryStep = extendCommand(
   sendMail,
   ({ transaction, viewer, input: { id, undoSeconds } }) => {
     const runAt = undoSeconds > 0 ? new Date(addSeconds(transaction.now, undoSeconds)) : undefined;
-    transaction.enqueueJob(deliverMail, { id, ownerId: viewer.userId }, { key: id, runAt });
+    transaction.enqueueJob(deliverMailJob, { id, ownerId: viewer.userId }, { key: id, runAt });
   },
 );

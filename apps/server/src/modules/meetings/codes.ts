@@ -15,6 +15,6 @@ function generateCode(): string {
   return formatCode(characters.join(''));
 }
 
-export const assignCode = extendCommand(meetingCommands.create, ({ transaction, input }) =>
+export const assignCodeStep = extendCommand(meetingCommands.create, ({ transaction, input }) =>
   transaction.write([updateRow(meetingKind, input.id, { code: generateCode() })]),
 );

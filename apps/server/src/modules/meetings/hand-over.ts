@@ -4,7 +4,7 @@ import { meetingKind } from '@atrium/domain/meetings/rows';
 import { defineHandOver } from '#platform/organisation/hand-over';
 
 /** Without a host, no one could admit a meeting's guests. */
-export const handOverMeetings = defineHandOver({
+export const handOverMeetingsListener = defineHandOver({
   kind: meetingKind,
   userField: 'hostId',
   planWrites: ({ id, endsAt }, { successorId, now }) =>

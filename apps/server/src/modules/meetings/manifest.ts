@@ -2,12 +2,12 @@ import { meetingsDomain } from '@atrium/domain/meetings/module';
 
 import type { ServerModule } from '#platform/module';
 
-import { assignCode } from './codes.ts';
-import { handOverMeetings } from './hand-over.ts';
+import { assignCodeStep } from './codes.ts';
+import { handOverMeetingsListener } from './hand-over.ts';
 import { deleteOrphanedLiveFiles } from './live/files.ts';
 import { registerLiveRoutes } from './live/routes.ts';
 import { mediaServerHandler } from './media-settings.ts';
-import { notifyAttendees } from './notifications.ts';
+import { notifyAttendeesListener } from './notifications.ts';
 import { planListeners } from './plans.ts';
 import { registerRoomRoutes } from './room/routes.ts';
 import { roomJobs } from './room/store.ts';
@@ -15,8 +15,8 @@ import { roomJobs } from './room/store.ts';
 export const meetingsModule: ServerModule = {
   domain: meetingsDomain,
   migrations: new URL('./migrations/', import.meta.url),
-  steps: [assignCode],
-  jobs: [...planListeners, ...roomJobs, notifyAttendees, handOverMeetings],
+  steps: [assignCodeStep],
+  jobs: [...planListeners, ...roomJobs, notifyAttendeesListener, handOverMeetingsListener],
   connections: [mediaServerHandler],
   pruneTables: deleteOrphanedLiveFiles,
   registerRoutes(app, platform) {

@@ -6,7 +6,7 @@ import {
 } from '@atrium/domain/meetings/connection';
 import type { IceServer } from '@atrium/domain/meetings/protocol';
 
-import { handleConnection } from '#platform/connections/handler';
+import { handleConnection } from '#platform/connections/connection-handler';
 import { readConnection } from '#platform/connections/store';
 import type { Platform } from '#platform/platform';
 import { addSeconds } from '#platform/time';

@@ -7,7 +7,7 @@ import { defineNotifier } from '#platform/notify/notify-from-rows';
 
 const t = defineTranslations('meetingNotifications', { invited: '{{name}} invited you to a meeting.' });
 
-export const notifyAttendees = defineNotifier(
+export const notifyAttendeesListener = defineNotifier(
   'meetings.notifyAttendees',
   attendeesInvited,
   (rows, { meetingId, userIds }) => {

@@ -18,7 +18,7 @@ async function writeHostedMeetings<TPlan extends { meetingId: string; organiserI
   });
 }
 
-const followPlan = defineListener('meetings.followPlan', meetingPlanChanged, (context, plans) =>
+const applyPlanListener = defineListener('meetings.followPlan', meetingPlanChanged, (context, plans) =>
   writeHostedMeetings(context, plans, (meeting, { meetingId, organiserId, changedAt, title, ...fields }) => {
     if (meeting.plannedAt !== null && meeting.plannedAt > changedAt) return [];
     return [
@@ -27,8 +27,8 @@ const followPlan = defineListener('meetings.followPlan', meetingPlanChanged, (co
   }),
 );
 
-const cancelPlan = defineListener('meetings.cancelPlan', meetingPlanCancelled, (context, plans) =>
+const cancelPlanListener = defineListener('meetings.cancelPlan', meetingPlanCancelled, (context, plans) =>
   writeHostedMeetings(context, plans, (meeting) => [deleteRow(meetingKind, meeting.id)]),
 );
 
-export const planListeners = [followPlan, cancelPlan];
+export const planListeners = [applyPlanListener, cancelPlanListener];

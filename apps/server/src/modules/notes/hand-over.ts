@@ -3,6 +3,6 @@ import { noteKind } from '@atrium/domain/notes/rows';
 
 import { defineSharedRowHandOver } from '#platform/sharing/hand-over';
 
-export const handOverNotes = defineSharedRowHandOver(noteKind, ({ id }, { successorId }) => [
+export const handOverNotesListener = defineSharedRowHandOver(noteKind, ({ id }, { successorId }) => [
   updateRow(noteKind, id, { ownerId: successorId }),
 ]);

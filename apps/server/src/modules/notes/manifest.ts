@@ -4,12 +4,12 @@ import { noteKind } from '@atrium/domain/notes/rows';
 import type { ServerModule } from '#platform/module';
 import { defineShareNotifier } from '#platform/sharing/notifications';
 
-import { handOverNotes } from './hand-over.ts';
-import { reportFocusHandler } from './presence.ts';
+import { handOverNotesListener } from './hand-over.ts';
+import { reportFocusHandler } from './handlers.ts';
 
 export const notesModule: ServerModule = {
   domain: notesDomain,
   migrations: new URL('./migrations/', import.meta.url),
   requests: [reportFocusHandler],
-  jobs: [handOverNotes, defineShareNotifier(noteKind)],
+  jobs: [handOverNotesListener, defineShareNotifier(noteKind)],
 };

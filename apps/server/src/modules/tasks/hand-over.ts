@@ -4,7 +4,7 @@ import { taskKind } from '@atrium/domain/tasks/rows';
 import { defineHandOver } from '#platform/organisation/hand-over';
 
 /** Finished tasks keep their assignee, as history. */
-export const handOverTasks = defineHandOver({
+export const handOverTasksListener = defineHandOver({
   kind: taskKind,
   userField: 'assigneeId',
   planWrites: ({ id, column }, { successorId }) =>

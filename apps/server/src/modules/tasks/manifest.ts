@@ -2,13 +2,13 @@ import { tasksDomain } from '@atrium/domain/tasks/module';
 
 import type { ServerModule } from '#platform/module';
 
-import { handOverTasks } from './hand-over.ts';
-import { assignmentSteps, notifyAssignee } from './notifications.ts';
+import { handOverTasksListener } from './hand-over.ts';
+import { assignmentSteps, notifyAssigneeJob } from './notifications.ts';
 import { reminderJob, reminderSteps } from './reminders.ts';
 
 export const tasksModule: ServerModule = {
   domain: tasksDomain,
   migrations: new URL('./migrations/', import.meta.url),
   steps: [...reminderSteps, ...assignmentSteps],
-  jobs: [handOverTasks, reminderJob, notifyAssignee],
+  jobs: [handOverTasksListener, reminderJob, notifyAssigneeJob],
 };

@@ -11,7 +11,7 @@ import { notifyFromRows } from '#platform/notify/notify-from-rows';
 
 const t = defineTranslations('taskNotifications', { assigned: '{{name}} assigned this task to you.' });
 
-export const notifyAssignee = defineJob({
+export const notifyAssigneeJob = defineJob({
   name: 'tasks.notifyAssignee',
   payload: z.object({ id: idField, assigneeId: idField, actorId: idField }),
   run: (context, { id, assigneeId, actorId }) =>
@@ -30,17 +30,17 @@ export const notifyAssignee = defineJob({
     }),
 });
 
-function queueNotification({
+function enqueueNotification({
   transaction,
   viewer: { userId },
   input: { id, assigneeId },
 }: StepContext<{ id: string; assigneeId?: string | undefined }>): void {
   if (assigneeId && assigneeId !== userId) {
-    transaction.enqueueJob(notifyAssignee, { id, assigneeId, actorId: userId });
+    transaction.enqueueJob(notifyAssigneeJob, { id, assigneeId, actorId: userId });
   }
 }
 
 export const assignmentSteps = [
-  extendCommand(taskCommands.create, queueNotification),
-  extendCommand(taskCommands.update, queueNotification),
+  extendCommand(taskCommands.create, enqueueNotification),
+  extendCommand(taskCommands.update, enqueueNotification),
 ];

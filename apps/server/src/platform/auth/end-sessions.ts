@@ -13,7 +13,7 @@ interface EndedSession {
   readonly userId: string;
 }
 
-export async function announceEndedSessions(
+export async function publishEndedSessions(
   transaction: Transaction,
   sessions: readonly EndedSession[],
 ): Promise<void> {
@@ -47,7 +47,7 @@ export async function revokeSessions(
   const sessions = await transaction.query(
     sessionId === undefined ? revokeAll : revokeAll.where('id', '=', sessionId),
   );
-  await announceEndedSessions(transaction, sessions);
+  await publishEndedSessions(transaction, sessions);
 }
 
 export async function revokeOtherSessions(
@@ -57,7 +57,7 @@ export async function revokeOtherSessions(
   const sessions = await transaction.query(
     buildRevocation(userId, transaction.now).where('id', '!=', sessionId),
   );
-  await announceEndedSessions(transaction, sessions);
+  await publishEndedSessions(transaction, sessions);
 }
 
 /** The device of an expired session keeps drafts and unsent changes for the next sign-in. */
@@ -71,7 +71,7 @@ function buildExpiry(now: string): UpdateQueryBuilder<Tables, 'sessions', 'sessi
 }
 
 export async function expireAllSessions(transaction: Transaction): Promise<void> {
-  await announceEndedSessions(transaction, await transaction.query(buildExpiry(transaction.now)));
+  await publishEndedSessions(transaction, await transaction.query(buildExpiry(transaction.now)));
 }
 
 export async function expireSessionsWithoutTwoStep(transaction: Transaction): Promise<void> {
@@ -82,5 +82,5 @@ export async function expireSessionsWithoutTwoStep(transaction: Transaction): Pr
       queryBuilder.selectFrom('twoStepKeys').select('userId').where('state', '=', 'active'),
     ),
   );
-  await announceEndedSessions(transaction, sessions);
+  await publishEndedSessions(transaction, sessions);
 }

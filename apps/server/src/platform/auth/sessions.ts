@@ -7,7 +7,7 @@ import type { Platform } from '../platform.ts';
 import type { Transaction } from '../rows/transaction.ts';
 import { addDays, addSeconds } from '../time.ts';
 import { createDisabledError, createExpiredError, loadCaller } from './callers.ts';
-import { announceEndedSessions, revokeSessions } from './end-sessions.ts';
+import { publishEndedSessions, revokeSessions } from './end-sessions.ts';
 import type { SessionOrigin } from './session-origin.ts';
 import { ACCESS_TOKEN_LIFETIME_SECONDS, type Identity, type RefreshClaims } from './tokens.ts';
 
@@ -118,7 +118,7 @@ export async function refreshSession(platform: Platform, refreshToken: string): 
     const isWithinGrace = now < addSeconds(session.rotatedAt, ROTATION_GRACE_SECONDS);
     if (claims.generation < session.generation - (isWithinGrace ? 1 : 0)) {
       await transaction.query(updateSession.set({ expiresAt: now }));
-      await announceEndedSessions(transaction, [{ id: claims.sessionId, userId: claims.userId }]);
+      await publishEndedSessions(transaction, [{ id: claims.sessionId, userId: claims.userId }]);
       return undefined;
     }
 

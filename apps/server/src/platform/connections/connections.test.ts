@@ -14,7 +14,7 @@ import { z } from 'zod';
 
 import { findFreePort } from '../../../../../test/support/loopback.ts';
 import { serverModules } from '../../modules.ts';
-import { handleConnection } from './handler.ts';
+import { handleConnection } from './connection-handler.ts';
 import { readConnection, subscribeToConnection, writeConnection } from './store.ts';
 
 const SETTINGS = { host: 'fax.example', port: 4559, sender: 'Larkspur', password: 'the fax password' };

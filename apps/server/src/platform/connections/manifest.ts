@@ -1,7 +1,7 @@
 import type { ServerModule } from '../module.ts';
-import { connectionRequests } from './requests.ts';
+import { connectionRequestHandlers } from './handlers.ts';
 
 export const connectionsModule: ServerModule = {
   migrations: new URL('./migrations/', import.meta.url),
-  requests: connectionRequests,
+  requests: connectionRequestHandlers,
 };

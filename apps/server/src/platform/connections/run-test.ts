@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import type { ConnectionState } from '@atrium/domain/connections/requests';
 import { truncateText } from '@atrium/domain/engine/text';
 
-import type { ConnectionHandler, ConnectionTestContext } from './handler.ts';
+import type { ConnectionHandler, ConnectionTestContext } from './connection-handler.ts';
 
 const TEST_TIMEOUT_SECONDS = 20;
 const MAX_DETAIL_LENGTH = 500;

@@ -1,7 +1,7 @@
 import { defineTranslations } from '@atrium/domain/engine/i18n';
 import { mailerConnection } from '@atrium/domain/mailer/connection';
 
-import { handleConnection } from '../connections/handler.ts';
+import { handleConnection } from '../connections/connection-handler.ts';
 import { queryBuilder } from '../db/connection.ts';
 import type { ServerModule } from '../module.ts';
 

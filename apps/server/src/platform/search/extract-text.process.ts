@@ -2,7 +2,7 @@ import { MAX_INDEXED_TEXT_LENGTH } from '@atrium/domain/search/document';
 import mammoth from 'mammoth';
 import { extractText, getDocumentProxy } from 'unpdf';
 
-import { serveParser } from '../imports/parsing/subprocess.ts';
+import { serveParser } from '../subprocess.ts';
 import type { TextFormat } from './attachment-formats.ts';
 
 async function extractPdfText(file: Uint8Array): Promise<string> {

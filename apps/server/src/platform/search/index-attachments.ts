@@ -7,11 +7,11 @@ import { MAX_INDEXED_TEXT_LENGTH } from '@atrium/domain/search/document';
 import { sql } from 'kysely';
 
 import { readAttachment } from '../blobs/attachments.ts';
-import { parseInSubprocess } from '../imports/parsing/subprocess.ts';
 import { decodeText } from '../imports/parsing/text.ts';
 import { defineJob } from '../jobs/job.ts';
 import type { WorkspaceContext } from '../platform.ts';
 import { selectLinkedRecords } from '../rows/select.ts';
+import { parseInSubprocess } from '../subprocess.ts';
 import { findTextFormat, listTextAttachments } from './attachment-formats.ts';
 import { attachmentIndexJob } from './attachment-jobs.ts';
 import { buildDocuments, selectAttachmentTexts } from './documents.ts';
@@ -78,7 +78,7 @@ async function indexRow(context: WorkspaceContext, link: Link): Promise<void> {
   });
 }
 
-export const indexAttachments = defineJob({
+export const indexAttachmentsJob = defineJob({
   ...attachmentIndexJob,
   async run(context, links) {
     // One unavailable blob must not keep the other rows from being indexed.

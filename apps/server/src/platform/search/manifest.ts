@@ -4,12 +4,12 @@ import { searchWorkspace } from '@atrium/domain/search/requests';
 import { runRequest } from '../commands/requests.ts';
 import type { ServerModule } from '../module.ts';
 import { resolveLinksHandler, searchHandler, timelineHandler } from './handlers.ts';
-import { indexAttachments } from './index-attachments.ts';
+import { indexAttachmentsJob } from './index-attachments.ts';
 
 export const searchModule: ServerModule = {
   migrations: new URL('./migrations/', import.meta.url),
   requests: [searchHandler, resolveLinksHandler, timelineHandler],
-  jobs: [indexAttachments],
+  jobs: [indexAttachmentsJob],
   registerRoutes: (app, platform) => {
     const { summary, input, output } = searchWorkspace;
 

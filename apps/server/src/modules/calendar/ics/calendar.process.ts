@@ -1,4 +1,4 @@
-import { serveParser } from '#platform/imports/parsing/subprocess';
+import { serveParser } from '#platform/subprocess';
 
 import { type CalendarFile, parseCalendar } from './parse.ts';
 

@@ -1,5 +1,5 @@
-import { serveParser } from '#platform/imports/parsing/subprocess';
 import { describeGrid, parseGrid, type TableRequest } from '#platform/imports/parsing/table';
+import { serveParser } from '#platform/subprocess';
 
 import { isVCardFile, parseVCards } from './vcard.ts';
 

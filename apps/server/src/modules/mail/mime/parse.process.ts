@@ -1,4 +1,4 @@
-import { serveParser } from '#platform/imports/parsing/subprocess';
+import { serveParser } from '#platform/subprocess';
 
 import { parseMessages } from './parse.ts';
 

@@ -7,7 +7,7 @@ import type { Connection } from '#platform/db/connection';
 export const CHANGES_TOPIC = 'mail/changes';
 
 /** Makes the owner's watcher, in whichever process, compare these messages with their copies. */
-export async function queueChanges(
+export async function enqueueChanges(
   connection: Connection,
   ownerId: string,
   messageIds: readonly string[],

@@ -8,7 +8,7 @@ import { getThreadId } from '@atrium/domain/mail/rows';
 import { zip } from 'es-toolkit';
 
 import { storeAttachment } from '#platform/blobs/attachments';
-import { parseInSubprocess } from '#platform/imports/parsing/subprocess';
+import { parseInSubprocess } from '#platform/subprocess';
 import type { RemoteMessage } from '#ports/mailbox';
 
 import { type ParsedMessage, parseMessages } from '../mime/parse.ts';

@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { OpenFolder } from '#ports/mailbox';
 
 import { buildSource } from '../mime/build.ts';
-import { queueChanges } from './changes.ts';
+import { enqueueChanges } from './changes.ts';
 import { runStatement, type SyncContext } from './context.ts';
 import { buildCopyUpsert } from './copies.ts';
 import { ensureFolder, type ListedFolder, openFolder } from './folders.ts';
@@ -57,7 +57,7 @@ export async function pushContent(
         ownerId: string;
       }>`update mail_copies set id = ${createId()} where id = ${id} returning id, owner_id`,
     );
-    for (const copy of outdatedCopies) await queueChanges(connection, copy.ownerId, [copy.id]);
+    for (const copy of outdatedCopies) await enqueueChanges(connection, copy.ownerId, [copy.id]);
 
     await connection.query(
       buildCopyUpsert([

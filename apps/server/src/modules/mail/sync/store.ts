@@ -8,9 +8,9 @@ import type { Transaction } from '#platform/rows/transaction';
 import { addSeconds } from '#platform/time';
 
 import { listCommunicationEvents } from '../communications.ts';
-import { notifyOwner } from '../notifications.ts';
+import { notifyOwnerJob } from '../notifications.ts';
 import { writeMessages } from '../owner.ts';
-import { queueChanges } from './changes.ts';
+import { enqueueChanges } from './changes.ts';
 import { buildCopyUpsert, type Copy } from './copies.ts';
 import type { ListedFolder } from './folders.ts';
 import { applyCopyUpdates, type CopyUpdate } from './scan.ts';
@@ -28,7 +28,7 @@ export interface Download {
 }
 
 /** Notifies of inbox mail and passes its invitations on. Mail from before the mailbox was connected is history. */
-async function announceArrivals(
+async function publishNewMessages(
   transaction: Transaction,
   ownerId: string,
   newMessages: readonly NewMessage[],
@@ -38,7 +38,7 @@ async function announceArrivals(
   const arrivals = newMessages.filter(({ message }) => message.receivedAt > addSeconds(connectedAt, -1));
 
   const unreadIds = arrivals.filter(({ message }) => !message.isRead).map(({ message }) => message.id);
-  if (unreadIds.length > 0) transaction.enqueueJob(notifyOwner, { ids: unreadIds });
+  if (unreadIds.length > 0) transaction.enqueueJob(notifyOwnerJob, { ids: unreadIds });
 
   await transaction.write(
     arrivals.flatMap(({ message: { id, from }, calendarText }) =>
@@ -77,7 +77,7 @@ async function omitFiledCopies(
     .filter(({ message }) => isStoredByInternetId.get(message.internetId))
     .map(({ copy }) => copy);
   await transaction.query(buildCopyUpsert(surplusCopies));
-  await queueChanges(
+  await enqueueChanges(
     transaction,
     ownerId,
     surplusCopies.map(({ id }) => id),
@@ -94,7 +94,7 @@ export async function storeDownload(
   const { folder, foundCopies } = download;
   await applyCopyUpdates(transaction, foundCopies);
   // Changes that were made while a copy was detached could not be pushed.
-  await queueChanges(
+  await enqueueChanges(
     transaction,
     ownerId,
     foundCopies.map(({ base }) => base.id),
@@ -109,5 +109,5 @@ export async function storeDownload(
   );
   await transaction.query(buildCopyUpsert(newMessages.map(({ copy }) => copy)));
   await transaction.write(listCommunicationEvents(messages));
-  if (folder.role === 'inbox') await announceArrivals(transaction, ownerId, newMessages);
+  if (folder.role === 'inbox') await publishNewMessages(transaction, ownerId, newMessages);
 }

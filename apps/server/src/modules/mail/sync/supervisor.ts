@@ -57,7 +57,7 @@ export function startSupervisor(platform: Platform): Stop {
   const { channels, database, logger } = platform;
   const watcherId = createId();
   const watchesByOwner = new Map<string, Watch>();
-  const runSerially = pLimit(1);
+  const enqueue = pLimit(1);
   let isStopped = false;
 
   async function applyLeases(
@@ -83,7 +83,7 @@ export function startSupervisor(platform: Platform): Stop {
 
   /** Without `workspaceId`, it covers every workspace. */
   function refreshLeases(workspaceId?: string): void {
-    runSerially(async () => {
+    enqueue(async () => {
       if (isStopped) return;
 
       for (const id of workspaceId ? [workspaceId] : await listWorkspaceIds(database)) {
@@ -116,6 +116,6 @@ export function startSupervisor(platform: Platform): Stop {
   return () => {
     isStopped = true;
     clearInterval(timer);
-    return runSerially(releaseLeases);
+    return enqueue(releaseLeases);
   };
 }

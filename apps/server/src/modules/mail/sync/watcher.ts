@@ -54,7 +54,7 @@ export class Watcher {
         const login = await findLogin(this.context);
         if (!login) return await this.reportStatus('disconnected');
 
-        await this.followMailbox(login);
+        await this.syncMailbox(login);
       } catch (error) {
         if (this.isStopped) return;
 
@@ -70,7 +70,7 @@ export class Watcher {
     }
   }
 
-  private async followMailbox(login: MailLogin): Promise<void> {
+  private async syncMailbox(login: MailLogin): Promise<void> {
     const session = await this.context.platform.ports.mailbox.openSession(login, this.requestPass);
     const mailboxKey = `${login.username}@${login.servers.imapHost}`;
     const context = {

@@ -38,7 +38,7 @@ export async function selectRoom(connection: Connection, meetingId: string): Pro
   return row?.state;
 }
 
-const closeMediaRoom = defineJob({
+const closeMediaRoomJob = defineJob({
   name: 'meetings.closeMediaRoom',
   service: 'mediaServer',
   payload: z.object({ roomId: idField }),
@@ -50,7 +50,7 @@ const closeMediaRoom = defineJob({
 });
 
 /** Each update of a room, lease renewals included, postpones this job. It runs once no process serves the room. */
-const closeAbandonedRoom: Job<{ meetingId: string }> = defineJob({
+const closeAbandonedRoomJob: Job<{ meetingId: string }> = defineJob({
   name: 'meetings.closeAbandonedRoom',
   payload: z.object({ meetingId: idField }),
   async run(context, { meetingId }) {
@@ -58,11 +58,11 @@ const closeAbandonedRoom: Job<{ meetingId: string }> = defineJob({
   },
 });
 
-export const roomJobs = [closeMediaRoom, closeAbandonedRoom];
+export const roomJobs = [closeMediaRoomJob, closeAbandonedRoomJob];
 
 async function saveRoom(transaction: Transaction, meetingId: string, state: Room): Promise<void> {
   const runAt = new Date(Date.parse(transaction.now) + ABANDONED_ROOM_TIMEOUT_MS);
-  transaction.enqueueJob(closeAbandonedRoom, { meetingId }, { key: meetingId, runAt });
+  transaction.enqueueJob(closeAbandonedRoomJob, { meetingId }, { key: meetingId, runAt });
 
   await transaction.query(
     queryBuilder
@@ -73,7 +73,7 @@ async function saveRoom(transaction: Transaction, meetingId: string, state: Room
 }
 
 async function deleteRoom(transaction: Transaction, meetingId: string, room: Room): Promise<void> {
-  transaction.enqueueJob(closeMediaRoom, { roomId: room.id });
+  transaction.enqueueJob(closeMediaRoomJob, { roomId: room.id });
   await transaction.query(queryBuilder.deleteFrom('meetingRooms').where('meetingId', '=', meetingId));
 }
 

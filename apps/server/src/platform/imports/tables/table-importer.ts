@@ -5,9 +5,9 @@ import type { Row } from '@atrium/domain/engine/kind';
 import { ProblemError } from '@atrium/domain/engine/problem';
 import type { ImportOptions, ImportPreview } from '@atrium/domain/imports/protocol';
 
+import { parseInSubprocess } from '../../subprocess.ts';
 import type { ImportCaller, ImportEntry, Importer, ImportPlan } from '../importer.ts';
 import type { GridRow } from '../parsing/grid.ts';
-import { parseInSubprocess } from '../parsing/subprocess.ts';
 import { iterateRows, type ParsedTable, type TableRequest } from '../parsing/table.ts';
 import type { TableDefinition, TableField } from './definition.ts';
 import { iterateReadableRows } from './directory.ts';

@@ -107,4 +107,4 @@ const deleteHandler = handleRequest(deleteConnection, async ({ platform, input, 
   return {};
 });
 
-export const connectionRequests = [getHandler, saveHandler, testHandler, deleteHandler];
+export const connectionRequestHandlers = [getHandler, saveHandler, testHandler, deleteHandler];
