@@ -3,102 +3,21 @@ import { listCopies } from '@atrium/domain/calendar/copies';
 import { eventAnnounced, guestsUninvited } from '@atrium/domain/calendar/events';
 import { answerInvitation } from '@atrium/domain/calendar/invitation-commands';
 import { listExceptions } from '@atrium/domain/calendar/plans';
-import {
-  CALENDAR,
-  type CalendarEvent,
-  eventKind,
-  getEventZone,
-  invitationKind,
-} from '@atrium/domain/calendar/rows';
+import { CALENDAR, type CalendarEvent, eventKind, invitationKind } from '@atrium/domain/calendar/rows';
 import { emailField, idField } from '@atrium/domain/engine/fields';
-import type { RowReader } from '@atrium/domain/engine/row-reader';
-import { toWallClock } from '@atrium/domain/engine/wall-clock';
-import { mailerConnection } from '@atrium/domain/mailer/connection';
 import { getMeetingUrl } from '@atrium/domain/meetings/codes';
 import { meetingKind } from '@atrium/domain/meetings/rows';
-import { userKind } from '@atrium/domain/organisation/rows';
 import { z } from 'zod';
 
 import { extendCommand } from '#platform/commands/steps';
-import { readConnection } from '#platform/connections/store';
 import { defineJob, defineListener } from '#platform/jobs/job';
-import { sendNotifications } from '#platform/notify/send-notifications';
-import type { WorkspaceContext } from '#platform/platform';
-import { readRows } from '#platform/rows/read-rows';
 import type { Transaction } from '#platform/rows/transaction';
 
-import { type CalendarOptions, formatCalendar } from './ics/format.ts';
-import { buildNotification } from './notifications.ts';
+import { sendMessage } from './send-message.ts';
 import { t } from './translations.ts';
 
 /** The backoff spreads them over about a day. */
 const MAX_SEND_ATTEMPTS = 13;
-
-interface Message extends Pick<CalendarOptions, 'meetingUrl'> {
-  readonly method: NonNullable<CalendarOptions['method']>;
-  readonly to: string;
-  readonly subject: string;
-  readonly event: CalendarEvent;
-  readonly exceptions?: readonly CalendarEvent[];
-}
-
-function describeTime(event: CalendarEvent): string {
-  const { isAllDay, timeZone } = event;
-  const format = new Intl.DateTimeFormat('en-GB', {
-    dateStyle: 'full',
-    timeStyle: isAllDay ? undefined : 'short',
-    timeZone: 'UTC',
-  });
-  const start = toWallClock(event.start, getEventZone(event));
-  const end = toWallClock(event.end, getEventZone(event));
-
-  return isAllDay ? format.formatRange(start, end - 1) : `${format.formatRange(start, end)} (${timeZone})`;
-}
-
-function describeEvent({ subject, event, meetingUrl }: Message): string {
-  const lines = [
-    t('when', { time: describeTime(event) }),
-    event.rule && t('repeats'),
-    event.location && t('where', { location: event.location }),
-    meetingUrl && t('join', { url: meetingUrl }),
-  ];
-  return [subject, lines.filter(Boolean).join('\n'), event.description].join('\n\n').trim();
-}
-
-/** The workspace's mail server sends it in the user's name. Answers go to the user's own address. */
-async function sendMessage(
-  context: WorkspaceContext,
-  composeMessage: (rows: RowReader) => Message | undefined,
-): Promise<void> {
-  const { platform, workspaceId } = context;
-  const message = await readRows(context, composeMessage);
-  if (!message) return;
-
-  const { method, to, subject, event, exceptions = [], meetingUrl } = message;
-  const smtp = await readConnection(platform, workspaceId, mailerConnection);
-  if (!smtp) {
-    return sendNotifications(context, [buildNotification(event, t('noMailer', { to }), [event.organiserId])]);
-  }
-
-  const now = platform.ports.getCurrentTime().toISOString();
-  const { sender, content } = await readRows(context, (rows) => ({
-    sender: rows.get(userKind, event.organiserId),
-    content: formatCalendar([event, ...exceptions], {
-      method,
-      meetingUrl,
-      now,
-      findUser: (id) => rows.find(userKind, id),
-    }),
-  }));
-  await platform.ports.mailer.sendMail(smtp, {
-    senderName: sender.name,
-    replyTo: sender.email,
-    to,
-    subject,
-    text: describeEvent(message),
-    calendar: { method, content },
-  });
-}
 
 /** Reads the event when it runs, so that a retry never sends an outdated state. */
 const sendRequestJob = defineJob({
