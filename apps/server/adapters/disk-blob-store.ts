@@ -4,7 +4,7 @@ import { link, mkdir, open, readdir, rm, rmdir, stat, writeFile } from 'node:fs/
 import { dirname, join } from 'node:path';
 
 import { MS_PER_DAY } from '@atrium/domain/engine/wall-clock';
-import { once } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 
 import { type BlobStore, type ByteSource, createStorageFullError } from '#ports/blob-store';
 
@@ -39,7 +39,8 @@ export function createDiskBlobStore(directory: string): BlobStore {
 
     try {
       await mkdir(temporaryDirectory, { recursive: true, mode: 0o700 });
-      await deleteStaleTemporaryFiles();
+      // `once` also keeps a rejection, which would fail every later write.
+      await deleteStaleTemporaryFiles().catch(noop);
       await writeFile(temporaryPath, source, { flush: true });
       await mkdir(dirname(path), { recursive: true });
       // Unlike `rename`, `link` never replaces an existing file.
