@@ -5,6 +5,12 @@ import { updateUser, updateWorkspace } from '@atrium/domain/organisation/command
 
 export const MAYA_NUMBER = '+12025550100';
 
+export const SCRIPTED_PBX_SETTINGS = {
+  webSocketUrl: 'wss://pbx.example/ws',
+  ariUrl: 'http://pbx.example',
+  password: 'secret',
+};
+
 /** Maya is 201 and has a business number, Jonas is 202 and Priya is 203. */
 export async function assignNumbers({ administrator, maya, jonas, priya }) {
   await administrator.sendCommand(updateWorkspace, { country: 'US' });
@@ -39,6 +45,7 @@ export function createScriptedPbx() {
         deleteCallEvents: async (events) => events.forEach((event) => state.events.delete(event)),
         findRecording: async (callId) => state.recordings.get(callId),
         resumeRinging: async (_accountName, wakeKey) => state.resumedKeys.push(wakeKey) > 0,
+        inviteParticipant: async ({ onOutcome }) => onOutcome('joined'),
         close() {},
       };
     },

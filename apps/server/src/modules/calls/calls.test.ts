@@ -9,7 +9,14 @@ import { createId } from '@atrium/domain/engine/ids';
 import { registerPushToken } from '@atrium/domain/notifications/requests';
 import { disableUser, setModuleEnabled } from '@atrium/domain/organisation/commands';
 import { setPresence } from '@atrium/domain/presence/commands';
-import { assignNumbers, createScriptedPbx, insertCall, listCalls, MAYA_NUMBER } from '@atrium/test/calls';
+import {
+  assignNumbers,
+  createScriptedPbx,
+  insertCall,
+  listCalls,
+  MAYA_NUMBER,
+  SCRIPTED_PBX_SETTINGS,
+} from '@atrium/test/calls';
 import { waitForJobs } from '@atrium/test/jobs';
 import { openTestServer } from '@atrium/test/open-server';
 import { startTestServer } from '@atrium/test/server';
@@ -19,7 +26,6 @@ import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 const OUTSIDE_NUMBER = '+12025550142';
 const START_MS = Date.parse('2026-03-02T10:00:00.000Z');
-const SETTINGS = { webSocketUrl: 'wss://pbx.example/ws', ariUrl: 'http://pbx.example', password: 'secret' };
 
 const pbx = createScriptedPbx();
 const sendVoipPush = vi.fn();
@@ -38,7 +44,10 @@ beforeEach(async () => {
   workspace = await server.createWorkspace();
   maya = workspace.maya;
   await assignNumbers(workspace);
-  await workspace.administrator.sendRequest(saveConnection, { name: pbxConnection.name, settings: SETTINGS });
+  await workspace.administrator.sendRequest(saveConnection, {
+    name: pbxConnection.name,
+    settings: SCRIPTED_PBX_SETTINGS,
+  });
   await waitUntil(() => pbx.stateByWorkspace.get(workspace.id)?.directory);
   pbxState = pbx.stateByWorkspace.get(workspace.id);
 });
