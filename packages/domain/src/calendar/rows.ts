@@ -82,6 +82,7 @@ export const eventKind = defineKind({
   }),
   parent: { kind: 'event', field: 'seriesId' },
   getStorageOrder: ({ rule, end }) => (rule === null ? end : SERIES_STORAGE_PREFIX + end),
+  keyTypes: ['user'],
   getAccess: ({ organiserId, attendeeIds }) => ({
     audience: restrictToUsers(organiserId, ...attendeeIds).audience,
     editors: [getUserKey(organiserId)],

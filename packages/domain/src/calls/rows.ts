@@ -68,6 +68,7 @@ export const forwardRuleKind = defineKind({
     target: dialNumberField,
     mode: z.enum(FORWARD_MODES),
   }),
+  keyTypes: ['user'],
   getAccess: ({ id }) => restrictToUsers(id),
 });
 

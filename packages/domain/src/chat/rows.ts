@@ -100,6 +100,7 @@ export const readMarkerKind = defineKind({
     notificationLevel: notificationLevelField,
   }),
   parent: { kind: memberKind.name, field: 'id' },
+  keyTypes: ['user'],
   getAccess: (marker) => restrictToUsers(marker.userId),
 });
 

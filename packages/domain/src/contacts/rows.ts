@@ -149,6 +149,7 @@ export const favouriteKind = defineKind({
     colleagueId: idField.nullable(),
   }),
   parent: { kind: contactKind.name, field: 'contactId' },
+  keyTypes: ['user'],
   getAccess: (favourite) => restrictToUsers(favourite.userId),
 });
 

@@ -27,6 +27,11 @@ export function getUserKey(userId: string): string {
   return `user:${userId}`;
 }
 
+/** Such as `user` for `user:ID`. */
+export function getKeyType(key: string): string {
+  return key.split(':', 1)[0] ?? key;
+}
+
 export function getAdminKey(module: string): string {
   return `right:${module}.admin`;
 }

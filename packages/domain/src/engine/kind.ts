@@ -84,6 +84,8 @@ interface KindDefinition<TRow extends Row, TField extends string> {
   readonly paging?: Paging<TField>;
   /** For a kind that syncs whole, it orders the rows in a device's storage. The default is the folded title. */
   getStorageOrder?(row: TRow): string;
+  /** The only types of key that its audience can hold, if known. The server then looks up no other. */
+  readonly keyTypes?: readonly string[];
   getAccess(row: TRow, getParentAccess: () => RowAccess): RowAccess;
   /** Makes the kind searchable and linkable. Returning `undefined` leaves the row out of both. */
   getSearchText?(row: TRow): SearchText | undefined;

@@ -33,6 +33,7 @@ export const mailAccountKind = defineKind({
     refusal: z.string().nullable(),
     connectedAt: timestampField,
   }),
+  keyTypes: ['user'],
   getAccess: (account) => restrictToUsers(account.id),
 });
 
@@ -50,6 +51,7 @@ export const mailFolderKind = defineKind({
     totalCount: z.int(),
     unreadCount: z.int(),
   }),
+  keyTypes: ['user'],
   getAccess: (folder) => restrictToUsers(folder.ownerId),
 });
 

@@ -42,6 +42,7 @@ export const noteKind = defineKind({
     blockCount: z.int().max(MAX_BLOCK_COUNT, 'A note can have at most 10,000 paragraphs.'),
     updatedAt: timestampField,
   }),
+  keyTypes: ['user', 'team'],
   getAccess: (note) => getSharedAccess(note),
   getSearchText: (note) => ({ title: note.title }),
   getSearchFacets: ({ id, ownerId, updatedAt }) => ({ at: updatedAt, relatedIds: [ownerId], threadId: id }),

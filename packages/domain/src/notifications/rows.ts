@@ -13,5 +13,6 @@ export const notificationSettingKind = defineKind({
   collection: 'notificationSettings',
   module: NOTIFICATIONS,
   schema: z.object({ id: idField, disabledModules: z.array(moduleNameField).max(100) }),
+  keyTypes: ['user'],
   getAccess: ({ id }) => restrictToUsers(id),
 });

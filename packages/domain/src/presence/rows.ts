@@ -18,5 +18,6 @@ export const presenceChoiceKind = defineKind({
   collection: 'presenceChoices',
   module: PRESENCE,
   schema: z.object({ id: idField, presence: presenceField }),
+  keyTypes: ['user'],
   getAccess: ({ id }) => restrictToUsers(id),
 });

@@ -49,6 +49,7 @@ export const taskKind = defineKind({
     sortRank: z.number(),
     createdAt: timestampField,
   }),
+  keyTypes: ['user', 'team'],
   getAccess({ creatorId, assigneeId, teamId }) {
     const keys = [
       ...restrictToUsers(creatorId, assigneeId).audience,

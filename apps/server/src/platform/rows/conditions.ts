@@ -1,4 +1,4 @@
-import { getUserKey } from '@atrium/domain/engine/access';
+import { getKeyType, getUserKey } from '@atrium/domain/engine/access';
 import type { RowKind } from '@atrium/domain/engine/kind';
 import { createFieldError } from '@atrium/domain/engine/problem';
 import { type Filter, isRange, type Range, type Scalar } from '@atrium/domain/engine/query';
@@ -80,8 +80,12 @@ export function listAudienceBuckets(keys: readonly string[]): string[] {
 }
 
 /** Like `buildAudienceCondition`, and lets the planner use the audience index of a kind that syncs whole. */
-export function buildIndexedAudienceCondition(kind: RowKind, keys: readonly string[]): Condition {
-  if (kind.paging || keys.length > MAX_INDEXED_KEY_COUNT) return buildAudienceCondition(keys);
+export function buildIndexedAudienceCondition(
+  { paging, keyTypes }: RowKind,
+  heldKeys: readonly string[],
+): Condition {
+  const keys = keyTypes ? heldKeys.filter((key) => keyTypes.includes(getKeyType(key))) : heldKeys;
+  if (paging || keys.length > MAX_INDEXED_KEY_COUNT) return buildAudienceCondition(keys);
 
   return sql`get_audience_bucket(audience) = any(${listAudienceBuckets(keys)}) and ${buildAudienceCondition(keys)}`;
 }
