@@ -10,8 +10,9 @@ const MAX_ALIAS_LENGTH = 100;
 /** Hyphens and dots join words, so that "@all-hands" is not "@all". */
 const WORD = /[\p{L}\p{M}\p{N}]+(?:[-_.][\p{L}\p{M}\p{N}]+)*/gu;
 
-/** Matches code in order to skip it, and each @ that is not part of an e-mail address or URL. */
-const CODE_OR_AT_SIGN = /```[^]*?```|`[^`\n]*`|(?<![A-Za-z0-9/@])@(?=[\p{L}\p{N}])/gu;
+/** Matches code and the paths of URLs in order to skip them, and each @ that is not part of an e-mail address. */
+const SKIPPED_TEXT_OR_AT_SIGN =
+  /```[^]*?```|`[^`\n]*`|(?::\/|\.[a-z]+)\/[!-~]*|(?<![A-Za-z0-9@])@(?=[\p{L}\p{N}])/gu;
 
 export type Mentionable = Pick<User, 'id' | 'name' | 'email'>;
 
@@ -52,7 +53,9 @@ export function getUniqueAlias(person: Mentionable, index: AliasIndex): string {
 /** The indexes at which a mention can start. */
 export function listAtSignIndexes(text: string): number[] {
   if (!text.includes('@')) return [];
-  return [...text.matchAll(CODE_OR_AT_SIGN)].filter((match) => match[0] === '@').map((match) => match.index);
+  return [...text.matchAll(SKIPPED_TEXT_OR_AT_SIGN)]
+    .filter((match) => match[0] === '@')
+    .map((match) => match.index);
 }
 
 /** The longest alias wins, so that "@Sam Reyes" does not also mention Sam Whitlock. */
