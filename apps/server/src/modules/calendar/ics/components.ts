@@ -23,7 +23,8 @@ function toRawLine(_line: string, name: string, remainder: string): string {
   const [, parameters = '', value = ''] = PARAMETERS_AND_VALUE.exec(remainder) ?? [];
   const match = /;TZID=(?:"([^"]*)"|([^;]*))/i.exec(parameters);
   const tzid = match?.[1] ?? match?.[2]?.replaceAll(/["\\]/g, '');
-  return `X-RAW-${name}${tzid ? `;TZID="${tzid}"` : ''}:${value.replaceAll(/[\s"]/g, '')}`;
+  const range = /;RANGE="?THISANDFUTURE/i.test(parameters) ? ';RANGE=THISANDFUTURE' : '';
+  return `X-RAW-${name}${tzid ? `;TZID="${tzid}"` : ''}${range}:${value.replaceAll(/[\s"]/g, '')}`;
 }
 
 export function parseComponents(file: Uint8Array): Component[] {
@@ -69,6 +70,11 @@ export function listRawValues(component: Component, name: string): RawValue[] {
       .filter(Boolean)
       .map((item) => ({ text: item, tzid }));
   });
+}
+
+/** Whether an exception also applies to the occurrences after its own. */
+export function coversLaterOccurrences(component: Component): boolean {
+  return component.getFirstProperty('x-raw-recurrence-id')?.getParameter('range') !== undefined;
 }
 
 /** Accepts the separators of ISO 8601, and a time without seconds. Of a period, it reads the start. */

@@ -6,11 +6,19 @@ import { truncateText } from '@atrium/domain/engine/text';
 import { isTimeZone } from '@atrium/domain/engine/wall-clock';
 
 import { t } from '../translations.ts';
-import { type Component, getText, listRawValues, parseComponents } from './components.ts';
+import {
+  type Component,
+  coversLaterOccurrences,
+  getText,
+  listRawValues,
+  parseComponents,
+} from './components.ts';
 import { type ReadContext, readEvent, readSequence } from './read-event.ts';
+import { type EventVersion, splitSeries } from './split-series.ts';
 import { createZoneResolver } from './zones.ts';
 
 const MAX_EVENT_COUNT = 100_000;
+const MAX_SPLIT_COUNT = 100;
 
 export interface CalendarFile {
   readonly file: Uint8Array;
@@ -51,19 +59,25 @@ function findDefaultTzid(calendar: Component): string | undefined {
   return tzids.length === 1 ? String(tzids[0]?.getFirstValue()) : undefined;
 }
 
-function readGroup(uid: string, components: Component[], context: ReadContext): PortableEvent[] {
+/** A mail's series stays whole, because its organiser's later messages name it by its UID. */
+function readGroup(
+  uid: string,
+  components: Component[],
+  context: ReadContext,
+  canSplit = false,
+): PortableEvent[][] {
   components.sort((left, right) => readSequence(left) - readSequence(right));
   const seriesComponent = components.findLast(
     (component) => listRawValues(component, 'recurrence-id').length === 0,
   );
 
   // Of several versions of an event, the one with the highest sequence is set last.
-  const versions = new Map<string | null, { event: PortableEvent; isCancelled: boolean }>();
+  const versions = new Map<string | null, EventVersion & { isRange: boolean }>();
   for (const component of components) {
     const event = readEvent(component, uid, context, seriesComponent ?? components[0]);
     const isCancelled =
       !context.isStartOptional && getText(component, 'status').toUpperCase() === 'CANCELLED';
-    versions.set(event.originalStart, { event, isCancelled });
+    versions.set(event.originalStart, { event, isCancelled, isRange: coversLaterOccurrences(component) });
   }
 
   const series = versions.get(null);
@@ -76,10 +90,19 @@ function readGroup(uid: string, components: Component[], context: ReadContext): 
     events.unshift({ ...series.event, excludedStarts: [...series.event.excludedStarts, ...cancelledStarts] });
   }
 
-  if (series?.isCancelled || events.length === 0) {
+  const rangeChanges = exceptions.filter(({ isRange }) => canSplit && isRange);
+  if (rangeChanges.length > MAX_SPLIT_COUNT) {
+    throw new ProblemError(
+      'invalid_input',
+      `The series changes its later events more than ${MAX_SPLIT_COUNT} times.`,
+    );
+  }
+
+  const parts = splitSeries(events, rangeChanges);
+  if (series?.isCancelled || parts.flat().length === 0) {
     throw new ProblemError('invalid_input', 'The event is cancelled.');
   }
-  return events;
+  return parts;
 }
 
 export function parseCalendar({ file, timeZone, isImport }: CalendarFile): ParsedCalendar {
@@ -117,9 +140,10 @@ export function parseCalendar({ file, timeZone, isImport }: CalendarFile): Parse
     }
 
     for (const [uid, components] of componentsByUid) {
-      const position = entries.length + 1;
+      const position = (entries.at(-1)?.position ?? 0) + 1;
       try {
-        entries.push({ position, events: readGroup(uid, components, context) });
+        for (const events of readGroup(uid, components, context, isImport))
+          entries.push({ position, events });
       } catch (error) {
         // ical.js decodes a value when it is first read, and throws a plain `Error` for a bad one.
         const title =
