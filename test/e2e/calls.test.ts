@@ -34,6 +34,20 @@ test('an outgoing call is still active after 90 seconds @check-05', async ({ ope
   await expectToHear(jonas, 'Maya');
 });
 
+test('a call is answered above an open dialog, which keeps its text', async ({ openBrowser, workspace }) => {
+  const [maya, jonas] = await openPhones(openBrowser, workspace.maya, workspace.jonas);
+  await getButton(maya, 'Call forwarding').click();
+  await getField(maya, 'Forward to').fill('+1 202');
+  await dialNumber(jonas, '201');
+  await expect(getField(maya, 'Forward to')).not.toBeFocused();
+
+  await maya.keyboard.press('Space');
+  await pressCallButton(maya, 'Answer');
+
+  await expect(getTimer(jonas)).toBeVisible();
+  await expect(getField(maya, 'Forward to')).toHaveValue('+1 202');
+});
+
 test('a transfer ends the call here and rings at the colleague @check-07', async ({
   openBrowser,
   workspace,

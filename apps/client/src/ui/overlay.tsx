@@ -53,17 +53,21 @@ export function Overlay({ label, hasScrim = true, onClose, style, children }: Ov
   );
 }
 
-/** Renders full-window `children` in place or, if an overlay is open when it mounts, in another above that one. */
+/** Renders `children` in place or, if an overlay is open when it mounts, at the bottom of another above that one. */
 export function AboveOverlays({
   children,
   ...props
 }: Pick<OverlayProps, 'label' | 'onClose' | 'children'>): ReactNode {
   const [isCovered] = useState(() => shownOverlayCount > 0);
+  const insets = useSafeAreaInsets();
   if (!isCovered) return children;
 
   return (
     <Overlay {...props} hasScrim={false}>
-      <View style={StyleSheet.absoluteFill}>{children}</View>
+      {/* It takes the focus, so that a key that was meant for the lower overlay presses no button. */}
+      <View tabIndex={-1} style={[styles.raised, { paddingBottom: insets.bottom }]}>
+        {children}
+      </View>
       <ToastHost />
     </Overlay>
   );
@@ -71,6 +75,13 @@ export function AboveOverlays({
 
 const styles = StyleSheet.create({
   layer: { flex: 1 },
+  raised: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   // It comes after the content, so that the focus enters the content first.
   backdrop: { zIndex: -1, cursor: 'auto' },
 });

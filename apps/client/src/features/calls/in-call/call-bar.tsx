@@ -5,13 +5,14 @@ import { useStore } from 'zustand';
 import { Slot } from '#platform/slot.tsx';
 import type { PhoneCall } from '#ports/phone.ts';
 import { CallControlChip } from '#ui/call-control.tsx';
+import { AboveOverlays } from '#ui/overlay.tsx';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { ThemeProvider, useTheme } from '#ui/theme.tsx';
 import { COLORS, GUTTER } from '#ui/tokens.ts';
 import { Touchable } from '#ui/touchable.tsx';
 
-import { useLineStore } from '../line/line-store.ts';
+import { minimiseCall, useLineStore } from '../line/line-store.ts';
 import { PartyAvatar, useParty } from '../party.tsx';
 import { t } from '../translations.ts';
 import { CallStatus } from './call-status.tsx';
@@ -74,12 +75,25 @@ function ActiveCallBar({ call }: { call: PhoneCall }): ReactNode {
   );
 }
 
+function AnswerableCallBar({ call }: { call: PhoneCall }): ReactNode {
+  const isRinging = useStore(call.store, ({ phase }) => phase === 'incoming');
+  if (!isRinging) return <ActiveCallBar call={call} />;
+
+  return (
+    <AboveOverlays label={t('businessLine')} onClose={minimiseCall}>
+      <ActiveCallBar call={call} />
+    </AboveOverlays>
+  );
+}
+
 /** Docked under every module. On phones it replaces the minimised call screen. */
 export function CallBar(): ReactNode {
   const { isPhone } = useTheme();
   const { call, consultation, isMinimised } = useLineStore();
+  if (!call || (isPhone && !isMinimised)) return null;
 
-  return call && (!isPhone || isMinimised) && <ActiveCallBar call={consultation ?? call} />;
+  const Bar = isMinimised ? ActiveCallBar : AnswerableCallBar;
+  return <Bar call={consultation ?? call} />;
 }
 
 const styles = StyleSheet.create({
