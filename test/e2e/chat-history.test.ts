@@ -65,7 +65,8 @@ const readContentHeight = (page) =>
     .evaluate((log) => Math.max(...[...log.querySelectorAll('div')].map((element) => element.clientHeight)));
 
 test('a conversation is at its end in the first frame that shows it', async ({ page, workspace }) => {
-  await createHistory(workspace);
+  const { conversationId } = await createHistory(workspace);
+  await postMessage(workspace.maya, conversationId, `Taller than estimated${'\nMore'.repeat(20)}`);
   await signIn(page, workspace.maya, '/chat');
   const firstFrame = page.waitForFunction(() => {
     const lastRow = [...document.querySelectorAll('[role=article]')].at(-1);
@@ -75,10 +76,10 @@ test('a conversation is at its end in the first frame that shows it', async ({ p
     return { text: lastRow.textContent, isInView: lastRow.getBoundingClientRect().bottom <= logBottom };
   });
 
-  await page.getByRole('link', { name: 'Message 130.' }).click();
+  await page.getByRole('link', { name: 'Taller than estimated' }).click();
 
   expect(await (await firstFrame).jsonValue()).toEqual({
-    text: expect.stringContaining('Message 130.'),
+    text: expect.stringContaining('Taller than estimated'),
     isInView: true,
   });
 });
