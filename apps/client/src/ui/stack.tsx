@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { getSharedStyle } from './theme.tsx';
 
 interface StackProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: number;
   padding?: number;
   align?: ViewStyle['alignItems'];

@@ -13,6 +13,7 @@ import { ImportExportMenu } from '#platform/imports/import-export-menu.tsx';
 import { Screen } from '#platform/shell/screen.tsx';
 import { Button, HeaderButton, IconButton } from '#ui/button.tsx';
 import { Dialog } from '#ui/dialog.tsx';
+import { PANE_PROPS } from '#ui/focus/markers.ts';
 import { Header } from '#ui/header.tsx';
 import { ScrollView } from '#ui/scroll-view.tsx';
 import { SegmentedControl } from '#ui/segmented-control.tsx';
@@ -117,7 +118,7 @@ export function CalendarScreen(): ReactNode {
   return (
     <Row align="stretch" isFlexible>
       {hasSidebar && (
-        <Column style={styles.sidebar}>
+        <Column {...PANE_PROPS} style={styles.sidebar}>
           <Header title={t('calendar')} isLarge />
           <ScrollView contentContainerStyle={styles.sidebarContent}>
             {canCreate && <Button {...NEW_EVENT_BUTTON} />}

@@ -4,6 +4,7 @@ import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { memo, type ReactNode, useState } from 'react';
 
 import { IconButton } from '#ui/button.tsx';
+import { ROW_PROPS } from '#ui/focus/markers.ts';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
@@ -25,6 +26,7 @@ interface DayButtonProps {
   date: string;
   isToday: boolean;
   isMuted: boolean;
+  isSelected: boolean;
   isMarked: boolean;
   onSelect: (date: string) => void;
 }
@@ -33,6 +35,7 @@ const DayButton = memo(function DayButton({
   date,
   isToday,
   isMuted,
+  isSelected,
   isMarked,
   onSelect,
 }: DayButtonProps): ReactNode {
@@ -41,6 +44,7 @@ const DayButton = memo(function DayButton({
   return (
     <Touchable
       aria-label={formatPlainDate(date, FULL_DATE)}
+      aria-current={isSelected}
       style={[styles.day, isMarked && styles.marked]}
       onPress={() => onSelect(date)}
     >
@@ -90,13 +94,18 @@ export const MonthPicker = memo(function MonthPicker({
         ))}
       </Row>
       {weeks.map((dates) => (
-        <Row key={dates[0]} style={isWeekMarked && dates.includes(selectedDate) && styles.marked}>
+        <Row
+          key={dates[0]}
+          {...ROW_PROPS}
+          style={isWeekMarked && dates.includes(selectedDate) && styles.marked}
+        >
           {dates.map((date) => (
             <DayButton
               key={date}
               date={date}
               isToday={date === today}
               isMuted={getMonthStart(date) !== month}
+              isSelected={date === selectedDate}
               isMarked={!isWeekMarked && date === selectedDate}
               onSelect={onSelect}
             />

@@ -8,6 +8,7 @@ import { useClient } from '#platform/data/client.ts';
 import { useRow } from '#platform/data/rows.ts';
 import { useCanEdit } from '#platform/data/viewer.ts';
 import { showError } from '#platform/errors.ts';
+import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';
 import { getFirstName, useUserNames } from '#platform/people/directory.ts';
 import { useShownRow } from '#platform/presence/use-shown-row.ts';
 import { Screen } from '#platform/shell/screen.tsx';
@@ -24,6 +25,12 @@ import { NoteActions } from './note-actions.tsx';
 import { useSharingSummary } from './note-status.ts';
 import { PresenceContext, useNotePresence } from './presence.ts';
 import { t } from './translations.ts';
+
+const EDITOR_HOTKEYS = [
+  { keys: ['Mod+z'], label: t('undo') },
+  { keys: ['Mod+Shift+z', 'Mod+y'], label: t('redo') },
+  { keys: ['Shift+ArrowUp', 'Shift+ArrowDown'], label: t('select') },
+];
 
 function useNoteEditor(noteId: string): NoteEditor {
   const client = useClient();
@@ -53,6 +60,7 @@ function LoadedNoteScreen({ note }: { note: Note }): ReactNode {
   const names = useUserNames(Object.keys(presence)).map(getFirstName).join(', ');
   const details = [!canEdit && t('viewOnly'), useSharingSummary(note), names && t('editingNow', { names })];
   useShownRow(noteKind, note.id);
+  useHotkeys(canEdit ? EDITOR_HOTKEYS : []);
   const toolbar = canEdit && <Toolbar editor={editor} />;
 
   return (

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '#ui/button.tsx';
+import { focusManager } from '#ui/focus-manager.ts';
 import { formatDuration } from '#ui/format.ts';
 import { Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
@@ -48,6 +49,7 @@ export function RecordingBar({ progress, isHeld, canSend, onSend, onDiscard }: R
         </Text>
       )}
       <IconButton
+        ref={canSend && !isHeld ? focusManager.moveKeyboardFocus : undefined}
         variant="primary"
         icon={ArrowUp}
         label={t('sendRecording')}

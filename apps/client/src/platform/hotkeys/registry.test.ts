@@ -11,8 +11,8 @@ function setUpRegistry() {
     runLabels,
     addHotkey: (scope, label, ...keys) =>
       registry.addSource({ scope, getHotkeys: () => [{ keys, label, run: () => runLabels.push(label) }] }),
-    pressKeys: (chords, { isTyping = false } = {}) => {
-      for (const chord of chords) registry.handleKey({ chord, isTyping });
+    pressKeys: (chords, { isTyping = false, isInDialog = false } = {}) => {
+      for (const chord of chords) registry.handleKey({ chord, isTyping, isInDialog });
     },
   };
 }
@@ -35,6 +35,23 @@ test('only a chord that types no text runs in a text input', () => {
   pressKeys(['Delete', '#', 'Mod+k'], { isTyping: true });
 
   expect(runLabels).toEqual(['Search']);
+});
+
+test('only the hotkeys of a call run in a dialog', () => {
+  const { addHotkey, pressKeys, runLabels } = setUpRegistry();
+  addHotkey('screen', 'Archive', 'e');
+  addHotkey('call', 'Answer', 'F2');
+
+  pressKeys(['e', 'F2'], { isInDialog: true });
+
+  expect(runLabels).toEqual(['Answer']);
+});
+
+test('a hotkey that is only listed leaves its key to the browser', () => {
+  const { registry } = setUpRegistry();
+  registry.addSource({ scope: 'screen', getHotkeys: () => [{ keys: ['Mod+z'], label: 'Undo' }] });
+
+  expect(registry.handleKey({ chord: 'Mod+z', isTyping: true, isInDialog: false })).toBe(false);
 });
 
 test('a screen takes a general key until it is removed', () => {

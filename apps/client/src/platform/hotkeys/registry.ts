@@ -9,11 +9,12 @@ export interface Hotkey {
   /** Alternatives. Each is a chord such as `Mod+k`, or a sequence of two such as `g c`. */
   readonly keys: readonly string[];
   readonly label: string;
-  readonly run: () => void;
+  /** Without it the hotkey is only listed, for keys that a text input handles itself. */
+  readonly run?: () => void;
 }
 
-/** In order of precedence. */
-export const HOTKEY_SCOPES = ['screen', 'general', 'navigation'] as const;
+/** In order of precedence. Only `call` works in a dialog or a meeting. */
+export const HOTKEY_SCOPES = ['call', 'screen', 'general', 'navigation'] as const;
 
 export type HotkeyScope = (typeof HOTKEY_SCOPES)[number];
 
@@ -50,7 +51,7 @@ export function createHotkeyRegistry(): HotkeyRegistry {
       .filter(({ keys }) => keys.length > 0);
   }
 
-  function findHotkey(key: string): Hotkey | undefined {
+  function findHotkey(key: string): ScopedHotkey | undefined {
     return listHotkeys().find(({ keys }) => keys.includes(key));
   }
 
@@ -68,13 +69,16 @@ export function createHotkeyRegistry(): HotkeyRegistry {
       };
     },
 
-    handleKey({ chord, isTyping }) {
+    handleKey({ chord, isTyping, isInDialog }) {
       if (isTyping && !COMMAND_CHORD.test(chord)) return false;
 
       const hotkey = findHotkey(prefix && prefix.expiresAt > Date.now() ? `${prefix.chord} ${chord}` : chord);
-      prefix = isPrefix(chord) ? { chord, expiresAt: Date.now() + SEQUENCE_TIMEOUT_MS } : undefined;
-      hotkey?.run();
-      return hotkey !== undefined;
+      prefix =
+        !isInDialog && isPrefix(chord) ? { chord, expiresAt: Date.now() + SEQUENCE_TIMEOUT_MS } : undefined;
+      if (!hotkey?.run || (isInDialog && hotkey.scope !== 'call')) return false;
+
+      hotkey.run();
+      return true;
     },
   };
 }

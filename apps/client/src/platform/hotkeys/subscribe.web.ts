@@ -1,3 +1,5 @@
+import { focusElement } from '#ui/focus/elements.web.ts';
+
 import type { KeySubscriber } from './types.ts';
 
 const TEXT_INPUT_SELECTOR = 'input:not([type=checkbox]), textarea, select';
@@ -17,20 +19,22 @@ function getChord({ key, ctrlKey, metaKey, altKey, shiftKey }: KeyboardEvent): s
 }
 
 /** Lets Escape leave an input that has no other use for it, so that single keys work again. */
-function blurUnlessHandled(input: HTMLElement, event: KeyboardEvent): void {
-  input.addEventListener('keyup', () => !event.defaultPrevented && input.blur(), { once: true });
+function leaveUnlessHandled(input: HTMLElement, event: KeyboardEvent): void {
+  input.addEventListener('keyup', () => !event.defaultPrevented && focusElement(input.parentElement), {
+    once: true,
+  });
 }
 
 export const subscribeToKeys: KeySubscriber = (handleKey) => {
   function handleKeyDown(event: Event): void {
     // Autofill sends `keydown` events without a key.
     if (!(event instanceof KeyboardEvent) || event.isComposing) return;
-    if (document.querySelector('[aria-modal=true]')) return;
 
     const { target } = event;
     const isTyping = target instanceof HTMLElement && target.matches(TEXT_INPUT_SELECTOR);
-    if (isTyping && event.key === 'Escape') blurUnlessHandled(target, event);
-    if (handleKey({ chord: getChord(event), isTyping })) event.preventDefault();
+    const isInDialog = document.querySelector('[aria-modal=true]') !== null;
+    if (isTyping && !isInDialog && event.key === 'Escape') leaveUnlessHandled(target, event);
+    if (handleKey({ chord: getChord(event), isTyping, isInDialog })) event.preventDefault();
   }
 
   // Text inputs stop key events from bubbling.

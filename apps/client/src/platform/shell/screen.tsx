@@ -3,6 +3,8 @@ import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '#ui/button.tsx';
+import { focusManager } from '#ui/focus-manager.ts';
+import { PANE_PROPS } from '#ui/focus/markers.ts';
 import { Header, type HeaderProps } from '#ui/header.tsx';
 import { Column } from '#ui/stack.tsx';
 import { createStyleHook, useTheme } from '#ui/theme.tsx';
@@ -56,6 +58,8 @@ export function Screen({
 
   return (
     <Column
+      {...PANE_PROPS}
+      ref={isDetailPane ? focusManager.moveKeyboardFocus : undefined}
       isFlexible={isPhone || !isDetailPane}
       style={isDetailPane && !isPhone && [styles.detail, layout === 'tablet' && styles.floating]}
     >

@@ -1,18 +1,20 @@
 import { findAdjacentPeer, focusElement } from './elements.web.ts';
+import { recoverLostFocus } from './recovery.web.ts';
+import { findAdjacentControlInRow, findAdjacentRowControl, findListRow } from './rows.web.ts';
+import { handleTabKey } from './tab-order.web.ts';
 import type { Direction } from './types.ts';
-import { findAdjacentRowControl, findAdjacentTabStop, findListRow } from './virtual-list.web.ts';
 
 type RoleKeys = Partial<Record<string, Direction | 'activate'>>;
 
 const LIST_KEYS: RoleKeys = { ArrowDown: 1, ArrowUp: -1 };
+const ARROW_KEYS: RoleKeys = { ...LIST_KEYS, ArrowRight: 1, ArrowLeft: -1 };
 
 /** React Native Web handles Space only for buttons, and Enter for every role but `link`. */
 const KEYS_BY_ROLE: Partial<Record<string, RoleKeys>> = {
   link: { ...LIST_KEYS, Enter: 'activate' },
-
   menuitem: { ...LIST_KEYS, ' ': 'activate' },
   checkbox: { ...LIST_KEYS, ' ': 'activate' },
-  radio: { ...LIST_KEYS, ' ': 'activate' },
+  radio: { ...ARROW_KEYS, ' ': 'activate' },
   switch: { ' ': 'activate' },
   tab: { ArrowRight: 1, ArrowLeft: -1, ' ': 'activate' },
 };
@@ -29,24 +31,16 @@ function handleRoleKey(event: KeyboardEvent): void {
     return;
   }
 
-  const roleKeys = KEYS_BY_ROLE[target.role ?? ''];
-  const isRowMove = key in LIST_KEYS && findListRow(target) !== null;
-  const action = isRowMove ? LIST_KEYS[key] : roleKeys?.[key];
+  const row = findListRow(target);
+  const action = (row && ARROW_KEYS[key]) ?? KEYS_BY_ROLE[target.role ?? '']?.[key];
   if (action === undefined) return;
 
   event.preventDefault();
   event.stopPropagation();
   if (action === 'activate') target.click();
-  else focusElement(isRowMove ? findAdjacentRowControl(target, action) : findAdjacentPeer(target, action));
-}
-
-function handleTabKey(event: KeyboardEvent): void {
-  const { target, key, shiftKey } = event;
-  if (key !== 'Tab' || !(target instanceof HTMLElement) || !findListRow(target)) return;
-
-  const stop = findAdjacentTabStop(target, shiftKey ? -1 : 1);
-  if (stop) event.preventDefault();
-  focusElement(stop);
+  else if (!row) focusElement(findAdjacentPeer(target, action));
+  else if (key in LIST_KEYS) focusElement(findAdjacentRowControl(row, target, action));
+  else focusElement(findAdjacentControlInRow(row, target, action));
 }
 
 /** React Native Web does not forward `title`. */
@@ -62,5 +56,6 @@ export function enhanceControls(): () => void {
   document.addEventListener('keydown', handleRoleKey, options);
   document.addEventListener('keydown', handleTabKey, options);
   document.addEventListener('pointerover', addTooltip, options);
+  recoverLostFocus(subscription.signal);
   return () => subscription.abort();
 }

@@ -1,12 +1,34 @@
 import type { Direction } from './types.ts';
 
-const GROUP_SELECTOR = '[role=menu], [role=tablist], [role=radiogroup], nav';
+export const GROUP_SELECTOR = '[role=menu], [role=tablist], [role=radiogroup], nav';
+export const LAYER_SELECTOR = '[aria-modal=true], [data-layer]';
 
-/** Leaves out the screens of other modules, which stay mounted. */
+const CONTROL_SELECTOR =
+  ':is(a[href], button, input, textarea, iframe, [controls], [tabindex]):not([tabindex="-1"], :disabled)';
+
+/** False also in the screens of other modules, which stay mounted. */
+export function isVisible(element: Element): boolean {
+  return element.getClientRects().length > 0 && !element.closest('[aria-hidden=true], [inert]');
+}
+
 export function listVisibleElements(root: ParentNode, selector: string): HTMLElement[] {
-  return Array.from(root.querySelectorAll<HTMLElement>(selector)).filter(
-    (element) => element.offsetParent !== null && !element.closest('[aria-hidden=true]'),
-  );
+  return Array.from(root.querySelectorAll<HTMLElement>(selector)).filter(isVisible);
+}
+
+/** The stops of the Tab key, starting with `root` if it is one. */
+export function listControls(root: Element): HTMLElement[] {
+  const controls = listVisibleElements(root, CONTROL_SELECTOR);
+  return root.matches(CONTROL_SELECTOR) && isVisible(root) ? [root as HTMLElement, ...controls] : controls;
+}
+
+/** The dialog or other layer that covers everything else. */
+export function findTopLayer(): HTMLElement | undefined {
+  return listVisibleElements(document, LAYER_SELECTOR).at(-1);
+}
+
+/** The focused control, if a key put the focus there and it takes no text. */
+export function findKeyboardControl(): Element | null {
+  return document.querySelector(':focus-visible:not(input, textarea)');
 }
 
 function findScrollParent({ parentElement }: Element): Element | null {
@@ -14,14 +36,34 @@ function findScrollParent({ parentElement }: Element): Element | null {
   return findScrollParent(parentElement);
 }
 
-/** The adjacent element with the same role in the same menu or list. */
+/** The adjacent element with the same role. A group such as a menu wraps around, and a list does not. */
 export function findAdjacentPeer(element: HTMLElement, direction: Direction): HTMLElement | undefined {
-  const group = element.closest(GROUP_SELECTOR) ?? findScrollParent(element);
-  const peers = group ? listVisibleElements(group, `[role=${element.role}]`) : [];
-  return peers[peers.indexOf(element) + direction];
+  const group = element.closest(GROUP_SELECTOR);
+  const container = group ?? findScrollParent(element);
+  const peers = container ? listVisibleElements(container, `[role=${element.role}]`) : [];
+  const index = peers.indexOf(element) + direction;
+  return group ? peers.at(index % peers.length) : peers[index];
 }
 
-export function focusElement(element: HTMLElement | undefined): void {
-  element?.focus({ preventScroll: true });
-  element?.scrollIntoView({ block: 'nearest' });
+/** Those of `elements` that come after `origin` in `direction`, nearest first. */
+export function listElementsAfter(
+  elements: HTMLElement[],
+  origin: Element,
+  direction: Direction,
+): HTMLElement[] {
+  const position = direction === 1 ? Node.DOCUMENT_POSITION_FOLLOWING : Node.DOCUMENT_POSITION_PRECEDING;
+  const matches = elements.filter((element) => origin.compareDocumentPosition(element) & position);
+  return direction === 1 ? matches : matches.reverse();
+}
+
+/** Also focuses an element that is no control, such as a heading. */
+export function focusElement(
+  element: HTMLElement | null | undefined,
+  { preventScroll }: FocusOptions = {},
+): void {
+  if (!element) return;
+
+  if (element.tabIndex < 0 && !element.hasAttribute('tabindex')) element.tabIndex = -1;
+  element.focus({ preventScroll: true });
+  if (!preventScroll) element.scrollIntoView({ block: 'nearest' });
 }

@@ -5,6 +5,7 @@ function noop(): void {}
 export const focusManager: FocusManager = {
   enhanceControls: () => noop,
   captureFocus: () => noop,
+  moveKeyboardFocus: noop,
   focusAdjacentPane: noop,
   openAdjacentRow: noop,
 };

@@ -1,8 +1,15 @@
 import { enhanceControls } from './controls.web.ts';
-import { findAdjacentPeer, focusElement, listVisibleElements } from './elements.web.ts';
+import {
+  findAdjacentPeer,
+  findKeyboardControl,
+  focusElement,
+  listElementsAfter,
+  listVisibleElements,
+} from './elements.web.ts';
+import { findPaneStart } from './recovery.web.ts';
 import type { FocusManager } from './types.ts';
 
-const PANE_START_SELECTOR = 'nav [aria-current=page], main h1';
+const PANE_START_SELECTOR = 'nav [aria-current=page], main h1, [data-pane]:not(main *)';
 const ROW_SELECTOR = 'main [role=link][aria-current]:not(nav *)';
 
 export const focusManager: FocusManager = {
@@ -16,16 +23,16 @@ export const focusManager: FocusManager = {
     };
   },
 
+  moveKeyboardFocus(view) {
+    const element = view as unknown as HTMLElement | null;
+    const control = findKeyboardControl();
+    if (element && control && !element.contains(control)) focusElement(findPaneStart(element));
+  },
+
   focusAdjacentPane(direction) {
     const starts = listVisibleElements(document, PANE_START_SELECTOR);
-    if (direction === -1) starts.reverse();
-
-    const position = direction === 1 ? Node.DOCUMENT_POSITION_FOLLOWING : Node.DOCUMENT_POSITION_PRECEDING;
-    const focusedElement = document.activeElement ?? document.body;
-    const start =
-      starts.find((element) => focusedElement.compareDocumentPosition(element) & position) ?? starts[0];
-    if (start?.matches('h1')) start.tabIndex = -1;
-    focusElement(start);
+    const [nextStart] = listElementsAfter(starts, document.activeElement ?? document.body, direction);
+    focusElement(nextStart ?? starts.at(direction === 1 ? 0 : -1));
   },
 
   openAdjacentRow(direction) {

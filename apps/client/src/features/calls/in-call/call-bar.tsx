@@ -6,6 +6,7 @@ import { Slot } from '#platform/slot.tsx';
 import type { PhoneCall } from '#ports/phone.ts';
 import { CallControlChip } from '#ui/call-control.tsx';
 import { AboveOverlays } from '#ui/overlay.tsx';
+import { PANE_PROPS } from '#ui/focus/markers.ts';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { ThemeProvider, useTheme } from '#ui/theme.tsx';
@@ -55,7 +56,7 @@ function ActiveCallBar({ call }: { call: PhoneCall }): ReactNode {
   return (
     <>
       <ThemeProvider scheme="dark">
-        <Row role="region" aria-label={t('currentCall')} gap={8} style={styles.bar}>
+        <Row {...PANE_PROPS} role="region" aria-label={t('currentCall')} gap={8} style={styles.bar}>
           {isPhone ? (
             <Touchable aria-label={t('returnToCall')} style={styles.expander} onPress={expandCall}>
               <CallSummary call={call} />

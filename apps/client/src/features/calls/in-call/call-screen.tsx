@@ -18,6 +18,7 @@ import type { PhoneCall } from '#ports/phone.ts';
 import { IconTile } from '#ui/avatar.tsx';
 import { IconButton } from '#ui/button.tsx';
 import { CallControl } from '#ui/call-control.tsx';
+import { LAYER_PROPS } from '#ui/focus/markers.ts';
 import { Icon } from '#ui/icon.tsx';
 import { ScrollView } from '#ui/scroll-view.tsx';
 import { Column, Row } from '#ui/stack.tsx';
@@ -65,6 +66,7 @@ export function CallScreen({ call }: { call: PhoneCall }): ReactNode {
 
   return (
     <View
+      {...LAYER_PROPS}
       role="region"
       aria-label={t('currentCall')}
       accessibilityViewIsModal

@@ -10,6 +10,7 @@ import Volume2 from '@lucide/icons/icons/volume-2';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';
 import type { PhoneCall } from '#ports/phone.ts';
 import type { CallControlProps } from '#ui/call-control.tsx';
 
@@ -20,6 +21,8 @@ import { t } from '../translations.ts';
 import { useCallServices } from '../use-call-services.ts';
 import { CallDialog, type CallDialogName } from './call-dialog.tsx';
 import { useSpeakerControl } from './use-speaker-control.ts';
+
+type Control = CallControlProps & { hotkey?: string; onPress: () => void };
 
 /** The buttons that the call screen and the call bar both show, and the dialog that one of them opened. */
 export function useCallControls(call: PhoneCall): { controls: CallControlProps[]; dialog: ReactNode } {
@@ -35,16 +38,28 @@ export function useCallControls(call: PhoneCall): { controls: CallControlProps[]
     else void startInput(services, call, 'camera');
   }
 
-  const incomingControls: CallControlProps[] = [
-    { label: t('decline'), icon: PhoneOff, variant: 'hangUp', onPress: () => declineCall(services, call) },
-    { label: t('answer'), icon: Phone, variant: 'answer', onPress: () => answerCall(services, call) },
+  const incomingControls: Control[] = [
+    {
+      label: t('decline'),
+      hotkey: 'F8',
+      icon: PhoneOff,
+      variant: 'hangUp',
+      onPress: () => declineCall(services, call),
+    },
+    {
+      label: t('answer'),
+      hotkey: 'F2',
+      icon: Phone,
+      variant: 'answer',
+      onPress: () => answerCall(services, call),
+    },
   ];
-  const audioControls: CallControlProps[] = [
-    { label: t('mute'), icon: MicOff, isOn: isMuted, onPress: () => call.setMuted(!isMuted) },
+  const audioControls: Control[] = [
+    { label: t('mute'), hotkey: 'F4', icon: MicOff, isOn: isMuted, onPress: () => call.setMuted(!isMuted) },
     speakerControl ?? { label: t('devices'), icon: Volume2, onPress: () => setDialogName('devices') },
     { label: t('keypad'), icon: Grip, isDisabled, onPress: () => setDialogName('keypad') },
   ];
-  const consultationControls: CallControlProps[] = [
+  const consultationControls: Control[] = [
     {
       label: t('completeTransfer'),
       icon: PhoneForwarded,
@@ -54,7 +69,7 @@ export function useCallControls(call: PhoneCall): { controls: CallControlProps[]
     },
     { label: t('cancelTransfer'), icon: PhoneOff, variant: 'hangUp', onPress: cancelTransfer },
   ];
-  const mainControls: CallControlProps[] = [
+  const mainControls: Control[] = [
     { label: t('hold'), icon: Pause, isOn: isHeld, isDisabled, onPress: () => call.setHeld(!isHeld) },
     { label: t('transfer'), icon: PhoneForwarded, isDisabled, onPress: () => setDialogName('transfer') },
     {
@@ -64,15 +79,22 @@ export function useCallControls(call: PhoneCall): { controls: CallControlProps[]
       onPress: () => setDialogName('add'),
     },
     { label: t('video'), icon: Video, isOn: localVideo !== undefined, isDisabled, onPress: toggleVideo },
-    { label: t('hangUp'), icon: PhoneOff, variant: 'hangUp', onPress: () => call.hangUp() },
+    { label: t('hangUp'), hotkey: 'F8', icon: PhoneOff, variant: 'hangUp', onPress: () => call.hangUp() },
   ];
   const ongoingControls = [
     ...audioControls,
     ...(call === consultation ? consultationControls : mainControls),
   ];
+  const controls = phase === 'incoming' ? incomingControls : ongoingControls;
+  useHotkeys(
+    controls.map(
+      ({ hotkey, label, onPress }) => hotkey !== undefined && { keys: [hotkey], label, run: onPress },
+    ),
+    'call',
+  );
 
   return {
-    controls: phase === 'incoming' ? incomingControls : ongoingControls,
+    controls,
     dialog: dialogName && (
       <CallDialog name={dialogName} call={call} onClose={() => setDialogName(undefined)} />
     ),

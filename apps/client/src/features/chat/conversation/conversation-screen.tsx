@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 
 import { useRow, useRows } from '#platform/data/rows.ts';
 import { useUserId } from '#platform/data/viewer.ts';
+import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';
 import { getPresenceLabel } from '#platform/presence/presence-labels.ts';
 import { usePresence } from '#platform/presence/use-presence.ts';
 import { useShownRow } from '#platform/presence/use-shown-row.ts';
@@ -59,6 +60,12 @@ function UnreadThreadsButton(): ReactNode {
   );
 }
 
+const COMPOSER_HOTKEYS = [
+  { keys: ['Enter'], label: t('sendMessage') },
+  { keys: ['Shift+Enter'], label: t('startLine') },
+  { keys: ['ArrowUp'], label: t('editLastMessage') },
+];
+
 function ConversationView({
   conversation,
   marker,
@@ -70,6 +77,7 @@ function ConversationView({
   const title = useConversationTitle(conversation);
   const subtitle = useSubtitle(conversation);
   useShownRow(conversationKind, conversation.id);
+  useHotkeys(COMPOSER_HOTKEYS);
 
   return (
     <Screen

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useIsOffline } from '#platform/data/client.ts';
 import { IconButton } from '#ui/button.tsx';
 import { CompactRow } from '#ui/compact-row.tsx';
+import { PANE_PROPS } from '#ui/focus/markers.ts';
 import { Header } from '#ui/header.tsx';
 import { Icon } from '#ui/icon.tsx';
 import { ScrollView } from '#ui/scroll-view.tsx';
@@ -62,7 +63,7 @@ export function FolderPane({ account }: { account: MailAccount }): ReactNode {
   const renderFolder = (folder: MailFolder): ReactNode => <FolderRow key={folder.id} folder={folder} />;
 
   return (
-    <Column style={styles.pane}>
+    <Column {...PANE_PROPS} style={styles.pane}>
       <Header
         title={t('mail')}
         isLarge
