@@ -18,6 +18,9 @@ import { type FormErrorTarget, showError } from './errors.ts';
 
 const SESSION_KEY = ['session'];
 
+/** Scripts cannot see the session's cookie. Without this marker, a signed-out page would cause a 401 to find out. */
+const SESSION_MARKER_KEY = 'atrium.console.hasSession';
+
 export const api = new ApiClient(location.origin, 'console');
 
 function isSessionOver(error: unknown): boolean {
@@ -39,8 +42,17 @@ export const queryClient: QueryClient = new QueryClient({
 
 /** Also removes the previous user's queries from the cache. */
 export function setSessionUser(user: SessionUser | null): void {
+  localStorage.setItem(SESSION_MARKER_KEY, String(user !== null));
   queryClient.setQueryData(SESSION_KEY, user);
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY[0] });
+}
+
+async function resumeSession(): Promise<SessionUser | null> {
+  if (localStorage.getItem(SESSION_MARKER_KEY) !== 'true') return null;
+
+  return api
+    .resumeSession()
+    .catch((error: unknown) => (isSessionOver(error) ? null : Promise.reject(error as Error)));
 }
 
 /** The data is `null` when signed out. */
@@ -48,10 +60,7 @@ export function useSessionUser(): UseQueryResult<SessionUser | null> {
   return useQuery({
     queryKey: SESSION_KEY,
     staleTime: 'static',
-    queryFn: () =>
-      api
-        .resumeSession()
-        .catch((error: unknown) => (isSessionOver(error) ? null : Promise.reject(error as Error))),
+    queryFn: resumeSession,
   });
 }
 
