@@ -33,6 +33,8 @@ export interface LinkTarget<TRow extends Row = Row> {
   /** The plural name of the kind, for group headings. */
   readonly label: string;
   readonly icon: Glyph;
+  /** Its title ends with a phone number, as that of a call does. */
+  readonly hasNumberInTitle?: boolean;
   getHref(row: TRow): string;
 }
 

@@ -37,6 +37,7 @@ export const callsFeature: Feature = {
       kind: callKind,
       label: t('calls'),
       icon: Phone,
+      hasNumberInTitle: true,
       getHref: ({ id }) => `/calls?callId=${id}`,
     }),
   ],

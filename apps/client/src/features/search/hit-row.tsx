@@ -1,6 +1,7 @@
 import { findWordMatches } from '@atrium/domain/search/highlights';
 import { type ComponentProps, Fragment, type ReactNode } from 'react';
 
+import { useLinkTitle } from '#platform/links/use-link-title.ts';
 import { IconTile } from '#ui/avatar.tsx';
 import { formatRecentTime } from '#ui/format.ts';
 import { Column, Row } from '#ui/stack.tsx';
@@ -37,13 +38,11 @@ interface HitRowProps extends Pick<TouchableProps, 'onPress' | 'onLayout'> {
   isSelected?: boolean;
 }
 
-export function HitRow({
-  row: { icon, title, snippet, context, at },
-  words = [],
-  isSelected,
-  ...props
-}: HitRowProps): ReactNode {
+export function HitRow({ row, words = [], isSelected, ...props }: HitRowProps): ReactNode {
+  const { icon, snippet, context, at } = row;
   const styles = useStyles();
+  const title = useLinkTitle(row.title, row);
+  const isContextInTitle = row.hasNumberInTitle && title.endsWith(` ${context}`);
 
   return (
     <Touchable {...props} role="link" isSelected={isSelected} style={styles.row}>
@@ -58,7 +57,7 @@ export function HitRow({
           ) : null}
         </Row>
         {snippet ? <HighlightedText text={snippet} words={words} variant="label" color="text2" /> : null}
-        {context ? (
+        {context && !isContextInTitle ? (
           <Text variant="caption" color="text3" numberOfLines={1}>
             {context}
           </Text>

@@ -15,6 +15,7 @@ export interface PaletteRow extends Partial<Pick<SearchHit, 'snippet' | 'context
   readonly id: string;
   readonly title: string;
   readonly icon: Glyph;
+  readonly hasNumberInTitle?: boolean;
   readonly href: string;
 }
 
@@ -53,9 +54,10 @@ export function usePaletteSections(
 
   const hitSections = features
     .flatMap((feature) => feature.links ?? [])
-    .map(({ kind, label, icon }) => {
+    .map(({ kind, label, icon, hasNumberInTitle }) => {
       const group = groups.find((candidate) => candidate.kind === kind.name);
-      const rows = group?.items.map((hit) => ({ ...hit, icon, href: getLinkHref(hit) })) ?? [];
+      const rows =
+        group?.items.map((hit) => ({ ...hit, icon, hasNumberInTitle, href: getLinkHref(hit) })) ?? [];
       return { label, rows, truncatedKind: group?.hasMore ? kind.name : undefined };
     });
 

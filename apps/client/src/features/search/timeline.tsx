@@ -45,7 +45,12 @@ function useReloadOnChange(reload: () => void): void {
 function TimelineEntry({ hit }: { hit: SearchHit }): ReactNode {
   const target = useLinkTarget(hit.kind);
   return (
-    target && <HitRow row={{ ...hit, icon: target.icon }} onPress={() => router.navigate(getLinkHref(hit))} />
+    target && (
+      <HitRow
+        row={{ ...hit, icon: target.icon, hasNumberInTitle: target.hasNumberInTitle }}
+        onPress={() => router.navigate(getLinkHref(hit))}
+      />
+    )
   );
 }
 

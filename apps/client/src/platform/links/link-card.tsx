@@ -13,6 +13,7 @@ import { Touchable } from '#ui/touchable.tsx';
 import { useRow } from '../data/rows.ts';
 import type { LinkTarget } from '../feature.ts';
 import { useLinkTarget } from './use-link-target.ts';
+import { useLinkTitle } from './use-link-title.ts';
 
 const MAX_TITLE_LENGTH = 120;
 
@@ -27,6 +28,7 @@ function RowCard({ target, link, marker, onOpen }: LinkCardProps & { target: Lin
   const styles = useStyles();
   const { row } = useRow(target.kind, link.id);
   const text = row && target.kind.getSearchText?.(row);
+  const title = useLinkTitle(text?.title ?? '', target);
   if (!row || !text) return null;
 
   const { status, at } = target.kind.getSearchFacets?.(row) ?? {};
@@ -47,7 +49,7 @@ function RowCard({ target, link, marker, onOpen }: LinkCardProps & { target: Lin
       <IconTile glyph={target.icon} size={32} />
       <Column isFlexible>
         <Text variant="label" weight={600} numberOfLines={1}>
-          {truncateText(text.title, MAX_TITLE_LENGTH)}
+          {truncateText(title, MAX_TITLE_LENGTH)}
         </Text>
         <Text variant="caption" color="text3" numberOfLines={1}>
           {joinDetails([target.label, status, at && formatRecentTime(at)])}

@@ -14,11 +14,13 @@ async function loadFormatter(): Promise<void> {
   useFormatterStore.setState({ formatPhoneNumber });
 }
 
-/** Formats phone numbers for the workspace's country. */
-export function useFormatPhoneNumber(): (number: string) => string {
+/** Formats phone numbers for the workspace's country. Without `isEnabled`, it does not load the library. */
+export function useFormatPhoneNumber(isEnabled = true): (number: string) => string {
   const country = useWorkspace()?.country;
   const formatPhoneNumber = useFormatterStore((state) => state.formatPhoneNumber);
 
-  useEffect(() => void loadFormatter().catch(showError), []);
+  useEffect(() => {
+    if (isEnabled) loadFormatter().catch(showError);
+  }, [isEnabled]);
   return (number) => formatPhoneNumber(number, country);
 }
