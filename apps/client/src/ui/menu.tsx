@@ -21,6 +21,7 @@ export interface MenuItem {
   readonly icon?: Glyph;
   /** Makes the item one of a set of choices. */
   readonly isChecked?: boolean;
+  /** Puts the item last, under a line. */
   readonly isDestructive?: boolean;
   readonly onSelect: () => void;
 }
@@ -34,7 +35,7 @@ interface MenuProps {
   label: string;
   /** A function is called only while the menu is open, so that list rows do not build their items. */
   items: readonly MenuItem[] | (() => readonly MenuItem[]);
-  /** Further `MenuRow`s, after `items`. */
+  /** Further `MenuRow`s, between `items` and the destructive ones. */
   renderExtraRows?: (onClose: () => void) => ReactNode;
   /** Spread the argument onto the control that opens the menu. */
   renderTrigger: (trigger: MenuTrigger) => ReactNode;
@@ -93,12 +94,20 @@ export function MenuOverlay({
 }: MenuOverlayProps): ReactNode {
   const styles = useStyles();
   const viewport = useWindowDimensions();
+  const allItems = typeof items === 'function' ? items() : items;
+  const safeItems = allItems.filter((item) => !item.isDestructive);
+  const destructiveItems = allItems.filter((item) => item.isDestructive);
+  const renderRow = (item: MenuItem, index: number): ReactNode => (
+    <MenuRow key={index} item={item} onClose={onClose} />
+  );
   const rows = (
     <>
-      {(typeof items === 'function' ? items() : items).map((item, index) => (
-        <MenuRow key={index} item={item} onClose={onClose} />
-      ))}
+      {safeItems.map(renderRow)}
       {renderExtraRows?.(onClose)}
+      {safeItems.length > 0 && destructiveItems.length > 0 && (
+        <View role="separator" style={styles.separator} />
+      )}
+      {destructiveItems.map(renderRow)}
     </>
   );
 
@@ -173,5 +182,6 @@ const useStyles = createStyleHook(({ cardStyle, isPhone, targetSize }) => ({
     paddingHorizontal: isPhone ? GUTTER : 8,
     borderRadius: isPhone ? 0 : RADIUS.row,
   },
+  separator: { height: 1, marginVertical: 4, backgroundColor: colors.line },
   label: { flex: 1 },
 }));

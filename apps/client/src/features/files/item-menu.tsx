@@ -52,9 +52,9 @@ export function ItemMenu({ item }: { item: FileItem }): ReactNode {
 
     return [
       shareItem,
-      copyLinkItem,
       { label: t('rename'), icon: Pencil, onSelect: () => setDialog('rename') },
       { label: t('move'), icon: FolderInput, onSelect: () => setDialog('move') },
+      copyLinkItem,
       // Only the owner can undo it, so everyone else is asked first.
       {
         label: t('moveToTrash'),

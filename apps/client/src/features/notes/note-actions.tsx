@@ -60,11 +60,11 @@ export function NoteActions({ note, editor, canEdit }: NoteActionsProps): ReactN
   }
 
   const items: MenuItem[] = [
-    useCopyLinkItem(noteKind, note.id),
-    { label: t('copyMarkdown'), icon: Copy, onSelect: () => void copyMarkdown().catch(showError) },
     { label: t('exportMarkdown'), icon: Download, onSelect: () => void exportMarkdown().catch(showError) },
+    { label: t('copyMarkdown'), icon: Copy, onSelect: () => void copyMarkdown().catch(showError) },
+    useCopyLinkItem(noteKind, note.id),
   ];
-  if (canEdit) items.push({ label: t('history'), icon: History, onSelect: () => setDialog('history') });
+  if (canEdit) items.unshift({ label: t('history'), icon: History, onSelect: () => setDialog('history') });
   if (canEdit && isOwner) {
     items.push({ label: t('delete'), icon: Trash, isDestructive: true, onSelect: () => setDialog('delete') });
   }

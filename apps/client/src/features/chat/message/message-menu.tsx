@@ -50,8 +50,6 @@ export function MessageMenu({ item, anchor, scope, onMarkUnread }: MessageMenuPr
     canWrite &&
       !isInThread && { label: t('replyInThread'), icon: MessageSquareText, onSelect: () => openThread(id) },
     canEdit && { label: t('edit'), icon: Pencil, onSelect: () => setEditDraft({ id, body }) },
-    body !== '' && { label: t('copyText'), icon: Copy, onSelect: () => void copyText(body) },
-    copyLinkItem,
     parentId === scope.parentId && {
       label: t('markUnread'),
       icon: MessageSquareDot,
@@ -67,6 +65,8 @@ export function MessageMenu({ item, anchor, scope, onMarkUnread }: MessageMenuPr
       icon: Users,
       onSelect: () => showOverlay({ type: 'reactions', item }),
     },
+    body !== '' && { label: t('copyText'), icon: Copy, onSelect: () => void copyText(body) },
+    copyLinkItem,
     canEdit && {
       label: t('delete'),
       icon: Trash,

@@ -26,8 +26,8 @@ export function PartyMenu({ type, party }: { type: PartyType; party: Contact | C
   const closeDialog = (): void => setDialog(undefined);
 
   const items: MenuItem[] = [
-    useCopyLinkItem(type.link.kind, party.id),
     { label: t('mergeWith'), icon: Merge, onSelect: () => setDialog('pickDuplicate') },
+    useCopyLinkItem(type.link.kind, party.id),
   ];
   if (canDelete) {
     items.push({

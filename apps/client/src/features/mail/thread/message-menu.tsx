@@ -1,5 +1,8 @@
 import { getAddressKey } from '@atrium/domain/mail/addresses';
 import { MAIL, type MailMessage, mailMessageKind } from '@atrium/domain/mail/rows';
+import Forward from '@lucide/icons/icons/forward';
+import Reply from '@lucide/icons/icons/reply';
+import ReplyAll from '@lucide/icons/icons/reply-all';
 import type { ReactNode } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';
@@ -11,6 +14,7 @@ import { startDraft } from '../hrefs.ts';
 import { t } from '../translations.ts';
 
 const RESPONSE_MODES = ['reply', 'replyAll', 'forward'] as const;
+const RESPONSE_ICONS = { reply: Reply, replyAll: ReplyAll, forward: Forward };
 
 export function MessageMenu({
   message: { id, from, to, subject, text, receivedAt },
@@ -30,7 +34,11 @@ export function MessageMenu({
   return (
     <MenuButton
       label={t('messageActions')}
-      items={modes.map((mode) => ({ label: t(mode), onSelect: () => startDraft({ mode, sourceId: id }) }))}
+      items={modes.map((mode) => ({
+        label: t(mode),
+        icon: RESPONSE_ICONS[mode],
+        onSelect: () => startDraft({ mode, sourceId: id }),
+      }))}
       renderExtraRows={(onClose) => <Slot name="item.actions" item={item} onClose={onClose} />}
     />
   );
