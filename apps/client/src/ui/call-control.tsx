@@ -20,7 +20,7 @@ const CONTROL_COLORS = {
   hangUp: { background: 'hangUp', content: 'onHangUp' },
 } as const satisfies Record<string, ControlColors>;
 
-export interface CallControlProps extends Pick<TouchableProps, 'ref' | 'onPress' | 'style' | 'aria-label'> {
+export interface CallControlProps extends Pick<TouchableProps, 'ref' | 'style' | 'aria-label'> {
   label: string;
   icon: Glyph;
   /** Makes it a toggle, which inverts while on. */
@@ -29,6 +29,7 @@ export interface CallControlProps extends Pick<TouchableProps, 'ref' | 'onPress'
   /** 64 in calls and 56 in meetings. */
   size?: 56 | 64;
   isDisabled?: boolean;
+  onPress: () => void;
 }
 
 function getControlColors({ variant, isOn, isDisabled }: CallControlProps): ControlColors {

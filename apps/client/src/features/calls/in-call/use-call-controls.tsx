@@ -22,7 +22,7 @@ import { useCallServices } from '../use-call-services.ts';
 import { CallDialog, type CallDialogName } from './call-dialog.tsx';
 import { useSpeakerControl } from './use-speaker-control.ts';
 
-type Control = CallControlProps & { hotkey?: string; onPress: () => void };
+type Control = CallControlProps & { hotkey?: string };
 
 /** The buttons that the call screen and the call bar both show, and the dialog that one of them opened. */
 export function useCallControls(call: PhoneCall): { controls: CallControlProps[]; dialog: ReactNode } {
