@@ -6,10 +6,10 @@ import ChevronRight from '@lucide/icons/icons/chevron-right';
 import Plus from '@lucide/icons/icons/plus';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 
-import { useLocalValue } from '#platform/data/client.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
 import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';
 import { ImportExportMenu } from '#platform/imports/import-export-menu.tsx';
+import { useRememberedView } from '#platform/shell/address-state.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { Button, HeaderButton, IconButton } from '#ui/button.tsx';
 import { Dialog } from '#ui/dialog.tsx';
@@ -32,7 +32,8 @@ import { t } from './translations.ts';
 import { useDays } from './use-days.ts';
 
 const DAY_COUNTS = { day: 1, week: DAYS_PER_WEEK, agenda: 4 * DAYS_PER_WEEK };
-const VIEW_OPTIONS = (['day', 'week', 'agenda'] as const).map((value) => ({ value, label: t(value) }));
+const VIEWS = ['day', 'week', 'agenda'] as const;
+const VIEW_OPTIONS = VIEWS.map((value) => ({ value, label: t(value) }));
 const NEW_EVENT_BUTTON = {
   variant: 'primary',
   icon: Plus,
@@ -66,8 +67,7 @@ export function CalendarScreen(): ReactNode {
   const canCreate = useHasLevel(CALENDAR, 'write');
   const today = useClock('date');
   const date = useDateParameter() ?? today;
-  const [view = isPhone ? 'agenda' : 'week', setView] =
-    useLocalValue<keyof typeof DAY_COUNTS>('calendar/view');
+  const [view, setView] = useRememberedView(CALENDAR, VIEWS, isPhone ? 'agenda' : 'week');
   const dayCount = DAY_COUNTS[view];
   const firstDate = view === 'week' ? getWeekStart(date) : date;
   const { days, ...loadState } = useDays(firstDate, dayCount);

@@ -1,8 +1,8 @@
 import { FILES } from '@atrium/domain/files/rows';
 import type { ReactNode } from 'react';
 
-import { useLocalValue } from '#platform/data/client.ts';
 import { useHasLevel, useUserId } from '#platform/data/viewer.ts';
+import { useRememberedView } from '#platform/shell/address-state.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { SegmentedControl } from '#ui/segmented-control.tsx';
 import { useTheme } from '#ui/theme.tsx';
@@ -34,7 +34,7 @@ function TrashedItems(): ReactNode {
 
 export function FilesScreen(): ReactNode {
   const { isPhone } = useTheme();
-  const [view = 'mine', setView] = useLocalValue<(typeof VIEWS)[number]>('files/view');
+  const [view, setView] = useRememberedView(FILES, VIEWS, 'mine');
   const canCreate = useHasLevel(FILES, 'write');
 
   return (

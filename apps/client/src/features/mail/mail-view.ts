@@ -4,7 +4,7 @@ import { type MailFolder, mailMessageKind, type MailSummary } from '@atrium/doma
 import { createContext, use, useMemo, useState } from 'react';
 
 import { NO_ROWS, useRows } from '#platform/data/rows.ts';
-import { useAddressState } from '#platform/shell/address-state.ts';
+import { useAddressState, useInitialParameter, useMirroredText } from '#platform/shell/address-state.ts';
 
 import { useFolders } from './folders.ts';
 import { type MessageListResult, type SearchFields, useSearchResult } from './list/use-search-result.ts';
@@ -43,8 +43,12 @@ function groupThreads(messages: readonly MailSummary[]): Thread[] {
 
 export function useMailViewState(): MailView {
   const [folderId, setFolderId] = useAddressState('folder');
-  const [query, setQuery] = useState<{ search?: SearchFields; rowCount?: number }>({});
+  const initialText = useInitialParameter('q');
+  const [query, setQuery] = useState<{ search?: SearchFields; rowCount?: number }>({
+    search: initialText ? { q: initialText } : undefined,
+  });
   const { search, rowCount = DEFAULT_PAGE_SIZE } = query;
+  useMirroredText('q', search?.q ?? '');
   const folders = useFolders();
   const folder = folders.find(({ id }) => id === folderId) ?? folders[0];
 

@@ -4,9 +4,9 @@ import SquareCheck from '@lucide/icons/icons/square-check';
 import { router, useGlobalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useLocalValue } from '#platform/data/client.ts';
 import { useRows } from '#platform/data/rows.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
+import { useRememberedView } from '#platform/shell/address-state.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { Button, HeaderButton } from '#ui/button.tsx';
@@ -19,10 +19,8 @@ import { TaskBoard } from './task-board.tsx';
 import { TaskList } from './task-list.tsx';
 import { t } from './translations.ts';
 
-const VIEW_OPTIONS = [
-  { value: 'list', label: t('list') },
-  { value: 'board', label: t('board') },
-];
+const VIEWS = ['list', 'board'] as const;
+const VIEW_OPTIONS = VIEWS.map((value) => ({ value, label: t(value) }));
 
 const NEW_TASK_BUTTON = {
   variant: 'primary',
@@ -37,7 +35,7 @@ export function TaskListScreen(): ReactNode {
   const result = useRows(taskKind, { orderBy: 'createdAt', direction: 'desc' });
   const openTasks = result.rows.filter((task) => task.column !== 'done');
   const { isPhone } = useTheme();
-  const [view = 'list', setView] = useLocalValue<string>('tasks/view');
+  const [view, setView] = useRememberedView(TASKS, VIEWS, 'list');
   const TaskView = view === 'board' ? TaskBoard : TaskList;
 
   return (

@@ -3,6 +3,10 @@ import { useEffect, useState } from 'react';
 
 import { useAfterPaint } from '#ui/use-after-paint.ts';
 
+import { useLocalValue } from '../data/client.ts';
+
+const TYPING_PAUSE_MS = 500;
+
 interface NavigationState {
   readonly index?: number;
   readonly routes: readonly { readonly params?: object; readonly state?: NavigationState }[];
@@ -50,4 +54,47 @@ export function useAddressState(name: string): [string | undefined, (value: stri
 
   useMirroredParameter(name, value);
   return [value, setValue];
+}
+
+/** `useAddressState` for one of `choices`. The first is the default, which the address leaves out. */
+export function useAddressChoice<TChoice extends string>(
+  name: string,
+  choices: readonly [TChoice, ...TChoice[]],
+): [TChoice, (choice: TChoice) => void] {
+  const [value, setValue] = useAddressState(name);
+
+  return [
+    choices.find((choice) => choice === value) ?? choices[0],
+    (choice) => setValue(choice === choices[0] ? undefined : choice),
+  ];
+}
+
+/** A module's view, which the device remembers. The query parameter `view` of a pasted address overrides it. */
+export function useRememberedView<TView extends string>(
+  module: string,
+  views: readonly TView[],
+  defaultView: TView,
+): [TView, (view: TView) => void] {
+  const [linkedView, setLinkedView] = useState(useInitialParameter('view'));
+  const [storedView = defaultView, setStoredView] = useLocalValue<TView>(`${module}/view`);
+  const view = views.find((candidate) => candidate === linkedView) ?? storedView;
+  useMirroredParameter('view', view === defaultView && view === storedView ? undefined : view);
+
+  function setView(newView: TView): void {
+    setLinkedView(undefined);
+    setStoredView(newView);
+  }
+
+  return [view, setView];
+}
+
+/** `useMirroredParameter` for typed text. It waits for a pause, since each change renders the navigators. */
+export function useMirroredText(name: string, text: string): void {
+  const [settledText, setSettledText] = useState(text);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledText(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  useMirroredParameter(name, settledText || undefined);
 }

@@ -11,18 +11,39 @@ import { t } from './translations.ts';
 
 const MAX_DATE = '9998-12-31';
 
-export type AuditFilter = Omit<z.input<typeof listAuditEntries.input>, 'cursor'>;
+export const FILTER_NAMES = ['actorId', 'targetId', 'from', 'to', 'action'] as const;
 
-/** The start of the local day that is `dayOffset` days after `date`, or `undefined` for an empty input. */
+type AuditFilter = Record<(typeof FILTER_NAMES)[number], string>;
+
+/** The start of the local day that is `dayOffset` days after `date`, or `undefined` if `date` is none. */
 function getStartOfDay(date: string, dayOffset = 0): string | undefined {
-  if (date === '') return undefined;
-
   const start = new Date(`${date}T00:00`);
   start.setDate(start.getDate() + dayOffset);
-  return start.toISOString();
+  return Number.isNaN(start.getTime()) ? undefined : start.toISOString();
 }
 
-export function AuditFilters({ onChange }: { onChange: (changes: AuditFilter) => void }): ReactNode {
+export function buildListInput({
+  actorId,
+  targetId,
+  from,
+  to,
+  action,
+}: AuditFilter): z.input<typeof listAuditEntries.input> {
+  return {
+    actorId: actorId || undefined,
+    targetId: targetId || undefined,
+    from: getStartOfDay(from),
+    before: getStartOfDay(to, 1),
+    action: action || undefined,
+  };
+}
+
+interface AuditFiltersProps {
+  filter: AuditFilter;
+  onChange: (changes: Partial<AuditFilter>) => void;
+}
+
+export function AuditFilters({ filter, onChange }: AuditFiltersProps): ReactNode {
   const actions = useRequestResult(listAuditActions, {}).data?.actions ?? [];
 
   return (
@@ -31,25 +52,29 @@ export function AuditFilters({ onChange }: { onChange: (changes: AuditFilter) =>
         label={t('actor')}
         placeholder={t('anyone')}
         clearable
-        onChange={(id) => onChange({ actorId: id ?? undefined })}
+        value={filter.actorId || null}
+        onChange={(id) => onChange({ actorId: id ?? '' })}
       />
       <PersonSelect
         label={t('target')}
         placeholder={t('anyone')}
         clearable
-        onChange={(id) => onChange({ targetId: id ?? undefined })}
+        value={filter.targetId || null}
+        onChange={(id) => onChange({ targetId: id ?? '' })}
       />
       <TextInput
         label={t('from')}
         type="date"
         max={MAX_DATE}
-        onChange={(event) => onChange({ from: getStartOfDay(event.target.value) })}
+        defaultValue={filter.from}
+        onChange={(event) => onChange({ from: event.target.value })}
       />
       <TextInput
         label={t('to')}
         type="date"
         max={MAX_DATE}
-        onChange={(event) => onChange({ before: getStartOfDay(event.target.value, 1) })}
+        defaultValue={filter.to}
+        onChange={(event) => onChange({ to: event.target.value })}
       />
       <NativeSelect
         label={t('action')}
@@ -57,7 +82,8 @@ export function AuditFilters({ onChange }: { onChange: (changes: AuditFilter) =>
           { value: '', label: t('anyAction') },
           ...actions.map((value) => ({ value, label: describeAction(value) })),
         ]}
-        onChange={(event) => onChange({ action: event.target.value || undefined })}
+        value={filter.action}
+        onChange={(event) => onChange({ action: event.target.value })}
       />
     </SimpleGrid>
   );

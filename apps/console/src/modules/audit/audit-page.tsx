@@ -1,7 +1,6 @@
 import { type AuditEntry, listAuditEntries } from '@atrium/domain/audit/requests';
 import { roleKind } from '@atrium/domain/organisation/rows';
 import { Button, Text } from '@mantine/core';
-import { useSetState } from '@mantine/hooks';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
@@ -11,9 +10,10 @@ import { showError } from '#platform/errors.ts';
 import { formatTimestamp } from '#platform/format.ts';
 import { Page } from '#platform/page.tsx';
 import { QueryView } from '#platform/query-view.tsx';
+import { useAddressFilter } from '#platform/use-address-filter.ts';
 import { usePeople } from '#platform/use-people.ts';
 
-import { type AuditFilter, AuditFilters } from './audit-filters.tsx';
+import { AuditFilters, buildListInput, FILTER_NAMES } from './audit-filters.tsx';
 import { describeAction, describeDetails, type NamesById } from './describe-entry.ts';
 import { t } from './translations.ts';
 
@@ -57,10 +57,11 @@ function listColumns(names: NamesById): TableColumn<AuditEntry>[] {
 
 export default function AuditPage(): ReactNode {
   const names = useNamesById();
-  const [filter, updateFilter] = useSetState<AuditFilter>({});
+  const [filter, updateFilter] = useAddressFilter(FILTER_NAMES);
   const entries = useInfiniteQuery({
     queryKey: [listAuditEntries.name, filter],
-    queryFn: ({ pageParam }) => api.sendRequest(listAuditEntries, { ...filter, cursor: pageParam }),
+    queryFn: ({ pageParam }) =>
+      api.sendRequest(listAuditEntries, { ...buildListInput(filter), cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next,
     select: ({ pages }) => pages.flatMap((page) => page.items),
@@ -69,7 +70,7 @@ export default function AuditPage(): ReactNode {
 
   return (
     <Page title={t('title')} description={t('description')}>
-      <AuditFilters onChange={updateFilter} />
+      <AuditFilters filter={filter} onChange={updateFilter} />
       <QueryView query={entries}>
         {(rows) => <DataTable rows={rows} columns={listColumns(names)} emptyMessage={t('noEntries')} />}
       </QueryView>

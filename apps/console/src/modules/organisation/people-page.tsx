@@ -3,7 +3,7 @@ import { matchesFilterText } from '@atrium/domain/search/fold';
 import { Anchor, Badge, Group, NativeSelect, Text, TextInput } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { Search } from 'lucide-react';
-import { memo, type ReactNode, useDeferredValue, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 
 import { ActionMenu } from '#platform/action-menu.tsx';
 import { api, useRowsByName } from '#platform/api.ts';
@@ -12,20 +12,17 @@ import { AddButton } from '#platform/form-dialog.tsx';
 import { Page } from '#platform/page.tsx';
 import { QueryView } from '#platform/query-view.tsx';
 import { Slot } from '#platform/slot.tsx';
+import { useAddressFilter } from '#platform/use-address-filter.ts';
 import { usePeople } from '#platform/use-people.ts';
 
 import { NewPersonForm } from './new-person-form.tsx';
 import { openEditPersonDialog, PersonMenuItems } from './person-menu-items.tsx';
 import { t } from './translations.ts';
 
-/** An empty string matches everyone. */
-interface PeopleFilter {
-  text: string;
-  roleId: string;
-  status: string;
-}
+const FILTER_NAMES = ['text', 'roleId', 'status'] as const;
 
-const NO_FILTER: PeopleFilter = { text: '', roleId: '', status: '' };
+/** An empty string matches everyone. */
+type PeopleFilter = Record<(typeof FILTER_NAMES)[number], string>;
 
 function getStatus(user: User): 'active' | 'disabled' {
   return user.isDisabled ? 'disabled' : 'active';
@@ -108,7 +105,7 @@ const PeopleTable = memo(
 
 export default function PeoplePage(): ReactNode {
   const roles = useRowsByName(roleKind).data ?? [];
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [filter, updateFilter] = useAddressFilter(FILTER_NAMES);
   const deferredFilter = useDeferredValue(filter);
   const firstPage = useQuery({
     queryKey: [userKind.name, 'firstPage'],
@@ -116,7 +113,7 @@ export default function PeoplePage(): ReactNode {
   });
   const allPeople = usePeople();
   // The first page shows while the whole directory, which the filters need, is still loading.
-  const query = allPeople.isPending && filter === NO_FILTER ? firstPage : allPeople;
+  const query = allPeople.isPending && !Object.values(filter).some(Boolean) ? firstPage : allPeople;
 
   return (
     <Page
@@ -140,7 +137,7 @@ export default function PeoplePage(): ReactNode {
           leftSection={<Search size={16} />}
           flex="1 1 280px"
           value={filter.text}
-          onChange={(event) => setFilter({ ...filter, text: event.target.value })}
+          onChange={(event) => updateFilter({ text: event.target.value })}
         />
         <NativeSelect
           aria-label={t('role')}
@@ -150,7 +147,7 @@ export default function PeoplePage(): ReactNode {
           ]}
           maw={200}
           value={filter.roleId}
-          onChange={(event) => setFilter({ ...filter, roleId: event.target.value })}
+          onChange={(event) => updateFilter({ roleId: event.target.value })}
         />
         <NativeSelect
           aria-label={t('status')}
@@ -160,7 +157,7 @@ export default function PeoplePage(): ReactNode {
             { value: 'disabled', label: t('disabled') },
           ]}
           value={filter.status}
-          onChange={(event) => setFilter({ ...filter, status: event.target.value })}
+          onChange={(event) => updateFilter({ status: event.target.value })}
         />
       </Group>
       <QueryView query={query}>

@@ -9,6 +9,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useDispatch } from '#platform/data/client.ts';
 import { usePagedRows, useRow, useRows } from '#platform/data/rows.ts';
 import { useUserId } from '#platform/data/viewer.ts';
+import { useAddressChoice } from '#platform/shell/address-state.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult, MissingRow } from '#platform/shell/unavailable.tsx';
 import { useIsOnScreen } from '#platform/shell/use-is-on-screen.ts';
@@ -91,7 +92,7 @@ export function CallLogScreen(): ReactNode {
   const { isPhone } = useTheme();
   const styles = useStyles();
   const rule = useRow(forwardRuleKind, useUserId()).row;
-  const [filter, setFilter] = useState<LogFilter>('all');
+  const [filter, setFilter] = useAddressChoice('filter', FILTERS);
   const [isForwardingOpen, setIsForwardingOpen] = useState(false);
   useMarkMissedCallsSeen();
 

@@ -10,6 +10,7 @@ import { router, useGlobalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';
+import { useAddressChoice } from '#platform/shell/address-state.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { Banner } from '#ui/banner.tsx';
@@ -31,7 +32,9 @@ import { type ConversationSummary, useConversations } from './use-conversations.
 const NewConversationDialog = getChatComponent('NewConversationDialog');
 const OpenGroupsDialog = getChatComponent('OpenGroupsDialog');
 
-type Filter = 'all' | 'unread' | 'mentions' | 'archived';
+const FILTERS = ['all', 'unread', 'mentions', 'archived'] as const;
+
+type Filter = (typeof FILTERS)[number];
 
 const FILTER_OPTIONS = (['all', 'unread', 'mentions'] as const).map((value) => ({ value, label: t(value) }));
 
@@ -72,7 +75,7 @@ export function ConversationListScreen(): ReactNode {
   const selectedId = isPhone ? undefined : conversationId;
   const canCreate = useHasLevel(CHAT, 'write');
   const startConversation = useStartConversation();
-  const [filter, setFilter] = useState<Filter>('all');
+  const [filter, setFilter] = useAddressChoice('filter', FILTERS);
   const [chosenDialog, setDialog] = useState<'conversation' | 'group' | 'openGroups'>();
   const dialog = create === 'conversation' ? create : chosenDialog;
   const { summaries, ...result } = useConversations();

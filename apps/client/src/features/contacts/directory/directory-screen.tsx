@@ -2,10 +2,9 @@ import { CONTACTS } from '@atrium/domain/contacts/rows';
 import Plus from '@lucide/icons/icons/plus';
 import Search from '@lucide/icons/icons/search';
 import { router, usePathname } from 'expo-router';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { useHasLevel } from '#platform/data/viewer.ts';
-import { useInitialParameter, useMirroredParameter } from '#platform/shell/address-state.ts';
 import { Screen } from '#platform/shell/screen.tsx';
 import { EmptyResult } from '#platform/shell/unavailable.tsx';
 import { Button, HeaderButton } from '#ui/button.tsx';
@@ -19,7 +18,8 @@ import { t } from '../translations.ts';
 import { DirectoryMenu } from './directory-menu.tsx';
 import { DirectoryRow } from './directory-row.tsx';
 import { DirectoryToolbar } from './directory-toolbar.tsx';
-import { DIRECTORY_VIEWS, type DirectoryFilter, useDirectory } from './use-directory.ts';
+import { useDirectoryFilter } from './use-directory-filter.ts';
+import { useDirectory } from './use-directory.ts';
 
 const VIEWS = {
   people: {
@@ -38,13 +38,7 @@ export function DirectoryScreen(): ReactNode {
   const selectedId = usePathname().split('/').at(-1);
   const canWrite = useHasLevel(CONTACTS, 'write');
   const favouriteIds = useFavouriteIds();
-  const initialView = useInitialParameter('view');
-  const [typedFilter, setFilter] = useState<DirectoryFilter>({
-    view: DIRECTORY_VIEWS.find((candidate) => candidate === initialView) ?? 'people',
-    scope: 'everyone',
-    query: '',
-  });
-  const filter = useDeferredValue(typedFilter);
+  const { typedFilter, filter, setFilter } = useDirectoryFilter();
   const { items, ...loadState } = useDirectory(filter, favouriteIds);
   const rowState = useMemo(
     () => ({ selectedId, favouriteIds, hasColumns }),
@@ -52,8 +46,6 @@ export function DirectoryScreen(): ReactNode {
   );
 
   const { view, scope } = filter;
-  useMirroredParameter('view', view === 'people' ? undefined : view);
-
   const isFiltered = filter.query.trim() !== '';
   const createButton = canWrite ? VIEWS[view].createButton : undefined;
   const countText = t(`${view}Count`, { count: items.length });
