@@ -198,7 +198,7 @@ test('a touch that slides off the microphone sends nothing @phone', async ({ pag
 
 test('a recording started by keyboard stops at 5 minutes', async ({ page, group }) => {
   await getButton(page, 'Record a voice clip').press('Enter');
-  await expect(getButton(page, 'Send voice clip')).toBeEnabled();
+  await expect(getButton(page, 'Send voice clip')).toBeFocused();
 
   await page.clock.setSystemTime(Date.now() + 301_000);
   await expect(page.getByRole('timer')).toHaveText('5:00');

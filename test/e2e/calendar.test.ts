@@ -7,6 +7,7 @@ import { buildCalendarText, createEvent, GUEST, listAgenda, REVIEW } from '../su
 import { connectTestMailbox, createMailClient, saveMailServers, waitForMail } from '../support/mail.ts';
 import { expectAccessible, getButton, getField, goOffline, signIn } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
+import { activateByKeyboard, moveFocusTo } from './support/keyboard.ts';
 
 // Eight hours ahead of the events' zone in winter, and seven in summer.
 test.use({ timezoneId: 'Asia/Tokyo' });
@@ -105,14 +106,16 @@ test("a series follows its own zone's summer time", async ({ page, workspace: { 
   await expect(getBlock(page, 'Tuesday')).toHaveAccessibleName('Review, 16:00–17:00');
 });
 
-test('this and later events of a series are renamed', async ({ page, workspace: { maya } }) => {
+test('this and later events of a series are renamed by keyboard', async ({ page, workspace: { maya } }) => {
   await openWeek(page, maya, await createEvent(maya, { rule: 'FREQ=DAILY;COUNT=3' }));
 
-  await getBlock(page, 'Wednesday').click();
-  await getButton(page, 'Edit event').click();
-  await getField(page, 'Title').fill('Demo');
-  await getButton(page, 'Save').click();
-  await getButton(page, 'This and later events').click();
+  await moveFocusTo(page.getByRole('tab', { name: 'Week' }));
+  await activateByKeyboard(getBlock(page, 'Wednesday'));
+  await activateByKeyboard(getButton(page, 'Edit event'));
+  await moveFocusTo(getField(page, 'Title'));
+  await page.keyboard.type('Demo');
+  await page.keyboard.press('Control+Enter');
+  await activateByKeyboard(getButton(page, 'This and later events'));
 
   await expect
     .poll(() => listAgenda(maya))

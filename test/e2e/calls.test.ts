@@ -16,6 +16,7 @@ import {
   pressCallButton,
 } from './support/calls.ts';
 import { expect, test } from './support/fixtures.ts';
+import { activateByKeyboard, pressKeys } from './support/keyboard.ts';
 
 test.beforeEach(async ({ server, workspace }) => {
   await assignNumbers(workspace);
@@ -48,7 +49,7 @@ test('a call is answered above an open dialog, which keeps its text', async ({ o
   await expect(getField(maya, 'Forward to')).toHaveValue('+1 202');
 });
 
-test('a transfer ends the call here and rings at the colleague @check-07', async ({
+test('a transfer by keyboard ends the call here and rings at the colleague @check-07', async ({
   openBrowser,
   workspace,
 }) => {
@@ -60,11 +61,16 @@ test('a transfer ends the call here and rings at the colleague @check-07', async
   );
   await connectCall(maya, '202', jonas);
 
-  await pressCallButton(maya, 'Transfer');
-  await chooseTarget(maya, 'Priya Raman');
+  await activateByKeyboard(getButton(getCall(maya), 'Transfer'));
+  await expect(maya.getByRole('searchbox', { name: 'Number or name' })).toBeFocused();
+  await activateByKeyboard(
+    maya.getByRole('dialog').getByRole('button', { name: 'Priya Raman' }),
+    'ArrowDown',
+  );
 
   await expect(getCall(maya)).toBeHidden();
-  await pressCallButton(priya, 'Answer');
+  await expect(getButton(getCall(priya), 'Answer')).toBeVisible();
+  await pressKeys(priya, 'F2');
   await expectToHear(priya, 'Jonas');
   await expectToHear(jonas, 'Priya');
   await expect(getCall(jonas)).toContainText('Priya Raman');

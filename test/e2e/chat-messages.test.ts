@@ -4,6 +4,7 @@ import { createGroup, fetchMessageBodies, postMessage } from '../support/chat.ts
 import { expectAccessible, getButton, getField, isPhone, signIn } from './support/actions.ts';
 import { getConversationRow, getMessage, selectMessageAction } from './support/chat.ts';
 import { expect, test } from './support/fixtures.ts';
+import { activateByKeyboard, moveFocusTo, selectMenuItemByKeyboard } from './support/keyboard.ts';
 
 let maya, jonas, conversationId, messageId;
 
@@ -88,11 +89,15 @@ test("the Up key edits one's last message", async ({ page }) => {
   await expect(getMessage(page, 'When do we start? Monday?')).toContainText('Edited');
 });
 
-test('a deleted message leaves a notice @both', async ({ page }) => {
-  await selectMessageAction(page, 'When do we start?', 'Delete');
-  await getButton(page, 'Delete').click();
+test('a message deleted by keyboard leaves a notice that has the focus @both', async ({ page }) => {
+  const message = getMessage(page, 'When do we start?');
+  if (!isPhone(page)) await expect(getField(page, 'Message')).toBeFocused();
+  await moveFocusTo(message, 'Shift+Tab');
 
-  await expect(getMessage(page, 'Message deleted')).toBeVisible();
+  await selectMenuItemByKeyboard(isPhone(page) ? message : getButton(message, 'Message options'), 'Delete');
+  await activateByKeyboard(getButton(page, 'Delete'));
+
+  await expect(getMessage(page, 'Message deleted')).toBeFocused();
   await expect.poll(() => fetchMessageBodies(jonas, conversationId)).toEqual(['']);
 });
 

@@ -128,12 +128,17 @@ test('a stored secret is not shown, and is asked for again for another host', as
   await expect(heading).toContainText('Working');
 });
 
-test('the session survives a reload', async ({ page, workspace }) => {
-  await signIn(page, workspace.administrator, '/admin/modules');
+test('the session and a filter survive a reload, and no request is refused', async ({ page, workspace }) => {
+  const statuses = [];
+  page.on('response', (response) => statuses.push(response.status()));
+  await signIn(page, workspace.administrator, '/admin/people');
+  await page.getByRole('searchbox', { name: 'Search people' }).fill('jonas');
+  await expect(page).toHaveURL('/admin/people?text=jonas');
 
   await page.reload();
 
-  await expect(page.getByRole('heading', { name: 'Modules' })).toBeVisible();
+  await expect(page.getByRole('searchbox', { name: 'Search people' })).toHaveValue('jonas');
+  expect(statuses).not.toContain(401);
 });
 
 test('a member has no access', async ({ page, workspace }) => {

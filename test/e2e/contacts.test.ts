@@ -5,6 +5,7 @@ import { teamCommands } from '@atrium/domain/organisation/team-commands';
 
 import { expectAccessible, getButton, getField, goOffline, openModule, signIn } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
+import { activateByKeyboard, selectMenuItemByKeyboard } from './support/keyboard.ts';
 
 const getRows = (page) => page.getByRole('main').getByRole('link');
 const getRow = (page, name) => page.getByRole('main').getByRole('link', { name });
@@ -193,13 +194,16 @@ test("merging with a colleague's contact keeps theirs and opens it @phone", asyn
   await expect.poll(() => maya.listRows(contactKind)).toMatchObject([{ id }]);
 });
 
-test('a contact opened by its link is deleted after a question', async ({ page, workspace: { maya } }) => {
+test('a contact opened by its link is deleted by keyboard, after a question', async ({
+  page,
+  workspace: { maya },
+}) => {
   await signIn(page, maya, `/link/contact/${await createContact(maya)}`);
 
-  await getButton(page, 'More actions').click();
-  await chooseMenuItem(page, 'Delete');
-  await getButton(page.getByRole('dialog'), 'Delete').click();
+  await selectMenuItemByKeyboard(getButton(page, 'More actions'), 'Delete');
+  await activateByKeyboard(getButton(page.getByRole('dialog'), 'Delete'));
 
+  await expect(page.getByRole('main').locator(':focus')).toBeVisible();
   await expect(page.getByText('No outside contacts yet')).toBeVisible();
   await expect.poll(() => maya.listRows(contactKind)).toEqual([]);
 });

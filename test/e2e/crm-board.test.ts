@@ -12,6 +12,7 @@ import {
   startDrag,
 } from './support/board.ts';
 import { expect, test } from './support/fixtures.ts';
+import { selectMenuItemByKeyboard } from './support/keyboard.ts';
 
 const listTitles = (count) => Array.from({ length: count }, (_item, index) => `Card ${index + 1}`);
 
@@ -96,14 +97,18 @@ test('a swipe scrolls a column and moves no card @phone', async ({ page, workspa
   expect(await listTitlesByRank(maya)).toEqual(listTitles(12));
 });
 
-test('a card moves by keyboard through its menu', async ({ page, workspace: { maya } }) => {
+test('a card moves by keyboard through its menu, and keeps the focus', async ({
+  page,
+  workspace: { maya },
+}) => {
   await createCards(maya, listTitles(3));
   await signIn(page, maya, '/crm');
 
-  await getButton(page, 'Move Card 1').press('Enter');
-  await page.getByRole('menuitem', { name: 'Move down' }).press('Enter');
-
+  await selectMenuItemByKeyboard(getButton(page, 'Move Card 1'), 'Move down');
   await expect.poll(() => listCardTitles(page, 'Lead')).toEqual(['Card 2', 'Card 1', 'Card 3']);
+  await selectMenuItemByKeyboard(getButton(page, 'Move Card 1'), 'Move to Qualified');
+
+  await expect.poll(() => listCardTitles(page, 'Qualified')).toEqual(['Card 1']);
   await expect(getButton(page, 'Move Card 1')).toBeFocused();
 });
 

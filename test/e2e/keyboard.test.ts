@@ -2,10 +2,7 @@ import { taskCommands } from '@atrium/domain/tasks/commands';
 
 import { expectAccessible, getButton, getField, signIn } from './support/actions.ts';
 import { expect, test } from './support/fixtures.ts';
-
-async function pressKeys(page, ...keys) {
-  for (const key of keys) await page.keyboard.press(key);
-}
+import { activateByKeyboard, moveFocusTo, pressKeys } from './support/keyboard.ts';
 
 test('? lists the shortcuts of the screen that a shortcut opened', async ({ page, workspace: { maya } }) => {
   await signIn(page, maya);
@@ -25,29 +22,33 @@ test('a task is opened, closed and completed by keyboard', async ({ page, worksp
   await maya.createRow(taskCommands.create, { title: 'Book the crew', due: '2100-01-02' });
   await signIn(page, maya, '/tasks');
   await expect(page.getByRole('link', { name: 'Book the crew' })).toBeInViewport();
-  await page.getByRole('link', { name: 'Order scanners' }).focus();
+  await moveFocusTo(page.getByRole('link', { name: 'Order scanners' }));
 
   await pressKeys(page, 'ArrowDown', 'Enter');
   await expect(getField(page, 'Title')).toHaveValue('Book the crew');
+  await expect(page.getByRole('heading', { name: 'Task', exact: true })).toBeFocused();
   await pressKeys(page, 'Escape');
-  await expect(getField(page, 'Title')).toBeHidden();
+  await expect(page.getByRole('link', { name: 'Book the crew' })).toBeFocused();
   await pressKeys(page, 'Shift+Tab', 'Space');
 
   await expect(page.getByRole('checkbox', { name: 'Done: Book the crew' })).toBeChecked();
 });
 
-test('Tab leaves a list after one row', async ({ page, workspace: { maya } }) => {
+test('the Down key enters the results of a search field, and Tab leaves them', async ({
+  page,
+  workspace: { maya },
+}) => {
   await signIn(page, maya, '/chat?create=conversation');
-  await page.getByRole('checkbox', { name: 'Jonas Lind' }).press('Space');
+  await moveFocusTo(page.getByRole('checkbox', { name: 'Jonas Lind' }), 'ArrowDown');
 
-  await pressKeys(page, 'Tab');
+  await pressKeys(page, 'Space', 'Tab');
 
   await expect(getButton(page, 'Start conversation')).toBeFocused();
 });
 
 test('a closed dialog gives the focus back to its button', async ({ page, workspace: { maya } }) => {
   await signIn(page, maya);
-  await getButton(page, 'Search everything').press('Enter');
+  await activateByKeyboard(getButton(page, 'Search everything'));
   await expect(page.getByRole('searchbox')).toBeFocused();
 
   await pressKeys(page, 'Escape');

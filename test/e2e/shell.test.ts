@@ -42,14 +42,17 @@ test('a module keeps its screen while another is in use', async ({ page, workspa
   await expect(page.getByRole('heading', { name: 'Rollout' })).toBeVisible();
 });
 
-test('a reload keeps the view that was chosen', async ({ page, workspace: { maya } }) => {
+test('a reload keeps the view and the filter that were chosen', async ({ page, workspace: { maya } }) => {
   await signIn(page, maya, '/contacts');
   await page.getByRole('tab', { name: 'Companies' }).click();
   await expect(page).toHaveURL('/contacts?view=companies');
+  await page.getByRole('searchbox').fill('north');
+  await expect(page).toHaveURL(/q=north/);
 
   await page.reload();
 
   await expect(page.getByRole('tab', { selected: true })).toHaveText('Companies');
+  await expect(page.getByRole('searchbox')).toHaveValue('north');
 });
 
 test('narrowing the window keeps the open conversation', async ({ page, workspace: { maya, jonas } }) => {

@@ -32,6 +32,12 @@
         outline: 2px solid light-dark(#2650cf, #92adff);
         outline-offset: -2px;
       }
+      /* A heading has no padding for the ring. */
+      h1:focus-visible {
+        width: fit-content;
+        border-radius: 4px;
+        outline-offset: 2px;
+      }
       /* Separates the ring from a button of the same colour. */
       :where(button:focus-visible) {
         box-shadow: inset 0 0 0 4px light-dark(#ffffff, #17191d);

@@ -35,6 +35,8 @@ export interface LinkTarget<TRow extends Row = Row> {
   readonly icon: Glyph;
   /** Its title ends with a phone number, as that of a call does. */
   readonly hasNumberInTitle?: boolean;
+  /** Removes markup from its title, for search hits and link cards. */
+  readonly formatTitle?: (title: string) => string;
   getHref(row: TRow): string;
 }
 

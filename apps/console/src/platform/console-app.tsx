@@ -69,7 +69,8 @@ function ConsoleShell({ user, pages }: { user: SessionUser; pages: readonly Cons
         </Group>
       </AppShell.Header>
 
-      <AppShell.Navbar p="xs" bg="var(--atrium-panel)">
+      {/* A collapsed navbar is only moved off the screen, where Tab would still visit it. */}
+      <AppShell.Navbar visibleFrom={isMenuOpen ? undefined : 'sm'} p="xs" bg="var(--atrium-panel)">
         {isAdministrator &&
           pages.map(({ path, label, icon: Icon }) => (
             <NavLink

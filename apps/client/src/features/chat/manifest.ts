@@ -1,4 +1,5 @@
 import { chatDomain } from '@atrium/domain/chat/module';
+import { getMessagePreview } from '@atrium/domain/chat/preview';
 import { conversationKind, messageKind } from '@atrium/domain/chat/rows';
 import MessageCircle from '@lucide/icons/icons/message-circle';
 import Users from '@lucide/icons/icons/users';
@@ -39,6 +40,7 @@ export const chatFeature: Feature = {
       kind: messageKind,
       label: t('messages'),
       icon: MessageCircle,
+      formatTitle: (body) => getMessagePreview({ body, attachments: [] }),
       getHref: getMessageHref,
     }),
   ],

@@ -39,10 +39,10 @@ interface HitRowProps extends Pick<TouchableProps, 'onPress' | 'onLayout'> {
 }
 
 export function HitRow({ row, words = [], isSelected, ...props }: HitRowProps): ReactNode {
-  const { icon, snippet, context, at } = row;
+  const { icon, snippet, context, at, target } = row;
   const styles = useStyles();
-  const title = useLinkTitle(row.title, row);
-  const isContextInTitle = row.hasNumberInTitle && title.endsWith(` ${context}`);
+  const title = useLinkTitle(row.title, target);
+  const isContextInTitle = target?.hasNumberInTitle && title.endsWith(` ${context}`);
 
   return (
     <Touchable {...props} role="link" isSelected={isSelected} style={styles.row}>

@@ -5,7 +5,7 @@ import { normalizePhrase } from '@atrium/domain/search/tokens';
 
 import { useClientState } from '#platform/data/client.ts';
 import { useVisibleFeatures } from '#platform/data/viewer.ts';
-import type { Shortcut } from '#platform/feature.ts';
+import type { LinkTarget, Shortcut } from '#platform/feature.ts';
 import { getLinkHref } from '#platform/links/link-href.ts';
 import type { Glyph } from '#ui/icon.tsx';
 
@@ -15,7 +15,8 @@ export interface PaletteRow extends Partial<Pick<SearchHit, 'snippet' | 'context
   readonly id: string;
   readonly title: string;
   readonly icon: Glyph;
-  readonly hasNumberInTitle?: boolean;
+  /** Only a search hit has one. */
+  readonly target?: LinkTarget;
   readonly href: string;
 }
 
@@ -54,10 +55,10 @@ export function usePaletteSections(
 
   const hitSections = features
     .flatMap((feature) => feature.links ?? [])
-    .map(({ kind, label, icon, hasNumberInTitle }) => {
+    .map((target) => {
+      const { kind, label, icon } = target;
       const group = groups.find((candidate) => candidate.kind === kind.name);
-      const rows =
-        group?.items.map((hit) => ({ ...hit, icon, hasNumberInTitle, href: getLinkHref(hit) })) ?? [];
+      const rows = group?.items.map((hit) => ({ ...hit, icon, target, href: getLinkHref(hit) })) ?? [];
       return { label, rows, truncatedKind: group?.hasMore ? kind.name : undefined };
     });
 

@@ -46,10 +46,7 @@ function TimelineEntry({ hit }: { hit: SearchHit }): ReactNode {
   const target = useLinkTarget(hit.kind);
   return (
     target && (
-      <HitRow
-        row={{ ...hit, icon: target.icon, hasNumberInTitle: target.hasNumberInTitle }}
-        onPress={() => router.navigate(getLinkHref(hit))}
-      />
+      <HitRow row={{ ...hit, icon: target.icon, target }} onPress={() => router.navigate(getLinkHref(hit))} />
     )
   );
 }

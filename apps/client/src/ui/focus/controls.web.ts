@@ -1,6 +1,11 @@
 import { findAdjacentPeer, focusElement } from './elements.web.ts';
 import { recoverLostFocus } from './recovery.web.ts';
-import { findAdjacentControlInRow, findAdjacentRowControl, findListRow } from './rows.web.ts';
+import {
+  findAdjacentControlInRow,
+  findAdjacentRowControl,
+  findFirstRowControl,
+  findListRow,
+} from './rows.web.ts';
 import { handleTabKey } from './tab-order.web.ts';
 import type { Direction } from './types.ts';
 
@@ -32,7 +37,8 @@ function handleRoleKey(event: KeyboardEvent): void {
   }
 
   const row = findListRow(target);
-  const action = (row && ARROW_KEYS[key]) ?? KEYS_BY_ROLE[target.role ?? '']?.[key];
+  const hasArrowKeys = row !== null || target.closest('[role=toolbar]') !== null;
+  const action = (hasArrowKeys ? ARROW_KEYS[key] : undefined) ?? KEYS_BY_ROLE[target.role ?? '']?.[key];
   if (action === undefined) return;
 
   event.preventDefault();
@@ -41,6 +47,23 @@ function handleRoleKey(event: KeyboardEvent): void {
   else if (!row) focusElement(findAdjacentPeer(target, action));
   else if (key in LIST_KEYS) focusElement(findAdjacentRowControl(row, target, action));
   else focusElement(findAdjacentControlInRow(row, target, action));
+}
+
+/** The Down key moves from a search field to the first row of its results. */
+function handleSearchKey(event: KeyboardEvent): void {
+  const { target, key, altKey } = event;
+  if (
+    key !== 'ArrowDown' ||
+    altKey ||
+    event.isComposing ||
+    !(target instanceof HTMLElement) ||
+    target.role !== 'searchbox'
+  )
+    return;
+
+  const control = findFirstRowControl(target);
+  if (control) event.preventDefault();
+  focusElement(control);
 }
 
 /** React Native Web does not forward `title`. */
@@ -54,6 +77,7 @@ export function enhanceControls(): () => void {
   const options = { capture: true, signal: subscription.signal };
 
   document.addEventListener('keydown', handleRoleKey, options);
+  document.addEventListener('keydown', handleSearchKey, options);
   document.addEventListener('keydown', handleTabKey, options);
   document.addEventListener('pointerover', addTooltip, options);
   recoverLostFocus(subscription.signal);

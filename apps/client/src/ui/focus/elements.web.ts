@@ -1,7 +1,7 @@
 import type { Direction } from './types.ts';
 
-export const GROUP_SELECTOR = '[role=menu], [role=tablist], [role=radiogroup], nav';
-export const LAYER_SELECTOR = '[aria-modal=true], [data-layer]';
+export const GROUP_SELECTOR = '[role=menu], [role=tablist], [role=radiogroup], [role=toolbar], nav';
+const LAYER_SELECTOR = '[aria-modal=true], [data-layer]';
 
 const CONTROL_SELECTOR =
   ':is(a[href], button, input, textarea, iframe, [controls], [tabindex]):not([tabindex="-1"], :disabled)';
@@ -26,6 +26,17 @@ export function findTopLayer(): HTMLElement | undefined {
   return listVisibleElements(document, LAYER_SELECTOR).at(-1);
 }
 
+/** The pane or layer that holds `element`. */
+export function findPane(element: Element): HTMLElement | null {
+  return element.closest(`[data-pane], ${LAYER_SELECTOR}`);
+}
+
+/** A pane's heading or a layer's first field or menu item, or else the first control. */
+export function findPaneStart(pane: Element): HTMLElement | undefined {
+  const selector = pane.matches(LAYER_SELECTOR) ? 'input:enabled, textarea:enabled, [role=menuitem]' : 'h1';
+  return listVisibleElements(pane, selector)[0] ?? listControls(pane)[0];
+}
+
 /** The focused control, if a key put the focus there and it takes no text. */
 export function findKeyboardControl(): Element | null {
   return document.querySelector(':focus-visible:not(input, textarea)');
@@ -36,11 +47,12 @@ function findScrollParent({ parentElement }: Element): Element | null {
   return findScrollParent(parentElement);
 }
 
-/** The adjacent element with the same role. A group such as a menu wraps around, and a list does not. */
+/** The adjacent control of a group such as a menu, which wraps around, or else of the same role in a list. */
 export function findAdjacentPeer(element: HTMLElement, direction: Direction): HTMLElement | undefined {
   const group = element.closest(GROUP_SELECTOR);
-  const container = group ?? findScrollParent(element);
-  const peers = container ? listVisibleElements(container, `[role=${element.role}]`) : [];
+  const peers = group
+    ? listControls(group)
+    : listVisibleElements(findScrollParent(element) ?? element, `[role=${element.role}]`);
   const index = peers.indexOf(element) + direction;
   return group ? peers.at(index % peers.length) : peers[index];
 }

@@ -2,11 +2,11 @@ import { enhanceControls } from './controls.web.ts';
 import {
   findAdjacentPeer,
   findKeyboardControl,
+  findPaneStart,
   focusElement,
   listElementsAfter,
   listVisibleElements,
 } from './elements.web.ts';
-import { findPaneStart } from './recovery.web.ts';
 import type { FocusManager } from './types.ts';
 
 const PANE_START_SELECTOR = 'nav [aria-current=page], main h1, [data-pane]:not(main *)';

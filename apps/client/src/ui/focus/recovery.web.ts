@@ -1,13 +1,15 @@
 import {
+  findPane,
+  findPaneStart,
   findTopLayer,
   focusElement,
   isVisible,
-  LAYER_SELECTOR,
   listControls,
   listVisibleElements,
 } from './elements.web.ts';
 
-const PANE_SELECTOR = '[data-pane]';
+/** Leaves out other modules' panes by selector, since `isVisible` would force a layout on each focus event. */
+const CURRENT_PANE_SELECTOR = 'main [data-pane]:not([inert] *, [aria-hidden=true] *)';
 const OBSERVER_OPTIONS = {
   subtree: true,
   childList: true,
@@ -18,7 +20,7 @@ const OBSERVER_OPTIONS = {
 interface FocusRecord {
   readonly element: HTMLElement;
   readonly pane: HTMLElement | null;
-  /** Among the visible panes. It is -1 in a layer. */
+  /** Among the module's panes, or -1 outside them. */
   readonly paneIndex: number;
   readonly neighbours: readonly Element[];
 }
@@ -33,9 +35,8 @@ function listNeighbours(element: Element, pane: Element | null): Element[] {
 }
 
 function createRecord(element: HTMLElement): FocusRecord {
-  const pane = element.closest<HTMLElement>(`${PANE_SELECTOR}, ${LAYER_SELECTOR}`);
-  // A selector, since `isVisible` would force a layout.
-  const panes = document.querySelectorAll(`${PANE_SELECTOR}:not([inert] *, [aria-hidden=true] *)`);
+  const pane = findPane(element);
+  const panes = document.querySelectorAll(CURRENT_PANE_SELECTOR);
   const paneIndex = Array.from(panes).findIndex((other) => other === pane);
   return { element, pane, paneIndex, neighbours: listNeighbours(element, pane) };
 }
@@ -46,10 +47,6 @@ function isReachable(element: Element): boolean {
 
 function canFocus(element: HTMLElement): boolean {
   return isReachable(element) && !element.matches(':disabled');
-}
-
-export function findPaneStart(pane: Element): HTMLElement | undefined {
-  return listVisibleElements(pane, 'h1')[0] ?? listControls(pane)[0];
 }
 
 /** Focuses the control, or its copy after a move such as a card's, or else the control nearest to it. */
@@ -68,7 +65,7 @@ function restoreInPane(pane: Element, { element, neighbours }: FocusRecord): voi
 /** After its pane has closed, the focus goes to the pane in the same position, or to the one that had it before. */
 function restoreFocus(lostRecord: FocusRecord, records: readonly FocusRecord[]): void {
   const layer = findTopLayer();
-  const panes = layer ? [layer] : listVisibleElements(document, PANE_SELECTOR);
+  const panes = layer ? [layer] : listVisibleElements(document, CURRENT_PANE_SELECTOR);
   const candidates = [
     lostRecord.pane,
     panes[lostRecord.paneIndex],

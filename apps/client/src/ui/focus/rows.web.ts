@@ -1,8 +1,13 @@
-import { listControls } from './elements.web.ts';
+import { findPane, listControls } from './elements.web.ts';
 import type { Direction } from './types.ts';
 
 export function findListRow(element: Element): Element | null {
   return element.closest('[data-list-row]');
+}
+
+/** In the pane or dialog that holds `element`. */
+export function findFirstRowControl(element: Element): HTMLElement | undefined {
+  return listControls(findPane(element) ?? element).find(findListRow);
 }
 
 function listPeers(row: Element, control: HTMLElement): HTMLElement[] {

@@ -3,18 +3,17 @@ import { Modal } from 'react-native';
 
 import {
   findKeyboardControl,
+  findPaneStart,
   findTopLayer,
   focusElement,
-  listVisibleElements,
+  listControls,
 } from '../focus/elements.web.ts';
 import type { LayerProps } from './types.ts';
 
 /** `Modal` focuses the first control, which is a dialog's Close button. */
 function focusFirstField(): void {
   const layer = findTopLayer();
-  if (layer && findKeyboardControl() === listVisibleElements(layer, 'button')[0]) {
-    focusElement(listVisibleElements(layer, 'input, textarea')[0]);
-  }
+  if (layer && findKeyboardControl() === listControls(layer)[0]) focusElement(findPaneStart(layer));
 }
 
 export function Layer({ label, onClose, children }: LayerProps): ReactNode {

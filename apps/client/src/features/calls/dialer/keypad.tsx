@@ -6,7 +6,7 @@ import { createStyleHook } from '#ui/theme.tsx';
 import { RADIUS } from '#ui/tokens.ts';
 import { Touchable } from '#ui/touchable.tsx';
 
-const KEYS = [
+export const KEYS = [
   ['1', ''],
   ['2', 'ABC'],
   ['3', 'DEF'],

@@ -1,8 +1,9 @@
 import Phone from '@lucide/icons/icons/phone';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '#ui/avatar.tsx';
+import { ROW_PROPS } from '#ui/focus/markers.ts';
 import { ListRow } from '#ui/list-row.tsx';
 import { ScrollView } from '#ui/scroll-view.tsx';
 import { Text } from '#ui/text.tsx';
@@ -38,14 +39,18 @@ export function TargetList({ query, onSelect }: TargetListProps): ReactNode {
   return (
     <ScrollView keyboardDismissMode="on-drag">
       {typedNumber && (
-        <ListRow
-          leading={<IconTile glyph={Phone} />}
-          title={formatNumber(typedNumber)}
-          onPress={() => onSelect(typedNumber)}
-        />
+        <View {...ROW_PROPS}>
+          <ListRow
+            leading={<IconTile glyph={Phone} />}
+            title={formatNumber(typedNumber)}
+            onPress={() => onSelect(typedNumber)}
+          />
+        </View>
       )}
       {targets.map((target, index) => (
-        <TargetRow key={index} {...target} onSelect={onSelect} />
+        <View key={index} {...ROW_PROPS}>
+          <TargetRow {...target} onSelect={onSelect} />
+        </View>
       ))}
       {!typedNumber && targets.length === 0 && (
         <Text color="text3" style={styles.empty}>

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { useHotkeys } from '#platform/hotkeys/use-hotkeys.ts';
 import { DeviceDialog } from '#platform/media/device-dialog.tsx';
 import type { CaptureKind } from '#ports/media.ts';
 import type { PhoneCall } from '#ports/phone.ts';
@@ -10,7 +11,7 @@ import { SwitchRow } from '#ui/switch-row.tsx';
 import { Text } from '#ui/text.tsx';
 import { GUTTER } from '#ui/tokens.ts';
 
-import { Keypad } from '../dialer/keypad.tsx';
+import { Keypad, KEYS } from '../dialer/keypad.tsx';
 import { TargetList } from '../dialer/target-list.tsx';
 import { startInput } from '../line/call-actions.ts';
 import { inviteParticipant } from '../line/conference.ts';
@@ -31,8 +32,13 @@ function DtmfDialog({ call, onClose }: CallDialogProps): ReactNode {
 
   function sendDigit(digit: string): void {
     call.sendDtmf(digit);
-    setSentDigits(sentDigits + digit);
+    setSentDigits((digits) => digits + digit);
   }
+
+  useHotkeys(
+    KEYS.map(([key]) => ({ keys: [key], label: key, run: () => sendDigit(key) })),
+    'call',
+  );
 
   return (
     <Dialog title={t('keypad')} onClose={onClose}>

@@ -113,8 +113,10 @@ export const MessageRow = memo(function MessageRow({
         <Pressable
           role="article"
           accessible={false}
-          tabIndex={-1}
+          tabIndex={Platform.OS === 'web' ? 0 : -1}
           style={({ pressed }) => getRowStyle(pressed)}
+          // In a narrow browser window, Enter stands for the long press.
+          onPress={({ type }) => type === 'keyup' && handleLongPress?.()}
           onLongPress={handleLongPress}
         >
           {content}

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { CustomFieldInputs } from '#platform/custom-fields/custom-field-inputs.tsx';
 import { FormLayout } from '#ui/form-layout.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
+import { useTheme } from '#ui/theme.tsx';
 
 import { t } from '../translations.ts';
 import { EntryListField } from './entry-list-field.tsx';
@@ -51,6 +52,7 @@ interface PartyFormLayoutProps extends Pick<PartyFormProps<Party>, 'party' | 'on
 
 /** Needs a `FormProvider` whose schema extends `partyFormSchema`. */
 export function PartyFormLayout({ entity, party, form, onClose, children }: PartyFormLayoutProps): ReactNode {
+  const isDesktop = useTheme().layout === 'desktop';
   const { control } = useFormContext<PartyFormValues>();
 
   return (
@@ -59,7 +61,7 @@ export function PartyFormLayout({ entity, party, form, onClose, children }: Part
         control={control}
         name="name"
         label={t('name')}
-        autoFocus={!party}
+        autoFocus={!party || isDesktop}
         autoCapitalize="words"
         autoComplete="off"
         onSubmitEditing={form.saveForm}

@@ -20,6 +20,7 @@ import { FormLayout } from '#ui/form-layout.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
 import { SelectField } from '#ui/select-field.tsx';
 import { SwitchRow } from '#ui/switch-row.tsx';
+import { useTheme } from '#ui/theme.tsx';
 
 import { toTypedAmount, typedAmountField } from '../amounts.ts';
 import { useHasOwnerRights } from '../use-has-owner-rights.ts';
@@ -41,6 +42,7 @@ interface OpportunityFormProps {
 }
 
 export function OpportunityForm({ opportunity, presets = {}, onClose }: OpportunityFormProps): ReactNode {
+  const isDesktop = useTheme().layout === 'desktop';
   const dispatch = useDispatch();
   const userId = useUserId();
   const stageOrder = useStageOrder();
@@ -83,7 +85,7 @@ export function OpportunityForm({ opportunity, presets = {}, onClose }: Opportun
         control={control}
         name="title"
         label={t('title')}
-        autoFocus={!opportunity}
+        autoFocus={!opportunity || isDesktop}
         onSubmitEditing={saveForm}
       />
       {canReadContacts && (

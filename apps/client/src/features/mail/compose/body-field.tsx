@@ -65,7 +65,7 @@ export function BodyField({ text, autoFocus, context, actions, onChange }: BodyF
 
   return (
     <>
-      <Row gap={4}>
+      <Row role="toolbar" gap={4}>
         <IconButton icon={Bold} label={t('bold')} onPress={() => wrapSelection('**')} />
         <IconButton icon={Italic} label={t('italic')} onPress={() => wrapSelection('*')} />
         <IconButton icon={List} label={t('list')} onPress={addBullets} />

@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '#ui/button.tsx';
+import { PANE_PROPS } from '#ui/focus/markers.ts';
 import { Column, Row } from '#ui/stack.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook, useTheme } from '#ui/theme.tsx';
@@ -46,7 +47,7 @@ export function MiniWindow({ room }: { room: RoomView }): ReactNode {
   ].filter(Boolean);
 
   return (
-    <Column role="region" aria-label={room.title} style={[styles.window, position]}>
+    <Column {...PANE_PROPS} role="region" aria-label={room.title} style={[styles.window, position]}>
       <Touchable aria-label={t('returnToMeeting')} style={size} onPress={() => session.setMinimised(false)}>
         {presenter ? (
           <ScreenTile presenter={presenter} />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '#ui/button.tsx';
 import { Dialog } from '#ui/dialog.tsx';
+import { focusManager } from '#ui/focus-manager.ts';
 import { Header } from '#ui/header.tsx';
 import { KeyboardAvoidingArea } from '#ui/keyboard.ts';
 import { Column, Row } from '#ui/stack.tsx';
@@ -36,7 +37,12 @@ function OpenPanel({ room }: { room: RoomView }): ReactNode {
       {content}
     </Dialog>
   ) : (
-    <Column role="complementary" aria-label={t(panel)} style={styles.panel}>
+    <Column
+      ref={focusManager.moveKeyboardFocus}
+      role="complementary"
+      aria-label={t(panel)}
+      style={styles.panel}
+    >
       <Header title={t(panel)} actions={<IconButton icon={X} label={t('close')} onPress={closePanel} />} />
       <KeyboardAvoidingArea style={styles.panelContent}>{content}</KeyboardAvoidingArea>
     </Column>
