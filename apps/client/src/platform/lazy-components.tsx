@@ -7,6 +7,8 @@ import { LoadingState } from '#ui/empty-state.tsx';
 const PANE_NAME = /(Screen|Layout)$/;
 const SPINNER_DELAY_MS = 300;
 const PRELOAD_INTERVAL_MS = 30;
+const RETRY_DELAY_MS = 1500;
+const MAX_RETRY_COUNT = 2;
 
 const loaders: (() => Promise<unknown>)[] = [];
 
@@ -27,16 +29,22 @@ function DelayedLoadingState(): ReactNode {
   return isVisible && <LoadingState />;
 }
 
+function waitUntilOnline(): Promise<unknown> {
+  // oxlint-disable-next-line no-restricted-globals -- Only a browser gets here.
+  return new Promise((resolve) => addEventListener('online', resolve, { once: true }));
+}
+
 /** On a first visit, the network can drop before the service worker has cached the chunk. */
-async function loadWhenOnline<TModule>(loadModule: () => Promise<TModule>): Promise<TModule> {
+async function loadWhenOnline<TModule>(loadModule: () => Promise<TModule>, retryCount = 0): Promise<TModule> {
   try {
     return await loadModule();
   } catch (error) {
-    if (Platform.OS !== 'web' || navigator.onLine) throw error;
+    if (Platform.OS !== 'web' || (navigator.onLine && retryCount >= MAX_RETRY_COUNT)) throw error;
 
-    // oxlint-disable-next-line no-restricted-globals -- Only a browser gets here.
-    await new Promise((resolve) => addEventListener('online', resolve, { once: true }));
-    return loadWhenOnline(loadModule);
+    // A weak connection loses requests while the browser still reports that it is online.
+    if (navigator.onLine) await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
+    else await waitUntilOnline();
+    return loadWhenOnline(loadModule, retryCount + 1);
   }
 }
 
