@@ -20,6 +20,10 @@ test.each(['{{title}}', '$& $1', '<b>&amp;'])('inserts the value %s as plain tex
   expect(t('shared', { name, title: 'Plan' })).toBe(`${name} shared Plan`);
 });
 
+test('keeps a sentence left-to-right when it starts with a right-to-left name', () => {
+  expect(t('shared', { name: 'نور', title: 'Plan' })).toBe('\u200Eنور shared Plan');
+});
+
 test.each(['Enter a name.', 'constructor'])('returns the untranslated message "%s" unchanged', (message) => {
   expect(translateMessage(message)).toBe(message);
 });

@@ -1,8 +1,10 @@
 import { createInstance } from 'i18next';
 
 import { getOrCreate } from './collections.ts';
+import { isRightToLeft } from './text.ts';
 
 const LANGUAGE = 'en';
+const LEFT_TO_RIGHT_MARK = '\u200E';
 
 /** Numbers inside sentences follow it, whatever the language of the text. */
 const DEVICE_LOCALE = new Intl.NumberFormat().resolvedOptions().locale;
@@ -17,6 +19,11 @@ void i18n.init({ lng: LANGUAGE, resources: {}, initAsync: false, interpolation: 
 type WithoutPluralSuffix<TKey> = TKey extends `${infer TBase}_${'one' | 'other'}` ? TBase : TKey;
 
 export type Translate<TKey extends string> = (key: TKey, values?: Record<string, string | number>) => string;
+
+/** A right-to-left name at the start of a sentence would otherwise reverse the order of its parts. */
+function keepDirection(sentence: string): string {
+  return isRightToLeft(sentence) ? `${LEFT_TO_RIGHT_MARK}${sentence}` : sentence;
+}
 
 /** Registers a namespace's English text, and returns its typed `t` function. */
 export function defineTranslations<TKey extends string>(
@@ -34,7 +41,7 @@ export function defineTranslations<TKey extends string>(
   // A screen looks up hundreds of labels, which uncached takes several milliseconds.
   const plainTexts = new Map<string, string>();
   return (key, values) =>
-    values ? translate(key, values) : getOrCreate(plainTexts, key, () => translate(key));
+    values ? keepDirection(translate(key, values)) : getOrCreate(plainTexts, key, () => translate(key));
 }
 
 export function translateMessage(message: string): string {

@@ -1,3 +1,4 @@
+import { isRightToLeft } from '@atrium/domain/engine/text';
 import { Fragment, type ReactNode, useMemo } from 'react';
 import { Platform, Text as Span, View } from 'react-native';
 
@@ -81,7 +82,15 @@ export default function FormattedText({
     }
   }
 
-  return roots ? <Column gap={6}>{renderNodes(roots)}</Column> : fallback;
+  // In a browser, this puts list markers and quote bars on the side where the lines start.
+  const directionProps = isRightToLeft(text) ? { dir: 'rtl' } : {};
+  return roots ? (
+    <Column {...directionProps} gap={6}>
+      {renderNodes(roots)}
+    </Column>
+  ) : (
+    fallback
+  );
 }
 
 const useStyles = createStyleHook(({ colors, getTextStyle }) => ({

@@ -1,3 +1,4 @@
+import { isRightToLeft } from '@atrium/domain/engine/text';
 import { memo, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -47,7 +48,14 @@ export const BlockRow = memo(({ id, ordinal, editor, canEdit }: BlockRowProps): 
   const userIds = Object.keys(presence).filter((userId) => presence[userId] === id);
 
   return (
-    <View style={[styles.line, isSelected && styles.selectedLine, extendsByTap && styles.target]}>
+    <View
+      style={[
+        styles.line,
+        isRightToLeft(text) && styles.reversedLine,
+        isSelected && styles.selectedLine,
+        extendsByTap && styles.target,
+      ]}
+    >
       {(type === 'bullet' || type === 'numbered') && (
         <Text color="text2" style={styles.marker}>
           {type === 'bullet' ? '•' : `${ordinal}.`}

@@ -37,6 +37,7 @@ export const useEditorStyles = createStyleHook(({ colors, isPhone, targetSize, g
     paddingEnd: isPhone ? 28 : 40,
   },
   target: { minHeight: targetSize },
+  reversedLine: { flexDirection: 'row-reverse' },
   selectedLine: { backgroundColor: colors.accentSoft },
   title: { ...getTextStyle('display'), flex: 1, marginTop: isPhone ? GUTTER : 32, marginBottom: 8 },
   input: { flex: 1, paddingTop: 4, paddingBottom: 4, textAlignVertical: 'top' },
