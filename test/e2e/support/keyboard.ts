@@ -25,5 +25,6 @@ export async function activateByKeyboard(control, key) {
 
 export async function selectMenuItemByKeyboard(menuButton, name) {
   await activateByKeyboard(menuButton);
+  await expect(menuButton.page().getByRole('menuitem').first()).toBeFocused();
   await activateByKeyboard(menuButton.page().getByRole('menuitem', { name, exact: true }), 'ArrowDown');
 }

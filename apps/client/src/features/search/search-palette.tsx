@@ -116,6 +116,7 @@ export function SearchPalette({ onClose }: { onClose: () => void }): ReactNode {
                 blurOnSubmit={isPhone}
                 value={text}
                 onChangeText={changeText}
+                aria-autocomplete="list"
                 onKeyPress={moveSelection}
                 onSubmitEditing={isPhone ? undefined : () => openRow(rows[selectedIndex])}
               />

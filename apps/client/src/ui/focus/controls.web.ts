@@ -37,7 +37,7 @@ function handleRoleKey(event: KeyboardEvent): void {
   }
 
   const row = findListRow(target);
-  const hasArrowKeys = row !== null || target.closest('[role=toolbar]') !== null;
+  const hasArrowKeys = row !== null || target.closest('[role=toolbar], nav') !== null;
   const action = (hasArrowKeys ? ARROW_KEYS[key] : undefined) ?? KEYS_BY_ROLE[target.role ?? '']?.[key];
   if (action === undefined) return;
 
@@ -49,16 +49,11 @@ function handleRoleKey(event: KeyboardEvent): void {
   else focusElement(findAdjacentControlInRow(row, target, action));
 }
 
-/** The Down key moves from a search field to the first row of its results. */
+/** The Down key moves from a search field to the first row of its results, unless the field selects them itself. */
 function handleSearchKey(event: KeyboardEvent): void {
-  const { target, key, altKey } = event;
-  if (
-    key !== 'ArrowDown' ||
-    altKey ||
-    event.isComposing ||
-    !(target instanceof HTMLElement) ||
-    target.role !== 'searchbox'
-  )
+  const { target, key, altKey, isComposing } = event;
+  if (key !== 'ArrowDown' || altKey || isComposing) return;
+  if (!(target instanceof HTMLElement) || !target.matches('[role=searchbox]:not([aria-autocomplete])'))
     return;
 
   const control = findFirstRowControl(target);
