@@ -31,10 +31,10 @@ export function findPane(element: Element): HTMLElement | null {
   return element.closest(`[data-pane], ${LAYER_SELECTOR}`);
 }
 
-/** A pane's heading or a layer's first field or menu item, or else the first control. */
-export function findPaneStart(pane: Element): HTMLElement | undefined {
+/** A pane's heading or a layer's first field or menu item, or else `pane`, so that a stray key presses no button. */
+export function findPaneStart(pane: HTMLElement): HTMLElement {
   const selector = pane.matches(LAYER_SELECTOR) ? 'input:enabled, textarea:enabled, [role=menuitem]' : 'h1';
-  return listVisibleElements(pane, selector)[0] ?? listControls(pane)[0];
+  return listVisibleElements(pane, selector)[0] ?? pane;
 }
 
 /** The focused control, if a key put the focus there and it takes no text. */

@@ -50,7 +50,7 @@ function canFocus(element: HTMLElement): boolean {
 }
 
 /** Focuses the control, or its copy after a move such as a card's, or else the control nearest to it. */
-function restoreInPane(pane: Element, { element, neighbours }: FocusRecord): void {
+function restoreInPane(pane: HTMLElement, { element, neighbours }: FocusRecord): void {
   if (canFocus(element)) return focusElement(element);
 
   const copies = listControls(pane).filter(({ ariaLabel }) => ariaLabel === element.ariaLabel);

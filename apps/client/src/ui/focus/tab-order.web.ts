@@ -21,8 +21,8 @@ function findGroup(element: Element): Element | null {
 /** Tab enters a group at its selected item, leaves it after one item or row, and wraps around in a layer. */
 export function handleTabKey(event: KeyboardEvent): void {
   const { target, key, shiftKey } = event;
-  if (key !== 'Tab' || !(target instanceof HTMLElement) || target.matches(`body, ${COMPOUND_SELECTOR}`))
-    return;
+  if (key !== 'Tab' || !(target instanceof HTMLElement)) return;
+  if (target.matches(`body, ${COMPOUND_SELECTOR}`)) return;
 
   const layer = findTopLayer();
   const row = findListRow(target);

@@ -13,7 +13,10 @@ import type { LayerProps } from './types.ts';
 /** `Modal` focuses the first control, which is a dialog's Close button. */
 function focusFirstField(): void {
   const layer = findTopLayer();
-  if (layer && findKeyboardControl() === listControls(layer)[0]) focusElement(findPaneStart(layer));
+  if (!layer || findKeyboardControl() !== listControls(layer)[0]) return;
+
+  const start = findPaneStart(layer);
+  if (start !== layer) focusElement(start);
 }
 
 export function Layer({ label, onClose, children }: LayerProps): ReactNode {
