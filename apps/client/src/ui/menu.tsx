@@ -167,7 +167,7 @@ export function MenuButton({ icon = Ellipsis, buttonLabel, isBusy, ...props }: M
   );
 }
 
-const useStyles = createStyleHook(({ cardStyle, isPhone, targetSize }) => ({
+const useStyles = createStyleHook(({ colors, cardStyle, isPhone, targetSize }) => ({
   popover: {
     ...cardStyle,
     position: 'absolute',

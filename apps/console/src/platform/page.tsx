@@ -17,8 +17,9 @@ function useFocusFallback(): RefObject<HTMLHeadingElement | null> {
   const isSaving = useIsMutating() > 0;
 
   useEffect(() => {
-    if (!isSaving && document.activeElement === document.body)
+    if (!isSaving && document.activeElement === document.body) {
       titleRef.current?.focus({ preventScroll: true });
+    }
   }, [isSaving]);
   return titleRef;
 }

@@ -53,8 +53,8 @@ function handleRoleKey(event: KeyboardEvent): void {
 function handleSearchKey(event: KeyboardEvent): void {
   const { target, key, altKey, isComposing } = event;
   if (key !== 'ArrowDown' || altKey || isComposing) return;
-  if (!(target instanceof HTMLElement) || !target.matches('[role=searchbox]:not([aria-autocomplete])'))
-    return;
+  if (!(target instanceof HTMLElement)) return;
+  if (target.role !== 'searchbox' || target.ariaAutoComplete) return;
 
   const control = findFirstRowControl(target);
   if (control) event.preventDefault();
