@@ -6,14 +6,16 @@ import { expect, test } from 'vitest';
 
 const server = await startTestServer();
 
-test('a locked-out administrator signs in after both resets', { timeout: 120_000 }, async () => {
+test('a locked-out administrator signs in after both resets', async () => {
   const { administrator, domain } = await server.createWorkspace();
   await setUpTwoStep(server, administrator);
   const runCommand = execa({ env: createTestEnvironment(server.databaseUrl), input: `${NEW_PASSWORD}\n` });
 
-  for (const command of ['reset-password', 'reset-two-step']) {
-    await runCommand`npm run admin -- ${command} --domain ${domain} --email ${administrator.email}`;
-  }
+  await Promise.all(
+    ['reset-password', 'reset-two-step'].map(
+      (command) => runCommand`npm run admin -- ${command} --domain ${domain} --email ${administrator.email}`,
+    ),
+  );
 
   expect((await postSession(server, administrator, { password: NEW_PASSWORD })).user.id).toBe(
     administrator.id,

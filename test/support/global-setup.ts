@@ -1,17 +1,30 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
-import { createProductionPorts } from '@atrium/server/adapters/ports';
-import { serverModules } from '@atrium/server/modules';
-import { openPlatform } from '@atrium/server/platform/open-platform';
-import { parseSettings } from '@atrium/server/platform/settings';
+import { migrateDatabase } from '@atrium/server/platform/db/migrate';
+import { createPool, resolvePoolAddress } from '@atrium/server/platform/db/pool';
+import { migrateJobQueue } from '@atrium/server/platform/jobs/worker';
+import { createLogger } from '@atrium/server/platform/monitoring/logger';
 import { loadEnvironmentFile } from '@atrium/server/process';
 import { mapAsync } from 'es-toolkit';
 
 import { dropDatabase, ensureDatabase, findPostgresServer, listDatabaseNames } from '../../dev/postgres.ts';
-import { createTestEnvironment } from './settings.ts';
+
+const SERVER_DIRECTORY = new URL('../../apps/server/src/', import.meta.url);
+
+/** It finds the migrations by path, because loading the server's manifests would delay every run by seconds. */
+async function migrateTemplate(databaseUrl) {
+  const paths = await readdir(SERVER_DIRECTORY, { recursive: true });
+  const directories = paths
+    .filter((path) => basename(path) === 'migrations')
+    .map((path) => new URL(`${path}/`, SERVER_DIRECTORY));
+  const logger = createLogger('error', process.stderr);
+  const pool = createPool(await resolvePoolAddress(databaseUrl), logger, {});
+
+  await migrateDatabase(pool, directories, () => migrateJobQueue(pool, logger)).finally(() => pool.end());
+}
 
 /** Migrates one template database, which each test file then copies. */
 export default async function setUpTemplateDatabase() {
@@ -29,9 +42,7 @@ export default async function setUpTemplateDatabase() {
   }
 
   try {
-    const settings = parseSettings(createTestEnvironment(await ensureDatabase(serverUrl, templateName)));
-    const { close } = await openPlatform(settings, createProductionPorts(settings), serverModules);
-    await close();
+    await migrateTemplate(await ensureDatabase(serverUrl, templateName));
   } catch (error) {
     await tearDown();
     throw error;

@@ -2,6 +2,7 @@ import { zip } from 'es-toolkit';
 import { expect } from 'vitest';
 
 import { waitForJobs } from './jobs.ts';
+import { fetchSnapshot } from './snapshot.ts';
 
 function omitKinds(rowsByKind, kinds) {
   return Object.fromEntries(
@@ -26,8 +27,7 @@ export async function verifyCommand(
 ) {
   await waitForJobs(server);
   const people = [sender, reader, outsider].filter(Boolean);
-  const connectDevices = () => Promise.all(people.map((person) => server.connectDevice(person)));
-  const devices = await connectDevices();
+  const devices = await Promise.all(people.map((person) => server.connectDevice(person)));
   const [senderDevice] = devices;
   const outsiderRowsBefore = outsider && devices.at(-1).getAllRows();
 
@@ -46,11 +46,11 @@ export async function verifyCommand(
   );
 
   await waitForJobs(server);
-  const freshDevices = await connectDevices();
-  for (const [device, freshDevice] of zip(devices, freshDevices)) {
+  const snapshots = await Promise.all(people.map((person) => fetchSnapshot(server, person)));
+  for (const [device, snapshot] of zip(devices, snapshots)) {
     await device.synchronize();
-    expect(device.getAllRows()).toEqual(freshDevice.getAllRows());
-    await Promise.all([device.close(), freshDevice.close()]);
+    expect(device.getAllRows()).toEqual(snapshot);
+    await device.close();
   }
   if (outsider) expect(devices.at(-1).getAllRows()).toEqual(outsiderRowsBefore);
 

@@ -2,11 +2,12 @@ import { randomBytes } from 'node:crypto';
 
 import { createId } from '@atrium/domain/engine/ids';
 import { insertRow } from '@atrium/domain/engine/writes';
-import { ORGANISATION, roleKind } from '@atrium/domain/organisation/rows';
+import { ORGANISATION, roleKind, userKind } from '@atrium/domain/organisation/rows';
 import { hashPassword } from '@atrium/server/platform/auth/passwords';
 import { startSession } from '@atrium/server/platform/auth/sessions';
 import { insertUser } from '@atrium/server/platform/organisation/users';
 import { createWorkspace } from '@atrium/server/platform/organisation/workspaces';
+import { readRows } from '@atrium/server/platform/rows/read-rows';
 import { ApiClient } from '@atrium/sync/api/api-client';
 
 import { createPerson, createTokenStore } from './person.ts';
@@ -18,14 +19,20 @@ const passwordHash = hashPassword(PASSWORD);
 export async function createTestWorkspace(server) {
   const { platform } = server;
   const domain = `${randomBytes(6).toString('hex')}.example`;
-  const credentials = { email: `admin@${domain}`, password: PASSWORD };
   const workspaceId = await createWorkspace(platform, {
-    ...credentials,
+    email: `admin@${domain}`,
+    password: PASSWORD,
     domain,
     name: 'Larkspur',
     administratorName: 'Noor Haddad',
   });
   const runTransaction = (module, work) => platform.runTransaction({ workspaceId, module }, work);
+
+  /** Starts a session without the cost of a password check. */
+  async function signIn(userId) {
+    const { user, refreshToken } = await startSession(platform, workspaceId, userId);
+    return createPerson(server, user, createTokenStore(refreshToken));
+  }
 
   async function addPerson(name, fields = {}) {
     const newUser = {
@@ -37,8 +44,7 @@ export async function createTestWorkspace(server) {
     const hash = await passwordHash;
     await runTransaction(ORGANISATION, (transaction) => insertUser(transaction, newUser, hash));
 
-    const { user, refreshToken } = await startSession(platform, workspaceId, newUser.id);
-    return createPerson(server, user, createTokenStore(refreshToken));
+    return signIn(newUser.id);
   }
 
   /** Adds a person whose only role gives `rights`, and the write level in every other module. */
@@ -48,11 +54,7 @@ export async function createTestWorkspace(server) {
     return addPerson(name, { roleIds: [role.id] });
   }
 
-  const administratorTokens = createTokenStore();
-  const administrator = await new ApiClient(server.url, administratorTokens).signIn({
-    ...credentials,
-    workspace: domain,
-  });
+  const [administrator] = await readRows({ platform, workspaceId }, (rows) => rows.list(userKind));
 
   return {
     id: workspaceId,
@@ -60,7 +62,7 @@ export async function createTestWorkspace(server) {
     runTransaction,
     addPerson,
     addPersonWithRights,
-    administrator: createPerson(server, administrator, administratorTokens),
+    administrator: await signIn(administrator.id),
     maya: await addPerson('Maya Okafor'),
     jonas: await addPerson('Jonas Lind'),
     priya: await addPerson('Priya Raman'),

@@ -1,6 +1,6 @@
 import { eventTimeField } from '@atrium/domain/calendar/rows';
 import { MS_PER_MINUTE } from '@atrium/domain/engine/wall-clock';
-import { en } from 'chrono-node';
+import * as chrono from 'chrono-node/en';
 
 const DAYS_PER_WEEK = 7;
 const CALENDAR_UNIT = /\b(last|this|next) (week|month|year)\b/i;
@@ -53,7 +53,7 @@ export function findPeriod(question: string, now: Date, utcOffsetMinutes: number
   }
 
   const isAboutPast = PAST_TENSE.test(question);
-  const result = en
+  const result = chrono
     .parse(question, { instant: now, timezone: utcOffsetMinutes }, { forwardDate: !isAboutPast })
     .filter(({ start, end }) => isSupportedDate(start.date()) && isSupportedDate((end ?? start).date()))
     .find(({ start }) => start.isCertain('day') || start.isCertain('weekday'));
