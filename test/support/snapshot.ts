@@ -5,6 +5,8 @@ import { openRawSocket } from './raw-socket.ts';
 /** Every row that `person` may read, by kind name. It asks the server directly, at a fraction of a device's cost. */
 export async function fetchSnapshot(server, person) {
   const client = await openRawSocket(server);
+  // The test may have advanced the server's clock past the token's expiry.
+  person.api.discardAccessToken();
   await client.sendHello(person);
 
   async function fetchRows({ name: kind }, id) {
