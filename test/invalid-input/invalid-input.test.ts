@@ -229,7 +229,7 @@ describe('with every service connected', () => {
       const { outcomes, unreachedOperations } = await sendExtremeInputs(selectedTargets);
 
       expect(outcomes.filter(({ status }) => status === 500).map(describeOutcome)).toEqual([]);
-      expect([...unreachedOperations]).toEqual([]);
+      expect([...unreachedOperations], 'Operations that need an entry in PRECONDITIONS').toEqual([]);
     },
   );
 });

@@ -8,7 +8,6 @@ import { startSession } from '@atrium/server/platform/auth/sessions';
 import { insertUser } from '@atrium/server/platform/organisation/users';
 import { createWorkspace } from '@atrium/server/platform/organisation/workspaces';
 import { readRows } from '@atrium/server/platform/rows/read-rows';
-import { ApiClient } from '@atrium/sync/api/api-client';
 
 import { createPerson, createTokenStore } from './person.ts';
 import { PASSWORD } from './settings.ts';

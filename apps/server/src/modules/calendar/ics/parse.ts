@@ -142,8 +142,9 @@ export function parseCalendar({ file, timeZone, isImport }: CalendarFile): Parse
     for (const [uid, components] of componentsByUid) {
       const position = (entries.at(-1)?.position ?? 0) + 1;
       try {
-        for (const events of readGroup(uid, components, context, isImport))
+        for (const events of readGroup(uid, components, context, isImport)) {
           entries.push({ position, events });
+        }
       } catch (error) {
         // ical.js decodes a value when it is first read, and throws a plain `Error` for a bad one.
         const title =
