@@ -90,7 +90,7 @@ test('a transfer to a busy colleague returns the call', async ({ openBrowser, wo
   await expectToHear(maya, 'Maya');
 });
 
-test('declining stops the ringing on every device, and the voicemail can be played', async ({
+test('declining stops the ringing on every device, and the voicemail can be played and found', async ({
   openBrowser,
   workspace,
 }) => {
@@ -111,6 +111,10 @@ test('declining stops the ringing on every device, and the voicemail can be play
   await expectCallLog(workspace.jonas, [{ status: 'voicemail', heard: false }]);
   await jonas.getByRole('button', { name: 'New voicemail' }).click();
   await expectCallLog(workspace.jonas, [{ status: 'voicemail', heard: true }]);
+
+  await getButton(jonas, 'Search everything').click();
+  await jonas.getByRole('searchbox').fill('voicemail');
+  await expect(jonas.getByRole('link', { name: 'Voicemail · Maya Okafor' })).toBeVisible();
 });
 
 test('a call from the keypad can be muted, and goes on in another module @phone', async ({
