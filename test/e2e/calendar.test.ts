@@ -112,7 +112,8 @@ test('this and later events of a series are renamed by keyboard', async ({ page,
   await moveFocusTo(page.getByRole('tab', { name: 'Week' }));
   await activateByKeyboard(getBlock(page, 'Wednesday'));
   await activateByKeyboard(getButton(page, 'Edit event'));
-  await moveFocusTo(getField(page, 'Title'));
+  await expect(getField(page, 'Title')).toBeFocused();
+  await page.keyboard.press('ControlOrMeta+a');
   await page.keyboard.type('Demo');
   await page.keyboard.press('Control+Enter');
   await activateByKeyboard(getButton(page, 'This and later events'));

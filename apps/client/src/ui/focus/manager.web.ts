@@ -9,7 +9,12 @@ import {
 } from './elements.web.ts';
 import type { FocusManager } from './types.ts';
 
-const PANE_START_SELECTOR = 'nav [aria-current=page], main h1, [data-pane]:not(main *)';
+const PANE_START_SELECTOR = [
+  'nav [aria-current=page]',
+  'main h1',
+  'main [role=toolbar]:not([data-list-row] *)',
+  '[data-pane]:not(main *)',
+].join();
 const ROW_SELECTOR = 'main [role=link][aria-current]:not(nav *)';
 
 export const focusManager: FocusManager = {

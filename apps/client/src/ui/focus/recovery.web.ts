@@ -77,7 +77,8 @@ function restoreFocus(lostRecord: FocusRecord, records: readonly FocusRecord[]):
 
   const record = records.find(({ pane }) => pane === targetPane);
   if (record) restoreInPane(targetPane, record);
-  else focusElement(findPaneStart(targetPane));
+  // A modal places its first focus itself.
+  else if (targetPane.ariaModal !== 'true') focusElement(findPaneStart(targetPane));
 }
 
 /**

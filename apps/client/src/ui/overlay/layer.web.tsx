@@ -13,10 +13,12 @@ import type { LayerProps } from './types.ts';
 /** `Modal` focuses the first control, which is a dialog's Close button. */
 function focusFirstField(): void {
   const layer = findTopLayer();
-  if (!layer || findKeyboardControl() !== listControls(layer)[0]) return;
+  const control = findKeyboardControl();
+  if (!layer || !control) return;
 
+  const hasMovedOn = layer.contains(control) && control !== listControls(layer)[0];
   const start = findPaneStart(layer);
-  if (start !== layer) focusElement(start);
+  if (!hasMovedOn && start !== layer) focusElement(start);
 }
 
 export function Layer({ label, onClose, children }: LayerProps): ReactNode {
