@@ -202,8 +202,9 @@ async function sendExtremeInputs(selectedTargets) {
       if (isAccepted(outcome)) unreachedOperations.delete(target.operation?.name);
       outcomes.push(outcome);
     }
+    // Jobs change rows too, and the next target must find the same ones in every run.
+    await waitForJobs(server);
   }
-  await waitForJobs(server);
   return { outcomes, unreachedOperations };
 }
 

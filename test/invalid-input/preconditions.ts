@@ -6,7 +6,7 @@ import { opportunityCommands } from '@atrium/domain/crm/opportunity-commands';
 import { pipelineKind } from '@atrium/domain/crm/rows';
 import { createId } from '@atrium/domain/engine/ids';
 import { trashFile } from '@atrium/domain/files/trash-commands';
-import { sendMail } from '@atrium/domain/mail/draft-commands';
+import { saveDraft, sendMail } from '@atrium/domain/mail/draft-commands';
 import { createMailFolder } from '@atrium/domain/mail/requests';
 import { mailFolderKind } from '@atrium/domain/mail/rows';
 import { mailerConnection } from '@atrium/domain/mailer/connection';
@@ -15,6 +15,8 @@ import { ORGANISATION } from '@atrium/domain/organisation/rows';
 import { teamCommands } from '@atrium/domain/organisation/team-commands';
 import { hashPassword, storePasswordHash } from '@atrium/server/platform/auth/passwords';
 
+import { createEvent, REVIEW } from '../support/calendar.ts';
+import { createGroup } from '../support/chat.ts';
 import { addFolder } from '../support/files.ts';
 import { importFile, joinLines } from '../support/imports.ts';
 import { connectTestMailbox } from '../support/mail.ts';
@@ -47,6 +49,10 @@ async function createDuplicates({ maya }, { create }) {
   return { id: await createParty(), duplicateIds: [await createParty()] };
 }
 
+async function createSeries({ workspace }) {
+  return { id: await createEvent(workspace.maya, { rule: 'FREQ=WEEKLY' }), occurrenceStart: REVIEW.start };
+}
+
 const nameMailer = () => ({ name: mailerConnection.name });
 
 function generateMailerSettings({ generator }) {
@@ -67,7 +73,10 @@ export const PRECONDITIONS = {
   'contactLog.create': ({ workspace }) => ({
     partyId: workspace.subjects.find(({ kind }) => kind === contactKind).id,
   }),
+  'event.deleteOccurrence': createSeries,
+  'event.updateOccurrence': createSeries,
   'file.delete': createTrashedFolder,
+  'file.move': async ({ workspace }) => ({ id: await addFolder(workspace.maya, createId()) }),
   'file.restore': createTrashedFolder,
   'file.share': ({ workspace }) => ({ granteeId: workspace.priya.id }),
   async 'import.getProgress'({ workspace }) {
@@ -80,6 +89,10 @@ export const PRECONDITIONS = {
   'mailFolder.rename': createCustomMailFolder,
   'mailMessage.cancelSend': async ({ workspace }) => ({
     id: await workspace.maya.createRow(sendMail, { to: ['dana@north.example'], undoSeconds: 60 }),
+  }),
+  'mailMessage.delete': async ({ workspace }) => ({ ids: [await workspace.maya.createRow(saveDraft)] }),
+  'message.send': async ({ workspace: { maya, jonas } }) => ({
+    conversationId: await createGroup(maya, [jonas]),
   }),
   'opportunity.delete': async ({ workspace }) => ({
     id: await workspace.maya.createRow(opportunityCommands.create, { title: 'Renewal' }),
