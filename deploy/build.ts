@@ -80,7 +80,10 @@ async function compressEntryScripts(): Promise<void> {
 
   for (const [scriptPath] of html.matchAll(/(?<=<script src=")[^"]+/g)) {
     const path = join(APP_DIRECTORY, scriptPath);
-    await writeFile(`${path}.gz`, await gzipAsync(await readFile(path), { numiterations: 1 }));
+    await writeFile(
+      `${path}.gz`,
+      await gzipAsync(await readFile(path), { numiterations: 5, blocksplittingmax: 0 }),
+    );
   }
 }
 

@@ -1,1 +1,3 @@
-export { PasswordResetScreen as default } from '#platform/session/password-reset-screen.tsx';
+import { getSessionComponent } from '#platform/session/lazy.ts';
+
+export default getSessionComponent('PasswordResetScreen');

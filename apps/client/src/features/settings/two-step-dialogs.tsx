@@ -5,12 +5,14 @@ import { type ReactNode, useState } from 'react';
 import { useClient } from '#platform/data/client.ts';
 import { useOnlineForm } from '#platform/data/online-form.ts';
 import { PASSWORD_FIELD, TWO_STEP_CODE_FIELD } from '#platform/session/field-props.ts';
-import { TwoStepInstructions } from '#platform/session/two-step-instructions.tsx';
+import { getSessionComponent } from '#platform/session/lazy.ts';
 import { OnlineFormDialog } from '#platform/shell/online-form-dialog.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
 import { showToast } from '#ui/toast.tsx';
 
 import { t } from './translations.ts';
+
+const TwoStepInstructions = getSessionComponent('TwoStepInstructions');
 
 export function EnableTwoStepDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { api } = useClient();

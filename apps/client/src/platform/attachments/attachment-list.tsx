@@ -6,13 +6,15 @@ import { FileCard } from '#ui/file-card.tsx';
 import { formatFileSize } from '#ui/format.ts';
 import { Column, Row } from '#ui/stack.tsx';
 
+import { createLazyComponents } from '../lazy-components.tsx';
 import { Slot } from '../slot.tsx';
 import { AudioAttachment } from './audio-attachment.tsx';
 import { DownloadButton } from './download-button.tsx';
 import { ImagePreview } from './image-preview.tsx';
-import { ImageViewer } from './image-viewer.tsx';
 import { RemoveButton } from './remove-button.tsx';
 import { UploadProgress } from './upload-progress.tsx';
+
+const ImageViewer = createLazyComponents(() => import('./image-viewer.tsx'))('ImageViewer');
 
 interface AttachmentListProps {
   attachments: readonly Attachment[];

@@ -10,10 +10,14 @@ import { Button } from '#ui/button.tsx';
 import { useAppServices, useSessionState } from '../app.ts';
 import { type Account, readAccount } from './account.ts';
 import { EntryLayout } from './entry-layout.tsx';
+import { getSessionComponent } from './lazy.ts';
 import { PasswordForm } from './password-form.tsx';
 import { getReturnHref } from './return-address.ts';
 import type { SessionState } from './session-manager.ts';
-import { NewPasswordForm, TwoStepCodeForm, TwoStepSetupForm } from './step-forms.tsx';
+
+const NewPasswordForm = getSessionComponent('NewPasswordForm');
+const TwoStepCodeForm = getSessionComponent('TwoStepCodeForm');
+const TwoStepSetupForm = getSessionComponent('TwoStepSetupForm');
 
 /** An invitation or password reset link has `workspace` and `email`, and its code as the fragment. */
 type SignInParameters = { next?: string; workspace?: string; email?: string; '#'?: string };
