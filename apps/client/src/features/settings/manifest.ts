@@ -1,9 +1,10 @@
+import { defineTranslations } from '@atrium/domain/engine/i18n';
 import { ORGANISATION } from '@atrium/domain/organisation/rows';
 import Settings from '@lucide/icons/icons/settings';
 
 import type { Feature } from '#platform/feature.ts';
 
-import { t } from './translations.ts';
+const t = defineTranslations('settingsManifest', { settings: 'Settings' });
 
 export const settingsFeature: Feature = {
   module: ORGANISATION,

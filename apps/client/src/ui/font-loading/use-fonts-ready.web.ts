@@ -1,9 +1,8 @@
-import { Asset } from 'expo-asset';
-
 import { FONT_FILES } from '../fonts.ts';
 
-for (const [family, file] of Object.entries(FONT_FILES)) {
-  document.fonts.add(new FontFace(family, `url("${Asset.fromModule(file).uri}")`, { display: 'swap' }));
+// In a browser, an imported asset is its URL.
+for (const [family, url] of Object.entries(FONT_FILES)) {
+  document.fonts.add(new FontFace(family, `url("${url}")`, { display: 'swap' }));
 }
 
 /** A browser swaps each font in when it arrives. */

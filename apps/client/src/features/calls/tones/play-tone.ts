@@ -1,6 +1,6 @@
-import { Asset } from 'expo-asset';
-
 import type { Audio } from '#ports/audio.ts';
+
+import { loadAssetUri } from './load-asset';
 
 const TONE_ASSETS = {
   ringback: require('./ringback.wav') as number,
@@ -25,10 +25,7 @@ export function playTone(audio: Audio, name: keyof typeof TONE_ASSETS): () => vo
     });
   }
 
-  Asset.fromModule(TONE_ASSETS[name])
-    .downloadAsync()
-    .then((asset) => startPlayback(asset.localUri ?? asset.uri))
-    .catch(console.warn);
+  loadAssetUri(TONE_ASSETS[name]).then(startPlayback).catch(console.warn);
 
   return () => {
     isStopped = true;
