@@ -70,7 +70,7 @@ export function CalendarScreen(): ReactNode {
   const [view, setView] = useRememberedView(CALENDAR, VIEWS, isPhone ? 'agenda' : 'week');
   const dayCount = DAY_COUNTS[view];
   const firstDate = view === 'week' ? getWeekStart(date) : date;
-  const { days, ...loadState } = useDays(firstDate, dayCount);
+  const { getPage, ...loadState } = useDays(firstDate, dayCount);
   const hasSidebar = layout === 'desktop';
   // The days paint first.
   const sidebarDate = useDeferredValue(date);
@@ -155,12 +155,12 @@ export function CalendarScreen(): ReactNode {
         {view === 'agenda' ? (
           <Agenda
             key={firstDate}
-            days={days}
+            days={getPage(0)}
             loadState={loadState}
             emptyAction={canCreate && <Button {...NEW_EVENT_BUTTON} isLarge />}
           />
         ) : (
-          <TimeGrid days={days} />
+          <TimeGrid getPage={getPage} />
         )}
       </Screen>
     </Row>

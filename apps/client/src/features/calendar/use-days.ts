@@ -1,15 +1,16 @@
 import { compareOccurrences, listOccurrences, type Occurrence } from '@atrium/domain/calendar/occurrences';
-import type { CalendarEvent } from '@atrium/domain/calendar/rows';
+import { type CalendarEvent, eventKind } from '@atrium/domain/calendar/rows';
+import { getOrCreate } from '@atrium/domain/engine/collections';
 import { joinTimestamp, shiftDate } from '@atrium/domain/engine/wall-clock';
 import type { Task } from '@atrium/domain/tasks/rows';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
-import type { LoadState } from '#platform/data/rows.ts';
+import { type LoadState, useRows } from '#platform/data/rows.ts';
 import { useClock } from '#ui/use-clock.ts';
 
 import { listDates } from './dates.ts';
 import { useDueTasks } from './use-due-tasks.ts';
-import { useNearbyEvents } from './use-nearby-events.ts';
+import { useFirstEvents } from './use-first-events.ts';
 
 export interface Day {
   readonly date: string;
@@ -36,23 +37,41 @@ function listNearbyOccurrences(
     .sort(compareOccurrences);
 }
 
-export function useDays(firstDate: string, dayCount: number): LoadState & { days: Day[] } {
-  const { events, isLoaded, isComplete } = useNearbyEvents(firstDate);
+function listDays(
+  { events, tasks, timeZone }: { events: readonly CalendarEvent[]; tasks: readonly Task[]; timeZone: string },
+  firstDate: string,
+  dayCount: number,
+): Day[] {
+  const nearbyOccurrences = listNearbyOccurrences(events, firstDate, dayCount);
+
+  return listDates(firstDate, dayCount).map((date) => {
+    const [utcBounds, localBounds] = [getDayBounds(date, 'UTC'), getDayBounds(date, timeZone)];
+    const occurrences = nearbyOccurrences.filter(({ event, start, end }) => {
+      const [from, to] = event.isAllDay ? utcBounds : localBounds;
+      return start < to && (end > from || start >= from);
+    });
+    return { date, occurrences, tasks: tasks.filter((task) => task.due === date) };
+  });
+}
+
+/** Returns the days that are `offset` steps from those on screen. They keep their identity from step to step. */
+export type PageGetter = (offset: number) => readonly Day[];
+
+export function useDays(firstDate: string, dayCount: number): LoadState & { getPage: PageGetter } {
+  useFirstEvents(firstDate);
+  const { rows: events, isLoaded, isComplete } = useRows(eventKind);
   const tasks = useDueTasks();
   const timeZone = useClock('timeZone');
 
-  const days = useMemo(() => {
-    const nearbyOccurrences = listNearbyOccurrences(events, firstDate, dayCount);
+  const getDaysFrom = useMemo(() => {
+    const daysByFirstDate = new Map<string, Day[]>();
+    return (date: string): Day[] =>
+      getOrCreate(daysByFirstDate, date, () => listDays({ events, tasks, timeZone }, date, dayCount));
+  }, [events, tasks, dayCount, timeZone]);
+  const getPage = useCallback(
+    (offset: number) => getDaysFrom(shiftDate(firstDate, offset * dayCount)),
+    [getDaysFrom, firstDate, dayCount],
+  );
 
-    return listDates(firstDate, dayCount).map((date) => {
-      const [utcBounds, localBounds] = [getDayBounds(date, 'UTC'), getDayBounds(date, timeZone)];
-      const occurrences = nearbyOccurrences.filter(({ event, start, end }) => {
-        const [from, to] = event.isAllDay ? utcBounds : localBounds;
-        return start < to && (end > from || start >= from);
-      });
-      return { date, occurrences, tasks: tasks.filter((task) => task.due === date) };
-    });
-  }, [events, tasks, firstDate, dayCount, timeZone]);
-
-  return { days, isLoaded, isComplete };
+  return { getPage, isLoaded, isComplete };
 }

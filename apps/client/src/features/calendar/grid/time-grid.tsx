@@ -1,7 +1,7 @@
-import { layOutDay, MINUTES_PER_DAY } from '@atrium/domain/calendar/day-layout';
+import { MINUTES_PER_DAY } from '@atrium/domain/calendar/day-layout';
 import { CALENDAR } from '@atrium/domain/calendar/rows';
-import { joinTimestamp, MS_PER_MINUTE, shiftDate, toTimestamp } from '@atrium/domain/engine/wall-clock';
-import { memo, type ReactNode, useMemo, useRef, useState } from 'react';
+import { MS_PER_MINUTE, toTimestamp } from '@atrium/domain/engine/wall-clock';
+import { memo, type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useHasLevel, useUserId } from '#platform/data/viewer.ts';
@@ -9,20 +9,17 @@ import { formatDate } from '#ui/format.ts';
 import { ScrollView } from '#ui/scroll-view.tsx';
 import { Text } from '#ui/text.tsx';
 import { createStyleHook } from '#ui/theme.tsx';
-import { RADIUS } from '#ui/tokens.ts';
 import { useClock } from '#ui/use-clock.ts';
 
-import { formatPlainDate, formatTimeRange, type Span } from '../dates.ts';
 import { useEventChanges } from '../event/use-event-changes.tsx';
 import { openNewEvent } from '../navigation.ts';
-import type { Day } from '../use-days.ts';
-import { DayHeaders, isDayLong } from './day-headers.tsx';
+import type { Day, PageGetter } from '../use-days.ts';
+import { DayColumns, layOutColumns } from './day-columns.tsx';
+import { DayHeaders } from './day-headers.tsx';
 import { resolveDrag, resolveTap } from './drag.ts';
-import { EventBlock, getBlockFrame } from './event-block.tsx';
 import { GridSurface } from './surface';
-import { type Drag, HOUR_HEIGHT, HOUR_LABEL_WIDTH, MINUTE_HEIGHT } from './types.ts';
+import { type Drag, HOUR_HEIGHT, HOUR_LABEL_WIDTH, MINUTE_HEIGHT, NARROW_WIDTH } from './types.ts';
 
-const NARROW_WIDTH = 70;
 const FIRST_VISIBLE_HOUR = 7.5;
 const LABELLED_HOURS = Array.from({ length: 23 }, (_item, index) => index + 1);
 
@@ -45,61 +42,32 @@ const HourLines = memo(function HourLines(): ReactNode {
   ));
 });
 
-function CurrentTimeLine(): ReactNode {
-  const styles = useStyles();
-  const [hour = 0, minute = 0] = useClock('time').split(':').map(Number);
+const getEmptyPage: PageGetter = () => [];
 
-  return (
-    <View style={[styles.currentTime, { top: (hour * 60 + minute) * MINUTE_HEIGHT }]}>
-      <View style={styles.currentTimeDot} />
-    </View>
-  );
+/** The page on screen, and its neighbours. Those render in the background, so that a step only has to reveal one. */
+function usePages(getPage: PageGetter): (readonly Day[])[] {
+  const getDeferredPage = useDeferredValue(getPage, getEmptyPage);
+  const pages = [...[-1, 0, 1].map(getDeferredPage), getPage(0)].filter((page) => page.length > 0);
+
+  return [...new Map(pages.map((page) => [page[0]?.date, page])).values()];
 }
 
-function DragPreview({ span, date, timeZone }: { span: Span; date: string; timeZone: string }): ReactNode {
+export function TimeGrid({ getPage }: { getPage: PageGetter }): ReactNode {
   const styles = useStyles();
-  const isOnDate =
-    span.end > joinTimestamp(date, '00:00', timeZone) &&
-    span.start < joinTimestamp(shiftDate(date, 1), '00:00', timeZone);
-  const [block] = layOutDay([span], date, timeZone);
-  if (!block || !isOnDate) return null;
-
-  return (
-    <View style={[getBlockFrame(block), styles.preview]}>
-      <Text variant="caption" weight={600} color="onSolid">
-        {formatTimeRange(span)}
-      </Text>
-    </View>
-  );
-}
-
-export function TimeGrid({ days }: { days: readonly Day[] }): ReactNode {
-  const styles = useStyles();
+  const days = getPage(0);
+  const pages = usePages(getPage);
   const [width, setWidth] = useState(useWindowDimensions().width);
-  const dayWidth = (width - HOUR_LABEL_WIDTH) / days.length;
+  const daysWidth = width - HOUR_LABEL_WIDTH;
   const userId = useUserId();
   const canWrite = useHasLevel(CALENDAR, 'write');
-  const today = useClock('date');
   const timeZone = useClock('timeZone');
   const scrollView = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
   const [currentDrag, setCurrentDrag] = useState<Drag>();
   const { moveOccurrence, scopeDialog } = useEventChanges();
-  const columns = useMemo(
-    () =>
-      days.map(({ date, occurrences }) => ({
-        date,
-        blocks: layOutDay(
-          occurrences.filter((occurrence) => !isDayLong(occurrence)),
-          date,
-          timeZone,
-        ),
-      })),
-    [days, timeZone],
-  );
 
   function resolveAllowedDrag(drag: Drag): ReturnType<typeof resolveDrag> | undefined {
-    const result = resolveDrag(columns, drag, timeZone);
+    const result = resolveDrag(layOutColumns(days, timeZone), drag, timeZone);
     return canWrite && (result.occurrence?.event.organiserId ?? userId) === userId ? result : undefined;
   }
 
@@ -128,32 +96,25 @@ export function TimeGrid({ days }: { days: readonly Day[] }): ReactNode {
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onContentSizeChange={scrollToFirstVisibleHour}
       >
-        <DayHeaders days={days} isNarrow={dayWidth < NARROW_WIDTH} />
+        <DayHeaders days={days} isNarrow={daysWidth / days.length < NARROW_WIDTH} />
         <View style={styles.hours}>
           <HourLines />
           <GridSurface
-            onTap={(point) => canWrite && openNewEvent(resolveTap(columns, point, timeZone))}
+            onTap={(point) =>
+              canWrite && openNewEvent(resolveTap(layOutColumns(days, timeZone), point, timeZone))
+            }
             onDrag={setCurrentDrag}
             onDrop={completeDrag}
           >
-            {columns.map(({ date, blocks }) => (
-              <View
-                key={date}
-                role="group"
-                aria-label={formatPlainDate(date, { weekday: 'long' })}
-                style={styles.day}
-              >
-                {blocks.map((block) => (
-                  <EventBlock
-                    key={block.span.event.id + block.span.start}
-                    occurrence={block.span}
-                    block={block}
-                    isNarrow={(dayWidth * block.columnSpan) / block.columnCount < NARROW_WIDTH}
-                  />
-                ))}
-                {draggedSpan && <DragPreview span={draggedSpan} date={date} timeZone={timeZone} />}
-                {date === today && <CurrentTimeLine />}
-              </View>
+            {pages.map((page) => (
+              <DayColumns
+                key={page[0]?.date}
+                days={page}
+                width={daysWidth}
+                timeZone={timeZone}
+                isShown={page === days}
+                draggedSpan={page === days ? draggedSpan : undefined}
+              />
             ))}
           </GridSurface>
         </View>
@@ -176,22 +137,4 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   hourLabel: { width: HOUR_LABEL_WIDTH, paddingEnd: 4, textAlign: 'right' },
   hourLine: { flex: 1, height: 1, backgroundColor: colors.line },
-  day: { flex: 1, borderStartWidth: 1, borderColor: colors.line, pointerEvents: 'box-none' },
-  currentTime: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    height: 2,
-    backgroundColor: colors.danger,
-    pointerEvents: 'none',
-  },
-  currentTimeDot: {
-    top: -3,
-    left: -4,
-    width: 8,
-    height: 8,
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.danger,
-  },
-  preview: { paddingStart: 8, paddingTop: 4, borderRadius: RADIUS.badge, backgroundColor: colors.accent },
 }));

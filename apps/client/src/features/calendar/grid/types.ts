@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 
 export const HOUR_HEIGHT = 64;
 export const MINUTE_HEIGHT = HOUR_HEIGHT / 60;
+/** A narrower day or block has room for less text. */
+export const NARROW_WIDTH = 70;
 export const HOUR_LABEL_WIDTH = 56;
 
 export interface GridPoint {
