@@ -2,7 +2,7 @@ import { conversationKind, type Message, messageKind } from '@atrium/domain/chat
 import AtSign from '@lucide/icons/icons/at-sign';
 import Smile from '@lucide/icons/icons/face-slightly-smiling';
 import Pencil from '@lucide/icons/icons/pencil';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { AttachButtons } from '#platform/attachments/attach-buttons.tsx';
@@ -54,7 +54,9 @@ export function MessageComposer({
     ? { kind: messageKind.name, id: scope.parentId }
     : { kind: conversationKind.name, id: scope.conversationId };
   const editedId = editDraft?.id;
-  const shouldFocus = !isPickingEmoji && (layout === 'desktop' || editedId !== undefined);
+  // Focusing forces a layout, which would delay the first paint of the messages.
+  const isFirstRender = useDeferredValue(false, true);
+  const shouldFocus = !isFirstRender && !isPickingEmoji && (layout === 'desktop' || editedId !== undefined);
   useEffect(() => {
     if (shouldFocus) inputRef.current?.focus();
   }, [shouldFocus, editedId]);
