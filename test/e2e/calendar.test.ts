@@ -1,3 +1,4 @@
+import { eventCommands } from '@atrium/domain/calendar/commands';
 import { eventKind } from '@atrium/domain/calendar/rows';
 import { mailMessageKind } from '@atrium/domain/mail/rows';
 import { meetingKind } from '@atrium/domain/meetings/rows';
@@ -104,6 +105,21 @@ test("a series follows its own zone's summer time", async ({ page, workspace: { 
   await page.getByRole('button', { name: '30 March 2100' }).click();
 
   await expect(getBlock(page, 'Tuesday')).toHaveAccessibleName('Review, 16:00–17:00');
+});
+
+test('a step shows a change that arrived while the week was hidden', async ({
+  page,
+  workspace: { maya },
+}) => {
+  const id = await createEvent(maya, { rule: 'FREQ=WEEKLY' });
+  await openWeek(page, maya, id);
+  await maya.sendCommand(eventCommands.update, { id, title: 'Planning' });
+  await expect(getBlock(page, 'Tuesday')).toContainText('Planning');
+
+  await getButton(page, 'Later').click();
+
+  await expect(getGroup(page, 'All day, Tuesday')).toContainText('23');
+  await expect(getBlock(page, 'Tuesday')).toContainText('Planning');
 });
 
 test('this and later events of a series are renamed by keyboard', async ({ page, workspace: { maya } }) => {
