@@ -27,6 +27,16 @@ test('a wrong password is shown on the form, which keeps what was typed @both', 
   await expectAccessible(page);
 });
 
+test('a busy button is accessible', async ({ page }) => {
+  await page.route('**/api/v1/sessions', () => {});
+  await page.goto('/');
+
+  await submitSignIn(page, { email: 'maya@larkspur.example' });
+
+  await expect(getButton(page, 'Sign in')).toHaveAttribute('aria-busy', 'true');
+  await expectAccessible(page, { runOnly: ['aria-progressbar-name'] });
+});
+
 test('a disabled account is told so', async ({ page, workspace }) => {
   await workspace.administrator.sendCommand(disableUser, { id: workspace.maya.id });
   await page.goto('/');

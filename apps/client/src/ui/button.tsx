@@ -65,7 +65,7 @@ const ButtonView = memo(function ButtonView({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator size="small" color={colors[contentColor]} />}
+      {isBusy && <ActivityIndicator aria-hidden size="small" color={colors[contentColor]} />}
       {icon && !isBusy && <Icon glyph={icon} size={isIconOnly ? iconOnlySize : 16} color={contentColor} />}
       {!isIconOnly && (
         <Text
