@@ -65,3 +65,9 @@ export function FormLayout({ isReadOnly, children, ...buttonProps }: FormLayoutP
     </FormScrollView>
   );
 }
+
+/** Whether a form's first field takes the focus. In an edit, an on-screen keyboard would cover the other fields. */
+export function useShouldAutoFocus({ isNew }: { isNew: boolean }): boolean {
+  const { layout } = useTheme();
+  return isNew || layout === 'desktop';
+}

@@ -8,10 +8,9 @@ import { useWatch } from 'react-hook-form';
 
 import { useDraftForm } from '#platform/data/draft-form.ts';
 import { useHasLevel } from '#platform/data/viewer.ts';
-import { FormLayout } from '#ui/form-layout.tsx';
+import { FormLayout, useShouldAutoFocus } from '#ui/form-layout.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
 import { SwitchRow } from '#ui/switch-row.tsx';
-import { useTheme } from '#ui/theme.tsx';
 import { useClock } from '#ui/use-clock.ts';
 
 import type { Span } from '../dates.ts';
@@ -36,7 +35,7 @@ function suggestSpan(timeZone: string): Span {
 
 /** Edits `occurrence`, or without one, creates an event at `span`. */
 export function EventForm({ occurrence, span }: { occurrence?: Occurrence; span?: Span }): ReactNode {
-  const isDesktop = useTheme().layout === 'desktop';
+  const shouldAutoFocus = useShouldAutoFocus({ isNew: !occurrence });
   const event = occurrence?.event;
   const deviceZone = useClock('timeZone');
   const timeZone = event?.timeZone ?? deviceZone;
@@ -87,7 +86,7 @@ export function EventForm({ occurrence, span }: { occurrence?: Occurrence; span?
         control={control}
         name="title"
         label={t('title')}
-        autoFocus={!event || isDesktop}
+        autoFocus={shouldAutoFocus}
         onSubmitEditing={saveForm}
       />
       <TimeFields

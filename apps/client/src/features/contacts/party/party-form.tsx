@@ -5,9 +5,8 @@ import { Controller, useFormContext } from 'react-hook-form';
 import { z } from 'zod';
 
 import { CustomFieldInputs } from '#platform/custom-fields/custom-field-inputs.tsx';
-import { FormLayout } from '#ui/form-layout.tsx';
+import { FormLayout, useShouldAutoFocus } from '#ui/form-layout.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
-import { useTheme } from '#ui/theme.tsx';
 
 import { t } from '../translations.ts';
 import { EntryListField } from './entry-list-field.tsx';
@@ -52,7 +51,7 @@ interface PartyFormLayoutProps extends Pick<PartyFormProps<Party>, 'party' | 'on
 
 /** Needs a `FormProvider` whose schema extends `partyFormSchema`. */
 export function PartyFormLayout({ entity, party, form, onClose, children }: PartyFormLayoutProps): ReactNode {
-  const isDesktop = useTheme().layout === 'desktop';
+  const shouldAutoFocus = useShouldAutoFocus({ isNew: !party });
   const { control } = useFormContext<PartyFormValues>();
 
   return (
@@ -61,7 +60,7 @@ export function PartyFormLayout({ entity, party, form, onClose, children }: Part
         control={control}
         name="name"
         label={t('name')}
-        autoFocus={!party || isDesktop}
+        autoFocus={shouldAutoFocus}
         autoCapitalize="words"
         autoComplete="off"
         onSubmitEditing={form.saveForm}

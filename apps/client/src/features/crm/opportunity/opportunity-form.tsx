@@ -16,11 +16,10 @@ import { useWorkspace } from '#platform/people/directory.ts';
 import { PersonField } from '#platform/people/person-field.tsx';
 import { RowPickerField } from '#platform/pickers/row-picker.tsx';
 import { DateTimeField } from '#ui/date-time-field.ts';
-import { FormLayout } from '#ui/form-layout.tsx';
+import { FormLayout, useShouldAutoFocus } from '#ui/form-layout.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
 import { SelectField } from '#ui/select-field.tsx';
 import { SwitchRow } from '#ui/switch-row.tsx';
-import { useTheme } from '#ui/theme.tsx';
 
 import { toTypedAmount, typedAmountField } from '../amounts.ts';
 import { useHasOwnerRights } from '../use-has-owner-rights.ts';
@@ -42,7 +41,7 @@ interface OpportunityFormProps {
 }
 
 export function OpportunityForm({ opportunity, presets = {}, onClose }: OpportunityFormProps): ReactNode {
-  const isDesktop = useTheme().layout === 'desktop';
+  const shouldAutoFocus = useShouldAutoFocus({ isNew: !opportunity });
   const dispatch = useDispatch();
   const userId = useUserId();
   const stageOrder = useStageOrder();
@@ -85,7 +84,7 @@ export function OpportunityForm({ opportunity, presets = {}, onClose }: Opportun
         control={control}
         name="title"
         label={t('title')}
-        autoFocus={!opportunity || isDesktop}
+        autoFocus={shouldAutoFocus}
         onSubmitEditing={saveForm}
       />
       {canReadContacts && (

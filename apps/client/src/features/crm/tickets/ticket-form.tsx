@@ -7,9 +7,8 @@ import { useController } from 'react-hook-form';
 import { CustomFieldInputs } from '#platform/custom-fields/custom-field-inputs.tsx';
 import { useDispatch } from '#platform/data/client.ts';
 import { useDraftForm } from '#platform/data/draft-form.ts';
-import { FormLayout } from '#ui/form-layout.tsx';
+import { FormLayout, useShouldAutoFocus } from '#ui/form-layout.tsx';
 import { FormTextField } from '#ui/form-text-field.tsx';
-import { useTheme } from '#ui/theme.tsx';
 
 import { AssigneeField, PriorityField, RequesterField } from './ticket-fields.tsx';
 import { t } from './translations.ts';
@@ -25,7 +24,7 @@ interface TicketFormProps {
 }
 
 export function TicketForm({ ticket, initialRequesterId, onSaved, onCancel }: TicketFormProps): ReactNode {
-  const isDesktop = useTheme().layout === 'desktop';
+  const shouldAutoFocus = useShouldAutoFocus({ isNew: !ticket });
   const dispatch = useDispatch();
   const [id] = useState(() => ticket?.id ?? createId());
 
@@ -54,7 +53,7 @@ export function TicketForm({ ticket, initialRequesterId, onSaved, onCancel }: Ti
 
   return (
     <FormLayout form={form} submitLabel={ticket ? undefined : t('create')} onCancel={onCancel}>
-      <FormTextField control={control} name="subject" label={t('subject')} autoFocus={!ticket || isDesktop} />
+      <FormTextField control={control} name="subject" label={t('subject')} autoFocus={shouldAutoFocus} />
       <FormTextField control={control} name="description" label={t('description')} multiline />
       <RequesterField value={requester.value} onChange={requester.onChange} />
       <PriorityField value={priority.value} onChange={priority.onChange} />
