@@ -87,7 +87,7 @@ export interface Settings {
   readonly dataDirectory: string;
   /** With it, files are stored in a bucket and not in `dataDirectory`. */
   readonly s3: S3Settings | undefined;
-  /** Comma-separated addresses and ranges whose `X-Forwarded-For` header is believed. */
+  /** Addresses and ranges whose `X-Forwarded-For` header is believed. */
   readonly trustedProxies: string[];
   /** Needed only if the app's Expo project has enhanced push security switched on. */
   readonly expoAccessToken: string | undefined;
